@@ -1,0 +1,19 @@
+import type { NoticeSubject } from "./notices/kinds";
+
+export interface PushPayload {
+  noticeId: string;
+  studioId: string;
+  title: string;
+  body: string;
+  subject: NoticeSubject | null;
+}
+
+/** Studiolo names no push vendor. The app is handed `register` and `onReceive`, and the server `send`. */
+export interface PushService {
+  /** This device's push token, or null where it cannot have one. */
+  register(): Promise<string | null>;
+  /** Returns the function that unsubscribes. */
+  onReceive(handler: (payload: PushPayload) => void): () => void;
+  /** `tokens` are the user's registered devices. */
+  send(userId: string, payload: PushPayload, tokens: string[]): Promise<void>;
+}

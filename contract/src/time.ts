@@ -1,0 +1,79 @@
+import moment from "moment-timezone";
+
+/** A UTC instant as `toISOString` writes it, so that instants compare as strings. */
+export type Instant = string;
+/** A calendar day in the studio's zone, `YYYY-MM-DD`. */
+export type Day = string;
+/** A time on the studio's wall clock, `HH:mm`. */
+export type WallTime = string;
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+const dayFormat = "YYYY-MM-DD";
+const minuteMs = 60_000;
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.zone(name)?.name === name;
+}
+
+/** A skipped wall time moves forward by the gap; a repeated one takes its first occurrence. */
+export function toInstant(day: Day, time: WallTime, zone: string): Instant {
+  return moment.tz(`${day}T${time}`, zone).toISOString();
+}
+
+export function dayOf(instant: Instant, zone: string): Day {
+  return moment.tz(Date.parse(instant), zone).format(dayFormat);
+}
+
+export function timeOf(instant: Instant, zone: string): WallTime {
+  return moment.tz(Date.parse(instant), zone).format("HH:mm");
+}
+
+export function addMinutes(instant: Instant, minutes: number): Instant {
+  return new Date(Date.parse(instant) + minutes * minuteMs).toISOString();
+}
+
+export function minutesBetween(from: Instant, to: Instant): number {
+  return (Date.parse(to) - Date.parse(from)) / minuteMs;
+}
+
+/** Days carry no zone, so their arithmetic runs in UTC, where every day has 24 hours. */
+export function calendarDay(day: Day): moment.Moment {
+  return moment.utc(Date.parse(day));
+}
+
+export function addDays(day: Day, days: number): Day {
+  return calendarDay(day).add(days, "days").format(dayFormat);
+}
+
+/** Takes a short month's last day where the day of the month does not exist. */
+export function addMonths(day: Day, months: number): Day {
+  return calendarDay(day).add(months, "months").format(dayFormat);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return calendarDay(to).diff(calendarDay(from), "days");
+}
+
+export function eachDay({ from, to }: DayRange): Day[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
+}
+
+/** 1 is Monday, 7 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return calendarDay(day).isoWeekday();
+}
+
+export function weekOf(day: Day): DayRange {
+  const from = addDays(day, 1 - weekdayOf(day));
+  return { from, to: addDays(from, 6) };
+}
+
+/** Takes a day or a `YYYY-MM` month. */
+export function monthOf(dayOrMonth: string): DayRange {
+  const from = `${dayOrMonth.slice(0, 7)}-01`;
+  return { from, to: addDays(addMonths(from, 1), -1) };
+}
