@@ -1,0 +1,368 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"lock_enabled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bookings_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"price" integer NOT NULL,
+	"pass_id" uuid,
+	"cannot_come_at" timestamp with time zone,
+	CONSTRAINT "bookings_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "bookings_price" CHECK (price >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "waitlist_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "waitlist_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"notice_hours" integer NOT NULL,
+	CONSTRAINT "waitlist_once" UNIQUE("session_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "change_log" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "change_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"by" text NOT NULL,
+	"staff_id" uuid,
+	"about" text NOT NULL,
+	"about_id" uuid NOT NULL,
+	"client_id" uuid,
+	"summary" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "clients_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search_key" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"note" text DEFAULT '' NOT NULL,
+	"user_id" uuid,
+	"relation" text,
+	"claimable" boolean DEFAULT true NOT NULL,
+	"made_by_staff" boolean NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "clients_in_studio" UNIQUE("id","studio_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"method" text NOT NULL,
+	"booking_id" uuid,
+	"pass_id" uuid,
+	"refund_of_id" uuid,
+	"taken_by_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"voided_at" timestamp with time zone,
+	CONSTRAINT "payments_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "payments_sign" CHECK (amount <> 0 and (amount < 0) = (refund_of_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"user_id" uuid,
+	"mail_to" text,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject" jsonb,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sign_in_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pass_ledger" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pass_ledger_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"pass_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"visits" integer DEFAULT 0 NOT NULL,
+	"days" integer DEFAULT 0 NOT NULL,
+	"booking_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pass_freezes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"pass_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	CONSTRAINT "pass_freezes_order" CHECK ("from" <= "to")
+);
+--> statement-breakpoint
+CREATE TABLE "pass_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pass_types_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"visits" integer,
+	"price" integer NOT NULL,
+	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"valid_days" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "pass_types_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "pass_types_terms" CHECK (price >= 0 and visits >= 1 and valid_days >= 1)
+);
+--> statement-breakpoint
+CREATE TABLE "passes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "passes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type_id" uuid,
+	"name" text NOT NULL,
+	"visits" integer,
+	"price" integer NOT NULL,
+	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visits_left" integer,
+	"starts_on" date NOT NULL,
+	"expires_at" date NOT NULL,
+	"shared" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "passes_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "passes_balance" CHECK (price >= 0 and visits_left >= 0),
+	CONSTRAINT "passes_unlimited" CHECK ((visits is null) = (visits_left is null))
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"route" text NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"answer" json NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_route_key_pk" PRIMARY KEY("user_id","route","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "closures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"extend_passes" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "closures_order" CHECK ("from" <= "to")
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"rule" text NOT NULL,
+	"weekdays" integer[] DEFAULT '{}' NOT NULL,
+	"until" date NOT NULL,
+	CONSTRAINT "series_in_studio" UNIQUE("id","studio_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"trainer_id" uuid NOT NULL,
+	"series_id" uuid,
+	"date" date NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"is_appointment" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "sessions_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "sessions_capacity" CHECK (capacity >= 1),
+	CONSTRAINT "sessions_length" CHECK (ends_at - start = make_interval(mins => duration_min))
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sign_in_codes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"subject" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_failures" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"last_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"studio_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_ins_token" UNIQUE("token_hash"),
+	CONSTRAINT "sign_ins_bot_has_studio" CHECK ((kind = 'bot') = (studio_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "services_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"kind" text DEFAULT 'group' NOT NULL,
+	"duration_min" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"price" integer NOT NULL,
+	"cleanup_min" integer DEFAULT 0 NOT NULL,
+	"step_min" integer DEFAULT 15 NOT NULL,
+	"colour" integer DEFAULT 0 NOT NULL,
+	"staff_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "services_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "services_price" CHECK (price >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "staff_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"removed_at" timestamp with time zone,
+	CONSTRAINT "staff_in_studio" UNIQUE("id","studio_id")
+);
+--> statement-breakpoint
+CREATE TABLE "studios" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search_key" text NOT NULL,
+	"field" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"slug" text NOT NULL,
+	"currency" text NOT NULL,
+	"country" text NOT NULL,
+	"cancel_hours" integer DEFAULT 12 NOT NULL,
+	"auto_confirm" boolean DEFAULT false NOT NULL,
+	"online_payment" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "studios_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_log" ADD CONSTRAINT "change_log_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_taken_by" FOREIGN KEY ("taken_by_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of" FOREIGN KEY ("refund_of_id","studio_id") REFERENCES "public"."payments"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_freezes" ADD CONSTRAINT "pass_freezes_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_freezes" ADD CONSTRAINT "pass_freezes_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_type" FOREIGN KEY ("type_id","studio_id") REFERENCES "public"."pass_types"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_service" FOREIGN KEY ("service_id","studio_id") REFERENCES "public"."services"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_trainer" FOREIGN KEY ("trainer_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_series" FOREIGN KEY ("series_id","studio_id") REFERENCES "public"."series"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff" ADD CONSTRAINT "staff_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "studios" ADD CONSTRAINT "studios_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("session_id","client_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE pass_id is not null;--> statement-breakpoint
+CREATE INDEX "bookings_by_studio" ON "bookings" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "waitlist_by_client" ON "waitlist_entries" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "change_log_by_studio" ON "change_log" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "change_log_by_client" ON "change_log" USING btree ("client_id","seq");--> statement-breakpoint
+CREATE INDEX "clients_by_name" ON "clients" USING btree ("studio_id","search_key","id");--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
+CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint
+CREATE INDEX "payments_by_day" ON "payments" USING btree ("studio_id","date");--> statement-breakpoint
+CREATE INDEX "payments_by_client" ON "payments" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "notices_by_studio" ON "notices" USING btree ("studio_id","at");--> statement-breakpoint
+CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "pass_ledger_by_pass" ON "pass_ledger" USING btree ("pass_id","seq");--> statement-breakpoint
+CREATE INDEX "pass_ledger_by_booking" ON "pass_ledger" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "pass_freezes_by_pass" ON "pass_freezes" USING btree ("pass_id");--> statement-breakpoint
+CREATE INDEX "pass_types_studio" ON "pass_types" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "passes_by_client" ON "passes" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "passes_by_expiry" ON "passes" USING btree ("studio_id","expires_at");--> statement-breakpoint
+CREATE INDEX "idempotency_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "closures_studio" ON "closures" USING btree ("studio_id","to");--> statement-breakpoint
+CREATE INDEX "series_studio" ON "series" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_day" ON "sessions" USING btree ("studio_id","date","start");--> statement-breakpoint
+CREATE INDEX "sessions_by_trainer" ON "sessions" USING btree ("trainer_id","date");--> statement-breakpoint
+CREATE INDEX "sessions_by_series" ON "sessions" USING btree ("series_id","date") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "sign_in_codes_subject" ON "sign_in_codes" USING btree ("subject");--> statement-breakpoint
+CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "services_studio" ON "services" USING btree ("studio_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "staff_email" ON "staff" USING btree ("email","studio_id") WHERE removed_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "staff_account" ON "staff" USING btree ("user_id","studio_id") WHERE removed_at is null;--> statement-breakpoint
+CREATE INDEX "staff_studio" ON "staff" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "studios_search" ON "studios" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "studios_owner" ON "studios" USING btree ("owner_id");

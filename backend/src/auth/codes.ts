@@ -1,0 +1,75 @@
+import { randomInt } from "node:crypto";
+import { Refusal } from "@studiolo/contract/Refusal";
+import { addMinutes, minutesBetween, type Instant } from "@studiolo/contract/time";
+import { desc, eq } from "drizzle-orm";
+import type { Db } from "../db/connection";
+import { lockedTransaction } from "../db/lockedTransaction";
+import { only } from "../db/sqlParts";
+import { signInCodes, signInFailures } from "../db/tables/signIn";
+import type { Runtime } from "../platform/runtime";
+import { keyedDigest } from "../platform/secrets";
+
+export const codeLifetimeMin = 10;
+const lockoutMin = 10;
+const allowedFailures = 5;
+// A slow first mail may arrive after its resend.
+const liveCodes = 2;
+
+function hashOf({ settings }: Runtime, subject: string, code: string): string {
+  return keyedDigest(settings.secretKey, "sign-in code", `${subject} ${code}`);
+}
+
+/** Makes a code for an address or chat and hands it to `deliver`. An undelivered one displaces no other. */
+export async function issueCode(
+  runtime: Runtime,
+  subject: string,
+  deliver: (code: string) => Promise<void>,
+): Promise<void> {
+  const code = String(randomInt(1_000_000)).padStart(6, "0");
+  const expiresAt = addMinutes(runtime.clock.now(), codeLifetimeMin);
+  const row = { subject, codeHash: hashOf(runtime, subject, code), expiresAt };
+  const { seq } = only(await runtime.db.insert(signInCodes).values(row).returning());
+  try {
+    await deliver(code);
+  } catch (error) {
+    await runtime.db.delete(signInCodes).where(eq(signInCodes.seq, seq));
+    throw error;
+  }
+}
+
+async function judgeGuess(db: Db, subject: string, codeHash: string, now: Instant): Promise<Refusal | null> {
+  const [failures] = await db.select().from(signInFailures).where(eq(signInFailures.subject, subject));
+  const waitMin = failures?.count === allowedFailures ? lockoutMin - minutesBetween(failures.lastAt, now) : 0;
+  if (waitMin > 0) return new Refusal("locked_out", { retryAfterSeconds: Math.ceil(waitMin * 60) });
+
+  const codes = await db
+    .select()
+    .from(signInCodes)
+    .where(eq(signInCodes.subject, subject))
+    .orderBy(desc(signInCodes.seq))
+    .limit(liveCodes);
+  if (codes.some((code) => code.codeHash === codeHash && code.expiresAt > now)) {
+    await db.delete(signInCodes).where(eq(signInCodes.subject, subject));
+    await db.delete(signInFailures).where(eq(signInFailures.subject, subject));
+    return null;
+  }
+
+  // The count starts again once a lockout has been served.
+  const tally = { count: ((failures?.count ?? 0) % allowedFailures) + 1, lastAt: now };
+  await db
+    .insert(signInFailures)
+    .values({ subject, ...tally })
+    .onConflictDoUpdate({ target: signInFailures.subject, set: tally });
+  return tally.count === allowedFailures
+    ? new Refusal("wrong_code_last_try", { retryAfterSeconds: lockoutMin * 60 })
+    : new Refusal("wrong_code");
+}
+
+/** Uses up a right code, or refuses. Guesses take turns, so parallel ones get no extra tries. */
+export async function spendCode(runtime: Runtime, subject: string, code: string): Promise<void> {
+  const refusal = await lockedTransaction(runtime.pool, `code ${subject}`, (db) =>
+    judgeGuess(db, subject, hashOf(runtime, subject, code), runtime.clock.now()),
+  );
+  // Thrown only now, or the rollback would forget the failure.
+  if (refusal) throw refusal;
+}

@@ -1,0 +1,26 @@
+import type { NewClient } from "@studiolo/contract/clients/routes";
+import { sql } from "drizzle-orm";
+import { searchKey } from "../db/searchKey";
+import { only } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { users } from "../db/tables/accounts";
+import { clients, type CardRow } from "../db/tables/clients";
+import { phoneOrRefuse } from "../platform/phones";
+
+/** A card made by staff. It attaches at once to an account that has already proved its e-mail. */
+export async function createCard(tx: StudioTx, { name, phone, email, note }: NewClient): Promise<CardRow> {
+  const values = {
+    studioId: tx.studio.id,
+    name,
+    searchKey: searchKey(name),
+    phone: phoneOrRefuse(phone, tx.studio.country),
+    email,
+    note,
+    userId: email ? sql`(select id from ${users} where email = ${email})` : null,
+    madeByStaff: true,
+    createdAt: tx.now,
+  };
+  const card = only(await tx.db.insert(clients).values(values).returning());
+  if (card.userId) tx.emit({ type: "membership.changed" }, { userIds: [card.userId] });
+  return card;
+}

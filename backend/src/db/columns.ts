@@ -1,0 +1,38 @@
+import type { Instant } from "@studiolo/contract/time";
+import {
+  bigint,
+  customType,
+  foreignKey,
+  uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
+} from "drizzle-orm/pg-core";
+
+/** A `timestamptz` that reads as the API writes it, so rows need no conversion on the way out. */
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => "timestamp with time zone",
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** The order in which rows were made. Timestamps tie within one write. */
+export const sequence = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();
+
+interface StudioRow {
+  studioId: AnyPgColumn;
+}
+
+/** A foreign key that includes the studio, so that no row can point into another one. */
+export function sameStudioKey(
+  name: string,
+  table: StudioRow,
+  column: AnyPgColumn,
+  target: StudioRow & { id: AnyPgColumn },
+): ForeignKeyBuilder {
+  return foreignKey({
+    name,
+    columns: [column, table.studioId],
+    foreignColumns: [target.id, target.studioId],
+  });
+}

@@ -1,0 +1,31 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import type { Logger } from "pino";
+
+export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
+
+const poolSize = 12;
+const handles = new WeakMap<pg.Pool | pg.PoolClient, Db>();
+
+export function openPool(databaseUrl: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: 10_000,
+    // Prepared statements live on the connection, so an idle one is worth keeping.
+    idleTimeoutMillis: 300_000,
+    options: "-c TimeZone=UTC -c DateStyle=ISO -c jit=off",
+  });
+  const report = (error: Error): void => log.warn({ err: error }, "database connection lost");
+  pool.on("error", report);
+  // The pool listens on idle connections only; a lent one that drops would end the process.
+  pool.on("connect", (client) => client.on("error", report));
+  return pool;
+}
+
+/** One handle for each pool or connection, so that queries prepared on it are reused. */
+export function dbOn(client: pg.Pool | pg.PoolClient): Db {
+  const db = handles.get(client) ?? drizzle({ client, casing: "snake_case" });
+  handles.set(client, db);
+  return db;
+}

@@ -1,0 +1,46 @@
+import { fillPlaceholders, sql, type SQL } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Db } from "./connection";
+
+const dialect = new PgDialect({ casing: "snake_case" });
+let preparedCount = 0;
+
+const apiTypes = new pg.TypeOverrides();
+apiTypes.setTypeParser(pg.types.builtins.DATE, String);
+apiTypes.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
+apiTypes.setTypeParser(pg.types.builtins.INT8, Number);
+apiTypes.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** A named value of a prepared query. It reaches the driver as given. */
+export function arg(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+/** Builds a hot query once for each handle, and has PostgreSQL keep its plan. Works in transactions too. */
+export function prepared<Query>(build: (db: Db) => { prepare(name: string): Query }): (db: Db) => Query {
+  const name = `query_${++preparedCount}`;
+  const queries = new WeakMap<Db, Query>();
+  return (db) => {
+    const query = queries.get(db) ?? build(db).prepare(name);
+    queries.set(db, query);
+    return query;
+  };
+}
+
+/** The same for a statement that the query builder cannot say. Days, instants and sums read as in the API. */
+export function preparedSql<Row extends object>(
+  statement: SQL,
+): (db: Db, values: Record<string, unknown>) => Promise<Row[]> {
+  const name = `query_${++preparedCount}`;
+  const { sql: text, params } = dialect.sqlToQuery(statement);
+  return async (db, values) => {
+    const result = await db.$client.query<Row>({
+      name,
+      text,
+      values: fillPlaceholders(params, values),
+      types: apiTypes,
+    });
+    return result.rows;
+  };
+}

@@ -1,0 +1,40 @@
+import type { StudioEvent, Topic } from "@studiolo/contract/events";
+import { broadcast, type Audience, type Broadcast } from "../platform/realtime/broadcast";
+import type { Runtime } from "../platform/runtime";
+import { lockedTransaction } from "./lockedTransaction";
+import { loadStudio, studioContext, type StaffSeat, type StudioContext } from "./studioContext";
+
+export interface StudioTx extends StudioContext {
+  /** Reaches the audience's sockets once the write has committed. */
+  emit(event: StudioEvent, audience: Audience): void;
+}
+
+export interface StudioWrite {
+  studioId: string;
+  /** The staff's apps refetch these afterwards. */
+  topics: readonly Topic[];
+  /** Whose staff seat to hand to the work. It is read under the lock, so a removal counts at once. */
+  userId?: string;
+}
+
+/**
+ * The one way to write to a studio: its writes run one at a time, across processes.
+ * Inside, use `tx.db` alone, call no outside service, parse no file, and never nest.
+ */
+export function studioTransaction<Result>(
+  runtime: Runtime,
+  { studioId, topics, userId }: StudioWrite,
+  work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
+): Promise<Result> {
+  return lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, async (db) => {
+    const { studio, seat } = await loadStudio(db, studioId, userId);
+    const outgoing: Broadcast[] = [];
+    const emit: StudioTx["emit"] = (event, audience) => {
+      outgoing.push({ event: { ...event, studioId: studio.id }, audience });
+    };
+    const result = await work({ ...studioContext(runtime, studio, db), emit }, seat);
+    if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
+    await broadcast(db, outgoing);
+    return result;
+  });
+}

@@ -1,0 +1,45 @@
+import { sql } from "drizzle-orm";
+import { boolean, index, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, sequence } from "../columns";
+import { users } from "./accounts";
+import { owningStudio } from "./studios";
+
+/** Client cards. A card is the studio's record; an account may hold several. */
+export const clients = pgTable(
+  "clients",
+  {
+    id: primaryId(),
+    seq: sequence(),
+    studioId: owningStudio(),
+    name: text().notNull(),
+    searchKey: text().notNull(),
+    /** E.164 */
+    phone: text(),
+    email: text(),
+    note: text().notNull().default(""),
+    /** The account that holds the card. */
+    userId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** The holder's answer to "Is this you?", or null before they have given one. */
+    relation: text({ enum: ["own", "family"] }),
+    /** False after an unlinking, so that the same e-mail does not take the card back. */
+    claimable: boolean().notNull().default(true),
+    madeByStaff: boolean().notNull(),
+    archived: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique("clients_in_studio").on(table.id, table.studioId),
+    index("clients_by_name").on(table.studioId, table.searchKey, table.id),
+    index("clients_search").using("gin", table.searchKey.op("gin_trgm_ops")),
+    index("clients_holder")
+      .on(table.userId, table.studioId)
+      .where(sql`user_id is not null`),
+    index("clients_unclaimed")
+      .on(table.email)
+      .where(sql`user_id is null`),
+    uniqueIndex("clients_one_own")
+      .on(table.userId, table.studioId)
+      .where(sql`relation = 'own'`),
+  ],
+);
+export type CardRow = typeof clients.$inferSelect;

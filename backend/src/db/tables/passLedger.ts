@@ -1,0 +1,41 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { bookings } from "./bookings";
+import { passes } from "./passes";
+import { owningStudio } from "./studios";
+
+/** Every change to a pass. A pass's `visitsLeft` is the sum of its lines' `visits`. */
+export const passLedger = pgTable(
+  "pass_ledger",
+  {
+    id: primaryId(),
+    seq: sequence(),
+    studioId: owningStudio(),
+    passId: uuid().notNull(),
+    kind: text({
+      enum: [
+        "sold",
+        "imported",
+        "visit",
+        "returned",
+        "adjusted",
+        "frozen",
+        "unfrozen",
+        "extended",
+        "closure",
+        "refunded",
+      ],
+    }).notNull(),
+    visits: integer().notNull().default(0),
+    days: integer().notNull().default(0),
+    bookingId: uuid(),
+    note: text().notNull().default(""),
+    at: instant().notNull(),
+  },
+  (table) => [
+    sameStudioKey("pass_ledger_pass", table, table.passId, passes).onDelete("cascade"),
+    sameStudioKey("pass_ledger_booking", table, table.bookingId, bookings),
+    index("pass_ledger_by_pass").on(table.passId, table.seq),
+    index("pass_ledger_by_booking").on(table.bookingId),
+  ],
+);

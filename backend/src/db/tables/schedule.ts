@@ -1,0 +1,73 @@
+import { repeatRules } from "@studiolo/contract/schedule/repeatDays";
+import { sessionStatuses } from "@studiolo/contract/schedule/routes";
+import { sql } from "drizzle-orm";
+import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, sameStudioKey } from "../columns";
+import { owningStudio, services, staff } from "./studios";
+
+export const series = pgTable(
+  "series",
+  {
+    id: primaryId(),
+    studioId: owningStudio(),
+    rule: text({ enum: repeatRules }).notNull(),
+    weekdays: integer().array().notNull().default([]),
+    until: date().notNull(),
+  },
+  (table) => [
+    unique("series_in_studio").on(table.id, table.studioId),
+    index("series_studio").on(table.studioId),
+  ],
+);
+
+/** A custom migration adds the exclusion constraint that keeps a trainer in one session at a time. */
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: primaryId(),
+    studioId: owningStudio(),
+    serviceId: uuid().notNull(),
+    trainerId: uuid().notNull(),
+    seriesId: uuid(),
+    /** The start's day in the studio's zone. Passes and pay are judged on it. */
+    date: date().notNull(),
+    start: instant().notNull(),
+    endsAt: instant().notNull(),
+    durationMin: integer().notNull(),
+    capacity: integer().notNull(),
+    status: text({ enum: sessionStatuses }).notNull().default("scheduled"),
+    isAppointment: boolean().notNull().default(false),
+    /** Rises whenever the time or status changes; calendars need it. */
+    revision: integer().notNull().default(0),
+  },
+  (table) => [
+    unique("sessions_in_studio").on(table.id, table.studioId),
+    sameStudioKey("sessions_service", table, table.serviceId, services),
+    sameStudioKey("sessions_trainer", table, table.trainerId, staff),
+    sameStudioKey("sessions_series", table, table.seriesId, series),
+    index("sessions_by_day").on(table.studioId, table.date, table.start),
+    index("sessions_by_trainer").on(table.trainerId, table.date),
+    index("sessions_by_series")
+      .on(table.seriesId, table.date)
+      .where(sql`series_id is not null`),
+    check("sessions_capacity", sql`capacity >= 1`),
+    check("sessions_length", sql`ends_at - start = make_interval(mins => duration_min)`),
+  ],
+);
+
+export const closures = pgTable(
+  "closures",
+  {
+    id: primaryId(),
+    studioId: owningStudio(),
+    from: date().notNull(),
+    to: date().notNull(),
+    note: text().notNull().default(""),
+    extendPasses: boolean().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index("closures_studio").on(table.studioId, table.to),
+    check("closures_order", sql`"from" <= "to"`),
+  ],
+);

@@ -1,0 +1,3 @@
+import type { Feature } from "../platform/feature";
+
+export const exportsFeature: Feature = { handlers: [] };

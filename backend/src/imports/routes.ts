@@ -1,0 +1,3 @@
+import type { Feature } from "../platform/feature";
+
+export const importsFeature: Feature = { handlers: [] };

@@ -1,0 +1,40 @@
+import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import type { Route } from "@studiolo/contract/route";
+import { routes } from "@studiolo/contract/routeTable";
+import { vocabulary } from "@studiolo/contract/vocabulary";
+import { Router, type RequestHandler } from "express";
+import type { Runtime } from "../runtime";
+import { admit } from "./access";
+import type { Call, Download, Handler } from "./handlers";
+import { readInput } from "./readInput";
+
+function serve(runtime: Runtime, handler: Handler): RequestHandler {
+  const { route } = handler;
+  return async (request, response) => {
+    response.set("Cache-Control", "no-store");
+    const admitted = await admit(runtime.db, route, request);
+    response.locals.words = admitted?.studio ? vocabulary[admitted.studio.field] : undefined;
+    const input = await readInput(route, request, response);
+    const answer = (await handler.run({ runtime, request, input, ...admitted } as Call<Route>)) as object;
+
+    if (route.download) {
+      const { fileName, body } = answer as Download;
+      await pipeline(Readable.from(body), response.attachment(fileName).type(route.download));
+    } else {
+      response.status(handler.statusOf?.(answer) ?? route.status ?? 200).json(answer);
+    }
+  };
+}
+
+/** Binds each declared route to its handler. */
+export function apiRouter(runtime: Runtime, handlers: Handler[]): Router {
+  const router = Router();
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const handler = handlers.find((candidate) => candidate.route === route);
+    if (!handler) throw new Error(`The route ${name} has no handler`);
+    router[route.method.toLowerCase() as Lowercase<Route["method"]>](route.path, serve(runtime, handler));
+  }
+  if (handlers.length !== Object.keys(routes).length) throw new Error("Two routes share a name or a handler");
+  return router;
+}

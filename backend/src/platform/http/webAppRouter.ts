@@ -1,0 +1,27 @@
+import express, { Router } from "express";
+import type { Settings } from "../settings";
+import { securityHeaders } from "./securityHeaders";
+
+// Expo puts a hash of the content into these names.
+const hashedFile = /[.-][0-9a-f]{32}[.@]/;
+
+/** Serves the web export. Every screen's address answers with the app's one page. */
+export function webAppRouter(settings: Settings, folder: string): Router {
+  const localSources = ["'self'", "blob:", "data:"];
+  const connectSrc = settings.sentryOrigin ? [...localSources, settings.sentryOrigin] : localSources;
+  const files = express.static(folder, {
+    index: false,
+    setHeaders(response, path) {
+      response.setHeader(
+        "Cache-Control",
+        hashedFile.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+      );
+    },
+  });
+  return Router()
+    .use(securityHeaders(settings, { imgSrc: localSources, mediaSrc: localSources, connectSrc }))
+    .use(files)
+    .get(/^[^.]*$/, (_request, response) => {
+      response.set("Cache-Control", "no-cache").sendFile("index.html", { root: folder, cacheControl: false });
+    });
+}

@@ -1,0 +1,67 @@
+import { sql } from "drizzle-orm";
+import { Logger, parseCronItems, run, type Runner, type Task } from "graphile-worker";
+import type { Db } from "../db/connection";
+import { arg, prepared } from "../db/prepared";
+import type { Runtime } from "./runtime";
+
+export interface JobDefinition<Payload> {
+  name: string;
+  /** A crontab pattern, for a job that also starts by itself. */
+  every?: string;
+  /** Throwing retries with a growing delay. A job may run twice after a crash. */
+  run(runtime: Runtime, payload: Payload): Promise<void>;
+}
+
+export interface Job<Payload> extends JobDefinition<Payload> {
+  /** With a transaction's handle, the jobs exist only if it commits. */
+  enqueue(db: Db, payloads: Payload[]): Promise<void>;
+}
+
+// About two days of retries.
+const maxAttempts = 16;
+const concurrency = 8;
+
+/** The worker's own log prints error messages, which can hold personal data. */
+export const silentWorkerLogger = new Logger(() => () => undefined);
+
+const addJobs = prepared((db) =>
+  db
+    .select({
+      id: sql`(graphile_worker.add_job(${arg("name")}, payload, max_attempts => ${maxAttempts})).id`,
+    })
+    .from(sql`json_array_elements(${arg("payloads")}) as payload`),
+);
+
+export function defineJob<Payload = void>(definition: JobDefinition<Payload>): Job<Payload> {
+  return {
+    ...definition,
+    async enqueue(db, payloads) {
+      if (payloads.length === 0) return;
+      await addJobs(db).execute({ name: definition.name, payloads: JSON.stringify(payloads) });
+    },
+  };
+}
+
+function asTask(runtime: Runtime, job: JobDefinition<never>): Task {
+  return async (payload) => {
+    try {
+      await job.run(runtime, payload as never);
+    } catch (error) {
+      runtime.log.warn({ err: error, job: job.name }, "job failed and will be retried");
+      // The worker stores the message, so it gets one without personal data.
+      throw new Error(`${job.name} failed`);
+    }
+  };
+}
+
+export function startJobs(runtime: Runtime, jobs: JobDefinition<never>[]): Promise<Runner> {
+  const periodic = jobs.flatMap(({ name, every }) => (every ? [{ task: name, match: every }] : []));
+  return run({
+    pgPool: runtime.pool,
+    concurrency,
+    noHandleSignals: true,
+    logger: silentWorkerLogger,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, asTask(runtime, job)])),
+    parsedCronItems: parseCronItems(periodic),
+  });
+}

@@ -1,0 +1,83 @@
+import { sql } from "drizzle-orm";
+import { expect, test } from "vitest";
+import { openSocket } from "../../../test/support/openSocket";
+import { testServer } from "../../../test/support/testServer";
+import { createLog } from "./log";
+
+const server = testServer();
+const pilates = { name: "Pilates", durationMin: 50, capacity: 8, price: 900 };
+
+test("a repeated key gets the first answer and acts once, for 24 hours", async () => {
+  const { manager } = await server.openStudio();
+  const keyed = manager.with({ idempotencyKey: "one" });
+  const [first, second] = await Promise.all([keyed.createService(pilates), keyed.createService(pilates)]);
+  expect(second).toEqual(first);
+  await expect(keyed.createService({ ...pilates, price: 1 })).rejects.toMatchObject({
+    status: 409,
+    code: "key_reused",
+  });
+  await server.setNow("2027-03-02 09:00");
+  expect((await keyed.createService(pilates)).id).not.toBe(first.id);
+});
+
+test("a refusal stores no key, and a retried registration makes one studio", async () => {
+  const { slug, manager } = await server.openStudio();
+  const keyed = manager.with({ idempotencyKey: "one" });
+  const studio = { name: "Second", field: "sport", timeZone: "Europe/Berlin", slug: "second" };
+  await expect(keyed.registerStudio({ ...studio, slug })).rejects.toMatchObject({ code: "slug_taken" });
+  expect(await keyed.registerStudio(studio)).toEqual(await keyed.registerStudio(studio));
+});
+
+test.each([
+  ["broken JSON", "{", 400, "could not be read"],
+  ["a body past the limit", JSON.stringify({ email: "x".repeat(300_000) }), 413, "256 KB"],
+  ["a NUL", JSON.stringify({ email: "a\0@example.com" }), 400, "control character"],
+])("%s is refused with its cause", async (_, body, status, cause) => {
+  const response = await fetch(`${server.url}/auth/code`, { method: "POST", body });
+  expect([response.status, (await response.json()).message]).toEqual([
+    status,
+    expect.stringContaining(cause),
+  ]);
+});
+
+test("the API describes itself, behind security headers", async () => {
+  const response = await fetch(`${server.url}/openapi.json`);
+  expect(response.headers.get("Content-Security-Policy")).toContain("script-src 'self';");
+  const { get } = (await response.json()).paths["/studios/{studioId}/sessions"];
+  expect(get.parameters).toContainEqual(
+    expect.objectContaining({ name: "from", in: "query", required: true }),
+  );
+});
+
+test("an event reaches its audience and nobody else", async () => {
+  const studio = await server.openStudio();
+  const [anna, ben] = [await studio.addClient("Anna"), await studio.addClient("Ben")];
+  const { id: sessionId } = await studio.addSession();
+  const [manager, annas, bens] = await Promise.all([studio.manager, anna, ben].map(openSocket));
+  const bookingIds = (socket) =>
+    socket.events.filter(({ type }) => type === "booking.changed").map(({ bookingId }) => bookingId);
+
+  const first = await anna.bookSession({ sessionId });
+  await expect.poll(() => bookingIds(annas)).toEqual([first.id]);
+  const second = await ben.bookSession({ sessionId });
+  await expect.poll(() => bookingIds(bens)).toEqual([second.id]);
+  await expect.poll(() => bookingIds(manager)).toEqual([first.id, second.id]);
+});
+
+test("after the listening connection drops, sockets are told to reconnect", async () => {
+  const { closed } = await openSocket(await server.signIn("Anna"));
+  await server.runtime.db.execute(
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen studiolo'`,
+  );
+  expect(await closed).toBe(1012);
+});
+
+test("a logged error keeps its code and frames, and none of the values in its message", async () => {
+  const lines = [];
+  const error = await server.runtime.db
+    .execute(sql`select ${"clara@example.com"}::int`)
+    .catch((thrown) => thrown);
+  createLog({ write: (line) => lines.push(line) }).error({ err: error }, "request failed");
+  expect(lines.join()).toContain("22P02");
+  expect(lines.join()).not.toContain("clara");
+});

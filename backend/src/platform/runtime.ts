@@ -1,0 +1,39 @@
+import type { PushService } from "@studiolo/contract/push";
+import type { Instant } from "@studiolo/contract/time";
+import type pg from "pg";
+import type { Logger } from "pino";
+import type { Db } from "../db/connection";
+import type { Mailer } from "./mail";
+import type { PaymentVerifier } from "./payments";
+import type { Quotas } from "./quotas";
+import type { Settings } from "./settings";
+
+export interface Clock {
+  now(): Instant;
+}
+
+export const systemClock: Clock = { now: () => new Date().toISOString() };
+
+export interface MessengerRoots {
+  telegram: string;
+  vk: string;
+}
+
+/** What an entry point hands to the server. */
+export interface Providers {
+  settings: Settings;
+  log: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  push?: Pick<PushService, "send">;
+  payments?: PaymentVerifier;
+  /** Where the messengers' APIs are, without a trailing slash. */
+  messengerRoots: MessengerRoots;
+  quotas: Quotas;
+  folders: { migrations: string; webApp?: string };
+}
+
+export interface Runtime extends Providers {
+  pool: pg.Pool;
+  db: Db;
+}

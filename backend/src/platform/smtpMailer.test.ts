@@ -1,0 +1,25 @@
+import { expect, onTestFinished, test } from "vitest";
+import { startLocalSmtp } from "../../../dev/localSmtp";
+import { MailRejected } from "./mail";
+import { smtpMailer } from "./smtpMailer";
+
+const mail = { to: "clara@example.com", subject: "Hello\r\nBcc: eve@example.com", text: "Your code" };
+
+async function mailerAnswering(responseCode) {
+  const refusal = responseCode && Object.assign(new Error("No"), { responseCode });
+  const smtp = await startLocalSmtp({ onRcptTo: (_address, _session, done) => done(refusal) });
+  onTestFinished(smtp.stop);
+  return { smtp, mailer: smtpMailer({ smtpUrl: smtp.url, mailFrom: "hello@example.com" }) };
+}
+
+test("mail reaches one person, and a line break in the subject makes no header", async () => {
+  const { smtp, mailer } = await mailerAnswering(undefined);
+  await mailer.send(mail);
+  expect(smtp.received).toMatchObject([{ to: ["clara@example.com"] }]);
+  expect(smtp.received[0].raw).not.toMatch(/^Bcc:/m);
+});
+
+test("a 5xx is final and a 4xx is not", async () => {
+  await expect((await mailerAnswering(550)).mailer.send(mail)).rejects.toBeInstanceOf(MailRejected);
+  await expect((await mailerAnswering(450)).mailer.send(mail)).rejects.not.toBeInstanceOf(MailRejected);
+});

@@ -1,0 +1,42 @@
+import nodemailer from "nodemailer";
+import { MailRejected, type Mailer } from "./mail";
+import type { MailSettings } from "./settings";
+
+const timeoutMs = 15_000;
+const loopbackHost = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/** A 5xx to the login or the sender is the operator's to mend, and the mail should wait for that. */
+function isRejection(error: unknown): boolean {
+  const { responseCode = 0, command = "" } = error as { responseCode?: number; command?: string };
+  return responseCode >= 500 && ["RCPT TO", "DATA"].includes(command);
+}
+
+export function smtpMailer({ smtpUrl, mailFrom }: MailSettings): Mailer {
+  const url = new URL(smtpUrl);
+  const secure = url.protocol === "smtps:" || url.port === "465";
+  const login = { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) };
+  const transport = nodemailer.createTransport({
+    host: url.hostname.replace(/^\[|\]$/g, ""),
+    port: url.port ? Number(url.port) : undefined,
+    auth: login.user ? login : undefined,
+    secure,
+    requireTLS: !loopbackHost.test(url.hostname),
+    ignoreTLS: loopbackHost.test(url.hostname),
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+    dnsTimeout: timeoutMs,
+  });
+  return {
+    async send({ to, ...message }) {
+      try {
+        // An address object, as a string with a comma in it would reach several people.
+        await transport.sendMail({ ...message, from: mailFrom, to: { name: "", address: to } });
+      } catch (error) {
+        throw isRejection(error)
+          ? new MailRejected("The mail server refused the message", { cause: error })
+          : error;
+      }
+    },
+  };
+}

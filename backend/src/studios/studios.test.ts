@@ -1,0 +1,80 @@
+import { countryOfZone } from "@studiolo/contract/studios/regions";
+import { expect, test } from "vitest";
+import { testServer } from "../../../test/support/testServer";
+
+const server = testServer();
+
+test("registration makes the owner a manager, with one starter service that suits the field", async () => {
+  const owner = await server.signIn("Mara Lindqvist");
+  const studio = await owner.registerStudio({
+    name: "Glow",
+    field: "beauty",
+    timeZone: "Asia/Tokyo",
+    slug: "Glow",
+    currency: "jpy",
+  });
+  expect(studio).toMatchObject({
+    slug: "glow",
+    country: "JP",
+    currency: "JPY",
+    cancelHours: 12,
+    websiteUrl: `${server.url}/s/glow`,
+  });
+  expect((await owner.getMe()).memberships).toMatchObject([{ role: "manager", isOwner: true }]);
+  expect((await owner.with({ studioId: studio.id }).listServices()).items).toMatchObject([
+    { kind: "appointment" },
+  ]);
+});
+
+test.each([
+  ["Europe/Berlin", "DE"],
+  ["Europe/London", "GB"],
+  ["America/Toronto", "CA"],
+  ["Europe/Oslo", "NO"],
+  ["Asia/Dubai", "AE"],
+])("%s suggests %s", (zone, country) => expect(countryOfZone(zone)).toBe(country));
+
+test("Лотос suggests lotos, or lotos-2", async () => {
+  const person = await server.signIn("Алёна Королёва");
+  expect(await person.checkSlug({ wanted: "Лотос" })).toEqual({ available: true, suggestion: "lotos" });
+  await server.openStudio({ slug: "lotos" });
+  expect(await person.checkSlug({ wanted: "Лотос" })).toEqual({ available: false, suggestion: "lotos-2" });
+});
+
+test("of two studios that race for a slug, one gets it and the other a field error", async () => {
+  const outcomes = await Promise.allSettled([
+    server.openStudio({ slug: "race" }),
+    server.openStudio({ slug: "race" }),
+  ]);
+  expect(outcomes.filter(({ reason }) => reason)).toMatchObject([
+    { reason: { status: 409, fields: { slug: expect.stringContaining("race-2") } } },
+  ]);
+});
+
+test("a studio is found by its words in any order, or by its website address", async () => {
+  const { id, manager, websiteUrl } = await server.openStudio({ name: "Černá Hora Boxing" });
+  for (const query of ["boxing cerna", websiteUrl]) {
+    expect((await manager.findStudios({ query })).items).toMatchObject([{ id }]);
+  }
+  expect((await manager.findStudios({ query: "%" })).items).toEqual([]);
+});
+
+test("correcting the zone or the currency keeps wall times and price figures", async () => {
+  const { manager, addSession } = await server.openStudio();
+  await addSession();
+  await manager.updateStudio({ timeZone: "Asia/Tokyo", currency: "JPY" });
+  const { items } = await manager.listSessions({ from: "2027-03-03", to: "2027-03-03" });
+  expect(items).toMatchObject([{ start: "2027-03-03T10:00:00.000Z" }]);
+  expect((await manager.listServices()).items.at(-1).price).toBe(8);
+});
+
+test("a used service is archived and an unused one deleted", async () => {
+  const { manager, service, addSession } = await server.openStudio();
+  const [starter] = (await manager.listServices()).items;
+  await addSession();
+  await manager.removeService({ serviceId: service.id });
+  await manager.removeService({ serviceId: starter.id });
+  expect((await manager.listServices()).items).toMatchObject([{ id: service.id, archived: true }]);
+  expect((await manager.with({ as: "client" }).listServices()).items).toEqual([]);
+  await expect(addSession({ time: "10:00" })).rejects.toMatchObject({ code: "service_archived" });
+});

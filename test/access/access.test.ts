@@ -1,0 +1,53 @@
+import { expect, test } from "vitest";
+import { testServer } from "../support/testServer";
+import { buildScene } from "./scene";
+import { routes } from "@studiolo/contract/routeTable";
+
+const server = testServer();
+const rows = Object.assign(
+  {},
+  ...Object.values(import.meta.glob("./rows/*.ts", { eager: true, import: "rows" })),
+);
+const holdsAnId = (request) => /"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"/.test(JSON.stringify(request));
+
+test("every route has a row, and every row a route", () => {
+  expect(Object.keys(rows).sort()).toEqual(Object.keys(routes).sort());
+});
+
+test.each(Object.keys(rows))("%s", async (name) => {
+  const { answers, request: makeRequest = () => ({}) } = rows[name];
+  const setUp = async () => {
+    const scene = await buildScene(server);
+    return { ...scene, request: await makeRequest(scene) };
+  };
+  let stage = await setUp();
+
+  if (Array.isArray(routes[name].access)) {
+    const { otherStudio, callers, request } = stage;
+    const botElsewhere = await callers.bot.with({ studioId: otherStudio.id }).send(name, request);
+    expect(botElsewhere.status, "a bot sign-in in another studio").toBe(403);
+    if (holdsAnId(request)) {
+      expect(
+        (await otherStudio.manager.send(name, request)).status,
+        "this studio's ids under another studio",
+      ).toBe(404);
+    }
+  }
+
+  const actual = {};
+  // Refusals change nothing, so they go first and share one scene.
+  for (const caller of Object.keys(stage.callers).sort((one, other) => answers[other] - answers[one])) {
+    stage ??= await setUp();
+    const response = await stage.callers[caller].send(name, stage.request);
+    actual[caller] = response.status;
+    const body = await response.text();
+    if (response.ok && !routes[name].download) {
+      // Parsing drops what is not declared, so this also finds a field that leaks.
+      expect(JSON.parse(body), `the answer to the ${caller}`).toEqual(
+        routes[name].output.parse(JSON.parse(body)),
+      );
+    }
+    if (response.ok && routes[name].method !== "GET") stage = null;
+  }
+  expect(actual).toEqual(answers);
+});
