@@ -1,0 +1,47 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useLayout } from "../src/components/useLayout";
+import { useAppServices } from "../src/device/services";
+import { navigationRef } from "../src/navigation/goTo";
+import { NoticeListener } from "../src/notices/NoticeListener";
+import { navigationTheme } from "../src/theme";
+import { linking } from "./linking";
+import { Navigators } from "./Navigators";
+import { SideMenu } from "./SideMenu";
+
+// One element for good, so that a change of the current screen redraws the side menu alone.
+const navigators = <Navigators />;
+
+export function Shell(): ReactNode {
+  const { serverUrl } = useAppServices();
+  const { hasSidebar } = useLayout();
+  const [currentScreen, setCurrentScreen] = useState<string>();
+  const links = useMemo(() => linking(serverUrl), [serverUrl]);
+  const followRoute = (): void => setCurrentScreen(navigationRef.getCurrentRoute()?.name);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={links}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · Studiolo` : "Studiolo"),
+      }}
+      onReady={followRoute}
+      onStateChange={followRoute}
+    >
+      <SafeAreaView edges={["top", "left", "right"]} style={styles.shell}>
+        {hasSidebar && <SideMenu currentScreen={currentScreen} />}
+        <View style={styles.content}>{navigators}</View>
+      </SafeAreaView>
+      {currentScreen !== undefined && <NoticeListener />}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: "row" },
+  content: { flex: 1, minWidth: 0 },
+});

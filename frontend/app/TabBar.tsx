@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../src/components/Icon";
+import { Tappable } from "../src/components/Tappable";
+import { Text } from "../src/components/Text";
+import { useLayout } from "../src/components/useLayout";
+import { goTo } from "../src/navigation/goTo";
+import { tabNames } from "../src/navigation/screenEntry";
+import { palette, space } from "../src/theme";
+import { useMenu, type MenuItem } from "./menu";
+import { WaitingBadge } from "./WaitingBadge";
+
+const menuTab: MenuItem = { screen: "Menu", label: "Menu", icon: "menu" };
+
+export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+  const tabs = useMenu().flatMap(({ items }) => items.filter(({ screen }) => tabNames.includes(screen)));
+  if (useLayout().hasSidebar) return null;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {[...tabs, menuTab].map((item) => {
+        const isChosen = state.routes[state.index]?.name === item.screen;
+        const ink = isChosen ? "action" : "faint";
+        return (
+          <Tappable
+            key={item.screen}
+            spoken={item.label}
+            isChosen={isChosen}
+            onPress={() => goTo(item.screen)}
+            style={styles.tab}
+          >
+            <Icon name={item.icon} size={22} ink={ink} />
+            <Text kind="tiny" ink={ink} maxFontSizeMultiplier={1.3}>
+              {item.label}
+            </Text>
+            <View style={styles.badge}>
+              <WaitingBadge item={item} />
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.white },
+  tab: { flex: 1, height: 69, alignItems: "center", justifyContent: "center", gap: space.hair },
+  badge: { position: "absolute", top: space.tight, left: "54%" },
+});

@@ -1,0 +1,50 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import type { OutputOf, Route } from "@studiolo/contract/route";
+import type { List } from "@studiolo/contract/values";
+import { useMemo } from "react";
+import { useMembership } from "../store/hooks";
+import type { Reading, ReadOptions } from "./defineRead";
+import { toFailure } from "./failure";
+import { serverApi } from "./serverApi";
+import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
+
+export interface PagedReading<Item> extends Reading<Item[]> {
+  hasMore: boolean;
+  loadMore(): Promise<unknown>;
+}
+
+type ItemOf<R extends Route> = OutputOf<R> extends List<infer Item> ? Item : never;
+
+/** The hook that reads a paged list: `data` holds the items of every page loaded so far. */
+export function definePages<R extends Route>(
+  route: R,
+): (request: AppRequest<R> | null, options?: ReadOptions) => PagedReading<ItemOf<R>> {
+  const name = endpointName(route, "pages") as "pages";
+  const { useInfiniteQuery } = serverApi.injectEndpoints({
+    overrideExisting: true,
+    endpoints: (build) => ({
+      [name]: build.infiniteQuery<List<unknown>, object, string>({
+        infiniteQueryOptions: { initialPageParam: "", getNextPageParam: (page) => page.next },
+        query: ({ queryArg, pageParam }) => ({
+          route,
+          request: { ...queryArg, after: pageParam || undefined },
+        }),
+        providesTags: route.topics,
+      }),
+    }),
+  }).endpoints[name];
+
+  return function usePages(request, { keepPrevious } = {}) {
+    const membership = useMembership();
+    const result = useInfiniteQuery(request ? inActiveStudio(route, request, membership) : skipToken);
+    const loaded = keepPrevious && result.isFetching ? result.data : result.currentData;
+    return {
+      data: useMemo(() => loaded?.pages.flatMap((page) => page.items as ItemOf<R>[]), [loaded]),
+      failure: result.isError ? toFailure(result.error) : undefined,
+      isFetching: result.isFetching,
+      refetch: async () => request && result.refetch(),
+      hasMore: result.hasNextPage,
+      loadMore: async () => result.hasNextPage && !result.isFetching && result.fetchNextPage(),
+    };
+  };
+}

@@ -1,0 +1,53 @@
+import type { OutputOf, Route } from "@studiolo/contract/route";
+import { useCallback, useState } from "react";
+import { newId } from "../device/newId";
+import { useAppDispatch, useMembership } from "../store/hooks";
+import { toFailure } from "./failure";
+import { serverApi, type ServerCall, type UploadFile } from "./serverApi";
+import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
+
+/** Resolves to the route's answer, or rejects with a `Failure`. Buttons and forms show those by themselves. */
+export type Write<R extends Route> = (
+  request: AppRequest<R> & (R extends { upload: object } ? { file: UploadFile } : unknown),
+  options?: Pick<ServerCall, "onProgress" | "idempotencyKey">,
+) => Promise<OutputOf<R>>;
+
+/** The hook that calls a writing route, and then refetches what depends on its topics. */
+export function defineWrite<R extends Route>(route: R): () => Write<R> {
+  const name = endpointName(route, "write") as "write";
+  const { initiate } = serverApi.injectEndpoints({
+    overrideExisting: true,
+    endpoints: (build) => ({
+      // A refusal refetches too: it often means that the screen was out of date.
+      [name]: build.mutation<unknown, Omit<ServerCall, "route">>({
+        query: (call) => ({ ...call, route }),
+        invalidatesTags: route.topics,
+      }),
+    }),
+  }).endpoints[name];
+
+  return function useWrite() {
+    const dispatch = useAppDispatch();
+    const membership = useMembership();
+    // A request whose outcome is unknown keeps its key, so that retrying it never acts twice.
+    const [openKeys] = useState(() => new Map<string, string>());
+
+    return useCallback<Write<R>>(
+      async (given, options) => {
+        const request = inActiveStudio(route, given, membership);
+        const fingerprint = JSON.stringify(request);
+        const idempotencyKey = openKeys.get(fingerprint) ?? newId();
+        openKeys.set(fingerprint, idempotencyKey);
+
+        const { data, error } = await dispatch(
+          initiate({ request, idempotencyKey, ...options }, { track: false }),
+        );
+        const failure = error && toFailure(error);
+        if (!failure || failure.kind === "refused") openKeys.delete(fingerprint);
+        if (failure) throw failure;
+        return data as OutputOf<R>;
+      },
+      [dispatch, membership, openKeys],
+    );
+  };
+}

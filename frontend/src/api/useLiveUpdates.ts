@@ -1,0 +1,42 @@
+import { topics, topicsOf, type Topic } from "@studiolo/contract/events";
+import { useEffect } from "react";
+import { useAppServices } from "../device/services";
+import { forgetSignIn } from "../store/account";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { serverApi } from "./serverApi";
+
+// One write sends several events; gathering them makes one refetch.
+const gatherMs = 25;
+
+/** Keeps what is on the screen current while the account is signed in. */
+export function useLiveUpdates(): void {
+  const dispatch = useAppDispatch();
+  const token = useAppSelector((state) => state.account.token);
+  const { realtime } = useAppServices();
+
+  useEffect(() => {
+    if (!token) return;
+    const stale = new Set<Topic>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function flush(): void {
+      dispatch(serverApi.util.invalidateTags([...stale]));
+      stale.clear();
+    }
+
+    function refetch(changed: readonly Topic[]): void {
+      if (stale.size === 0) timer = setTimeout(flush, gatherMs);
+      changed.forEach((topic) => stale.add(topic));
+    }
+
+    const disconnect = realtime.connect(token, {
+      onEvent: (event) => refetch(topicsOf(event)),
+      onReady: () => refetch(topics),
+      onSignedOut: () => void dispatch(forgetSignIn()),
+    });
+    return () => {
+      clearTimeout(timer);
+      disconnect();
+    };
+  }, [token, realtime, dispatch]);
+}

@@ -1,0 +1,9 @@
+import type { ScreenEntry } from "../navigation/screenEntry";
+
+declare module "../navigation/screenEntry" {
+  interface ScreenParams {
+    SessionDetail: { sessionId: string };
+  }
+}
+
+export const attendanceScreens: ScreenEntry[] = [];

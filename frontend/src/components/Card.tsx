@@ -1,0 +1,56 @@
+import { Card as GluestackCard } from "@gluestack-ui/themed";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { corner, palette, space } from "../theme";
+import { Row } from "./layout";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+interface CardProps {
+  title?: string;
+  link?: { label: string; spoken?: string; onPress(): unknown };
+  /** The dark feature card. Its content uses the `white` and `onNavy` inks. */
+  dark?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Card({ title, link, dark, children, testID }: CardProps): ReactNode {
+  return (
+    <GluestackCard variant="outline" style={[styles.card, dark && styles.dark]} testID={testID}>
+      {title !== undefined && (
+        <Row spread>
+          <Text kind="caps" level={2} ink={dark ? "onNavyFaint" : "navy"}>
+            {title}
+          </Text>
+          {link && (
+            <Tappable spoken={link.spoken ?? link.label} onPress={link.onPress} style={styles.link}>
+              <Text kind="label" ink={dark ? "white" : "action"}>
+                {link.label}
+              </Text>
+            </Tappable>
+          )}
+        </Row>
+      )}
+      {children}
+    </GluestackCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.snug,
+    padding: space.base,
+    borderRadius: corner.card,
+    borderColor: palette.line,
+    backgroundColor: palette.white,
+  },
+  dark: {
+    padding: space.loose,
+    borderRadius: corner.feature,
+    borderColor: palette.navyDeep,
+    backgroundColor: palette.navyDeep,
+  },
+  // The link keeps its full target without making the title line taller.
+  link: { marginVertical: -14, alignItems: "flex-end", justifyContent: "center" },
+});

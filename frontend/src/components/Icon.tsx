@@ -1,0 +1,16 @@
+import Feather from "@expo/vector-icons/Feather";
+import type { ReactNode } from "react";
+import { inks, type Ink } from "./Text";
+
+export type IconName = keyof typeof Feather.glyphMap;
+export const iconFont = Feather.font;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}
+
+export function Icon({ name, size = 18, ink = "second" }: IconProps): ReactNode {
+  return <Feather name={name} size={size} color={inks[ink]} aria-hidden />;
+}

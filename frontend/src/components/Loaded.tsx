@@ -1,0 +1,74 @@
+import { Spinner } from "@gluestack-ui/themed";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Reading } from "../api/defineRead";
+import { palette } from "../theme";
+import { Banner } from "./Banner";
+import { Blank } from "./Blank";
+
+export function Waiting(): ReactNode {
+  return (
+    <Spinner
+      size="large"
+      color={palette.action}
+      aria-label="Loading"
+      focusable={false}
+      style={styles.spinner}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  reading: Reading<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Shows a reading's data, or that it is loading, offline or failed. A failure never looks like an empty answer. */
+export function Loaded<Data>({
+  reading: { data, failure, refetch },
+  children,
+}: LoadedProps<Data>): ReactNode {
+  const retry = { label: "Retry", onPress: refetch };
+  if (data !== undefined && failure?.kind !== "refused") {
+    return (
+      <>
+        {failure?.kind === "broken" && (
+          <Banner tone="caution" text="This may be out of date: refreshing it failed." action={retry} />
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (!failure) return <Waiting />;
+  const isOffline = failure.kind === "offline";
+  return (
+    <Blank
+      icon={isOffline ? "wifi-off" : "alert-circle"}
+      title={isOffline ? "Not loaded" : "This did not load"}
+      text={failure.message}
+      actions={[{ ...retry, kind: "secondary", icon: "refresh-cw" }]}
+    />
+  );
+}
+
+type DataOf<Readings> = {
+  [Name in keyof Readings]: Readings[Name] extends Reading<infer Data> ? Data : never;
+};
+
+/** Several readings as one, which has data once they all do. */
+export function allOf<Readings extends Record<string, Reading<unknown>>>(
+  readings: Readings,
+): Reading<DataOf<Readings>> {
+  const all = Object.values(readings);
+  const named = Object.entries(readings).map(([name, reading]) => [name, reading.data]);
+  return {
+    data: all.every((reading) => reading.data !== undefined) ? Object.fromEntries(named) : undefined,
+    failure: all.find((reading) => reading.failure)?.failure,
+    isFetching: all.some((reading) => reading.isFetching),
+    refetch: () => Promise.all(all.map((reading) => reading.refetch())),
+  };
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: 48 },
+});

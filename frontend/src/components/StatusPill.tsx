@@ -1,0 +1,25 @@
+import { Badge } from "@gluestack-ui/themed";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { corner, font, space, tones, type Tone } from "../theme";
+import { Text } from "./Text";
+
+export function StatusPill({ label, tone = "neutral" }: { label: string; tone?: Tone }): ReactNode {
+  return (
+    <Badge style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+      <Text kind="tiny" ink={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Badge>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: space.tight,
+    paddingVertical: space.hair,
+    borderRadius: corner.full,
+  },
+  label: { fontFamily: font.bold, fontSize: 12 },
+});

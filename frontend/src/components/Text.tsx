@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { font, palette } from "../theme";
+
+export const inks = {
+  text: palette.text,
+  second: palette.textSecond,
+  neutral: palette.textSecond,
+  faint: palette.textFaint,
+  navy: palette.navy,
+  action: palette.action,
+  good: palette.good,
+  caution: palette.caution,
+  danger: palette.danger,
+  white: palette.white,
+  cyan: palette.cyan,
+  onNavy: palette.onNavy,
+  onNavyFaint: palette.onNavyFaint,
+};
+export type Ink = keyof typeof inks;
+
+interface TextProps extends NativeTextProps {
+  kind?: keyof typeof kinds;
+  ink?: Ink;
+  align?: "center" | "right";
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ kind = "body", ink, align, level, style, ...rest }: TextProps): ReactNode {
+  const heading = level && { role: "heading" as const, "aria-level": level };
+  return (
+    <NativeText
+      {...heading}
+      {...rest}
+      style={[kinds[kind], ink && { color: inks[ink] }, align && { textAlign: align }, style]}
+    />
+  );
+}
+
+const base = { flexShrink: 1, color: palette.text };
+
+const kinds = StyleSheet.create({
+  hero: { ...base, fontFamily: font.heavy, fontSize: 56, lineHeight: 62, letterSpacing: -2 },
+  display: {
+    ...base,
+    fontFamily: font.heavy,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.5,
+    color: palette.navy,
+  },
+  title: {
+    ...base,
+    fontFamily: font.heavy,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+    color: palette.navy,
+  },
+  heading: { ...base, fontFamily: font.heavy, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
+  strong: { ...base, fontFamily: font.bold, fontSize: 15, lineHeight: 21 },
+  body: { ...base, fontFamily: font.regular, fontSize: 15, lineHeight: 22 },
+  label: { ...base, fontFamily: font.semibold, fontSize: 13, lineHeight: 18, color: palette.textSecond },
+  detail: { ...base, fontFamily: font.regular, fontSize: 13, lineHeight: 18, color: palette.textSecond },
+  tiny: { ...base, fontFamily: font.semibold, fontSize: 11, lineHeight: 14, color: palette.textSecond },
+  caps: {
+    ...base,
+    fontFamily: font.heavy,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 1.1,
+    textTransform: "uppercase",
+    color: palette.textFaint,
+  },
+});

@@ -1,0 +1,80 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { z } from "zod";
+import { isFailure, type Failure } from "../../api/failure";
+
+export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit(): Promise<void>;
+  /** The last failure that no field could show. */
+  failure: Failure | undefined;
+  /** There is input that leaving would lose. */
+  isEdited: boolean;
+  /** The fields on the screen, which sign themselves in here. */
+  shownFields: Set<string>;
+  /** Whether the form is being saved or was just saved, so that leaving it needs no question. */
+  mayLeave(): boolean;
+}
+
+interface EntryFormOptions<Values extends FieldValues, Output> {
+  /** Usually the route's own input schema, so that each rule is declared once. */
+  schema: z.ZodType<Output, Values>;
+  defaults: NoInfer<DefaultValues<Values>>;
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+/** A form that keeps its values when saving fails, and shows the server's refusal at the field it names. */
+export function useEntryForm<Values extends FieldValues, Output>({
+  schema,
+  defaults,
+  onSubmit,
+}: EntryFormOptions<Values, Output>): EntryForm<Values> {
+  const resolver = zodResolver(schema) as unknown as Resolver<Values>;
+  const form = useForm<Values>({ resolver, defaultValues: defaults });
+  const [failure, setFailure] = useState<Failure>();
+  const [shownFields] = useState(() => new Set<string>());
+  const isSaving = useRef(false);
+
+  function showFailure(failed: Failure): void {
+    const atFields = Object.entries(failed.fields ?? {}).filter(([name]) => shownFields.has(name));
+    for (const [name, message] of atFields)
+      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    if (atFields.length === 0) setFailure(failed);
+  }
+
+  async function save(values: Values): Promise<void> {
+    await onSubmit(values as unknown as Output);
+    form.reset(form.getValues());
+  }
+
+  function reportHiddenProblem(): void {
+    const issues = schema.safeParse(form.getValues()).error?.issues ?? [];
+    if (issues[0] && !issues.some(({ path }) => shownFields.has(path.join(".")))) {
+      setFailure({ kind: "refused", message: issues[0].message });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setFailure(undefined);
+    try {
+      await form.handleSubmit(save, reportHiddenProblem)();
+    } catch (error) {
+      if (!isFailure(error)) throw error;
+      showFailure(error);
+    } finally {
+      isSaving.current = false;
+    }
+  }
+
+  const isEdited = form.formState.isDirty;
+  return { ...form, submit, failure, isEdited, shownFields, mayLeave: () => isSaving.current };
+}

@@ -1,0 +1,59 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { space } from "../theme";
+import { useLayout } from "./useLayout";
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space | "none";
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: NonNullable<StackProps["gap"]>): { gap: number } => ({
+  gap: gap === "none" ? 0 : space[gap],
+});
+
+export function Column({ gap = "snug", grow, style, ...rest }: StackProps): ReactNode {
+  return <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />;
+}
+
+export function Row({
+  gap = "tight",
+  grow,
+  wrap,
+  spread,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean; spread?: boolean }): ReactNode {
+  return (
+    <View
+      {...rest}
+      style={[
+        styles.row,
+        gapOf(gap),
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+    />
+  );
+}
+
+/** Equal columns on wide screens, stacked on phones unless `always` is set. */
+export function SideBySide({ children, always }: { children: ReactNode; always?: boolean }): ReactNode {
+  const isSplit = !useLayout().isPhone || always;
+  return (
+    <View style={[gapOf(always ? "snug" : "base"), isSplit && styles.split]}>
+      {Children.map(children, (child) => child && <View style={isSplit && styles.grow}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  split: { flexDirection: "row", alignItems: "flex-start" },
+  grow: { flex: 1, minWidth: 0 },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+});

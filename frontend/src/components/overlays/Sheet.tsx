@@ -1,0 +1,133 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { corner, palette, space } from "../../theme";
+import { InBottomSheet } from "../forms/TextBox";
+import { IconButton } from "../IconButton";
+import { Column, Row } from "../layout";
+import { Text } from "../Text";
+import { useLayout } from "../useLayout";
+import { OverlayHost } from "./OverlayHost";
+import { askToDiscard } from "./overlayState";
+
+interface SheetProps {
+  title: string;
+  lead?: string;
+  onClose(): void;
+  /** With unsaved input, closing asks first. */
+  isEdited?: boolean;
+  children: ReactNode;
+}
+
+function Handle(): ReactNode {
+  return <View style={styles.handle} />;
+}
+
+function RisingPanel({ onClose, isEdited, children }: Omit<SheetProps, "title">): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      enablePanDownToClose={!isEdited}
+      enableContentPanningGesture={false}
+      overDragResistanceFactor={0}
+      onClose={onClose}
+      topInset={top}
+      maxDynamicContentSize={height - top - space.loose}
+      keyboardBlurBehavior="restore"
+      handleComponent={Handle}
+      backgroundComponent={null}
+      style={styles.rising}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
+        <InBottomSheet value>{children}</InBottomSheet>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function CentredPanel({ children }: Pick<SheetProps, "children">): ReactNode {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.centred}>
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet on phones and a dialog on wide screens. It is open for as long as it is rendered. */
+export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps): ReactNode {
+  const Panel = useLayout().isPhone ? RisingPanel : CentredPanel;
+
+  async function close(): Promise<void> {
+    if (!isEdited || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={close}>
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        <Panel onClose={onClose} isEdited={isEdited}>
+          <Column gap="base" style={styles.content} testID="sheet">
+            <Row>
+              <Column grow gap="none">
+                <Text kind="title" level={2}>
+                  {title}
+                </Text>
+                {lead !== undefined && <Text kind="detail">{lead}</Text>}
+              </Column>
+              <IconButton icon="x" spoken="Close" bare onPress={close} />
+            </Row>
+            {children}
+          </Column>
+        </Panel>
+        <OverlayHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  rising: {
+    borderTopLeftRadius: corner.feature,
+    borderTopRightRadius: corner.feature,
+    backgroundColor: palette.white,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: corner.full,
+    backgroundColor: palette.navyTint,
+  },
+  centre: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  centred: {
+    flexGrow: 0,
+    width: 520,
+    maxHeight: "90%",
+    padding: space.tight,
+    paddingTop: space.loose,
+    borderRadius: corner.feature,
+    backgroundColor: palette.white,
+  },
+  content: { paddingHorizontal: space.base, paddingBottom: space.base },
+});

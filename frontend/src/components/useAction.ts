@@ -1,0 +1,28 @@
+import { useRef, useState } from "react";
+import { isFailure, toFailure } from "../api/failure";
+import { showToast } from "./overlays/overlayState";
+
+/** Runs a press handler once at a time, so that a double tap acts once. A failed request becomes a toast. */
+export function useAction(action: (() => unknown) | undefined): { run(): Promise<void>; isBusy: boolean } {
+  const [isBusy, setIsBusy] = useState(false);
+  const isRunning = useRef(false);
+
+  async function run(): Promise<void> {
+    if (isRunning.current) return;
+    const outcome = action?.();
+    if (!(outcome instanceof Promise)) return;
+    isRunning.current = true;
+    setIsBusy(true);
+    try {
+      await outcome;
+    } catch (error) {
+      showToast(toFailure(error).message, { tone: "danger" });
+      if (!isFailure(error)) throw error;
+    } finally {
+      isRunning.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return { run, isBusy };
+}

@@ -1,0 +1,9 @@
+import type { ScreenEntry } from "../navigation/screenEntry";
+
+declare module "../navigation/screenEntry" {
+  interface ScreenParams {
+    Photos: undefined;
+  }
+}
+
+export const photosScreens: ScreenEntry[] = [];
