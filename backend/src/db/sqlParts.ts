@@ -16,3 +16,9 @@ export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error("A statement that must return a row returned none");
   return row;
 }
+
+/** A select list for `preparedSql`, which hands over long lists several times faster than the query builder. */
+export function selectList(columns: Record<string, SQLWrapper>): SQL {
+  const named = Object.entries(columns).map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
+  return sql.join(named, sql`, `);
+}

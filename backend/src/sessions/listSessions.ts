@@ -1,8 +1,9 @@
 import type { Session } from "@studiolo/contract/schedule/routes";
 import type { DayRange } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
-import { and, between, eq, sql } from "drizzle-orm";
-import { arg, prepared } from "../db/prepared";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { sessions } from "../db/tables/schedule";
 import type { Actor } from "../platform/actor";
@@ -14,20 +15,14 @@ export interface SessionFilter extends DayRange {
   serviceId?: string;
 }
 
-const sessionsInRange = prepared((db) =>
-  db
-    .select(sessionColumns)
-    .from(sessions)
-    .where(
-      and(
-        isSessionInScope,
-        between(sessions.date, arg("from"), arg("to")),
-        sql`(${arg("trainerId")}::uuid is null or ${eq(sessions.trainerId, arg("trainerId"))})`,
-        sql`(${arg("serviceId")}::uuid is null or ${eq(sessions.serviceId, arg("serviceId"))})`,
-      ),
-    )
-    .orderBy(sessions.date, sessions.start),
-);
+const sessionsInRange = preparedSql<Session>(sql`
+  select ${selectList(sessionColumns)}
+  from ${sessions}
+  where ${isSessionInScope}
+    and ${sessions.date} between ${arg("from")} and ${arg("to")}
+    and (${arg("trainerId")}::uuid is null or ${sessions.trainerId} = ${arg("trainerId")})
+    and (${arg("serviceId")}::uuid is null or ${sessions.serviceId} = ${arg("serviceId")})
+  order by ${sessions.date}, ${sessions.start}`);
 
 export async function listSessions(
   context: StudioContext,
@@ -35,5 +30,5 @@ export async function listSessions(
   filter: SessionFilter,
 ): Promise<List<Session>> {
   const values = { trainerId: null, serviceId: null, ...filter, ...sessionScope(context, actor) };
-  return { items: await sessionsInRange(context.db).execute(values) };
+  return { items: await sessionsInRange(context.db, values) };
 }
