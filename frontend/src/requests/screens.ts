@@ -3,6 +3,7 @@ import type { ScreenEntry } from "../navigation/screenEntry";
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
     Requests: undefined;
+    RequestTimeOff: undefined;
   }
 }
 
