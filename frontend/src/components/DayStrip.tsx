@@ -1,0 +1,91 @@
+import { addDays, calendarDay, daysBetween, eachDay, type Day } from "@studiolo/contract/time";
+import { longDayText, rangeText } from "@studiolo/contract/wording";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { corner, palette, space } from "../theme";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./layout";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+/** The seven days that a strip beginning at `first` shows while `day` is chosen. */
+export function stripWeek(first: Day, day: Day): { from: Day; to: Day } {
+  const from = addDays(first, Math.floor(daysBetween(first, day) / 7) * 7);
+  return { from, to: addDays(from, 6) };
+}
+
+interface DayStripProps {
+  /** The earliest day, usually today. */
+  first: Day;
+  value: Day;
+  onChange(day: Day): void;
+  /** Puts a dot under the days that have something to offer. */
+  isMarked?(day: Day): boolean;
+}
+
+export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): ReactNode {
+  const week = stripWeek(first, value);
+  return (
+    <Column gap="tight">
+      <Row spread>
+        <IconButton
+          icon="chevron-left"
+          spoken="Earlier days"
+          disabled={week.from <= first}
+          onPress={() => onChange(addDays(week.from, -7))}
+        />
+        <Text kind="strong">{rangeText(week)}</Text>
+        <IconButton
+          icon="chevron-right"
+          spoken="Later days"
+          onPress={() => onChange(addDays(week.from, 7))}
+        />
+      </Row>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label="Day"
+        contentContainerStyle={styles.days}
+      >
+        {eachDay(week).map((day) => {
+          const isChosen = day === value;
+          return (
+            <Tappable
+              key={day}
+              role="radio"
+              spoken={longDayText(day)}
+              isChosen={isChosen}
+              onPress={() => onChange(day)}
+              style={[styles.day, isChosen && styles.chosen]}
+            >
+              <Text kind="tiny" ink={isChosen ? "onNavy" : "faint"}>
+                {calendarDay(day).format("ddd")}
+              </Text>
+              <Text kind="heading" ink={isChosen ? "white" : "text"}>
+                {calendarDay(day).date()}
+              </Text>
+              <View style={[styles.dot, isMarked?.(day) && styles.marked]} />
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexGrow: 1, gap: 2 },
+  day: {
+    flex: 1,
+    alignItems: "center",
+    paddingVertical: space.tight,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.white,
+  },
+  chosen: { borderColor: palette.navy, backgroundColor: palette.navy },
+  dot: { width: 6, height: 6, borderRadius: corner.full },
+  marked: { backgroundColor: palette.cyan },
+});
