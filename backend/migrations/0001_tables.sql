@@ -19,6 +19,8 @@ CREATE TABLE "bookings" (
 	"price" integer NOT NULL,
 	"pass_id" uuid,
 	"cannot_come_at" timestamp with time zone,
+	"cancelled_at" timestamp with time zone,
+	"visit_kept" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "bookings_in_studio" UNIQUE("id","studio_id"),
 	CONSTRAINT "bookings_price" CHECK (price >= 0)
 );
@@ -332,6 +334,7 @@ CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id");--> 
 CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE pass_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_studio" ON "bookings" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "bookings_cannot_come" ON "bookings" USING btree ("studio_id") WHERE cannot_come_at is not null and status in ('pending', 'confirmed');--> statement-breakpoint
 CREATE INDEX "waitlist_by_client" ON "waitlist_entries" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "change_log_by_studio" ON "change_log" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "change_log_by_client" ON "change_log" USING btree ("client_id","seq");--> statement-breakpoint

@@ -1,6 +1,16 @@
 import { bookingStatuses } from "@studiolo/contract/bookings/routes";
 import { sql } from "drizzle-orm";
-import { check, index, integer, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { passes } from "./passes";
@@ -27,6 +37,9 @@ export const bookings = pgTable(
     passId: uuid(),
     /** When the client said, after the deadline, that they cannot come. */
     cannotComeAt: instant(),
+    cancelledAt: instant(),
+    /** Cancelled late, with the studio keeping the pass's visit or the payment. */
+    visitKept: boolean().notNull().default(false),
   },
   (table) => [
     unique("bookings_in_studio").on(table.id, table.studioId),
@@ -42,12 +55,20 @@ export const bookings = pgTable(
       .on(table.passId)
       .where(sql`pass_id is not null`),
     index("bookings_by_studio").on(table.studioId, table.seq),
+    index("bookings_cannot_come")
+      .on(table.studioId)
+      .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
     check("bookings_price", sql`price >= 0`),
   ],
 );
 
 /** Written as a literal, so that prepared statements can use the partial index. */
 export const isActiveBooking = sql`${bookings.status} <> 'cancelled'`;
+
+export const isUnmarkedBooking = sql`${bookings.status} in ('pending', 'confirmed')`;
+
+/** The client cannot come, and staff have not decided yet. */
+export const isFlaggedBooking = sql<boolean>`(${bookings.cannotComeAt} is not null and ${isUnmarkedBooking})`;
 
 /** Open entries only, in the order of `seq`. Closing an entry deletes it. */
 export const waitlistEntries = pgTable(
