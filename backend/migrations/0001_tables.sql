@@ -17,12 +17,15 @@ CREATE TABLE "bookings" (
 	"created_at" timestamp with time zone NOT NULL,
 	"status" text NOT NULL,
 	"price" integer NOT NULL,
+	"paid" integer DEFAULT 0 NOT NULL,
+	"waived" integer DEFAULT 0 NOT NULL,
 	"pass_id" uuid,
 	"cannot_come_at" timestamp with time zone,
 	"cancelled_at" timestamp with time zone,
 	"visit_kept" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "bookings_in_studio" UNIQUE("id","studio_id"),
-	CONSTRAINT "bookings_price" CHECK (price >= 0)
+	CONSTRAINT "bookings_price" CHECK (price >= 0),
+	CONSTRAINT "bookings_paid" CHECK (paid >= 0 and waived >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "waitlist_entries" (
@@ -335,6 +338,8 @@ CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> st
 CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE pass_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_studio" ON "bookings" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "bookings_cannot_come" ON "bookings" USING btree ("studio_id") WHERE cannot_come_at is not null and status in ('pending', 'confirmed');--> statement-breakpoint
+CREATE INDEX "bookings_owed" ON "bookings" USING btree ("studio_id","client_id","price","paid","waived") WHERE status = 'attended' and pass_id is null and paid + waived < price;--> statement-breakpoint
+CREATE INDEX "bookings_to_refund" ON "bookings" USING btree ("studio_id","client_id") WHERE paid > case when (status = 'cancelled' and not visit_kept) or pass_id is not null then 0 else price end;--> statement-breakpoint
 CREATE INDEX "waitlist_by_client" ON "waitlist_entries" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "change_log_by_studio" ON "change_log" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "change_log_by_client" ON "change_log" USING btree ("client_id","seq");--> statement-breakpoint

@@ -33,6 +33,10 @@ export const bookings = pgTable(
     status: text({ enum: bookingStatuses }).notNull(),
     /** Copied from the service at booking. */
     price: integer().notNull(),
+    /** Its payments, less refunds. */
+    paid: integer().notNull().default(0),
+    /** Refunded, and no longer owed. */
+    waived: integer().notNull().default(0),
     /** The pass that this booking has used a visit of. */
     passId: uuid(),
     /** When the client said, after the deadline, that they cannot come. */
@@ -58,7 +62,16 @@ export const bookings = pgTable(
     index("bookings_cannot_come")
       .on(table.studioId)
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
+    index("bookings_owed")
+      .on(table.studioId, table.clientId, table.price, table.paid, table.waived)
+      .where(sql`status = 'attended' and pass_id is null and paid + waived < price`),
+    index("bookings_to_refund")
+      .on(table.studioId, table.clientId)
+      .where(
+        sql`paid > case when (status = 'cancelled' and not visit_kept) or pass_id is not null then 0 else price end`,
+      ),
     check("bookings_price", sql`price >= 0`),
+    check("bookings_paid", sql`paid >= 0 and waived >= 0`),
   ],
 );
 
