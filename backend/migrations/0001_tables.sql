@@ -69,6 +69,37 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_in_studio" UNIQUE("id","studio_id")
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "conversations_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"user_id" uuid,
+	"client_id" uuid,
+	"name" text,
+	"email" text,
+	"phone" text,
+	"unread_by_studio" integer DEFAULT 0 NOT NULL,
+	"unread_by_client" integer DEFAULT 0 NOT NULL,
+	"last_at" timestamp with time zone NOT NULL,
+	"last_sender" text DEFAULT 'client' NOT NULL,
+	"last_words" text DEFAULT '' NOT NULL,
+	CONSTRAINT "conversations_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "conversations_one_chat" UNIQUE("user_id","studio_id"),
+	CONSTRAINT "conversations_chat_has_account" CHECK ((source = 'chat') = (user_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"text" text NOT NULL,
+	"draft_id" uuid,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -162,6 +193,23 @@ CREATE TABLE "passes" (
 	CONSTRAINT "passes_unlimited" CHECK ((visits is null) = (visits_left is null))
 );
 --> statement-breakpoint
+CREATE TABLE "photo_copies" (
+	"photo_id" uuid NOT NULL,
+	"size" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "photo_copies_photo_id_size_pk" PRIMARY KEY("photo_id","size")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "photos_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"chosen_as_cover" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"route" text NOT NULL,
@@ -176,6 +224,22 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reviews_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"first_name" text NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reviews_one_per_booking" UNIQUE("booking_id"),
+	CONSTRAINT "reviews_rating" CHECK (rating between 1 and 5)
 );
 --> statement-breakpoint
 CREATE TABLE "closures" (
@@ -290,6 +354,17 @@ CREATE TABLE "studios" (
 	CONSTRAINT "studios_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
+CREATE TABLE "websites" (
+	"studio_id" uuid PRIMARY KEY NOT NULL,
+	"tagline" text,
+	"about" text,
+	"address" text,
+	"hours" text,
+	"phone" text,
+	"email" text,
+	"link" text
+);
+--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +375,12 @@ ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_client" FOREIGN KEY ("cl
 ALTER TABLE "change_log" ADD CONSTRAINT "change_log_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation" FOREIGN KEY ("conversation_id","studio_id") REFERENCES "public"."conversations"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -319,7 +400,12 @@ ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_studio_id_studios_id_fk" FOR
 ALTER TABLE "passes" ADD CONSTRAINT "passes_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_type" FOREIGN KEY ("type_id","studio_id") REFERENCES "public"."pass_types"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_copies" ADD CONSTRAINT "photo_copies_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +418,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services_studio_id_studios_id_fk" FOREIGN
 ALTER TABLE "staff" ADD CONSTRAINT "staff_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "websites" ADD CONSTRAINT "websites_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("session_id","client_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint
@@ -348,6 +435,10 @@ CREATE INDEX "clients_search" ON "clients" USING gin ("search_key" gin_trgm_ops)
 CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint
+CREATE INDEX "conversations_latest" ON "conversations" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "conversations_by_client" ON "conversations" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "conversations_unread" ON "conversations" USING btree ("studio_id") WHERE unread_by_studio > 0;--> statement-breakpoint
+CREATE INDEX "messages_by_thread" ON "messages" USING btree ("studio_id","conversation_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("studio_id","date");--> statement-breakpoint
 CREATE INDEX "payments_by_client" ON "payments" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
@@ -360,7 +451,10 @@ CREATE INDEX "pass_freezes_by_pass" ON "pass_freezes" USING btree ("pass_id");--
 CREATE INDEX "pass_types_studio" ON "pass_types" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "passes_by_client" ON "passes" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "passes_by_expiry" ON "passes" USING btree ("studio_id","expires_at");--> statement-breakpoint
+CREATE INDEX "photos_by_studio" ON "photos" USING btree ("studio_id","chosen_as_cover","seq");--> statement-breakpoint
 CREATE INDEX "idempotency_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "reviews_by_status" ON "reviews" USING btree ("studio_id","status","seq","rating");--> statement-breakpoint
+CREATE INDEX "reviews_by_author" ON "reviews" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "closures_studio" ON "closures" USING btree ("studio_id","to");--> statement-breakpoint
 CREATE INDEX "series_studio" ON "series" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_day" ON "sessions" USING btree ("studio_id","date","start");--> statement-breakpoint
