@@ -1,47 +1,51 @@
 import type { Booking } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
-import { and, eq } from "drizzle-orm";
-import { arg, prepared } from "../db/prepared";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { isOneOf, selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, waitlistEntries } from "../db/tables/bookings";
 import type { PricedSession } from "../sessions/findSession";
 import { bookingColumns } from "./findBooking";
 
-const insertBooking = prepared((db) => {
-  const ownEntry = and(
-    eq(waitlistEntries.sessionId, arg("sessionId")),
-    eq(waitlistEntries.clientId, arg("clientId")),
-  );
-  return db
-    .with(db.$with("closed_entry").as(db.delete(waitlistEntries).where(ownEntry).returning()))
-    .insert(bookings)
-    .values({
-      studioId: arg("studioId"),
-      sessionId: arg("sessionId"),
-      clientId: arg("clientId"),
-      status: arg("status"),
-      price: arg("price"),
-      createdAt: arg("now"),
-    })
-    .onConflictDoNothing()
-    .returning(bookingColumns);
-});
+type SessionPrice = Pick<PricedSession, "id" | "price">;
+type StartingStatus = "pending" | "confirmed";
 
-/** Writes a booking at today's price and closes the card's waitlist entry. The caller counts the places. */
-export async function takePlace(
+const insertBookings = preparedSql<Booking>(sql`
+  with closed_entries as (
+    delete from ${waitlistEntries}
+    where client_id = ${arg("clientId")} and ${isOneOf(waitlistEntries.sessionId, arg("sessionIds"))}
+  )
+  insert into ${bookings} (studio_id, session_id, client_id, status, price, created_at)
+  select ${arg("studioId")}, place.session_id, ${arg("clientId")}, ${arg("status")}, place.price, ${arg("now")}
+  from unnest(${arg("sessionIds")}::uuid[], ${arg("prices")}::int[]) as place(session_id, price)
+  on conflict do nothing
+  returning ${selectList(bookingColumns)}`);
+
+/** Writes bookings at the given prices and closes the card's waitlist entries. The caller counts the places. */
+export function takePlaces(
   tx: StudioTx,
-  session: PricedSession,
-  card: { id: string; name: string },
-  status: "pending" | "confirmed",
-): Promise<Booking> {
-  const [booking] = await insertBooking(tx.db).execute({
+  sessions: SessionPrice[],
+  clientId: string,
+  status: StartingStatus,
+): Promise<Booking[]> {
+  return insertBookings(tx.db, {
     studioId: tx.studio.id,
-    sessionId: session.id,
-    clientId: card.id,
+    sessionIds: sessions.map((session) => session.id),
+    prices: sessions.map((session) => session.price),
+    clientId,
     status,
-    price: session.price,
     now: tx.now,
   });
+}
+
+export async function takePlace(
+  tx: StudioTx,
+  session: SessionPrice,
+  card: { id: string; name: string },
+  status: StartingStatus,
+): Promise<Booking> {
+  const [booking] = await takePlaces(tx, [session], card.id, status);
   if (!booking) throw new Refusal("already_booked", { name: card.name });
   return booking;
 }

@@ -1,3 +1,4 @@
+import type { Role } from "../route";
 import { addMinutes, type Instant } from "../time";
 
 const usualNoticeHours = 2;
@@ -15,8 +16,7 @@ export function defaultNoticeHours(cancelHours: number): number {
   return Math.min(usualNoticeHours, cancelHours);
 }
 
-/** An entry made after its own notice time lasts until the start. */
-export function waitlistExpiry(entry: { noticeHours: number; createdAt: Instant }, start: Instant): Instant {
-  const noticeTime = addMinutes(start, -entry.noticeHours * 60);
-  return entry.createdAt >= noticeTime ? start : noticeTime;
+/** "Add a place and book": a manager always, the session's trainer once it has started. */
+export function mayAddPlace(role: Role, start: Instant, now: Instant): boolean {
+  return role === "manager" || (role === "trainer" && start <= now);
 }

@@ -5,6 +5,11 @@ export const bookingsRefusals = {
   session_full: refusalRule(409, (_, words) => `This ${words.session} is full.`),
   session_cancelled: refusalRule(409, (_, words) => `This ${words.session} was cancelled.`),
   session_started: refusalRule(409, (_, words) => `This ${words.session} has already started.`),
+  cannot_add_place: refusalRule(
+    403,
+    (_, words) =>
+      `Only a manager can add a place, or the ${words.trainer} once the ${words.session} has started.`,
+  ),
   session_has_places: refusalRule(409, "There is a free place, so you can book it now."),
   already_booked: refusalRule<{ name: string }>(
     409,

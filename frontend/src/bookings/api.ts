@@ -1,0 +1,6 @@
+import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
+import { defineWrite } from "../api/defineWrite";
+
+export const useBookSession = defineWrite(bookingsRoutes.bookSession);
+export const useJoinWaitlist = defineWrite(bookingsRoutes.joinWaitlist);
+export const useLeaveWaitlist = defineWrite(bookingsRoutes.leaveWaitlist);
