@@ -44,6 +44,7 @@ const appFeatures = [
   "money",
   "passes",
   "orders",
+  "myBookings",
   "families",
   "availability",
   "appointments",
