@@ -8,6 +8,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "time_off" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"from_time" text,
+	"to_time" text,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "time_off_order" CHECK ("from" <= "to")
+);
+--> statement-breakpoint
+CREATE TABLE "working_hours" (
+	"staff_id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"week" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bookings_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -365,6 +383,10 @@ CREATE TABLE "websites" (
 	"link" text
 );
 --> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "working_hours" ADD CONSTRAINT "working_hours_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "working_hours" ADD CONSTRAINT "working_hours_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +441,9 @@ ALTER TABLE "staff" ADD CONSTRAINT "staff_studio_id_studios_id_fk" FOREIGN KEY (
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "websites" ADD CONSTRAINT "websites_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "time_off_by_staff" ON "time_off" USING btree ("staff_id","to");--> statement-breakpoint
+CREATE INDEX "time_off_by_studio" ON "time_off" USING btree ("studio_id","to");--> statement-breakpoint
+CREATE INDEX "working_hours_studio" ON "working_hours" USING btree ("studio_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("session_id","client_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint

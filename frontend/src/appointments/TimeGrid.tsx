@@ -1,0 +1,54 @@
+import type { WallTime } from "@studiolo/contract/time";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "../components/Chip";
+import { Column } from "../components/layout";
+import { Text } from "../components/Text";
+import { space } from "../theme";
+
+const partsOfDay = [
+  { title: "Morning", from: "00:00", to: "12:00" },
+  { title: "Afternoon", from: "12:00", to: "17:00" },
+  { title: "Evening", from: "17:00", to: "24:00" },
+];
+const roomForEight = 600;
+
+interface TimeGridProps {
+  times: WallTime[];
+  value: WallTime | undefined;
+  onChange(time: WallTime): void;
+}
+
+/** Four or eight to a line, so that quarter hours stand under each other. */
+export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
+  const [isWide, setIsWide] = useState(false);
+  const parts = partsOfDay
+    .map(({ title, from, to }) => ({ title, starts: times.filter((time) => from <= time && time < to) }))
+    .filter(({ starts }) => starts.length > 0);
+  return (
+    <Column
+      role="radiogroup"
+      aria-label="Time"
+      onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= roomForEight)}
+    >
+      {parts.map(({ title, starts }) => (
+        <Column key={title} gap="hair">
+          <Text kind="caps">{title}</Text>
+          <View style={styles.grid}>
+            {starts.map((time) => (
+              <View key={time} style={[styles.cell, isWide && styles.wideCell]}>
+                <Chip label={time} isChosen={time === value} onPress={() => onChange(time)} />
+              </View>
+            ))}
+          </View>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.hair },
+  cell: { minWidth: "25%", padding: space.hair },
+  wideCell: { minWidth: "12.5%" },
+});
