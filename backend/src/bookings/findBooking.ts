@@ -1,7 +1,8 @@
-import type { Booking } from "@studiolo/contract/bookings/routes";
+import { isUnmarked, type Booking } from "@studiolo/contract/bookings/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { and, eq } from "drizzle-orm";
 import { arg, prepared } from "../db/prepared";
+import { isOneOf, only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
@@ -27,7 +28,7 @@ export interface FoundBooking {
   card: { name: string; userId: string | null };
 }
 
-const bookingById = prepared((db) =>
+const bookingsById = prepared((db) =>
   db
     .select({
       booking: bookingColumns,
@@ -38,7 +39,7 @@ const bookingById = prepared((db) =>
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
     .innerJoin(services, eq(services.id, sessions.serviceId))
     .innerJoin(clients, eq(clients.id, bookings.clientId))
-    .where(and(eq(bookings.id, arg("bookingId")), eq(bookings.studioId, arg("studioId")))),
+    .where(and(isOneOf(bookings.id, arg("bookingIds")), eq(bookings.studioId, arg("studioId")))),
 );
 
 /** A client's own cards, a trainer's own sessions, or anything for a manager. */
@@ -47,14 +48,35 @@ export function isWithinReach(actor: Actor, holderId: string | null, trainerId: 
   return actor.role === "manager" || trainerId === actor.staffId;
 }
 
-export async function findBooking(
+/** Each booking once, in the order asked. One that is out of the actor's reach is not found. */
+async function findBookings(
   { db, studio }: StudioContext,
+  actor: Actor,
+  ids: string[],
+): Promise<FoundBooking[]> {
+  const bookingIds = [...new Set(ids.map((id) => id.toLowerCase()))];
+  const rows = await bookingsById(db).execute({ bookingIds, studioId: studio.id });
+  const visible = rows.filter(({ card, session }) => isWithinReach(actor, card.userId, session.trainerId));
+  const byId = new Map(visible.map((row) => [row.booking.id, row]));
+  return bookingIds.map((id) => found(byId.get(id), "booking"));
+}
+
+export async function findBooking(
+  context: StudioContext,
   actor: Actor,
   bookingId: string,
 ): Promise<FoundBooking> {
-  const rows = await bookingById(db).execute({ bookingId, studioId: studio.id });
-  const visible = rows.find(({ card, session }) => isWithinReach(actor, card.userId, session.trainerId));
-  return found(visible, "booking");
+  return only(await findBookings(context, actor, [bookingId]));
+}
+
+export async function findActiveBookings(
+  context: StudioContext,
+  actor: Actor,
+  bookingIds: string[],
+): Promise<FoundBooking[]> {
+  const places = await findBookings(context, actor, bookingIds);
+  if (places.some(({ booking }) => booking.status === "cancelled")) throw new Refusal("booking_cancelled");
+  return places;
 }
 
 export async function findActiveBooking(
@@ -62,7 +84,15 @@ export async function findActiveBooking(
   actor: Actor,
   bookingId: string,
 ): Promise<FoundBooking> {
-  const row = await findBooking(context, actor, bookingId);
-  if (row.booking.status === "cancelled") throw new Refusal("booking_cancelled");
-  return row;
+  return only(await findActiveBookings(context, actor, [bookingId]));
+}
+
+export async function findUnmarkedBooking(
+  context: StudioContext,
+  actor: Actor,
+  bookingId: string,
+): Promise<FoundBooking> {
+  const place = await findActiveBooking(context, actor, bookingId);
+  if (!isUnmarked(place.booking.status)) throw new Refusal("booking_marked");
+  return place;
 }

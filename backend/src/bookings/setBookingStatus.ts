@@ -1,36 +1,37 @@
 import type { Booking, BookingStatus } from "@studiolo/contract/bookings/routes";
-import { eq } from "drizzle-orm";
 import { arg, prepared } from "../db/prepared";
-import { only } from "../db/sqlParts";
+import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import type { Actor } from "../platform/actor";
 import { bookingColumns } from "./findBooking";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
 
-const logged: Record<BookingStatus, string> = {
+/** Cancelling does more than set a status: see `releaseBookings`. */
+type ActiveStatus = Exclude<BookingStatus, "cancelled">;
+
+const logged: Record<ActiveStatus, string> = {
   pending: "Set back to unconfirmed",
   confirmed: "Confirmed",
   attended: "Marked attended",
   noshow: "Marked no-show",
-  cancelled: "Cancelled",
 };
 
-const updateStatus = prepared((db) =>
+const updateStatuses = prepared((db) =>
   db
     .update(bookings)
     .set({ status: arg("status") })
-    .where(eq(bookings.id, arg("bookingId")))
+    .where(isOneOf(bookings.id, arg("bookingIds")))
     .returning(bookingColumns),
 );
 
-export async function setBookingStatus(
+export async function setBookingStatuses(
   tx: StudioTx,
   actor: Actor,
-  place: BookingInSession,
-  status: BookingStatus,
-): Promise<Booking> {
-  const booking = only(await updateStatus(tx.db).execute({ bookingId: place.booking.id, status }));
-  await recordBookingChanges(tx, actor, logged[status], [place]);
-  return booking;
+  places: BookingInSession[],
+  status: ActiveStatus,
+): Promise<Booking[]> {
+  if (places.length === 0) return [];
+  await recordBookingChanges(tx, actor, logged[status], places);
+  return updateStatuses(tx.db).execute({ bookingIds: places.map(({ booking }) => booking.id), status });
 }

@@ -59,6 +59,12 @@ export const bookings = pgTable(
       .on(table.passId)
       .where(sql`pass_id is not null`),
     index("bookings_by_studio").on(table.studioId, table.seq),
+    index("bookings_pending")
+      .on(table.studioId)
+      .where(sql`status = 'pending'`),
+    index("bookings_unmarked")
+      .on(table.sessionId)
+      .where(sql`status in ('pending', 'confirmed')`),
     index("bookings_cannot_come")
       .on(table.studioId)
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
@@ -75,9 +81,9 @@ export const bookings = pgTable(
   ],
 );
 
-/** Written as a literal, so that prepared statements can use the partial index. */
+// Written as literals, so that prepared statements can use the partial indexes.
 export const isActiveBooking = sql`${bookings.status} <> 'cancelled'`;
-
+export const isPendingBooking = sql`${bookings.status} = 'pending'`;
 export const isUnmarkedBooking = sql`${bookings.status} in ('pending', 'confirmed')`;
 
 /** The client cannot come, and staff have not decided yet. */
