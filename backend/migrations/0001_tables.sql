@@ -57,6 +57,51 @@ CREATE TABLE "waitlist_entries" (
 	CONSTRAINT "waitlist_once" UNIQUE("session_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "bot_handshakes" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"bot_id" uuid NOT NULL,
+	"secret_hash" text,
+	"user_id" uuid,
+	"chat_id" text,
+	"is_chat_proved" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bot_handshakes_secret" UNIQUE("secret_hash"),
+	CONSTRAINT "bot_handshakes_purpose" CHECK ((secret_hash is null) <> (user_id is null))
+);
+--> statement-breakpoint
+CREATE TABLE "bot_links" (
+	"bot_id" uuid NOT NULL,
+	"chat_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_blocked" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bot_links_bot_id_chat_id_pk" PRIMARY KEY("bot_id","chat_id"),
+	CONSTRAINT "bot_links_one_chat" UNIQUE("user_id","bot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bot_updates" (
+	"bot_id" uuid NOT NULL,
+	"update_id" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bot_updates_bot_id_update_id_pk" PRIMARY KEY("bot_id","update_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"external_id" text NOT NULL,
+	"username" text NOT NULL,
+	"sealed_token" text NOT NULL,
+	"hook" text NOT NULL,
+	"problem" text,
+	"paused_until" timestamp with time zone,
+	"connected_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bots_hook_unique" UNIQUE("hook"),
+	CONSTRAINT "bots_one_per_platform" UNIQUE("studio_id","platform"),
+	CONSTRAINT "bots_one_studio" UNIQUE("platform","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "change_log" (
 	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "change_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
@@ -136,16 +181,41 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_sign" CHECK (amount <> 0 and (amount < 0) = (refund_of_id is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "deliveries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"bot_id" uuid,
+	"notice_id" uuid,
+	"content" jsonb,
+	"counts_on" date,
+	"is_invitation" boolean DEFAULT false NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp with time zone DEFAULT now() + interval '2 days' NOT NULL,
+	"outcome" text
+);
+--> statement-breakpoint
+CREATE TABLE "muted_notices" (
+	"user_id" uuid NOT NULL,
+	"group" text NOT NULL,
+	CONSTRAINT "muted_notices_user_id_group_pk" PRIMARY KEY("user_id","group")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
 	"user_id" uuid,
-	"mail_to" text,
+	"staff_id" uuid,
+	"needs_manager" boolean DEFAULT false NOT NULL,
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"subject" jsonb,
+	"once_key" text,
+	"is_read" boolean DEFAULT false NOT NULL,
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -318,6 +388,7 @@ CREATE TABLE "sign_ins" (
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"studio_id" uuid,
+	"bot_id" uuid,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "sign_ins_token" UNIQUE("token_hash"),
 	CONSTRAINT "sign_ins_bot_has_studio" CHECK ((kind = 'bot') = (studio_id is not null))
@@ -394,6 +465,12 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pass" FOREIGN KEY ("pass_id","st
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_handshakes" ADD CONSTRAINT "bot_handshakes_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_handshakes" ADD CONSTRAINT "bot_handshakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_links" ADD CONSTRAINT "bot_links_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_links" ADD CONSTRAINT "bot_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bot_updates" ADD CONSTRAINT "bot_updates_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bots" ADD CONSTRAINT "bots_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_log" ADD CONSTRAINT "change_log_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -409,8 +486,13 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_booking" FOREIGN KEY ("booking_i
 ALTER TABLE "payments" ADD CONSTRAINT "payments_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_taken_by" FOREIGN KEY ("taken_by_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of" FOREIGN KEY ("refund_of_id","studio_id") REFERENCES "public"."payments"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notices" ADD CONSTRAINT "muted_notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -436,6 +518,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_trainer" FOREIGN KEY ("trainer_i
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_series" FOREIGN KEY ("series_id","studio_id") REFERENCES "public"."series"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -468,8 +551,14 @@ CREATE INDEX "conversations_unread" ON "conversations" USING btree ("studio_id")
 CREATE INDEX "messages_by_thread" ON "messages" USING btree ("studio_id","conversation_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("studio_id","date");--> statement-breakpoint
 CREATE INDEX "payments_by_client" ON "payments" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("channel","due_at") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "deliveries_in_line" ON "deliveries" USING btree ("address","seq") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "deliveries_counted" ON "deliveries" USING btree ("studio_id","counts_on") WHERE counts_on is not null;--> statement-breakpoint
+CREATE INDEX "deliveries_by_notice" ON "deliveries" USING btree ("notice_id");--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
-CREATE INDEX "notices_by_studio" ON "notices" USING btree ("studio_id","at");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","seq") WHERE not is_read;--> statement-breakpoint
+CREATE INDEX "notices_by_studio" ON "notices" USING btree ("studio_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_once" ON "notices" USING btree ("once_key") WHERE once_key is not null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "pass_ledger_by_pass" ON "pass_ledger" USING btree ("pass_id","seq");--> statement-breakpoint
@@ -489,6 +578,7 @@ CREATE INDEX "sessions_by_trainer" ON "sessions" USING btree ("trainer_id","date
 CREATE INDEX "sessions_by_series" ON "sessions" USING btree ("series_id","date") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_subject" ON "sign_in_codes" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_bot" ON "sign_ins" USING btree ("bot_id") WHERE bot_id is not null;--> statement-breakpoint
 CREATE INDEX "services_studio" ON "services" USING btree ("studio_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_email" ON "staff" USING btree ("email","studio_id") WHERE removed_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_account" ON "staff" USING btree ("user_id","studio_id") WHERE removed_at is null;--> statement-breakpoint

@@ -3,6 +3,8 @@ import type { NoticeSubject } from "./notices/kinds";
 export interface PushPayload {
   noticeId: string;
   studioId: string;
+  /** It opens in the staff mode. */
+  forStaff: boolean;
   title: string;
   body: string;
   subject: NoticeSubject | null;
@@ -14,6 +16,6 @@ export interface PushService {
   register(): Promise<string | null>;
   /** Returns the function that unsubscribes. */
   onReceive(handler: (payload: PushPayload) => void): () => void;
-  /** `tokens` are the user's registered devices. */
+  /** `tokens` are the user's registered devices. It must settle within a minute; a rejection is retried. */
   send(userId: string, payload: PushPayload, tokens: string[]): Promise<void>;
 }

@@ -1,14 +1,14 @@
 import { noticeKinds, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
-import { and, eq, isNotNull, isNull, or } from "drizzle-orm";
-import { arg, prepared } from "../db/prepared";
-import { isOneOf } from "../db/sqlParts";
+import { sql } from "drizzle-orm";
+import { arg } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
-import { clients } from "../db/tables/clients";
-import { notices } from "../db/tables/notices";
 import { staff } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
-import { mailNotice, pushNotice } from "./deliveryJobs";
+import { noticeWriter } from "./noticeWriter";
+import { cardsInReach, cardsToCall, type PersonToCall } from "./peopleToCall";
+
+export type { PersonToCall };
 
 export interface NoticeDraft {
   kind: NoticeKind;
@@ -17,79 +17,41 @@ export interface NoticeDraft {
   subject?: NoticeSubject;
 }
 
-/** Someone whom a notice cannot reach, for the studio's call list. */
-export interface PersonToCall {
-  id: string;
-  name: string;
-  phone: string | null;
+export interface ClientNoticeDraft extends NoticeDraft {
+  clientId: string;
+  /** For a periodic job, which looks for it before it tells the same thing again. */
+  onceKey?: string;
 }
 
-type AddressedNotice = NoticeDraft & { userId: string | null; mailTo?: string | null };
+const writeToClients = noticeWriter(
+  sql`reach as (${cardsInReach}), addressed as (
+    select draft.*, gen_random_uuid() as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
+      case when "byMail" then reach.email end as mail_to
+    from draft join reach on reach.id = draft."clientId"
+    where reach.user_id is not null or ("byMail" and reach.email is not null)
+  )`,
+  cardsToCall,
+);
 
-async function storeNotices(tx: StudioTx, addressed: AddressedNotice[]): Promise<void> {
-  if (addressed.length === 0) return;
-  const stored = await tx.db
-    .insert(notices)
-    .values(addressed.map((notice) => ({ ...notice, studioId: tx.studio.id, at: tx.now })))
-    .returning({ noticeId: notices.id, userId: notices.userId, mailTo: notices.mailTo });
-  for (const { noticeId, userId } of stored) {
-    if (userId) tx.emit({ type: "notice.new", noticeId }, { userIds: [userId] });
-  }
-  await pushNotice.enqueue(
-    tx.db,
-    stored.filter(({ userId }) => userId && tx.runtime.push).map(({ noticeId }) => ({ noticeId })),
-  );
-  await mailNotice.enqueue(
-    tx.db,
-    stored.filter(({ mailTo }) => mailTo).map(({ noticeId }) => ({ noticeId })),
+const writeToStaff = noticeWriter(sql`addressed as (
+  select draft.*, gen_random_uuid() as id, seat.user_id, seat.id as staff_id,
+    seat.id is distinct from "staffId" as needs_manager,
+    case when "byMail" then (select email from ${users} where id = seat.user_id) end as mail_to
+  from draft join ${staff} as seat on seat.id = "staffId" or seat.role = ${arg("role")}
+  where seat.studio_id = ${arg("studioId")} and seat.removed_at is null and seat.user_id is not null
+    and seat.user_id is distinct from ${arg("actorId")}::uuid
+)`);
+
+function asJson(drafts: NoticeDraft[]): string {
+  return JSON.stringify(
+    drafts.map((draft, position) => ({ ...draft, ...noticeKinds[draft.kind], position })),
   );
 }
 
 /** Tells each card's holder, or mails a card that has none. Returns those who cannot be reached. */
-export async function notifyClients(
-  tx: StudioTx,
-  drafts: (NoticeDraft & { clientId: string })[],
-): Promise<PersonToCall[]> {
-  if (drafts.length === 0) return [];
-  const rows = await tx.db
-    .select({ card: clients, accountEmail: users.email })
-    .from(clients)
-    .leftJoin(users, eq(users.id, clients.userId))
-    .where(
-      isOneOf(
-        clients.id,
-        drafts.map((draft) => draft.clientId),
-      ),
-    );
-  const byCard = new Map(rows.map((row) => [row.card.id, row]));
-
-  const addressed = drafts.map(({ clientId, ...draft }): AddressedNotice => {
-    const { card, accountEmail } = byCard.get(clientId) ?? {};
-    const mailTo = noticeKinds[draft.kind].byMail ? (accountEmail ?? card?.email) : null;
-    return { ...draft, userId: card?.userId ?? null, mailTo };
-  });
-  await storeNotices(
-    tx,
-    addressed.filter(({ userId, mailTo }) => userId ?? mailTo),
-  );
-  return rows
-    .filter(({ card }) => !card.userId && !card.email)
-    .map(({ card: { id, name, phone } }) => ({ id, name, phone }));
+export async function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): Promise<PersonToCall[]> {
+  return drafts.length === 0 ? [] : writeToClients(tx, { drafts: asJson(drafts) });
 }
-
-const managersAndTrainer = prepared((db) =>
-  db
-    .select({ userId: staff.userId })
-    .from(staff)
-    .where(
-      and(
-        eq(staff.studioId, arg("studioId")),
-        isNull(staff.removedAt),
-        isNotNull(staff.userId),
-        or(eq(staff.role, "manager"), eq(staff.id, arg("trainerId"))),
-      ),
-    ),
-);
 
 /** Tells the managers and the trainer concerned, but never the person who acted. */
 export async function notifyStaff(
@@ -97,12 +59,16 @@ export async function notifyStaff(
   actor: Actor | null,
   { trainerId, ...draft }: NoticeDraft & { trainerId?: string },
 ): Promise<void> {
-  const people = await managersAndTrainer(tx.db).execute({
-    studioId: tx.studio.id,
-    trainerId: trainerId ?? null,
-  });
-  await storeNotices(
-    tx,
-    people.filter(({ userId }) => userId !== actor?.userId).map(({ userId }) => ({ ...draft, userId })),
-  );
+  const toTrainer = { ...draft, staffId: trainerId };
+  await writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) });
+}
+
+/** Tells single members of staff, but never the person who acted. */
+export async function notifyStaffMembers(
+  tx: StudioTx,
+  actor: Actor | null,
+  drafts: (NoticeDraft & { staffId: string })[],
+): Promise<void> {
+  if (drafts.length === 0) return;
+  await writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
 }

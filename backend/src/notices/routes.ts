@@ -1,37 +1,37 @@
 import { noticesRoutes } from "@studiolo/contract/notices/routes";
-import { and, desc, eq } from "drizzle-orm";
-import { notices, pushTokens } from "../db/tables/notices";
 import type { Feature } from "../platform/feature";
 import { handle } from "../platform/http/handlers";
-import { mailNotice, pushNotice } from "./deliveryJobs";
+import { getUnreadNotices, listNotices } from "./listNotices";
+import { markAllNoticesRead, markNoticeRead } from "./markRead";
+import { getNoticeSwitches, setNoticeSwitch } from "./noticeSwitches";
+import { deliverMail } from "./outbox/deliverMail";
+import { deliverPush } from "./outbox/deliverPush";
+import { removeOldDeliveries } from "./outbox/removeOldDeliveries";
+import { remindOfBookings } from "./remindOfBookings";
+import { savePushToken } from "./savePushToken";
+import { warnOfEndingPasses } from "./warnOfEndingPasses";
 
 export const noticesFeature: Feature = {
-  jobs: [pushNotice, mailNotice],
+  jobs: [deliverMail, deliverPush, removeOldDeliveries, remindOfBookings, warnOfEndingPasses],
   handlers: [
-    handle(noticesRoutes.listNotices, async ({ runtime, caller }) => {
-      const { id, studioId, kind, title, body, subject, at } = notices;
-      const items = await runtime.db
-        .select({ id, studioId, kind, title, body, subject, at })
-        .from(notices)
-        .where(
-          and(
-            eq(notices.userId, caller.userId),
-            caller.onlyStudioId ? eq(studioId, caller.onlyStudioId) : undefined,
-          ),
-        )
-        .orderBy(desc(notices.seq))
-        .limit(50);
-      return { items };
-    }),
-    handle(
-      noticesRoutes.savePushToken,
-      async ({ runtime, caller: { userId, signInId }, input: { token } }) => {
-        await runtime.db
-          .insert(pushTokens)
-          .values({ token, userId, signInId })
-          .onConflictDoUpdate({ target: pushTokens.token, set: { userId, signInId } });
-        return {};
-      },
+    handle(noticesRoutes.listNotices, ({ runtime, caller, input }) => listNotices(runtime.db, caller, input)),
+    handle(noticesRoutes.getUnreadNotices, ({ runtime, caller }) => getUnreadNotices(runtime.db, caller)),
+    handle(noticesRoutes.markNoticeRead, ({ runtime, caller, input }) =>
+      markNoticeRead(runtime.db, caller, input.noticeId),
     ),
+    handle(noticesRoutes.markAllNoticesRead, async ({ runtime, caller }) => {
+      await markAllNoticesRead(runtime.db, caller);
+      return {};
+    }),
+    handle(noticesRoutes.getNoticeSwitches, ({ runtime, caller }) =>
+      getNoticeSwitches(runtime.db, caller.userId),
+    ),
+    handle(noticesRoutes.setNoticeSwitch, ({ runtime, caller, input }) =>
+      setNoticeSwitch(runtime.db, caller.userId, input),
+    ),
+    handle(noticesRoutes.savePushToken, async ({ runtime, caller, input }) => {
+      await savePushToken(runtime.db, caller, input.token);
+      return {};
+    }),
   ],
 };

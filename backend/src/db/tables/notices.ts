@@ -1,9 +1,25 @@
-import type { NoticeKind, NoticeSubject } from "@studiolo/contract/notices/kinds";
-import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
+import { botPlatforms } from "@studiolo/contract/bots/platforms";
+import { noticeGroups, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { users } from "./accounts";
+import { owningBot } from "./bots";
 import { signIns } from "./signIn";
-import { owningStudio } from "./studios";
+import { owningStudio, staff } from "./studios";
+
+const owningUser = () => uuid().references(() => users.id, { onDelete: "cascade" });
 
 export const notices = pgTable(
   "notices",
@@ -12,28 +28,84 @@ export const notices = pgTable(
     seq: sequence(),
     studioId: owningStudio(),
     /** Null for a card that no account holds. */
-    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
-    /** Set when the notice goes by e-mail too. */
-    mailTo: text(),
+    userId: owningUser(),
+    /** The seat that a staff notice belongs to. It can be read only from that seat. */
+    staffId: uuid(),
+    needsManager: boolean().notNull().default(false),
     kind: text().$type<NoticeKind>().notNull(),
     title: text().notNull(),
     body: text().notNull(),
     subject: jsonb().$type<NoticeSubject>(),
+    /** Keeps a periodic job from telling the same thing twice. */
+    onceKey: text(),
+    isRead: boolean().notNull().default(false),
     at: instant().notNull(),
   },
   (table) => [
+    sameStudioKey("notices_staff", table, table.staffId, staff).onDelete("cascade"),
     index("notices_by_user").on(table.userId, table.seq),
-    index("notices_by_studio").on(table.studioId, table.at),
+    index("notices_unread")
+      .on(table.userId, table.seq)
+      .where(sql`not is_read`),
+    index("notices_by_studio").on(table.studioId),
+    uniqueIndex("notices_once")
+      .on(table.onceKey)
+      .where(sql`once_key is not null`),
   ],
+);
+
+/** The outbox: one row for each message on each channel. Its times are the database's, as jobs' are. */
+export const deliveries = pgTable(
+  "deliveries",
+  {
+    seq: sequence().primaryKey(),
+    studioId: owningStudio(),
+    channel: text({ enum: ["push", "mail", ...botPlatforms] }).notNull(),
+    /** An account id for push, an e-mail address or a chat id. */
+    address: text().notNull(),
+    botId: owningBot(),
+    noticeId: uuid().references(() => notices.id, { onDelete: "cascade" }),
+    /** What to send where there is no notice. It is erased with the outcome, as it can hold a private link. */
+    content: jsonb(),
+    /** The studio's day whose mail limit this counts against. */
+    countsOn: date(),
+    isInvitation: boolean().notNull().default(false),
+    attempts: integer().notNull().default(0),
+    dueAt: instant()
+      .notNull()
+      .default(sql`now()`),
+    expiresAt: instant()
+      .notNull()
+      .default(sql`now() + interval '2 days'`),
+    outcome: text({ enum: ["sent", "refused", "outdated"] }),
+  },
+  (table) => [
+    index("deliveries_due")
+      .on(table.channel, table.dueAt)
+      .where(sql`outcome is null`),
+    index("deliveries_in_line")
+      .on(table.address, table.seq)
+      .where(sql`outcome is null`),
+    index("deliveries_counted")
+      .on(table.studioId, table.countsOn)
+      .where(sql`counts_on is not null`),
+    index("deliveries_by_notice").on(table.noticeId),
+  ],
+);
+export type DeliveryRow = typeof deliveries.$inferSelect;
+
+/** The switches that a person has turned off. */
+export const mutedNotices = pgTable(
+  "muted_notices",
+  { userId: owningUser().notNull(), group: text({ enum: noticeGroups }).notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.group] })],
 );
 
 export const pushTokens = pgTable(
   "push_tokens",
   {
     token: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: owningUser().notNull(),
     /** Signing out on a device ends its pushes. */
     signInId: uuid()
       .notNull()

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId, sequence } from "../columns";
 import { users } from "./accounts";
+import { owningBot } from "./bots";
 import { studios } from "./studios";
 
 export const signIns = pgTable(
@@ -15,10 +16,14 @@ export const signIns = pgTable(
     /** `bot` opens the client role in `studioId` alone; `site` is the websites' cookie. */
     kind: text({ enum: ["email", "bot", "site"] }).notNull(),
     studioId: uuid().references(() => studios.id, { onDelete: "cascade" }),
+    botId: owningBot(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index("sign_ins_user").on(table.userId),
+    index("sign_ins_bot")
+      .on(table.botId)
+      .where(sql`bot_id is not null`),
     check("sign_ins_bot_has_studio", sql`(kind = 'bot') = (studio_id is not null)`),
   ],
 );

@@ -3,6 +3,8 @@ import type { WebSocket } from "ws";
 export interface SignedInSocket {
   socket: WebSocket;
   token: string;
+  /** Set for a sign-in by bot, which hears only what this studio tells it as a client. */
+  onlyStudioId: string | null;
 }
 
 /** This process's open sockets, by account. */

@@ -8,7 +8,7 @@ import type { Audience } from "./broadcast";
 
 const staffAndHolders = prepared((db) =>
   db
-    .select({ userId: staff.userId })
+    .select({ userId: staff.userId, asClient: sql<boolean>`false` })
     .from(staff)
     .where(
       and(
@@ -19,7 +19,7 @@ const staffAndHolders = prepared((db) =>
     )
     .unionAll(
       db
-        .select({ userId: clients.userId })
+        .select({ userId: clients.userId, asClient: sql<boolean>`true` })
         .from(clients)
         .where(isOneOf(clients.id, arg("clientIds"))),
     ),
@@ -30,9 +30,14 @@ function rolesOf({ staff: chosen }: Audience): string[] {
   return chosen ? ["manager"] : [];
 }
 
+interface Accounts {
+  everyone: Set<string>;
+  cardHolders: Set<string>;
+}
+
 /** Roles are looked up for each event, so a removal or demotion holds on open sockets at once. */
-export async function audienceAccounts(db: Db, studioId: string, audience: Audience): Promise<Set<string>> {
-  const accounts = new Set(audience.userIds);
+export async function audienceAccounts(db: Db, studioId: string, audience: Audience): Promise<Accounts> {
+  const accounts: Accounts = { everyone: new Set(audience.userIds), cardHolders: new Set() };
   if (!audience.staff && !audience.clientIds) return accounts;
   const rows = await staffAndHolders(db).execute({
     studioId,
@@ -40,8 +45,9 @@ export async function audienceAccounts(db: Db, studioId: string, audience: Audie
     staffIds: Array.isArray(audience.staff) ? audience.staff : [],
     clientIds: audience.clientIds ?? [],
   });
-  for (const { userId } of rows) {
-    if (userId) accounts.add(userId);
+  for (const { userId, asClient } of rows) {
+    if (userId) accounts.everyone.add(userId);
+    if (userId && asClient) accounts.cardHolders.add(userId);
   }
   return accounts;
 }

@@ -8,7 +8,7 @@ export const channel = "studiolo";
 /** Keep the lists short: one NOTIFY holds 8,000 bytes. For many people, emit one event each. */
 export interface Audience {
   userIds?: string[];
-  /** The accounts that hold these cards. */
+  /** The accounts that hold these cards. Only this reaches a sign-in by bot. */
   clientIds?: string[];
   /** All staff, or the managers and the listed staff ids. */
   staff?: "all" | string[];

@@ -53,7 +53,8 @@ export async function startRealtime(
     const admitted = await findCaller(db, token);
     if (!admitted) return socket.close(socketSignedOutCode);
     if (socket.readyState !== WebSocket.OPEN) return;
-    directory.add(admitted.caller.userId, { socket, token });
+    const { userId, onlyStudioId } = admitted.caller;
+    directory.add(userId, { socket, token, onlyStudioId });
     // Browsers and phones cannot see protocol pings, so the app sends a frame of its own.
     socket.on("message", () => send(socket, { type: "pong" }));
     send(socket, { type: "ready" });
@@ -67,8 +68,13 @@ export async function startRealtime(
       }
       return;
     }
-    for (const userId of await audienceAccounts(db, message.event.studioId, message.audience)) {
-      for (const { socket } of directory.of(userId)) send(socket, message.event);
+    const { event, audience } = message;
+    const { everyone, cardHolders } = await audienceAccounts(db, event.studioId, audience);
+    for (const userId of everyone) {
+      for (const { socket, onlyStudioId } of directory.of(userId)) {
+        const mayHear = onlyStudioId === null || (onlyStudioId === event.studioId && cardHolders.has(userId));
+        if (mayHear) send(socket, event);
+      }
     }
   }
 

@@ -1,0 +1,63 @@
+import type { Notice, UnreadNotices } from "@studiolo/contract/notices/routes";
+import type { List } from "@studiolo/contract/values";
+import { sql } from "drizzle-orm";
+import type { Db } from "../db/connection";
+import { arg, preparedSql } from "../db/prepared";
+import { isoText, selectList } from "../db/sqlParts";
+import { notices } from "../db/tables/notices";
+import { studios } from "../db/tables/studios";
+import type { Caller } from "../platform/actor";
+import { isReadableByCaller } from "./noticeScope";
+
+/** Selects a `Notice` from notices joined with studios. */
+export const noticeColumns = selectList({
+  id: notices.id,
+  studioId: notices.studioId,
+  studioName: studios.name,
+  timeZone: studios.timeZone,
+  forStaff: sql`${notices.staffId} is not null`,
+  kind: notices.kind,
+  title: notices.title,
+  body: notices.body,
+  subject: notices.subject,
+  isRead: notices.isRead,
+  at: isoText(notices.at),
+});
+
+const selectPage = preparedSql<Notice & { seq: number }>(sql`
+  select ${noticeColumns}, ${notices.seq}
+  from (
+    select * from ${notices} where ${isReadableByCaller} and seq < ${arg("before")}
+    order by seq desc limit ${arg("rows")}
+  ) as notices
+  join ${studios} on ${studios.id} = ${notices.studioId}
+  order by ${notices.seq} desc`);
+
+const selectUnread = preparedSql<Notice & { count: number }>(sql`
+  select ${noticeColumns}, count
+  from (
+    select *, count(*) over () as count
+    from (select * from ${notices} where ${isReadableByCaller} and not is_read order by seq desc limit 100) as unread
+    order by seq desc limit 3
+  ) as notices
+  join ${studios} on ${studios.id} = ${notices.studioId}
+  order by ${notices.seq} desc`);
+
+export async function listNotices(
+  db: Db,
+  { userId, onlyStudioId }: Caller,
+  { after, limit }: { after?: string; limit: number },
+): Promise<List<Notice>> {
+  const before = after ?? Number.MAX_SAFE_INTEGER;
+  const rows = await selectPage(db, { userId, onlyStudioId, before, rows: limit + 1 });
+  const page = rows.slice(0, limit);
+  return {
+    items: page.map(({ seq, ...notice }) => notice),
+    next: rows.length > limit ? String(page.at(-1)?.seq) : undefined,
+  };
+}
+
+export async function getUnreadNotices(db: Db, { userId, onlyStudioId }: Caller): Promise<UnreadNotices> {
+  const rows = await selectUnread(db, { userId, onlyStudioId });
+  return { count: rows[0]?.count ?? 0, items: rows.map(({ count, ...notice }) => notice) };
+}

@@ -1,0 +1,74 @@
+import { sql, type SQL } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { only } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { botLinks, bots } from "../db/tables/bots";
+import { deliveries, mutedNotices, notices, pushTokens } from "../db/tables/notices";
+import { wakeQueuedChannels } from "./outbox/wakeChannels";
+import type { PersonToCall } from "./peopleToCall";
+
+interface Written {
+  told: { noticeId: string; userId: string; clientId: string | null }[];
+  toCall: PersonToCall[];
+}
+
+// A notice that is switched off is stored as read, so it is listed but raises nothing.
+const storeNotices = sql`
+  insert into ${notices}
+    (id, studio_id, user_id, staff_id, needs_manager, kind, title, body, subject, once_key, is_read, at)
+  select id, ${arg("studioId")}, user_id, staff_id, needs_manager, kind, title, body, subject, "onceKey",
+    (select count(*) > 0 from ${mutedNotices} where user_id = addressed.user_id and "group" = addressed."group"),
+    ${arg("now")}
+  from addressed order by position
+  returning id, seq, user_id, is_read`;
+
+const queueDeliveries = sql`
+  insert into ${deliveries} (studio_id, notice_id, channel, address, bot_id, counts_on)
+  select ${arg("studioId")}, stored.id, way.*
+  from stored join addressed using (id), lateral (
+    select 'mail', mail_to, null::uuid, case when stored.user_id is null then ${arg("today")}::date end
+    where mail_to is not null
+    union all
+    select 'push', stored.user_id::text, null, null
+    where ${arg("hasPush")} and not is_read and exists (select from ${pushTokens} where user_id = stored.user_id)
+    union all
+    select bot.platform, link.chat_id, bot.id, null
+    from ${botLinks} as link join ${bots} as bot on bot.id = link.bot_id
+    where link.user_id = stored.user_id and bot.studio_id = ${arg("studioId")} and not link.is_blocked and not is_read
+  ) as way
+  order by stored.seq
+  returning channel`;
+
+const accountsTold = sql`(
+  select coalesce(json_agg(json_build_object('noticeId', id, 'userId', user_id, 'clientId', "clientId")), '[]')
+  from addressed where user_id is not null
+)`;
+
+/**
+ * One statement that stores notices, fills the outbox and wakes the channels concerned.
+ * `addressing` holds the common table expressions that lead from `draft` to `addressed`, which adds
+ * `id`, `user_id`, `staff_id`, `needs_manager` and `mail_to` for each recipient.
+ */
+export function noticeWriter(
+  addressing: SQL,
+  toCall: SQL = sql`'[]'::json`,
+): (tx: StudioTx, values: Record<string, unknown>) => Promise<PersonToCall[]> {
+  const statement = preparedSql<Written>(sql`
+    with draft as (
+      select * from json_to_recordset(${arg("drafts")}) as draft (
+        position int, "clientId" uuid, "staffId" uuid, kind text, "group" text, "byMail" boolean,
+        title text, body text, subject jsonb, "onceKey" text
+      )
+    ), ${addressing}, stored as (${storeNotices}), queued as (${queueDeliveries})
+    select ${accountsTold} as told, ${toCall} as "toCall", ${wakeQueuedChannels}`);
+
+  return async (tx, values) => {
+    const { studio, now, today, runtime } = tx;
+    const shared = { studioId: studio.id, now, today, hasPush: runtime.push !== undefined };
+    const written = only(await statement(tx.db, { ...shared, ...values }));
+    for (const { noticeId, userId, clientId } of written.told) {
+      tx.emit({ type: "notice.new", noticeId }, clientId ? { clientIds: [clientId] } : { userIds: [userId] });
+    }
+    return written.toCall;
+  };
+}

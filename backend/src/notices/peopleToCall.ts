@@ -1,0 +1,52 @@
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { only } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import { users } from "../db/tables/accounts";
+import { clients } from "../db/tables/clients";
+import { mailAllowance } from "./mailAllowance";
+
+/** Someone whom a notice cannot reach, for the studio's call list. */
+export interface PersonToCall {
+  id: string;
+  name: string;
+  phone: string | null;
+}
+
+/**
+ * The cards of `draft ("clientId", "byMail")`, each with the address that may be mailed.
+ * The day's allowance goes to the oldest cards first, so a preview and its write agree.
+ * `limit 1` keeps the planner to the index, as it cannot know how few drafts there are.
+ */
+export const cardsInReach = sql`
+  select card.id, card.name, card.phone, card.user_id, card.search_key,
+    case
+      when card.user_id is not null then (select email from ${users} where id = card.user_id)
+      when wanted.mails > 0 and ${mailAllowance("typed")} >= sum(wanted.mails)
+        filter (where card.user_id is null and card.email is not null) over (order by card.seq)
+      then card.email
+    end as email
+  from (select "clientId", count(*) filter (where "byMail") as mails from draft group by 1) as wanted,
+    lateral (
+      select * from ${clients} where id = wanted."clientId" and studio_id = ${arg("studioId")} limit 1
+    ) as card`;
+
+/** The call list, from `cardsInReach` under the name `reach`. */
+export const cardsToCall = sql`(
+  select coalesce(json_agg(json_build_object('id', id, 'name', name, 'phone', phone) order by search_key, id), '[]')
+  from reach where user_id is null and email is null
+)`;
+
+const selectCallList = preparedSql<{ toCall: PersonToCall[] }>(sql`
+  with draft as (select unnest(${arg("clientIds")}::uuid[]) as "clientId", true as "byMail"),
+    reach as (${cardsInReach})
+  select ${cardsToCall} as "toCall"`);
+
+/** Whom a mailed notice to each of these cards would not reach. It sends nothing. */
+export async function peopleToCall(
+  { db, studio, today }: StudioContext,
+  clientIds: string[],
+): Promise<PersonToCall[]> {
+  if (clientIds.length === 0) return [];
+  return only(await selectCallList(db, { studioId: studio.id, today, clientIds })).toCall;
+}

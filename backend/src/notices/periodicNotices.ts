@@ -1,0 +1,30 @@
+import type { Instant } from "@studiolo/contract/time";
+import type { Db } from "../db/connection";
+import { studioTransaction } from "../db/studioTransaction";
+import type { JobDefinition } from "../platform/jobs";
+import { notifyClients, type ClientNoticeDraft } from "./notify";
+
+export type DueNotice = ClientNoticeDraft & { studioId: string; onceKey: string };
+
+interface PeriodicNotices {
+  name: string;
+  every: string;
+  /** What is due and has not been told, in one studio or in all. */
+  findDue(db: Db, search: { now: Instant; studioId: string | null }): Promise<DueNotice[]>;
+}
+
+/** A job for notices that time brings about. Nothing is planned ahead, so no change can leave a wrong one behind. */
+export function periodicNotices({ findDue, ...job }: PeriodicNotices): JobDefinition<void> {
+  return {
+    ...job,
+    async run(runtime) {
+      const due = await findDue(runtime.db, { now: runtime.clock.now(), studioId: null });
+      for (const studioId of new Set(due.map((notice) => notice.studioId))) {
+        // Looked up again under the lock, where no cancellation and no other process can come between.
+        await studioTransaction(runtime, { studioId, topics: [] }, async (tx) =>
+          notifyClients(tx, await findDue(tx.db, { now: tx.now, studioId })),
+        );
+      }
+    },
+  };
+}
