@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
+import type { MessengerRoots } from "../backend/src/platform/settings";
 import { listenOn } from "../backend/src/startServer";
 import { localSecretKey } from "./startWithStandIns";
 
@@ -21,7 +22,7 @@ async function freePort(): Promise<number> {
 export async function startProductionServer(
   databaseUrl: string,
   smtpUrl: string,
-  execArgv: string[] = [],
+  { execArgv = [], messengerRoots }: { execArgv?: string[]; messengerRoots?: MessengerRoots } = {},
 ): Promise<ProductionServer> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -33,6 +34,9 @@ export async function startProductionServer(
     SMTP_URL: smtpUrl,
     MAIL_FROM: "hello@example.com",
     SECRET_KEY: localSecretKey,
+    // Never the real messengers: without stand-ins, the server's own 404 answers.
+    TELEGRAM_API_URL: messengerRoots?.telegram ?? url,
+    VK_API_URL: messengerRoots?.vk ?? url,
   };
   const child = fork(new URL("../backend/dist/main.mjs", import.meta.url), {
     env,

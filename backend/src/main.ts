@@ -18,7 +18,7 @@ async function main(): Promise<void> {
     log,
     clock: systemClock,
     mailer: smtpMailer(settings),
-    messengerRoots: { telegram: "https://api.telegram.org", vk: "https://api.vk.ru" },
+    messengerRoots: settings.messengerRoots,
     quotas: standardQuotas,
     folders: { migrations: folder("../migrations"), webApp: folder("../../frontend/dist/web") },
   });

@@ -26,6 +26,7 @@ export type StudioEvent =
   | { type: "booking.changed"; bookingId: string; sessionId: string }
   | { type: "waitlist.promoted"; bookingId: string; sessionId: string }
   | { type: "message.new"; conversationId: string; messageId: string }
+  | { type: "import.progress"; share: number }
   | { type: "notice.new"; noticeId: string };
 
 export type SocketEvent = StudioEvent & { studioId: string };
@@ -45,6 +46,8 @@ export function topicsOf(event: StudioEvent): readonly Topic[] {
       return ["bookings", "passes", "money"];
     case "message.new":
       return ["inbox"];
+    case "import.progress":
+      return [];
     case "notice.new":
       return ["notices"];
   }

@@ -6,18 +6,13 @@ import type { Db } from "../db/connection";
 import type { Mailer } from "./mail";
 import type { PaymentVerifier } from "./payments";
 import type { Quotas } from "./quotas";
-import type { Settings } from "./settings";
+import type { MessengerRoots, Settings } from "./settings";
 
 export interface Clock {
   now(): Instant;
 }
 
 export const systemClock: Clock = { now: () => new Date().toISOString() };
-
-export interface MessengerRoots {
-  telegram: string;
-  vk: string;
-}
 
 /** What an entry point hands to the server. */
 export interface Providers {
@@ -27,7 +22,6 @@ export interface Providers {
   mailer: Mailer;
   push?: Pick<PushService, "send">;
   payments?: PaymentVerifier;
-  /** Where the messengers' APIs are, without a trailing slash. */
   messengerRoots: MessengerRoots;
   quotas: Quotas;
   folders: { migrations: string; webApp?: string };
