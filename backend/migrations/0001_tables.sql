@@ -163,6 +163,30 @@ CREATE TABLE "messages" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "opening_balances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"price" integer NOT NULL,
+	"paid" integer DEFAULT 0 NOT NULL,
+	"waived" integer DEFAULT 0 NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "opening_balances_in_studio" UNIQUE("id","studio_id"),
+	CONSTRAINT "opening_balances_amounts" CHECK (price >= 0 and paid >= 0 and waived >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payment_shares" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "payment_shares_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"pass_id" uuid,
+	"balance_id" uuid,
+	"amount" integer NOT NULL,
+	"waived" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "payment_shares_one_line" CHECK (num_nonnulls(booking_id, pass_id, balance_id) = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -170,15 +194,36 @@ CREATE TABLE "payments" (
 	"client_id" uuid NOT NULL,
 	"amount" integer NOT NULL,
 	"method" text NOT NULL,
+	"purpose" text NOT NULL,
 	"booking_id" uuid,
 	"pass_id" uuid,
 	"refund_of_id" uuid,
+	"reason" text,
 	"taken_by_id" uuid,
 	"at" timestamp with time zone NOT NULL,
 	"date" date NOT NULL,
 	"voided_at" timestamp with time zone,
+	"voided_by_id" uuid,
+	"void_reason" text,
 	CONSTRAINT "payments_in_studio" UNIQUE("id","studio_id"),
-	CONSTRAINT "payments_sign" CHECK (amount <> 0 and (amount < 0) = (refund_of_id is not null))
+	CONSTRAINT "payments_sign" CHECK (amount <> 0 and (amount < 0) = (refund_of_id is not null)),
+	CONSTRAINT "payments_void" CHECK (num_nulls(voided_at, voided_by_id, void_reason) in (0, 3))
+);
+--> statement-breakpoint
+CREATE TABLE "takings_by_method" (
+	"studio_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	CONSTRAINT "takings_by_method_studio_id_date_method_pk" PRIMARY KEY("studio_id","date","method")
+);
+--> statement-breakpoint
+CREATE TABLE "takings_by_staff" (
+	"studio_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" bigint NOT NULL,
+	"staff_id" uuid NOT NULL,
+	CONSTRAINT "takings_by_staff_studio_id_date_staff_id_pk" PRIMARY KEY("studio_id","date","staff_id")
 );
 --> statement-breakpoint
 CREATE TABLE "deliveries" (
@@ -238,6 +283,27 @@ CREATE TABLE "pass_ledger" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"visits" integer,
+	"price" integer NOT NULL,
+	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"valid_days" integer NOT NULL,
+	"currency" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"receipt" text,
+	"charge_id" text,
+	"pass_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "orders_one_per_charge" UNIQUE("charge_id"),
+	CONSTRAINT "orders_paid" CHECK ((status = 'paid') = (pass_id is not null and charge_id is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "pass_freezes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"studio_id" uuid NOT NULL,
@@ -265,19 +331,24 @@ CREATE TABLE "passes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "passes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
-	"client_id" uuid NOT NULL,
-	"type_id" uuid,
 	"name" text NOT NULL,
 	"visits" integer,
 	"price" integer NOT NULL,
 	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type_id" uuid,
 	"visits_left" integer,
+	"sold_on" date NOT NULL,
 	"starts_on" date NOT NULL,
 	"expires_at" date NOT NULL,
+	"closed_days" date[] DEFAULT '{}' NOT NULL,
 	"shared" boolean DEFAULT false NOT NULL,
+	"paid" integer DEFAULT 0 NOT NULL,
+	"waived" integer DEFAULT 0 NOT NULL,
+	"refunded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "passes_in_studio" UNIQUE("id","studio_id"),
-	CONSTRAINT "passes_balance" CHECK (price >= 0 and visits_left >= 0),
+	CONSTRAINT "passes_balance" CHECK (price >= 0 and visits_left >= 0 and paid >= 0 and waived >= 0),
 	CONSTRAINT "passes_unlimited" CHECK ((visits is null) = (visits_left is null))
 );
 --> statement-breakpoint
@@ -480,12 +551,23 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_client" FOREIGN KEY ("
 ALTER TABLE "messages" ADD CONSTRAINT "messages_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation" FOREIGN KEY ("conversation_id","studio_id") REFERENCES "public"."conversations"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_payment" FOREIGN KEY ("payment_id","studio_id") REFERENCES "public"."payments"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_shares" ADD CONSTRAINT "payment_shares_balance" FOREIGN KEY ("balance_id","studio_id") REFERENCES "public"."opening_balances"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_taken_by" FOREIGN KEY ("taken_by_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_voided_by" FOREIGN KEY ("voided_by_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_refund_of" FOREIGN KEY ("refund_of_id","studio_id") REFERENCES "public"."payments"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "takings_by_method" ADD CONSTRAINT "takings_by_method_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "takings_by_staff" ADD CONSTRAINT "takings_by_staff_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "takings_by_staff" ADD CONSTRAINT "takings_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,6 +580,10 @@ ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk"
 ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_ledger" ADD CONSTRAINT "pass_ledger_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_type" FOREIGN KEY ("type_id","studio_id") REFERENCES "public"."pass_types"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_freezes" ADD CONSTRAINT "pass_freezes_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_freezes" ADD CONSTRAINT "pass_freezes_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -549,8 +635,18 @@ CREATE INDEX "conversations_latest" ON "conversations" USING btree ("studio_id",
 CREATE INDEX "conversations_by_client" ON "conversations" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "conversations_unread" ON "conversations" USING btree ("studio_id") WHERE unread_by_studio > 0;--> statement-breakpoint
 CREATE INDEX "messages_by_thread" ON "messages" USING btree ("studio_id","conversation_id","seq");--> statement-breakpoint
-CREATE INDEX "payments_by_day" ON "payments" USING btree ("studio_id","date");--> statement-breakpoint
-CREATE INDEX "payments_by_client" ON "payments" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "opening_balances_by_client" ON "opening_balances" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "opening_balances_owed" ON "opening_balances" USING btree ("studio_id","client_id") WHERE paid + waived < price;--> statement-breakpoint
+CREATE INDEX "payment_shares_by_payment" ON "payment_shares" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payment_shares_by_booking" ON "payment_shares" USING btree ("booking_id") WHERE "payment_shares"."booking_id" is not null;--> statement-breakpoint
+CREATE INDEX "payment_shares_by_pass" ON "payment_shares" USING btree ("pass_id") WHERE "payment_shares"."pass_id" is not null;--> statement-breakpoint
+CREATE INDEX "payment_shares_by_balance" ON "payment_shares" USING btree ("balance_id") WHERE "payment_shares"."balance_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_day" ON "payments" USING btree ("studio_id","date","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_staff" ON "payments" USING btree ("taken_by_id","date","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_client" ON "payments" USING btree ("client_id","date","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_booking" ON "payments" USING btree ("booking_id") WHERE "payments"."booking_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_pass" ON "payments" USING btree ("pass_id") WHERE "payments"."pass_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_refunds" ON "payments" USING btree ("refund_of_id") WHERE "payments"."refund_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("channel","due_at") WHERE outcome is null;--> statement-breakpoint
 CREATE INDEX "deliveries_in_line" ON "deliveries" USING btree ("address","seq") WHERE outcome is null;--> statement-breakpoint
 CREATE INDEX "deliveries_counted" ON "deliveries" USING btree ("studio_id","counts_on") WHERE counts_on is not null;--> statement-breakpoint
@@ -563,10 +659,17 @@ CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> sta
 CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "pass_ledger_by_pass" ON "pass_ledger" USING btree ("pass_id","seq");--> statement-breakpoint
 CREATE INDEX "pass_ledger_by_booking" ON "pass_ledger" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "orders_by_type" ON "orders" USING btree ("type_id");--> statement-breakpoint
+CREATE INDEX "orders_by_pass" ON "orders" USING btree ("pass_id");--> statement-breakpoint
+CREATE INDEX "orders_pending" ON "orders" USING btree ("studio_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "pass_freezes_by_pass" ON "pass_freezes" USING btree ("pass_id");--> statement-breakpoint
 CREATE INDEX "pass_types_studio" ON "pass_types" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "passes_by_client" ON "passes" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "passes_by_type" ON "passes" USING btree ("type_id");--> statement-breakpoint
 CREATE INDEX "passes_by_expiry" ON "passes" USING btree ("studio_id","expires_at");--> statement-breakpoint
+CREATE INDEX "passes_last_visit" ON "passes" USING btree ("studio_id","expires_at") WHERE visits_left = 1;--> statement-breakpoint
+CREATE INDEX "passes_owed" ON "passes" USING btree ("studio_id","client_id") WHERE not refunded and paid + waived < price;--> statement-breakpoint
 CREATE INDEX "photos_by_studio" ON "photos" USING btree ("studio_id","chosen_as_cover","seq");--> statement-breakpoint
 CREATE INDEX "idempotency_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "reviews_by_status" ON "reviews" USING btree ("studio_id","status","seq","rating");--> statement-breakpoint

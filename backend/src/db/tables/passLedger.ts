@@ -1,10 +1,11 @@
+import { ledgerKinds } from "@studiolo/contract/passes/shapes";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { bookings } from "./bookings";
 import { passes } from "./passes";
 import { owningStudio } from "./studios";
 
-/** Every change to a pass. A pass's `visitsLeft` is the sum of its lines' `visits`. */
+/** Every change to a pass. Its lines add up to its visits left, and to its days from start to expiry. */
 export const passLedger = pgTable(
   "pass_ledger",
   {
@@ -12,20 +13,7 @@ export const passLedger = pgTable(
     seq: sequence(),
     studioId: owningStudio(),
     passId: uuid().notNull(),
-    kind: text({
-      enum: [
-        "sold",
-        "imported",
-        "visit",
-        "returned",
-        "adjusted",
-        "frozen",
-        "unfrozen",
-        "extended",
-        "closure",
-        "refunded",
-      ],
-    }).notNull(),
+    kind: text({ enum: ledgerKinds }).notNull(),
     visits: integer().notNull().default(0),
     days: integer().notNull().default(0),
     bookingId: uuid(),

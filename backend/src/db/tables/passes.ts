@@ -4,8 +4,11 @@ import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { owningStudio } from "./studios";
 
-/** What a sale copies from the type to the pass. */
-const terms = () => ({
+/** What a sale copies from the type. */
+const withTerms = () => ({
+  id: primaryId(),
+  seq: sequence(),
+  studioId: owningStudio(),
   name: text().notNull(),
   /** Null means unlimited. */
   visits: integer(),
@@ -17,10 +20,7 @@ const terms = () => ({
 export const passTypes = pgTable(
   "pass_types",
   {
-    id: primaryId(),
-    seq: sequence(),
-    studioId: owningStudio(),
-    ...terms(),
+    ...withTerms(),
     validDays: integer().notNull(),
     archived: boolean().notNull().default(false),
   },
@@ -34,18 +34,21 @@ export const passTypes = pgTable(
 export const passes = pgTable(
   "passes",
   {
-    id: primaryId(),
-    seq: sequence(),
-    studioId: owningStudio(),
+    ...withTerms(),
     clientId: uuid().notNull(),
     /** Null for an imported pass. */
     typeId: uuid(),
-    ...terms(),
     visitsLeft: integer(),
+    soldOn: date().notNull(),
     startsOn: date().notNull(),
     expiresAt: date().notNull(),
+    /** Closed days that the expiry has been moved for, by the closure or by a freeze. */
+    closedDays: date().array().notNull().default([]),
     /** Usable by every card of the account that holds `clientId`. */
     shared: boolean().notNull().default(false),
+    paid: integer().notNull().default(0),
+    waived: integer().notNull().default(0),
+    refunded: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -53,8 +56,15 @@ export const passes = pgTable(
     sameStudioKey("passes_client", table, table.clientId, clients),
     sameStudioKey("passes_type", table, table.typeId, passTypes),
     index("passes_by_client").on(table.clientId),
+    index("passes_by_type").on(table.typeId),
     index("passes_by_expiry").on(table.studioId, table.expiresAt),
-    check("passes_balance", sql`price >= 0 and visits_left >= 0`),
+    index("passes_last_visit")
+      .on(table.studioId, table.expiresAt)
+      .where(sql`visits_left = 1`),
+    index("passes_owed")
+      .on(table.studioId, table.clientId)
+      .where(sql`not refunded and paid + waived < price`),
+    check("passes_balance", sql`price >= 0 and visits_left >= 0 and paid >= 0 and waived >= 0`),
     check("passes_unlimited", sql`(visits is null) = (visits_left is null)`),
   ],
 );
@@ -72,5 +82,35 @@ export const passFreezes = pgTable(
     sameStudioKey("pass_freezes_pass", table, table.passId, passes).onDelete("cascade"),
     index("pass_freezes_by_pass").on(table.passId),
     check("pass_freezes_order", sql`"from" <= "to"`),
+  ],
+);
+
+/** An online purchase. It holds the terms that the client saw, whatever happens to the type meanwhile. */
+export const orders = pgTable(
+  "orders",
+  {
+    ...withTerms(),
+    validDays: integer().notNull(),
+    currency: text().notNull(),
+    clientId: uuid().notNull(),
+    typeId: uuid().notNull(),
+    status: text({ enum: ["open", "pending", "paid", "declined", "mismatch"] }).notNull(),
+    receipt: text(),
+    /** The provider's id of the charge, which can pay for one order only. */
+    chargeId: text().unique("orders_one_per_charge"),
+    passId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    sameStudioKey("orders_client", table, table.clientId, clients),
+    sameStudioKey("orders_type", table, table.typeId, passTypes),
+    sameStudioKey("orders_pass", table, table.passId, passes),
+    index("orders_by_client").on(table.clientId),
+    index("orders_by_type").on(table.typeId),
+    index("orders_by_pass").on(table.passId),
+    index("orders_pending")
+      .on(table.studioId)
+      .where(sql`status = 'pending'`),
+    check("orders_paid", sql`(status = 'paid') = (pass_id is not null and charge_id is not null)`),
   ],
 );

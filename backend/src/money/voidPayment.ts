@@ -1,0 +1,40 @@
+import type { Payment } from "@studiolo/contract/money/shapes";
+import { Refusal } from "@studiolo/contract/Refusal";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { only } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { payments, paymentShares } from "../db/tables/money";
+import type { StaffActor } from "../platform/actor";
+import { findPayment } from "./findPayment";
+import { lineOfShare } from "./lines";
+import { postToBooks } from "./postToBooks";
+import { announceEntry } from "./recordPayment";
+
+const markVoided = preparedSql<Payment>(sql`
+  with entry as (
+    update ${payments}
+    set voided_at = ${arg("now")}, voided_by_id = ${arg("staffId")}, void_reason = ${arg("reason")}
+    where ${payments.id} = ${arg("paymentId")}
+    returning *
+  ), share as (
+    select ${lineOfShare}, -sum(amount)::int as amount, -sum(waived)::int as waived
+    from ${paymentShares} where ${paymentShares.paymentId} = ${arg("paymentId")} group by 1, 2
+  ), ${postToBooks}`);
+
+/** Takes a mistaken entry out of its own day, as if it had never been made. */
+export async function voidPayment(
+  tx: StudioTx,
+  actor: StaffActor,
+  { paymentId, reason }: { paymentId: string; reason: string },
+): Promise<Payment> {
+  const payment = await findPayment(tx, actor, paymentId);
+  if (payment.voided) throw new Refusal("payment_voided");
+  if (actor.role === "trainer" && payment.date !== tx.today) throw new Refusal("void_too_late");
+  if (payment.takenById === null) throw new Refusal("payment_was_online");
+  if (payment.refunded > 0) throw new Refusal("payment_has_refunds");
+
+  const voided = only(await markVoided(tx.db, { paymentId, reason, staffId: actor.staffId, now: tx.now }));
+  await announceEntry(tx, actor, `Voided a ${payment.refundOfId ? "refund" : "payment"} of`, voided);
+  return voided;
+}

@@ -1,0 +1,76 @@
+import type { Bill } from "@studiolo/contract/money/shapes";
+import { sql, type SQL } from "drizzle-orm";
+import type { Db } from "../db/connection";
+import { arg, preparedSql } from "../db/prepared";
+import { isOneOf, only, selectList } from "../db/sqlParts";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
+import { passes } from "../db/tables/passes";
+import { sessions } from "../db/tables/schedule";
+import { bookingDue, bookingToRefund } from "../money/balances";
+import { Wallet, type CoverPass, type Visit } from "./cover";
+import { bookingsWithSessions, coverPassesJson, hasPayment, visitColumns } from "./coverSql";
+import { hasVisits, relativesOf } from "./passColumns";
+
+export interface CoverFacts {
+  passes: CoverPass[];
+  /** The bookings that will ask for a visit, in the order of their start. */
+  waiting: Visit[];
+}
+
+const usedPass = sql`(
+  select json_build_object('passId', used.id, 'name', used.name, 'visitsLeft', used.visits_left, 'used', true)
+  from ${passes} as used where used.id = ${bookings.passId})`;
+
+/** The bill of the `bookings` row in scope, before `forecastCover`. */
+export const billJson = sql<Bill>`json_build_object(
+  'paid', ${bookings.paid}, 'due', ${bookingDue}, 'toRefund', ${bookingToRefund}, 'cover', ${usedPass})`;
+
+/** What `forecastCover` needs for a `uuid[]` of cards. Relatives count too, as they draw on shared passes. */
+export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
+  const family = sql`(select ids from family)::uuid[]`;
+  const couldCover = sql`${hasVisits} and ${passes.expiresAt} >= (select min(date) from waiting)`;
+  return sql`(
+    with asked as materialized (select ${cardIds}::uuid[] as ids),
+    family as (select asked.ids || ${relativesOf(sql`asked.ids`)} as ids from asked),
+    waiting as (
+      select ${selectList(visitColumns)} from ${bookingsWithSessions}
+      where ${bookings.clientId} = any(${family})
+        and ${isUnmarkedBooking} and ${bookings.passId} is null and not ${hasPayment}
+      order by ${sessions.start}, ${bookings.seq}
+    )
+    select json_build_object(
+      'passes', ${coverPassesJson(family, couldCover)},
+      'waiting', (select coalesce(json_agg(waiting), '[]') from waiting)))`;
+}
+
+/** Plays the unmarked bookings through in order, and gives the function that adds their cover to a bill. */
+export function forecastCover(facts: CoverFacts): (bookingId: string, bill: Bill) => Bill {
+  const wallet = new Wallet(facts.passes);
+  const leftNow = new Map(facts.passes.map((pass) => [pass.id, pass.visitsLeft]));
+  const covers = new Map<string, Bill["cover"]>();
+  for (const visit of facts.waiting) {
+    const pass = wallet.firstUsable(visit);
+    if (!pass) continue;
+    wallet.spend(pass);
+    const visitsLeft = leftNow.get(pass.id) ?? null;
+    covers.set(visit.bookingId, { passId: pass.id, name: pass.name, visitsLeft, used: false });
+  }
+  return (bookingId, bill) => {
+    const cover = covers.get(bookingId);
+    return cover ? { ...bill, cover, due: 0 } : bill;
+  };
+}
+
+const billsWithFacts = preparedSql<{ bills: Record<string, Bill> | null; facts: CoverFacts }>(sql`
+  with billed as (
+    select id, client_id, ${billJson} as bill from ${bookings} where ${isOneOf(bookings.id, arg("bookingIds"))}
+  )
+  select (select json_object_agg(id, bill) from billed) as bills,
+    ${coverFacts(sql`array(select distinct client_id from billed)`)} as facts`);
+
+export async function billsOf(db: Db, bookingIds: string[]): Promise<Map<string, Bill>> {
+  if (bookingIds.length === 0) return new Map();
+  const { bills, facts } = only(await billsWithFacts(db, { bookingIds }));
+  const withCover = forecastCover(facts);
+  return new Map(Object.entries(bills ?? {}).map(([id, bill]) => [id, withCover(id, bill)]));
+}

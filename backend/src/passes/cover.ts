@@ -1,0 +1,60 @@
+import type { PassObstacle } from "@studiolo/contract/passes/refusals";
+import type { Pass } from "@studiolo/contract/passes/shapes";
+import { holdsDay } from "@studiolo/contract/passes/terms";
+import type { Day, DayRange } from "@studiolo/contract/time";
+
+type PassFacts = Pick<
+  Pass,
+  "id" | "name" | "serviceIds" | "startsOn" | "expiresAt" | "visitsLeft" | "refunded"
+>;
+
+export interface CoverPass extends PassFacts {
+  /** The cards that may use it. */
+  clientIds: string[];
+  freezes: DayRange[];
+}
+
+export interface Visit {
+  bookingId: string;
+  clientId: string;
+  serviceId: string;
+  date: Day;
+}
+
+/** Why staff cannot apply the pass to the visit. They may apply it before the pass's start. */
+export function obstacleTo(pass: CoverPass, visit: Visit): PassObstacle | null {
+  if (pass.refunded || pass.visitsLeft === 0) return "used";
+  if (pass.expiresAt < visit.date) return "expired";
+  if (pass.freezes.some((freeze) => holdsDay(freeze, visit.date))) return "frozen";
+  if (pass.serviceIds.length > 0 && !pass.serviceIds.includes(visit.serviceId)) return "service";
+  return null;
+}
+
+/** Counts visits off passes in memory, so that marking and the forecast of cover follow one rule. */
+export class Wallet {
+  private readonly byCard = new Map<string, CoverPass[]>();
+
+  /** Takes the passes in the order in which they expire. */
+  constructor(passes: CoverPass[]) {
+    for (const original of passes) {
+      const pass = { ...original };
+      for (const clientId of new Set(pass.clientIds)) {
+        this.byCard.set(clientId, [...this.heldBy(clientId), pass]);
+      }
+    }
+  }
+
+  heldBy(clientId: string): CoverPass[] {
+    return this.byCard.get(clientId) ?? [];
+  }
+
+  firstUsable(visit: Visit): CoverPass | undefined {
+    return this.heldBy(visit.clientId).find(
+      (pass) => pass.startsOn <= visit.date && !obstacleTo(pass, visit),
+    );
+  }
+
+  spend(pass: CoverPass): void {
+    if (pass.visitsLeft !== null) pass.visitsLeft -= 1;
+  }
+}

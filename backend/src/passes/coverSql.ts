@@ -1,0 +1,43 @@
+import { sql, type SQL } from "drizzle-orm";
+import { selectList } from "../db/sqlParts";
+import { bookings } from "../db/tables/bookings";
+import { passes } from "../db/tables/passes";
+import { sessions } from "../db/tables/schedule";
+import type { CoverPass } from "./cover";
+import { freezesJson, isPassOf, relativesOf } from "./passColumns";
+
+export const bookingsWithSessions = sql`${bookings} join ${sessions} on ${sessions.id} = ${bookings.sessionId}`;
+
+/** Selects a `Visit` from `bookingsWithSessions`. */
+export const visitColumns = {
+  bookingId: bookings.id,
+  clientId: bookings.clientId,
+  serviceId: sessions.serviceId,
+  date: sessions.date,
+};
+
+/** Such a booking never uses a pass by itself. */
+export const hasPayment = sql`(${bookings.paid} + ${bookings.waived} > 0)`;
+
+const owner = sql`array[${passes.clientId}]`;
+
+const coverPassColumns = selectList({
+  id: passes.id,
+  name: passes.name,
+  serviceIds: passes.serviceIds,
+  startsOn: passes.startsOn,
+  expiresAt: passes.expiresAt,
+  visitsLeft: passes.visitsLeft,
+  refunded: passes.refunded,
+  clientIds: sql`case when ${passes.shared} then ${owner} || ${relativesOf(owner)} else ${owner} end`,
+  freezes: freezesJson,
+});
+
+/** The passes that the cards may use, as a `Wallet` takes them. */
+export function coverPassesJson(cardIds: SQL, where: SQL): SQL<CoverPass[]> {
+  return sql`(
+    select coalesce(json_agg(held), '[]') from (
+      select ${coverPassColumns} from ${passes} where ${isPassOf(cardIds)} and (${where})
+      order by ${passes.expiresAt}, ${passes.seq}
+    ) as held)`;
+}

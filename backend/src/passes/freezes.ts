@@ -1,0 +1,56 @@
+import type { Pass } from "@studiolo/contract/passes/shapes";
+import { frozenDayCount, holdsDay } from "@studiolo/contract/passes/terms";
+import { found, Refusal } from "@studiolo/contract/Refusal";
+import { addDays, type Day, type DayRange } from "@studiolo/contract/time";
+import { dateText, rangeText } from "@studiolo/contract/wording";
+import { eq } from "drizzle-orm";
+import type { StudioTx } from "../db/studioTransaction";
+import { passFreezes } from "../db/tables/passes";
+import type { StaffActor } from "../platform/actor";
+import { changePass } from "./changePass";
+import { findPassWithVisits, findUnrefundedPass } from "./findPass";
+
+/** The pass is frozen on these days, returns by itself, and expires that many days later. */
+export async function freezePass(
+  tx: StudioTx,
+  actor: StaffActor,
+  { passId, from, to }: DayRange & { passId: string },
+): Promise<Pass> {
+  const pass = await findPassWithVisits(tx, passId);
+  const validity = { from: pass.startsOn, to: pass.expiresAt };
+  if (!holdsDay(validity, from)) throw new Refusal("freeze_outside_validity", validity);
+  const overlapped = pass.freezes.find((other) => other.from <= to && from <= other.to);
+  if (overlapped) throw new Refusal("freeze_overlaps", overlapped);
+
+  await tx.db.insert(passFreezes).values({ studioId: tx.studio.id, passId, from, to });
+  const days = frozenDayCount({ from, to }, pass.closedDays);
+  const note = rangeText({ from, to });
+  return changePass(tx, actor, `frozen ${note}`, { passId, kind: "frozen", days, note });
+}
+
+/** The days from `backOn` are no longer frozen, and leave the expiry again. */
+export async function endFreeze(
+  tx: StudioTx,
+  actor: StaffActor,
+  { passId, freezeId, backOn = tx.today }: { passId: string; freezeId: string; backOn?: Day },
+): Promise<Pass> {
+  const pass = await findUnrefundedPass(tx, passId);
+  const named = pass.freezes.find(({ id }) => id === freezeId);
+  const freeze = found(named, "freeze");
+  if (backOn > freeze.to) throw new Refusal("freeze_is_over");
+
+  const neverBegan = backOn <= freeze.from;
+  const thawed = { from: neverBegan ? freeze.from : backOn, to: freeze.to };
+  const days = -frozenDayCount(thawed, pass.closedDays);
+  const expiresAt = addDays(pass.expiresAt, days);
+  const stranded = pass.freezes.find((later) => later.from > freeze.to && later.to >= expiresAt);
+  if (stranded) throw new Refusal("later_freeze_depends", stranded);
+
+  const isThisOne = eq(passFreezes.id, freezeId);
+  const lastFrozenDay = addDays(backOn, -1);
+  if (neverBegan) await tx.db.delete(passFreezes).where(isThisOne);
+  else await tx.db.update(passFreezes).set({ to: lastFrozenDay }).where(isThisOne);
+
+  const note = neverBegan ? `Cancelled: ${rangeText(freeze)}` : `Back on ${dateText(backOn)}`;
+  return changePass(tx, actor, "freeze ended early", { passId, kind: "unfrozen", days, note });
+}

@@ -1,0 +1,88 @@
+import type { Pass, PassStatus } from "@studiolo/contract/passes/shapes";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { arg } from "../db/prepared";
+import { selectList } from "../db/sqlParts";
+import { clients } from "../db/tables/clients";
+import { passes, passFreezes } from "../db/tables/passes";
+import { isOwedPass, isUnscoped, unpaidOf } from "../money/balances";
+
+const today = sql`${arg("today")}::date`;
+const ownFreezes = sql`${passFreezes} where ${passFreezes.passId} = ${passes.id}`;
+
+export const hasVisits = sql`(not ${passes.refunded} and ${passes.visitsLeft} is distinct from 0)`;
+
+const isLiveOn = (day: SQL): SQL => sql`(${hasVisits} and ${passes.expiresAt} >= ${day})`;
+
+/** Active or frozen. */
+export const isLivePass = isLiveOn(today);
+
+/** This is the only place that derives a status. */
+const statusOn = (day: SQL): SQL<PassStatus> => sql`case
+  when not ${hasVisits} then 'used'
+  when ${passes.expiresAt} < ${day} then 'expired'
+  when (select bool_or(${day} between "from" and "to") from ${ownFreezes}) then 'frozen'
+  else 'active' end`;
+
+export const passStatus = statusOn(today);
+
+/** On its last visit or in its last week, with no newer pass to follow it. */
+export const isPassEnding = sql`(
+  ${hasVisits}
+  and (${passes.expiresAt} between ${today} and ${today} + 7
+    or (${passes.expiresAt} >= ${today} and ${passes.visitsLeft} = 1))
+  and not exists (
+    select from ${passes} as newer
+    where newer.client_id = ${passes.clientId} and newer.seq > ${passes.seq} and newer.expires_at >= ${today}
+      and not newer.refunded and newer.visits_left is distinct from 0))`;
+
+export const freezesJson = sql`(
+  select coalesce(json_agg(json_build_object('id', id, 'from', "from", 'to', "to") order by "from"), '[]')
+  from ${ownFreezes})`;
+
+/** Selects a `Pass` as it stands on a day. */
+export const passColumnsOn = (day: SQL): Record<keyof Pass, SQLWrapper> => ({
+  id: passes.id,
+  clientId: passes.clientId,
+  typeId: passes.typeId,
+  name: passes.name,
+  visits: passes.visits,
+  visitsLeft: passes.visitsLeft,
+  serviceIds: passes.serviceIds,
+  startsOn: passes.startsOn,
+  expiresAt: passes.expiresAt,
+  status: statusOn(day),
+  frozenFrom: sql`(select min("from") from ${ownFreezes} and "to" >= ${day})`,
+  frozenTo: sql`(select min("to") from ${ownFreezes} and "to" >= ${day})`,
+  shared: passes.shared,
+  refunded: passes.refunded,
+  due: sql`case when ${isOwedPass} then ${unpaidOf(passes)} else 0 end`,
+});
+
+export const passColumns = passColumnsOn(today);
+
+/** The other cards that the same accounts hold in the same studios. Takes and gives a `uuid[]`. */
+export function relativesOf(cardIds: SQL): SQL {
+  return sql`array(
+    select relative.id from ${clients} as card
+    join ${clients} as relative on relative.user_id = card.user_id and relative.studio_id = card.studio_id
+    where card.id = any(${cardIds}) and relative.id <> card.id)`;
+}
+
+/** The cards' own passes, and those that a relative shares. */
+export function isPassOf(cardIds: SQL): SQL {
+  return sql`(${passes.clientId} = any(${cardIds} || ${relativesOf(cardIds)})
+    and (${passes.shared} or ${passes.clientId} = any(${cardIds})))`;
+}
+
+export function liveFirst(day: SQL): SQL {
+  return sql`case when ${isLiveOn(day)} then ${passes.expiresAt} end, ${passes.seq} desc`;
+}
+
+export function passesJson(clientId: SQLWrapper): SQL<Pass[]> {
+  const due = sql`case when ${isUnscoped} then ${passColumns.due} else 0 end`;
+  return sql`(
+    select coalesce(json_agg(held), '[]') from (
+      select ${selectList({ ...passColumns, due })} from ${passes}
+      where ${isPassOf(sql`array[${clientId}::uuid]`)} order by ${liveFirst(today)} limit 50
+    ) as held)`;
+}

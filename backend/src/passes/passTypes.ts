@@ -1,0 +1,89 @@
+import type { NewPassType, PassTypeChanges } from "@studiolo/contract/passes/routes";
+import type { PassType } from "@studiolo/contract/passes/shapes";
+import { found, Refusal } from "@studiolo/contract/Refusal";
+import type { Role } from "@studiolo/contract/route";
+import type { List } from "@studiolo/contract/values";
+import { and, eq, getTableColumns } from "drizzle-orm";
+import { arg, prepared } from "../db/prepared";
+import { isOneOf, only } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import type { StudioTx } from "../db/studioTransaction";
+import { orders, passes, passTypes } from "../db/tables/passes";
+import { services } from "../db/tables/studios";
+
+const { seq: _seq, studioId: _studioId, ...typeColumns } = getTableColumns(passTypes);
+
+const studioTypes = prepared((db) =>
+  db
+    .select(typeColumns)
+    .from(passTypes)
+    .where(eq(passTypes.studioId, arg("studioId")))
+    .orderBy(passTypes.seq),
+);
+
+const typeById = prepared((db) =>
+  db
+    .select(typeColumns)
+    .from(passTypes)
+    .where(and(eq(passTypes.id, arg("typeId")), eq(passTypes.studioId, arg("studioId")))),
+);
+
+export async function listPassTypes(
+  context: StudioContext,
+  { role }: { role: Role },
+): Promise<List<PassType>> {
+  const types = await studioTypes(context.db).execute({ studioId: context.studio.id });
+  return { items: types.filter(({ archived }) => role !== "client" || !archived) };
+}
+
+async function findPassType({ db, studio }: StudioContext, typeId: string): Promise<PassType> {
+  const [type] = await typeById(db).execute({ typeId, studioId: studio.id });
+  return found(type, "pass type");
+}
+
+export async function findTypeOnSale(context: StudioContext, typeId: string): Promise<PassType> {
+  const type = await findPassType(context, typeId);
+  if (type.archived) throw new Refusal("pass_type_archived");
+  return type;
+}
+
+async function checkServiceIds({ db, studio }: StudioTx, serviceIds: string[] = []): Promise<void> {
+  if (serviceIds.length === 0) return;
+  const areOurs = and(eq(services.studioId, studio.id), isOneOf(services.id, serviceIds));
+  const known = await db.$count(services, areOurs);
+  if (known !== new Set(serviceIds).size) throw new Refusal("not_found", { what: "service" });
+}
+
+export async function createPassType(tx: StudioTx, input: NewPassType): Promise<PassType> {
+  await checkServiceIds(tx, input.serviceIds);
+  const values = { ...input, studioId: tx.studio.id };
+  return only(await tx.db.insert(passTypes).values(values).returning(typeColumns));
+}
+
+export async function updatePassType(
+  tx: StudioTx,
+  typeId: string,
+  changes: PassTypeChanges,
+): Promise<PassType> {
+  const values = { ...(await findPassType(tx, typeId)), ...changes };
+  await checkServiceIds(tx, changes.serviceIds);
+  const rows = await tx.db
+    .update(passTypes)
+    .set(values)
+    .where(eq(passTypes.id, typeId))
+    .returning(typeColumns);
+  return only(rows);
+}
+
+/** A type that has been sold or ordered is archived, never deleted. */
+export async function removePassType(tx: StudioTx, typeId: string): Promise<{ archived: boolean }> {
+  await findPassType(tx, typeId);
+  const usesIn = (table: typeof passes | typeof orders) =>
+    tx.db.select({ typeId: table.typeId }).from(table).where(eq(table.typeId, typeId));
+  const [use] = await usesIn(passes).unionAll(usesIn(orders)).limit(1);
+
+  const isThisOne = eq(passTypes.id, typeId);
+  if (use) await tx.db.update(passTypes).set({ archived: true }).where(isThisOne);
+  else await tx.db.delete(passTypes).where(isThisOne);
+  return { archived: use !== undefined };
+}

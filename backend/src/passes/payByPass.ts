@@ -1,0 +1,53 @@
+import type { Bill } from "@studiolo/contract/money/shapes";
+import type { PassChoice } from "@studiolo/contract/passes/shapes";
+import { found, Refusal } from "@studiolo/contract/Refusal";
+import type { List } from "@studiolo/contract/values";
+import { dayText } from "@studiolo/contract/wording";
+import { logChanges } from "../db/logChanges";
+import { only } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import type { StudioTx } from "../db/studioTransaction";
+import type { StaffActor } from "../platform/actor";
+import { billsOf } from "./bills";
+import { obstacleTo } from "./cover";
+import { loadVisits, type BookedVisit } from "./loadVisits";
+import { settleVisits } from "./visits";
+
+function ownVisit(actor: StaffActor, visits: BookedVisit[]): BookedVisit {
+  const visit = visits.find(({ trainerId }) => actor.role === "manager" || trainerId === actor.staffId);
+  return found(visit, "booking");
+}
+
+export async function listPassChoices(
+  context: StudioContext,
+  actor: StaffActor,
+  { bookingId }: { bookingId: string },
+): Promise<List<PassChoice>> {
+  const { visits, wallet } = await loadVisits(context, [bookingId]);
+  const visit = ownVisit(actor, visits);
+  const usable = wallet.heldBy(visit.clientId).filter((pass) => !obstacleTo(pass, visit));
+  return {
+    items: usable.map(({ id, name, visitsLeft, expiresAt }) => ({ id, name, visitsLeft, expiresAt })),
+  };
+}
+
+/** Paying by pass deducts a visit and makes no payment. */
+export async function payByPass(
+  tx: StudioTx,
+  actor: StaffActor,
+  { bookingId, passId }: { bookingId: string; passId: string | null },
+): Promise<Bill> {
+  const loaded = await loadVisits(tx, [bookingId], passId);
+  const visit = ownVisit(actor, loaded.visits);
+  if (visit.status === "cancelled" && passId) throw new Refusal("booking_cancelled");
+
+  if (visit.passId !== passId) {
+    await settleVisits(tx, loaded, passId);
+    const summary = `${passId ? "Used a pass for" : "Took the pass off"} the visit of ${dayText(visit.date)}`;
+    await logChanges(tx, actor, [
+      { about: "booking", aboutId: bookingId, clientId: visit.clientId, summary },
+    ]);
+  }
+  const bills = await billsOf(tx.db, [bookingId]);
+  return only([...bills.values()]);
+}

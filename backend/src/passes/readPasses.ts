@@ -1,0 +1,89 @@
+import { limits } from "@studiolo/contract/limits";
+import type { HeldPass, PassDetail } from "@studiolo/contract/passes/shapes";
+import { found } from "@studiolo/contract/Refusal";
+import type { List } from "@studiolo/contract/values";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { isoText, selectList } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import { bookings } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
+import { passes } from "../db/tables/passes";
+import { passLedger } from "../db/tables/passLedger";
+import { sessions } from "../db/tables/schedule";
+import { services, studios } from "../db/tables/studios";
+import type { Actor, Caller } from "../platform/actor";
+import type { Runtime } from "../platform/runtime";
+import { studioBriefColumns } from "../studios/describeStudio";
+import { bookingsWithSessions } from "./coverSql";
+import { pauseColumns } from "./findPass";
+import { liveFirst, passColumnsOn, relativesOf } from "./passColumns";
+
+const studiosToday = sql`(${arg("now")}::timestamptz at time zone ${studios.timeZone})::date`;
+
+const heldPassColumns = {
+  ...passColumnsOn(studiosToday),
+  clientName: clients.name,
+  studio: sql`(select to_json(brief) from (select ${selectList(studioBriefColumns)}) as brief)`,
+};
+
+const heldPasses = sql`${passes}
+  join ${clients} on ${clients.id} = ${passes.clientId}
+  join ${studios} on ${studios.id} = ${clients.studioId}`;
+
+const isForStaff = sql`${arg("holderId")}::uuid is null`;
+
+// A card that has since left the family is not named to the holder.
+const visitOfLine = sql`(
+  select json_build_object('serviceName', ${services.name}, 'start', ${isoText(sessions.start)}, 'usedBy', (
+    select visitor.name from ${clients} as visitor
+    where visitor.id = ${bookings.clientId} and visitor.id <> ${passes.clientId}
+      and (${isForStaff} or visitor.user_id = ${arg("holderId")})))
+  from ${bookingsWithSessions} join ${services} on ${services.id} = ${sessions.serviceId}
+  where ${bookings.id} = ${passLedger.bookingId})`;
+
+const { id, kind, visits, days, note } = passLedger;
+const lineColumns = { id, kind, visits, days, note, at: isoText(passLedger.at), visit: visitOfLine };
+
+const detailColumns = {
+  ...heldPassColumns,
+  ...pauseColumns,
+  price: passes.price,
+  paid: passes.paid,
+  serviceNames: sql`array(
+    select ${services.name} from ${services} where ${services.id} = any(${passes.serviceIds}) order by ${services.seq})`,
+  hasFamily: sql`cardinality(${relativesOf(sql`array[${passes.clientId}]`)}) > 0`,
+  ledger: sql`(
+    select coalesce(json_agg(line), '[]') from (
+      select ${selectList(lineColumns)} from ${passLedger}
+      where ${passLedger.passId} = ${passes.id} order by ${passLedger.seq} desc
+    ) as line)`,
+};
+
+const passWithLedger = preparedSql<PassDetail>(sql`
+  select ${selectList(detailColumns)} from ${heldPasses}
+  where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}
+    and (${isForStaff} or ${clients.userId} = ${arg("holderId")})`);
+
+const passesOfAccount = preparedSql<HeldPass>(sql`
+  select ${selectList(heldPassColumns)} from ${heldPasses}
+  where ${clients.userId} = ${arg("userId")} and ${clients.studioId} = coalesce(${arg("onlyStudioId")}, ${clients.studioId})
+  order by ${liveFirst(studiosToday)} limit ${sql.raw(String(limits.pageRows))}`);
+
+/** The holder and the studio see the same ledger. */
+export async function getPass(
+  { db, studio, now }: StudioContext,
+  actor: Actor,
+  { passId }: { passId: string },
+): Promise<PassDetail> {
+  const holderId = actor.role === "client" ? actor.userId : null;
+  const [pass] = await passWithLedger(db, { passId, studioId: studio.id, holderId, now });
+  return found(pass, "pass");
+}
+
+export async function listMyPasses(
+  { db, clock }: Runtime,
+  { userId, onlyStudioId }: Pick<Caller, "userId" | "onlyStudioId">,
+): Promise<List<HeldPass>> {
+  return { items: await passesOfAccount(db, { userId, onlyStudioId, now: clock.now() }) };
+}

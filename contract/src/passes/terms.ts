@@ -1,0 +1,30 @@
+import { addDays, daysBetween, type Day, type DayRange } from "../time";
+import type { PassDetail } from "./shapes";
+
+/** The start is day 1. */
+export function lastValidDay(startsOn: Day, validDays: number): Day {
+  return addDays(startsOn, validDays - 1);
+}
+
+export function holdsDay({ from, to }: DayRange, day: Day): boolean {
+  return from <= day && day <= to;
+}
+
+/** How far a freeze moves the expiry. Both ends count, but not a day that a closure already gave back. */
+export function frozenDayCount(freeze: DayRange, closedDays: Day[]): number {
+  const givenBack = closedDays.filter((day) => holdsDay(freeze, day));
+  return daysBetween(freeze.from, freeze.to) + 1 - givenBack.length;
+}
+
+type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "startsOn" | "expiresAt">;
+
+function unusedShare({ visits, visitsLeft, startsOn, expiresAt }: Usage, today: Day): number {
+  if (visitsLeft !== null) return visits ? visitsLeft / visits : 0;
+  return (daysBetween(today, expiresAt) + 1) / (daysBetween(startsOn, expiresAt) + 1);
+}
+
+/** What was paid, less the price of the part used: visits, or days on an unlimited pass. */
+export function suggestedRefund(pass: Usage & { price: number; paid: number }, today: Day): number {
+  const usedShare = 1 - Math.min(1, Math.max(0, unusedShare(pass, today)));
+  return Math.max(0, pass.paid - Math.round(pass.price * usedShare));
+}
