@@ -1,4 +1,6 @@
+import { managers } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { PhotosScreen } from "./PhotosScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const photosScreens: ScreenEntry[] = [];
+export const photosScreens: ScreenEntry[] = [
+  { name: "Photos", path: "photos", component: PhotosScreen, roles: managers },
+];

@@ -1,0 +1,57 @@
+import type { Conversation, ConversationSource } from "@studiolo/contract/inbox/routes";
+import { found } from "@studiolo/contract/Refusal";
+import type { List } from "@studiolo/contract/values";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { selectList } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import { clients } from "../db/tables/clients";
+import { conversations } from "../db/tables/inbox";
+import { newestFirst, type PageWish } from "./newestFirst";
+
+const conversationColumns = selectList({
+  id: conversations.id,
+  source: conversations.source,
+  clientId: conversations.clientId,
+  name: sql`coalesce(${conversations.name}, ${clients.name})`,
+  email: sql`case ${conversations.source} when 'chat' then ${clients.email} else ${conversations.email} end`,
+  phone: sql`coalesce(${conversations.phone}, ${clients.phone})`,
+  unread: conversations.unreadByStudio,
+  lastAt: conversations.lastAt,
+  lastSender: conversations.lastSender,
+  lastWords: conversations.lastWords,
+});
+
+const fromStudioThreads = sql`
+  from ${conversations} left join ${clients} on ${clients.id} = ${conversations.clientId}
+  where ${conversations.studioId} = ${arg("studioId")}`;
+
+const latestThreads = preparedSql<Conversation & { seq: number }>(sql`
+  select ${conversations.seq}, ${conversationColumns} ${fromStudioThreads}
+    and ${conversations.seq} < ${arg("before")}
+    and (${arg("source")}::text is null or ${conversations.source} = ${arg("source")})
+  order by ${conversations.seq} desc limit ${arg("limit")}`);
+
+const threadById = preparedSql<Conversation>(sql`
+  select ${conversationColumns} ${fromStudioThreads} and ${conversations.id} = ${arg("conversationId")}`);
+
+export function isThread({ studio }: StudioContext, conversationId: string): SQL | undefined {
+  return and(eq(conversations.id, conversationId), eq(conversations.studioId, studio.id));
+}
+
+export function listConversations(
+  { db, studio }: StudioContext,
+  { source, ...wish }: PageWish & { source?: ConversationSource },
+): Promise<List<Conversation>> {
+  return newestFirst(wish, (bounds) =>
+    latestThreads(db, { studioId: studio.id, source: source ?? null, ...bounds }),
+  );
+}
+
+export async function getConversation(
+  { db, studio }: StudioContext,
+  conversationId: string,
+): Promise<Conversation> {
+  const [thread] = await threadById(db, { studioId: studio.id, conversationId });
+  return found(thread, "conversation");
+}
