@@ -2,11 +2,17 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { createApp } from "../../frontend/app/createApp";
 import { deviceServices } from "../../frontend/src/device/deviceServices";
+import { browserStandIns } from "./browserStandIns";
 import { DemoLogins } from "./DemoLogins";
 import { pushStandIn } from "./pushStandIn";
 
 const device = deviceServices(process.env.EXPO_PUBLIC_SERVER_URL);
 
 registerRootComponent(
-  createApp({ ...device, push: pushStandIn(device.serverUrl), SignInFooter: DemoLogins }),
+  createApp({
+    ...device,
+    ...browserStandIns,
+    push: pushStandIn(device.serverUrl),
+    SignInFooter: DemoLogins,
+  }),
 );

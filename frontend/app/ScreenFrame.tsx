@@ -1,9 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { goHome } from "../src/navigation/goTo";
 import type { ScreenEntry } from "../src/navigation/screenEntry";
 import { useMembership } from "../src/store/hooks";
 import { NoStudioScreen } from "../src/studios/NoStudioScreen";
+import { CrashGuard } from "./CrashGuard";
 
 export function ScreenFrame({ entry }: { entry: ScreenEntry }): ReactNode {
   const membership = useMembership();
@@ -13,7 +15,11 @@ export function ScreenFrame({ entry }: { entry: ScreenEntry }): ReactNode {
   // Nothing typed or chosen for one studio carries over to the next.
   const studioKey = entry.worksWithoutStudio ? undefined : membership?.studio.id;
   const screen = useMemo(() => <Screen key={studioKey} />, [Screen, studioKey]);
-  return <View style={[styles.screen, isHidden && styles.hidden]}>{screen}</View>;
+  return (
+    <View style={[styles.screen, isHidden && styles.hidden]}>
+      <CrashGuard onLeave={goHome}>{screen}</CrashGuard>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,13 +6,26 @@ import { useLayout } from "../src/components/useLayout";
 import { useAppServices } from "../src/device/services";
 import { navigationRef } from "../src/navigation/goTo";
 import { NoticeListener } from "../src/notices/NoticeListener";
+import { OfflineBanner } from "../src/offline/OfflineBanner";
+import { QuickActions } from "../src/shortcuts/QuickActions";
 import { navigationTheme } from "../src/theme";
 import { linking } from "./linking";
 import { Navigators } from "./Navigators";
 import { SideMenu } from "./SideMenu";
 
-// One element for good, so that a change of the current screen redraws the side menu alone.
-const navigators = <Navigators />;
+// These elements are made once, so that a change of the current screen redraws the side menu alone.
+const content = (
+  <>
+    <OfflineBanner />
+    <Navigators />
+  </>
+);
+const backgroundWork = (
+  <>
+    <NoticeListener />
+    <QuickActions />
+  </>
+);
 
 export function Shell(): ReactNode {
   const { serverUrl } = useAppServices();
@@ -34,9 +47,9 @@ export function Shell(): ReactNode {
     >
       <SafeAreaView edges={["top", "left", "right"]} style={styles.shell}>
         {hasSidebar && <SideMenu currentScreen={currentScreen} />}
-        <View style={styles.content}>{navigators}</View>
+        <View style={styles.content}>{content}</View>
       </SafeAreaView>
-      {currentScreen !== undefined && <NoticeListener />}
+      {currentScreen !== undefined && backgroundWork}
     </NavigationContainer>
   );
 }

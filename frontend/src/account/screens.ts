@@ -1,4 +1,6 @@
+import { roles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { SettingsScreen } from "./SettingsScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const accountScreens: ScreenEntry[] = [];
+export const accountScreens: ScreenEntry[] = [
+  { name: "Settings", path: "settings", component: SettingsScreen, roles, worksWithoutStudio: true },
+];

@@ -3,6 +3,7 @@ import type { OutputOf, Route } from "@studiolo/contract/route";
 import type { List } from "@studiolo/contract/values";
 import { useMemo } from "react";
 import { useMembership } from "../store/hooks";
+import { useSavedCopy } from "./copies/useSavedCopy";
 import type { Reading, ReadOptions } from "./defineRead";
 import { toFailure } from "./failure";
 import { serverApi } from "./serverApi";
@@ -36,10 +37,15 @@ export function definePages<R extends Route>(
 
   return function usePages(request, { keepPrevious } = {}) {
     const membership = useMembership();
-    const result = useInfiniteQuery(request ? inActiveStudio(route, request, membership) : skipToken);
+    const complete = request && inActiveStudio(route, request, membership);
+    const result = useInfiniteQuery(complete ?? skipToken);
+
     const loaded = keepPrevious && result.isFetching ? result.data : result.currentData;
+    const items = useMemo(() => loaded?.pages.flatMap((page) => page.items as ItemOf<R>[]), [loaded]);
+    const firstPage = useSavedCopy(route, loaded ? null : complete, result.error) as
+      List<ItemOf<R>> | undefined;
     return {
-      data: useMemo(() => loaded?.pages.flatMap((page) => page.items as ItemOf<R>[]), [loaded]),
+      data: items ?? firstPage?.items,
       failure: result.isError ? toFailure(result.error) : undefined,
       isFetching: result.isFetching,
       refetch: async () => request && result.refetch(),

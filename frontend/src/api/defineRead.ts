@@ -2,6 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import type { OutputOf, Route } from "@studiolo/contract/route";
 import { useMemo } from "react";
 import { useAppDispatch, useMembership } from "../store/hooks";
+import { useSavedCopy } from "./copies/useSavedCopy";
 import { toFailure, type Failure } from "./failure";
 import { serverApi } from "./serverApi";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
@@ -46,9 +47,12 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
 
   function useRead(request: AppRequest<R> | null, { keepPrevious }: ReadOptions = {}): Reading<OutputOf<R>> {
     const membership = useMembership();
-    const result = useQuery(request ? inActiveStudio(route, request, membership) : skipToken);
+    const complete = request && inActiveStudio(route, request, membership);
+    const result = useQuery(complete ?? skipToken);
+    const copy = useSavedCopy(route, result.currentData ? null : complete, result.error);
+    const previous = keepPrevious && result.isFetching ? result.data : undefined;
     return {
-      data: (keepPrevious && result.isFetching ? result.data : result.currentData) as OutputOf<R> | undefined,
+      data: (result.currentData ?? copy ?? previous) as OutputOf<R> | undefined,
       failure: result.isError ? toFailure(result.error) : undefined,
       isFetching: result.isFetching,
       refetch: async () => request && result.refetch(),

@@ -3,7 +3,9 @@ import { useCallback, useState } from "react";
 import { newId } from "../device/newId";
 import { useAppDispatch, useMembership } from "../store/hooks";
 import { toFailure } from "./failure";
-import { serverApi, type ServerCall, type UploadFile } from "./serverApi";
+import { refuseOffline } from "./refuseOffline";
+import { serverApi } from "./serverApi";
+import type { ServerCall, UploadFile } from "./serverCall";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
 
 /** Resolves to the route's answer, or rejects with a `Failure`. Buttons and forms show those by themselves. */
@@ -12,8 +14,16 @@ export type Write<R extends Route> = (
   options?: Pick<ServerCall, "onProgress" | "idempotencyKey">,
 ) => Promise<OutputOf<R>>;
 
+interface WriteOptions {
+  /** For a write that the person did not ask for: offline it is refused without the toast. */
+  isQuiet?: boolean;
+}
+
 /** The hook that calls a writing route, and then refetches what depends on its topics. */
-export function defineWrite<R extends Route>(route: R): () => Write<R> {
+export function defineWrite<R extends Route>(
+  route: R,
+  { isQuiet = false }: WriteOptions = {},
+): () => Write<R> {
   const name = endpointName(route, "write") as "write";
   const { initiate } = serverApi.injectEndpoints({
     overrideExisting: true,
@@ -34,6 +44,7 @@ export function defineWrite<R extends Route>(route: R): () => Write<R> {
 
     return useCallback<Write<R>>(
       async (given, options) => {
+        await dispatch(refuseOffline({ isQuiet }));
         const request = inActiveStudio(route, given, membership);
         const fingerprint = JSON.stringify(request);
         const idempotencyKey = openKeys.get(fingerprint) ?? newId();

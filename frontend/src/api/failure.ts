@@ -8,8 +8,18 @@ export interface Failure extends Partial<ErrorBody> {
   status?: number;
 }
 
+export const unreachable: Failure = {
+  kind: "offline",
+  message: "Studiolo cannot be reached. Check your connection and try again.",
+};
+
 export function isFailure(value: unknown): value is Failure {
   return typeof value === "object" && value !== null && "kind" in value && "message" in value;
+}
+
+/** For background work that is tried again later. Anything but a failed request is a fault, and goes on. */
+export function ignoreFailure(error: unknown): undefined {
+  if (!isFailure(error)) throw error;
 }
 
 /** The details of one particular refusal, for a screen that can offer a way out of it. */
@@ -23,9 +33,7 @@ export function refusalDetails<Code extends RefusalCode>(
 export function toFailure(error: unknown): Failure {
   if (isFailure(error)) return error;
   const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
-  if (isAxiosError(error) && !response) {
-    return { kind: "offline", message: "Studiolo cannot be reached. Check your connection and try again." };
-  }
+  if (isAxiosError(error) && !response) return unreachable;
   if (response?.data?.code && response.data.message) {
     return { ...response.data, status: response.status, kind: response.status < 500 ? "refused" : "broken" };
   }

@@ -2,7 +2,8 @@ import { topics, topicsOf, type Topic } from "@studiolo/contract/events";
 import { useEffect } from "react";
 import { useAppServices } from "../device/services";
 import { forgetSignIn } from "../store/account";
-import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { useAppDispatch, useAppSelector, useIsOffline } from "../store/hooks";
+import { checkConnection } from "./checkConnection";
 import { serverApi } from "./serverApi";
 
 // One write sends several events; gathering them makes one refetch.
@@ -12,10 +13,11 @@ const gatherMs = 25;
 export function useLiveUpdates(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.account.token);
+  const isOffline = useIsOffline();
   const { realtime } = useAppServices();
 
   useEffect(() => {
-    if (!token) return;
+    if (!token || isOffline) return;
     const stale = new Set<Topic>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,11 +34,12 @@ export function useLiveUpdates(): void {
     const disconnect = realtime.connect(token, {
       onEvent: (event) => refetch(topicsOf(event)),
       onReady: () => refetch(topics),
+      onLost: () => void dispatch(checkConnection()),
       onSignedOut: () => void dispatch(forgetSignIn()),
     });
     return () => {
       clearTimeout(timer);
       disconnect();
     };
-  }, [token, realtime, dispatch]);
+  }, [token, isOffline, realtime, dispatch]);
 }

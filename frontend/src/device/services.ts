@@ -1,5 +1,7 @@
 import type { SocketEvent } from "@studiolo/contract/events";
 import type { PushService } from "@studiolo/contract/push";
+import type { Instant } from "@studiolo/contract/time";
+import type { AxiosRequestConfig } from "axios";
 import { createContext, useContext, type ComponentType } from "react";
 import type { PaymentSheet } from "./paymentSheet";
 
@@ -13,6 +15,7 @@ export interface RealtimeListener {
   onEvent(event: SocketEvent): void;
   /** Connected, at first or again. Events before this moment were missed. */
   onReady(): void;
+  onLost(): void;
   onSignedOut(): void;
 }
 
@@ -21,11 +24,49 @@ export interface Realtime {
   connect(token: string, listener: RealtimeListener): () => void;
 }
 
+export interface Biometrics {
+  /** The device has a sensor, and knows a face or a finger. */
+  isSetUp(): Promise<boolean>;
+  ask(reason: string): Promise<"passed" | "dismissed" | "failed">;
+}
+
+export interface CalendarEvent {
+  title: string;
+  /** Holds the booking's address, so no two events have the same. */
+  notes: string;
+  start: Instant;
+  end: Instant;
+  timeZone: string;
+  /** Minutes before the start. */
+  alertMin: number;
+}
+
+export interface DeviceCalendar {
+  hasAccess(): Promise<boolean>;
+  askForAccess(): Promise<boolean>;
+  /** The event's id, or null where the device has no calendar to write to. */
+  add(event: CalendarEvent): Promise<string | null>;
+  /** False if the event is gone. */
+  change(eventId: string, event: CalendarEvent): Promise<boolean>;
+  remove(eventId: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  setStudio(studioId: string | undefined): void;
+  reportError(error: unknown): void;
+  /** The path is the route's pattern, with no ids or query in it. */
+  reportFailedRequest(request: { method: string; path: string; status?: number }): void;
+}
+
 /** What an entry point hands to the app. */
 export interface AppServices {
   serverUrl: string;
+  httpAdapter: AxiosRequestConfig["adapter"];
   tokenStore: TokenStore;
   realtime: Realtime;
+  biometrics?: Biometrics;
+  calendar?: DeviceCalendar;
+  crashReporter?: CrashReporter;
   push?: Pick<PushService, "register" | "onReceive">;
   paymentSheet?: PaymentSheet;
   /** Drawn under the sign-in form. */

@@ -55,6 +55,7 @@ export function socketRealtime(serverUrl: string): Realtime {
 
       function open(): () => void {
         return openConnection(url, token, { ...listener, onReady }, () => {
+          listener.onLost();
           // The random part keeps a restarted server from meeting every phone at once.
           const delay = Math.min(firstRetryMs * 2 ** failures++, longestRetryMs) * (0.5 + Math.random() / 2);
           retry = setTimeout(() => (close = open()), delay);

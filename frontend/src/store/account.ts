@@ -1,6 +1,10 @@
-import { createSlice, type PayloadAction, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Me, Membership } from "@studiolo/contract/auth/routes";
-import type { AppServices } from "../device/services";
+import { clearOverlays } from "../components/overlays/overlayState";
+import { offerQuickActions } from "../device/quickActions";
+import { forgetSavedFiles } from "../device/saveFile";
+import { unlocked } from "./lock";
+import type { AppThunk } from "./thunk";
 
 export interface AccountState {
   /** Undefined until the token store has been read. It is never persisted with the rest. */
@@ -42,27 +46,42 @@ export function activeMembership({ me, chosen }: AccountState): Membership | nul
   return current ?? (isClient && !me?.onlyStudioId ? chosen : memberships[0]) ?? null;
 }
 
-type AccountThunk = ThunkAction<Promise<void>, unknown, AppServices, UnknownAction>;
+function rightsOf({ me }: AccountState): string[] {
+  const seats = me?.memberships.filter(({ staffId }) => staffId) ?? [];
+  return me ? [me.id, ...seats.map(({ staffId, role }) => `${staffId} ${role}`)] : [];
+}
 
-export function restoreSignIn(): AccountThunk {
+/** Whether the account, or a staff role that it had, is gone. */
+export function hasLostRights(before: AccountState, after: AccountState): boolean {
+  return before.me !== after.me && rightsOf(before).some((right) => !rightsOf(after).includes(right));
+}
+
+export function restoreSignIn(): AppThunk {
   return async (dispatch, _getState, { tokenStore }) => {
     const token = await tokenStore.read();
     dispatch(token ? tokenRead(token) : signedOut());
   };
 }
 
-export function signIn({ token, user }: { token: string; user: Me }): AccountThunk {
+export function signIn({ token, user }: { token: string; user: Me }): AppThunk {
   return async (dispatch, _getState, { tokenStore }) => {
     await tokenStore.save(token);
+    dispatch(unlocked());
     dispatch(tokenRead(token));
     dispatch(meLoaded(user));
   };
 }
 
 /** Clears everything of the account from this device. */
-export function forgetSignIn(): AccountThunk {
-  return async (dispatch, _getState, { tokenStore }) => {
+export function forgetSignIn(): AppThunk {
+  return async (dispatch, getState, { tokenStore, calendar }) => {
+    const eventIds = Object.values(getState().calendar.bookings).flatMap(({ eventId }) => eventId ?? []);
     dispatch(signedOut());
+    clearOverlays();
     await tokenStore.clear();
+    offerQuickActions([]);
+    forgetSavedFiles();
+    // Nothing would keep these events true any more.
+    await Promise.all(eventIds.map((eventId) => calendar?.remove(eventId)));
   };
 }

@@ -7,41 +7,44 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import { persistReducer, persistStore, type Persistor } from "redux-persist";
+import { persistReducer, persistStore } from "redux-persist";
 import { serverApi } from "../api/serverApi";
 import type { AppServices } from "../device/services";
-import { accountSlice, restoreSignIn, type AccountState } from "./account";
+import { accountSlice, hasLostRights, restoreSignIn, signedOut } from "./account";
+import { calendarSlice } from "./calendarEvents";
+import { connectionSlice } from "./connection";
+import { copyStorage } from "./copyStorage";
+import { lockSlice } from "./lock";
+import { allCopiesDropped, copiesReducer } from "./savedCopies";
+import type { AppSlices } from "./thunk";
 
-const reducer = combineReducers({
-  account: persistReducer(
-    { key: "account", storage: AsyncStorage, blacklist: ["token"] },
-    accountSlice.reducer,
-  ),
-  [serverApi.reducerPath]: serverApi.reducer,
-});
-
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = AppSlices & { [serverApi.reducerPath]: ReturnType<typeof serverApi.reducer> };
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
-
-function rightsOf({ me }: AccountState): string[] {
-  const seats = me?.memberships.filter(({ staffId }) => staffId) ?? [];
-  return me ? [me.id, ...seats.map(({ staffId, role }) => `${staffId} ${role}`)] : [];
-}
 
 /** Drops every answer, those in flight too, once the account or a staff role that fetched them is gone. */
 const dropAnswersOnLostRights: Middleware<object, RootState> = (store) => (next) => (action) => {
   const before = store.getState().account;
   const result = next(action);
-  const after = store.getState().account;
-  if (before.me !== after.me && rightsOf(before).some((right) => !rightsOf(after).includes(right))) {
+  if (signedOut.match(action) || hasLostRights(before, store.getState().account)) {
+    store.dispatch(allCopiesDropped());
     store.dispatch(serverApi.util.resetApiState());
   }
   return result;
 };
 
-export function createAppStore(services: AppServices): { store: Store<RootState>; persistor: Persistor } {
+export function createAppStore(services: AppServices): Store<RootState> {
+  // With a timeout, a slow read would count as empty storage and be written over.
+  const persisted = { storage: AsyncStorage, timeout: 0 };
+  const inParts = { storage: copyStorage(), serialize: false, deserialize: false };
   const store = configureStore({
-    reducer,
+    reducer: combineReducers({
+      account: persistReducer({ ...persisted, key: "account", blacklist: ["token"] }, accountSlice.reducer),
+      calendar: persistReducer({ ...persisted, key: "calendar" }, calendarSlice.reducer),
+      copies: persistReducer({ ...persisted, ...inParts, key: "copies" }, copiesReducer),
+      connection: connectionSlice.reducer,
+      lock: lockSlice.reducer,
+      [serverApi.reducerPath]: serverApi.reducer,
+    }),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },
@@ -49,6 +52,6 @@ export function createAppStore(services: AppServices): { store: Store<RootState>
         immutableCheck: false,
       }).concat(serverApi.middleware, dropAnswersOnLostRights),
   });
-  const persistor = persistStore(store, null, () => void store.dispatch(restoreSignIn()));
-  return { store, persistor };
+  persistStore(store, null, () => void store.dispatch(restoreSignIn()));
+  return store;
 }

@@ -21,6 +21,10 @@ export function useMembership(): Membership | null {
   return useAppSelector((state) => activeMembership(state.account));
 }
 
+export function useIsOffline(): boolean {
+  return useAppSelector((state) => state.connection.isOffline);
+}
+
 /** The present minute. The screen redraws as it passes. */
 export function useNow(): Instant {
   return useSyncExternalStore(watchClock, presentMinute);

@@ -1,10 +1,11 @@
 import { Box } from "@gluestack-ui/themed";
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { corner, palette, space } from "../../theme";
 import { Button } from "../Button";
 import { Row } from "../layout";
 import { Text } from "../Text";
+import { AppModal } from "./AppModal";
 import type { Question } from "./overlayState";
 
 type ConfirmDialogProps = Question & { answer(isYes: boolean): void };
@@ -18,7 +19,7 @@ export function ConfirmDialog({
   answer,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <AppModal spoken={title} onBack={() => answer(false)}>
       <View style={styles.scrim}>
         <Box testID="confirm-dialog" style={styles.dialog}>
           <Text kind="heading" level={2}>
@@ -36,7 +37,7 @@ export function ConfirmDialog({
           </Row>
         </Box>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

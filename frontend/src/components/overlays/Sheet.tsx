@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -17,6 +16,7 @@ import { IconButton } from "../IconButton";
 import { Column, Row } from "../layout";
 import { Text } from "../Text";
 import { useLayout } from "../useLayout";
+import { AppModal } from "./AppModal";
 import { OverlayHost } from "./OverlayHost";
 import { askToDiscard } from "./overlayState";
 
@@ -81,7 +81,7 @@ export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps):
   }
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={close}>
+    <AppModal spoken={title} onBack={close}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <Panel onClose={onClose} isEdited={isEdited}>
@@ -100,7 +100,7 @@ export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps):
         </Panel>
         <OverlayHost />
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -53,6 +53,12 @@ export function hideToast(): void {
   change({ toast: null });
 }
 
+/** Takes back the toast and any open question, as if it were declined. */
+export function clearOverlays(): void {
+  state.question?.answer(false);
+  hideToast();
+}
+
 export function showToast(text: string, options: Omit<ToastMessage, "text"> = {}): void {
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, options.action || options.tone === "danger" ? longToastMs : toastMs);

@@ -1,0 +1,28 @@
+import type { Route } from "@studiolo/contract/route";
+import { useMemo } from "react";
+import { shallowEqual } from "react-redux";
+import { useAppSelector } from "../../store/hooks";
+import { isFailure } from "../failure";
+import { copiedRoutes } from "./copiedRoutes";
+import { copyKeys } from "./copyKeys";
+
+function answerFrom(route: Route, texts: (string | undefined)[]): unknown {
+  if (texts.length === 0 || !texts.every((text) => text !== undefined)) return undefined;
+  const parts = texts.map((text): unknown => JSON.parse(text));
+  // A copy that an earlier release saved in another shape counts as missing.
+  if (!parts.every((part) => route.output.safeParse(part).success)) return undefined;
+  return copiedRoutes.get(route)?.byDay?.join(parts) ?? parts[0];
+}
+
+/** What the device has kept for a request that the server has not answered. A null request needs nothing. */
+export function useSavedCopy(route: Route, request: object | null, lastError: unknown): unknown {
+  const rule = copiedRoutes.get(route);
+  const wasRefused = isFailure(lastError) && lastError.kind === "refused";
+  const wanted = rule && request && !wasRefused ? JSON.stringify(request) : null;
+  const keys = useMemo(() => (wanted ? copyKeys(route, JSON.parse(wanted) as object) : []), [route, wanted]);
+  const texts = useAppSelector(({ connection, copies }) => {
+    const mayShow = rule?.drawsAtOnce || connection.isOffline || lastError !== undefined;
+    return mayShow ? keys.map((key) => copies.byKey[key]?.json) : [];
+  }, shallowEqual);
+  return useMemo(() => answerFrom(route, texts), [route, texts]);
+}

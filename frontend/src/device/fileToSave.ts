@@ -1,0 +1,5 @@
+export interface FileToSave {
+  name: string;
+  mediaType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}

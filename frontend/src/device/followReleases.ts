@@ -1,0 +1,2 @@
+/** A phone gets its releases from the store. */
+export function followReleases(): void {}

@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+
+export function lightTap(): void {
+  void impactAsync(ImpactFeedbackStyle.Light);
+}
