@@ -5,6 +5,7 @@ import { forgetSignIn } from "../store/account";
 import { useAppDispatch, useAppSelector, useIsOffline } from "../store/hooks";
 import { checkConnection } from "./checkConnection";
 import { serverApi } from "./serverApi";
+import { announceSocketEvent } from "./socketEvents";
 
 // One write sends several events; gathering them makes one refetch.
 const gatherMs = 25;
@@ -27,12 +28,15 @@ export function useLiveUpdates(): void {
     }
 
     function refetch(changed: readonly Topic[]): void {
-      if (stale.size === 0) timer = setTimeout(flush, gatherMs);
+      if (stale.size === 0 && changed.length > 0) timer = setTimeout(flush, gatherMs);
       changed.forEach((topic) => stale.add(topic));
     }
 
     const disconnect = realtime.connect(token, {
-      onEvent: (event) => refetch(topicsOf(event)),
+      onEvent(event) {
+        refetch(topicsOf(event));
+        announceSocketEvent(event);
+      },
       onReady: () => refetch(topics),
       onLost: () => void dispatch(checkConnection()),
       onSignedOut: () => void dispatch(forgetSignIn()),
