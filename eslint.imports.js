@@ -26,6 +26,7 @@ const serverFeatures = [
   "reviews",
   "photos",
   "today",
+  "reminders",
   "bots",
   "site",
   "imports",

@@ -28,6 +28,7 @@ export async function startProductionServer(
   const url = `http://127.0.0.1:${port}`;
   const env = {
     ...process.env,
+    NODE_ENV: "production",
     DATABASE_URL: databaseUrl,
     PORT: String(port),
     PUBLIC_URL: url,
