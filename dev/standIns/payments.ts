@@ -1,6 +1,49 @@
-import { Router } from "express";
+import { createHmac, randomUUID } from "node:crypto";
+import express, { Router } from "express";
+import type { ReceiptCheck } from "../../backend/src/platform/payments";
+import { systemClock } from "../../backend/src/platform/runtime";
+import type { TestCharge } from "./paymentsClient";
 import type { StandIn } from "./StandIn";
+import { addMinutes, type Instant } from "@studiolo/contract/time";
 
+type Charge = TestCharge & { chargeId: string; at: Instant };
+
+const slowMinutes = 20 / 60;
+
+const signatureOf = (body: string): string =>
+  createHmac("sha256", "the payment stand-in").update(body).digest("base64url");
+
+/** A receipt carries its own charge, signed, so that it outlives a restart as a provider's records would. */
+function writeReceipt(charge: Charge): string {
+  const body = Buffer.from(JSON.stringify(charge)).toString("base64url");
+  return `${body}.${signatureOf(body)}`;
+}
+
+function readReceipt(receipt: string): Charge | null {
+  const [body = "", signature] = receipt.split(".");
+  return signature === signatureOf(body) ? JSON.parse(Buffer.from(body, "base64url").toString()) : null;
+}
+
+/** A payment provider that moves no money. A slow charge goes through after 20 seconds of the server's clock. */
 export function paymentsStandIn(): StandIn<"payments"> {
-  return { providers: {}, routes: () => Router() };
+  let clock = systemClock;
+
+  async function checkReceipt(studioId: string, receipt: string): Promise<ReceiptCheck> {
+    const charge = readReceipt(receipt);
+    if (charge?.studioId !== studioId || charge.outcome === "declined") return { status: "declined" };
+    const isUnderWay = charge.outcome === "slow" && clock.now() < addMinutes(charge.at, slowMinutes);
+    return isUnderWay ? { status: "pending" } : { ...charge, status: "paid" };
+  }
+
+  return {
+    providers: { payments: { checkReceipt } },
+    routes(runtime) {
+      clock = runtime.clock;
+      return Router().post("/charges", express.json(), (request, response) => {
+        response.json({
+          receipt: writeReceipt({ ...request.body, chargeId: randomUUID(), at: clock.now() }),
+        });
+      });
+    },
+  };
 }

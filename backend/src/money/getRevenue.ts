@@ -47,5 +47,5 @@ export async function getRevenue(
     };
     return { day: totalIn("day"), week: totalIn("week"), month: totalIn("month") };
   }
-  return { ...totals(0), previous: totals(-1), ...only(rows) };
+  return { date, period, ...totals(0), previous: totals(-1), ...only(rows) };
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { amount, day, id, instant, text } from "../values";
+import { periods } from "./periods";
 
 export const deskMethods = ["cash", "card", "transfer"] as const;
 export const paymentMethods = [...deskMethods, "online"] as const;
@@ -61,13 +62,15 @@ export const paymentDetail = payment.extend({ lines: z.array(balanceLine), refun
 export type PaymentDetail = z.infer<typeof paymentDetail>;
 
 export const revenue = z.object({
+  date: day,
+  period: z.enum(periods),
   day: z.int(),
   week: z.int(),
   month: z.int(),
   previous: z.object({ day: z.int(), week: z.int(), month: z.int() }),
   /** The days with takings, from the start of the previous month. */
   days: z.array(z.object({ date: day, amount: z.int() })),
-  /** This and `byStaff` divide the asked period. */
+  /** This and `byStaff` divide the `period` around `date`. */
   byMethod: z.array(z.object({ method: paymentMethod, amount: z.int() })),
   byStaff: z.array(z.object({ staffId: id, name: z.string(), amount: z.int() })),
   recent: z.array(payment),

@@ -1,3 +1,4 @@
+import { orderStatuses } from "@studiolo/contract/orders/routes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId, sameStudioKey, sequence } from "../columns";
@@ -94,7 +95,7 @@ export const orders = pgTable(
     currency: text().notNull(),
     clientId: uuid().notNull(),
     typeId: uuid().notNull(),
-    status: text({ enum: ["open", "pending", "paid", "declined", "mismatch"] }).notNull(),
+    status: text({ enum: orderStatuses }).notNull(),
     receipt: text(),
     /** The provider's id of the charge, which can pay for one order only. */
     chargeId: text().unique("orders_one_per_charge"),

@@ -1,0 +1,25 @@
+import type { Order } from "@studiolo/contract/orders/routes";
+import { found, Refusal } from "@studiolo/contract/Refusal";
+import { eq } from "drizzle-orm";
+import type { StudioTx } from "../db/studioTransaction";
+import { orders } from "../db/tables/passes";
+import type { Actor } from "../platform/actor";
+import { checkOrder } from "./checkOrder";
+import { ownOrder } from "./findOrders";
+
+/** Stores the receipt before anyone is asked about it, so that no crash or closed app can lose a payment. */
+export async function submitReceipt(
+  tx: StudioTx,
+  { userId }: Actor,
+  { orderId, receipt }: { orderId: string; receipt: string },
+): Promise<Order> {
+  const [row] = await ownOrder(tx.db).execute({ orderId, userId, studioId: tx.studio.id });
+  const { order, receipt: earlier } = found(row, "order");
+  const isPending = order.status === "pending";
+  if (isPending && earlier !== receipt) throw new Refusal("order_being_checked");
+  if (order.status === "paid" || (!isPending && earlier === receipt)) return order;
+
+  await tx.db.update(orders).set({ status: "pending", receipt }).where(eq(orders.id, orderId));
+  await checkOrder.enqueue(tx.db, [{ orderId }]);
+  return { ...order, status: "pending" };
+}
