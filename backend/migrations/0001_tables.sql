@@ -103,7 +103,7 @@ CREATE TABLE "bots" (
 );
 --> statement-breakpoint
 CREATE TABLE "change_log" (
-	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "change_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "change_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	"by" text NOT NULL,
@@ -111,7 +111,15 @@ CREATE TABLE "change_log" (
 	"about" text NOT NULL,
 	"about_id" uuid NOT NULL,
 	"client_id" uuid,
-	"summary" text NOT NULL
+	"summary" text NOT NULL,
+	CONSTRAINT "change_log_studio_id_seq_pk" PRIMARY KEY("studio_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "card_invitations" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "clients" (
@@ -543,6 +551,8 @@ ALTER TABLE "bot_links" ADD CONSTRAINT "bot_links_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "bot_updates" ADD CONSTRAINT "bot_updates_bot_id_bots_id_fk" FOREIGN KEY ("bot_id") REFERENCES "public"."bots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bots" ADD CONSTRAINT "bots_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_log" ADD CONSTRAINT "change_log_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_invitations" ADD CONSTRAINT "card_invitations_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_invitations" ADD CONSTRAINT "card_invitations_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -624,10 +634,12 @@ CREATE INDEX "bookings_cannot_come" ON "bookings" USING btree ("studio_id") WHER
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("studio_id","client_id","price","paid","waived") WHERE status = 'attended' and pass_id is null and paid + waived < price;--> statement-breakpoint
 CREATE INDEX "bookings_to_refund" ON "bookings" USING btree ("studio_id","client_id") WHERE paid > case when (status = 'cancelled' and not visit_kept) or pass_id is not null then 0 else price end;--> statement-breakpoint
 CREATE INDEX "waitlist_by_client" ON "waitlist_entries" USING btree ("client_id");--> statement-breakpoint
-CREATE INDEX "change_log_by_studio" ON "change_log" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "change_log_by_subject" ON "change_log" USING btree ("studio_id","about","seq");--> statement-breakpoint
 CREATE INDEX "change_log_by_client" ON "change_log" USING btree ("client_id","seq");--> statement-breakpoint
+CREATE INDEX "card_invitations_by_client" ON "card_invitations" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "card_invitations_by_expiry" ON "card_invitations" USING btree ("studio_id","expires_at");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("studio_id","search_key","id");--> statement-breakpoint
-CREATE INDEX "clients_search" ON "clients" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin ("studio_id","search_key" gin_trgm_ops,"phone" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint

@@ -1,13 +1,19 @@
 import { attendanceRoutes } from "@studiolo/contract/attendance/routes";
-import { cancelBooking } from "../bookings/cancelBooking";
-import { confirmBooking } from "../bookings/confirmBooking";
 import type { Feature } from "../platform/feature";
-import { write } from "../platform/http/handlers";
+import { read, write } from "../platform/http/handlers";
+import { changeBookingPrice } from "./changeBookingPrice";
+import { markBookings } from "./markBookings";
+import { getSession, listRegisters } from "./readRegisters";
+import { updateBooking } from "./updateBooking";
 
 export const attendanceFeature: Feature = {
   handlers: [
-    write(attendanceRoutes.updateBooking, (tx, actor, { bookingId, status }) =>
-      status === "cancelled" ? cancelBooking(tx, actor, bookingId) : confirmBooking(tx, actor, bookingId),
-    ),
+    read(attendanceRoutes.getSession, getSession),
+    read(attendanceRoutes.listRegisters, listRegisters),
+    write(attendanceRoutes.updateBooking, updateBooking),
+    write(attendanceRoutes.markBookings, async (tx, actor, { marks }) => ({
+      items: await markBookings(tx, actor, marks),
+    })),
+    write(attendanceRoutes.changeBookingPrice, changeBookingPrice),
   ],
 };

@@ -1,11 +1,16 @@
 import type { NewClient } from "@studiolo/contract/clients/routes";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { searchKey } from "../db/searchKey";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
 import { clients, type CardRow } from "../db/tables/clients";
 import { phoneOrRefuse } from "../platform/phones";
+
+/** An account exists only once its address has been proved by a code. */
+export function accountThatProved(email: string | null | undefined): SQL | null {
+  return email ? sql`(select id from ${users} where email = ${email})` : null;
+}
 
 /** A card made by staff. It attaches at once to an account that has already proved its e-mail. */
 export async function createCard(tx: StudioTx, { name, phone, email, note }: NewClient): Promise<CardRow> {
@@ -16,7 +21,7 @@ export async function createCard(tx: StudioTx, { name, phone, email, note }: New
     phone: phoneOrRefuse(phone, tx.studio.country),
     email,
     note,
-    userId: email ? sql`(select id from ${users} where email = ${email})` : null,
+    userId: accountThatProved(email),
     madeByStaff: true,
     createdAt: tx.now,
   };

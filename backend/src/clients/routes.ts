@@ -1,7 +1,15 @@
 import { clientsRoutes } from "@studiolo/contract/clients/routes";
 import { createCard } from "../cards/createCard";
 import type { Feature } from "../platform/feature";
-import { write } from "../platform/http/handlers";
+import { handle, read, write } from "../platform/http/handlers";
+import { acceptInvitation, previewInvitation } from "./acceptInvitation";
+import { getClient } from "./getClient";
+import { inviteClient } from "./inviteClient";
+import { listClientBookings } from "./listClientBookings";
+import { mergeClients } from "./mergeClients";
+import { searchClients } from "./searchClients";
+import { unlinkClient } from "./unlinkClient";
+import { updateClient } from "./updateClient";
 
 export const clientsFeature: Feature = {
   handlers: [
@@ -9,5 +17,18 @@ export const clientsFeature: Feature = {
       const { id, name, phone, email } = await createCard(tx, input);
       return { id, name, phone, email };
     }),
+    read(clientsRoutes.searchClients, searchClients),
+    read(clientsRoutes.getClient, getClient),
+    read(clientsRoutes.listClientBookings, listClientBookings),
+    write(clientsRoutes.updateClient, updateClient),
+    write(clientsRoutes.mergeClients, mergeClients),
+    write(clientsRoutes.unlinkClient, unlinkClient),
+    write(clientsRoutes.inviteClient, inviteClient),
+    handle(clientsRoutes.previewInvitation, ({ runtime, caller, input }) =>
+      previewInvitation(runtime, caller, input.secret),
+    ),
+    handle(clientsRoutes.acceptInvitation, ({ runtime, caller, input }) =>
+      acceptInvitation(runtime, caller, input.secret),
+    ),
   ],
 };

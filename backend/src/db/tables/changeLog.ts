@@ -1,4 +1,5 @@
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { changeAuthors, changeSubjects } from "@studiolo/contract/today/changes";
+import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, sequence } from "../columns";
 import { owningStudio } from "./studios";
 
@@ -6,18 +7,19 @@ import { owningStudio } from "./studios";
 export const changeLog = pgTable(
   "change_log",
   {
-    seq: sequence().primaryKey(),
+    seq: sequence(),
     studioId: owningStudio(),
     at: instant().notNull(),
-    by: text({ enum: ["staff", "client", "system"] }).notNull(),
+    by: text({ enum: changeAuthors }).notNull(),
     staffId: uuid(),
-    about: text({ enum: ["booking", "pass", "payment", "session", "client", "payroll"] }).notNull(),
+    about: text({ enum: changeSubjects }).notNull(),
     aboutId: uuid().notNull(),
     clientId: uuid(),
     summary: text().notNull(),
   },
   (table) => [
-    index("change_log_by_studio").on(table.studioId, table.seq),
+    primaryKey({ columns: [table.studioId, table.seq] }),
+    index("change_log_by_subject").on(table.studioId, table.about, table.seq),
     index("change_log_by_client").on(table.clientId, table.seq),
   ],
 );

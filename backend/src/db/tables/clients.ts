@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { boolean, index, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { users } from "./accounts";
 import { owningStudio } from "./studios";
 
@@ -30,7 +30,10 @@ export const clients = pgTable(
   (table) => [
     unique("clients_in_studio").on(table.id, table.studioId),
     index("clients_by_name").on(table.studioId, table.searchKey, table.id),
-    index("clients_search").using("gin", table.searchKey.op("gin_trgm_ops")),
+    index("clients_search")
+      .using("gin", table.studioId, table.searchKey.op("gin_trgm_ops"), table.phone.op("gin_trgm_ops"))
+      // Every search would otherwise read all cards added since the last vacuum.
+      .with({ fastupdate: false }),
     index("clients_holder")
       .on(table.userId, table.studioId)
       .where(sql`user_id is not null`),
@@ -43,3 +46,19 @@ export const clients = pgTable(
   ],
 );
 export type CardRow = typeof clients.$inferSelect;
+
+export const cardInvitations = pgTable(
+  "card_invitations",
+  {
+    secretHash: text().primaryKey(),
+    studioId: owningStudio(),
+    clientId: uuid().notNull(),
+    /** Accepting one of a card's invitations brings this forward for them all. */
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    sameStudioKey("card_invitations_client", table, table.clientId, clients).onDelete("cascade"),
+    index("card_invitations_by_client").on(table.clientId),
+    index("card_invitations_by_expiry").on(table.studioId, table.expiresAt),
+  ],
+);

@@ -1,0 +1,41 @@
+import { absenceDays, type ClientFilter } from "@studiolo/contract/clients/search";
+import { sql, type SQL } from "drizzle-orm";
+import { arg } from "../db/prepared";
+import { bookings } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
+import { passes } from "../db/tables/passes";
+import { sessions } from "../db/tables/schedule";
+import { openDebts } from "../money/balances";
+import { isPassEnding } from "../passes/passColumns";
+import { bookingsOfCard } from "./cardBookings";
+
+interface CardFilter {
+  condition: SQL;
+  /** Added to the select list, to show why the card is listed. */
+  column?: SQL;
+}
+
+const visits = sql`${bookingsOfCard} and ${bookings.status} = 'attended'`;
+const endingPasses = sql`${passes} where ${passes.studioId} = ${arg("studioId")} and ${isPassEnding}`;
+
+export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
+  none: { condition: sql`not archived` },
+  archived: { condition: sql`archived` },
+  // Archiving a card does not settle what it owes.
+  debt: { condition: sql`id in (select client_id from ${openDebts} as debt)` },
+  ending: {
+    condition: sql`not archived and id in (select client_id from ${endingPasses})`,
+    column: sql`, (
+      select json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at)
+      from ${endingPasses} and client_id = ${clients.id}
+      order by expires_at limit 1
+    ) as "endingPass"`,
+  },
+  absent: {
+    condition: sql`not archived and coalesce(
+      (select max(${sessions.date}) from ${visits}) <= ${arg("today")}::date - ${absenceDays}::int,
+      created_at <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
+    )`,
+    column: sql`, (select max(${sessions.date}) from ${visits}) as "lastVisit"`,
+  },
+};

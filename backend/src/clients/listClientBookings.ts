@@ -1,0 +1,43 @@
+import type { CardBooking } from "@studiolo/contract/clients/card";
+import { found } from "@studiolo/contract/Refusal";
+import type { List } from "@studiolo/contract/values";
+import { sql } from "drizzle-orm";
+import { coverAdder } from "../attendance/billedBookingColumns";
+import { isCardInScope } from "../cards/cardScope";
+import { arg, preparedSql } from "../db/prepared";
+import type { StudioContext } from "../db/studioContext";
+import { bookings } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
+import { sessions } from "../db/tables/schedule";
+import { coverFacts, type CoverFacts } from "../passes/bills";
+import type { StaffActor } from "../platform/actor";
+import { sessionScope } from "../sessions/sessionScope";
+import { bookingsOfCard, cardBookingsJson } from "./cardBookings";
+import { pageOf } from "./pageOf";
+
+const position = sql`${sessions.start}, ${bookings.seq}`;
+
+const pageIds = sql`array(
+  select ${bookings.id} from ${bookingsOfCard}
+    and (${arg("after")}::uuid is null
+      or (${position}) < (select ${position} from ${bookingsOfCard} and ${bookings.id} = ${arg("after")}))
+  order by ${sessions.start} desc, ${bookings.seq} desc
+  limit ${arg("limit")}
+)`;
+
+const bookingPage = preparedSql<{ bookings: CardBooking[]; facts: CoverFacts }>(sql`
+  select ${cardBookingsJson(pageIds)} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
+  from ${clients}
+  where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")} and ${isCardInScope}`);
+
+export async function listClientBookings(
+  context: StudioContext,
+  actor: StaffActor,
+  { clientId, after, limit }: { clientId: string; after?: string; limit: number },
+): Promise<List<CardBooking>> {
+  const { db, now, today, words } = context;
+  const values = { ...sessionScope(context, actor), clientId, now, today, after, limit: limit + 1 };
+  const [row] = await bookingPage(db, values);
+  const page = found(row, words.client);
+  return pageOf(page.bookings.map(coverAdder(page.facts)), limit);
+}

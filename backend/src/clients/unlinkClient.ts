@@ -1,0 +1,21 @@
+import type { CardDetails } from "@studiolo/contract/clients/card";
+import { eq } from "drizzle-orm";
+import { findCard } from "../cards/findCard";
+import type { StudioTx } from "../db/studioTransaction";
+import { cardInvitations } from "../db/tables/clients";
+import type { StaffActor } from "../platform/actor";
+import { saveCard } from "./cardDetails";
+
+/** Neither the card's present e-mail nor an earlier invitation takes it back afterwards. */
+export async function unlinkClient(
+  tx: StudioTx,
+  actor: StaffActor,
+  { clientId }: { clientId: string },
+): Promise<CardDetails> {
+  const card = await findCard(tx, actor, clientId);
+  await tx.db.delete(cardInvitations).where(eq(cardInvitations.clientId, clientId));
+  return saveCard(tx, actor, card, {
+    values: { userId: null, relation: null, claimable: false },
+    summaries: card.userId ? ["Card unlinked from its account"] : [],
+  });
+}

@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { id, instant, paging } from "../values";
+
+export const changeSubjects = ["booking", "pass", "payment", "session", "client", "payroll"] as const;
+export type ChangeSubject = (typeof changeSubjects)[number];
+
+export const changeAuthors = ["staff", "client", "system"] as const;
+
+export const loggedChange = z.object({
+  seq: z.int(),
+  at: instant,
+  by: z.enum(changeAuthors),
+  staffName: z.string().nullable(),
+  about: z.enum(changeSubjects),
+  aboutId: id,
+  clientId: id.nullable(),
+  /** Whom it concerns: the card, or for payroll the person paid. */
+  personName: z.string().nullable(),
+  summary: z.string(),
+});
+export type LoggedChange = z.infer<typeof loggedChange>;
+
+export const changeFilter = z.object({
+  clientId: id.optional(),
+  about: z.enum(changeSubjects).optional(),
+  after: z
+    .string()
+    .regex(/^\d{1,15}$/, "Pass on the previous page's next")
+    .optional(),
+  limit: paging.limit,
+});
+export type ChangeFilter = z.infer<typeof changeFilter>;

@@ -1,0 +1,8 @@
+import { clientsRoutes } from "@studiolo/contract/clients/routes";
+import { definePages } from "../api/definePages";
+import { defineRead } from "../api/defineRead";
+import { defineWrite } from "../api/defineWrite";
+
+export const useClientPages = definePages(clientsRoutes.searchClients);
+export const useClientCard = defineRead(clientsRoutes.getClient);
+export const useCreateClient = defineWrite(clientsRoutes.createClient);
