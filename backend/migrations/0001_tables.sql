@@ -360,6 +360,50 @@ CREATE TABLE "passes" (
 	CONSTRAINT "passes_unlimited" CHECK ((visits is null) = (visits_left is null))
 );
 --> statement-breakpoint
+CREATE TABLE "known_earnings" (
+	"studio_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"earned" bigint NOT NULL,
+	CONSTRAINT "known_earnings_month" PRIMARY KEY("staff_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pay_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"minutes" integer DEFAULT 0 NOT NULL,
+	"amount" integer DEFAULT 0 NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	CONSTRAINT "pay_entries_range" CHECK (minutes >= 0 and amount >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "pay_rates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"rate_type" text NOT NULL,
+	"rate" numeric(12, 2) NOT NULL,
+	"from" date NOT NULL,
+	CONSTRAINT "pay_rates_one_a_day" UNIQUE("staff_id","from"),
+	CONSTRAINT "pay_rates_range" CHECK (rate >= 0 and (rate_type <> 'percent' or rate <= 100))
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"amount" integer NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"undone_at" timestamp with time zone,
+	CONSTRAINT "payouts_amount" CHECK (amount > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "photo_copies" (
 	"photo_id" uuid NOT NULL,
 	"size" text NOT NULL,
@@ -600,6 +644,14 @@ ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_studio_id_studios_id_fk" FOR
 ALTER TABLE "passes" ADD CONSTRAINT "passes_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_type" FOREIGN KEY ("type_id","studio_id") REFERENCES "public"."pass_types"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_earnings" ADD CONSTRAINT "known_earnings_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_earnings" ADD CONSTRAINT "known_earnings_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_rates" ADD CONSTRAINT "pay_rates_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_rates" ADD CONSTRAINT "pay_rates_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_staff" FOREIGN KEY ("staff_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_copies" ADD CONSTRAINT "photo_copies_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -682,6 +734,9 @@ CREATE INDEX "passes_by_type" ON "passes" USING btree ("type_id");--> statement-
 CREATE INDEX "passes_by_expiry" ON "passes" USING btree ("studio_id","expires_at");--> statement-breakpoint
 CREATE INDEX "passes_last_visit" ON "passes" USING btree ("studio_id","expires_at") WHERE visits_left = 1;--> statement-breakpoint
 CREATE INDEX "passes_owed" ON "passes" USING btree ("studio_id","client_id") WHERE not refunded and paid + waived < price;--> statement-breakpoint
+CREATE INDEX "pay_entries_by_staff" ON "pay_entries" USING btree ("staff_id","date");--> statement-breakpoint
+CREATE INDEX "pay_entries_adjustments" ON "pay_entries" USING btree ("staff_id") WHERE kind <> 'desk';--> statement-breakpoint
+CREATE INDEX "payouts_by_staff" ON "payouts" USING btree ("staff_id","month");--> statement-breakpoint
 CREATE INDEX "photos_by_studio" ON "photos" USING btree ("studio_id","chosen_as_cover","seq");--> statement-breakpoint
 CREATE INDEX "idempotency_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "reviews_by_status" ON "reviews" USING btree ("studio_id","status","seq","rating");--> statement-breakpoint

@@ -3,7 +3,7 @@ import type { Booking } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { toInstant } from "@studiolo/contract/time";
 import { and, eq } from "drizzle-orm";
-import { recordBookingChanges } from "../bookings/recordBookingChanges";
+import { announceBooking, startingStatus } from "../bookings/bookSession";
 import { takePlace } from "../bookings/takePlace";
 import { cardToServe } from "../cards/findCard";
 import { arg, prepared } from "../db/prepared";
@@ -47,8 +47,7 @@ export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppoi
     throw new Refusal("already_booked", { name: card.name });
   }
   const session = await reserveTime(tx, actor, wish);
-  const status = actor.role === "client" && !tx.studio.autoConfirm ? "pending" : "confirmed";
-  const booking = await takePlace(tx, session, card, status);
-  await recordBookingChanges(tx, actor, "Booked", [{ booking, session }]);
+  const booking = await takePlace(tx, session, card, startingStatus(tx, actor));
+  await announceBooking(tx, actor, { booking, session, card });
   return booking;
 }

@@ -27,10 +27,7 @@ export const workingWeek = z
   .max(7)
   .refine((days) => new Set(days.map((day) => day.weekday)).size === days.length, "Give each weekday once");
 
-/** Everyone's hours until a manager edits them. */
-export const usualWeek: WorkingDay[] = Array.from({ length: 7 }, (_, position) => ({
-  weekday: position + 1,
-  from: "08:00",
-  to: "22:00",
-  breaks: [],
-}));
+export const usualHours = { from: "08:00", to: "22:00", breaks: [] };
+
+/** Everyone's week until a manager edits it. */
+export const usualWeek: WorkingDay[] = [1, 2, 3, 4, 5, 6, 7].map((day) => ({ weekday: day, ...usualHours }));

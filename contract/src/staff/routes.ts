@@ -8,6 +8,10 @@ export type StaffMember = z.infer<typeof staffMember>;
 export const newStaffMember = z.object({ email, name, role: z.enum(staffRoles, "Choose a role") });
 export type NewStaffMember = z.infer<typeof newStaffMember>;
 
+/** Past the daily limit of invitations the person is still added, and has to be told some other way. */
+const invitedMember = staffMember.extend({ isMailed: z.boolean() });
+export type InvitedMember = z.infer<typeof invitedMember>;
+
 export const staffRoutes = {
   listStaff: route({
     method: "GET",
@@ -23,7 +27,7 @@ export const staffRoutes = {
     summary: "Invite someone to the team",
     access: managers,
     input: newStaffMember,
-    output: staffMember,
+    output: invitedMember,
     status: 201,
     topics: ["staff"],
   }),

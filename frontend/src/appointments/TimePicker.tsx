@@ -26,10 +26,18 @@ interface TimePickerProps {
   onChange(choice: TimeChoice): void;
   /** An appointment that is being moved, whose own time counts as free. */
   exceptSessionId?: string;
+  /** Shows the next free time on every day, not only on a full one. */
+  offersNextFree?: boolean;
 }
 
 /** A master or anyone, a day, and one of that day's free times. */
-export function TimePicker({ service, value, onChange, exceptSessionId }: TimePickerProps): ReactNode {
+export function TimePicker({
+  service,
+  value,
+  onChange,
+  exceptSessionId,
+  offersNextFree,
+}: TimePickerProps): ReactNode {
   const { studio, today } = useStudio();
   const { trainerId, time } = value;
   const date = value.date < today ? today : value.date;
@@ -51,25 +59,28 @@ export function TimePicker({ service, value, onChange, exceptSessionId }: TimePi
         isMarked={hasTimes}
       />
       <Loaded reading={slots}>
-        {({ items }) =>
-          hasTimes(date) ? (
-            <TimeGrid
-              times={timesOn(items, date)}
-              value={time}
-              onChange={(chosen) => onChange({ trainerId, date, time: chosen })}
-            />
-          ) : (
-            <Column gap="tight">
+        {({ items }) => (
+          <>
+            {!hasTimes(date) && (
               <Text ink="second" align="center">
                 Nothing is free on this day.
               </Text>
+            )}
+            {(offersNextFree || !hasTimes(date)) && (
               <NextFreeTime
                 search={{ ...search, from: date }}
                 onChoose={(free) => onChange({ ...free, trainerId })}
               />
-            </Column>
-          )
-        }
+            )}
+            {hasTimes(date) && (
+              <TimeGrid
+                times={timesOn(items, date)}
+                value={time}
+                onChange={(chosen) => onChange({ trainerId, date, time: chosen })}
+              />
+            )}
+          </>
+        )}
       </Loaded>
       <ZoneNote timeZone={studio.timeZone} />
     </Column>

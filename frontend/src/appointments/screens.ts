@@ -1,4 +1,6 @@
+import { staffRoles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { NewAppointmentScreen } from "./NewAppointmentScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const appointmentsScreens: ScreenEntry[] = [];
+export const appointmentsScreens: ScreenEntry[] = [
+  { name: "NewAppointment", path: "appointments/new", component: NewAppointmentScreen, roles: staffRoles },
+];

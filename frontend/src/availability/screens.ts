@@ -1,4 +1,6 @@
+import { staffRoles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { WorkingHoursScreen } from "./WorkingHoursScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const availabilityScreens: ScreenEntry[] = [];
+export const availabilityScreens: ScreenEntry[] = [
+  { name: "WorkingHours", path: "hours", component: WorkingHoursScreen, roles: staffRoles },
+];

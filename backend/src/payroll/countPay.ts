@@ -1,0 +1,79 @@
+import type { Month } from "@studiolo/contract/payroll/months";
+import { rateOn } from "@studiolo/contract/payroll/rateOn";
+import type { MonthPay, PayRate, RateLine } from "@studiolo/contract/payroll/shapes";
+import { found } from "@studiolo/contract/Refusal";
+import { monthOf } from "@studiolo/contract/time";
+import type { StudioContext } from "../db/studioContext";
+import { carriedInto } from "./carriedInto";
+import { loadLedgers, type Ledger } from "./loadLedgers";
+import { loadWork, type WantedMonth } from "./loadWork";
+import { rateLines, sumOf, type Work } from "./rateLines";
+
+export interface CountedPay {
+  pay: MonthPay;
+  lines: RateLine[];
+  rates: PayRate[];
+  /** Every month whose work had to be counted for this. */
+  counted: { month: Month; earned: number }[];
+}
+
+/** The month itself, and the earlier ones that are not known and would be overpaid had they earned nothing. */
+function monthsToCount(ledger: Ledger, month: Month): WantedMonth[] {
+  const { staffId, rates, knownEarnings } = ledger;
+  const months = [month];
+  carriedInto(month, ledger, (earlier) => {
+    if (knownEarnings[earlier] === undefined) months.push(earlier);
+    return knownEarnings[earlier] ?? 0;
+  });
+  const needsValue = rates.some(({ rateType }) => rateType === "percent");
+  return months.map((wanted) => ({ staffId, month: wanted, needsValue }));
+}
+
+function payOf(ledger: Ledger, month: Month, workByMonth: Map<Month, Work[]>): CountedPay {
+  const { staffId, name, isRemoved, rates, knownEarnings } = ledger;
+  const earnedIn = (some: Month): number => sumOf(rateLines(rates, workByMonth.get(some) ?? []), "amount");
+  const work = workByMonth.get(month) ?? [];
+  const lines = rateLines(rates, work);
+  const earned = sumOf(lines, "amount");
+  const adjustments = ledger.adjustments[month] ?? 0;
+  const total = earned + adjustments;
+  const carried = carriedInto(month, ledger, (earlier) => knownEarnings[earlier] ?? earnedIn(earlier));
+  const paid = ledger.paid[month] ?? 0;
+  const pay = {
+    staffId,
+    name,
+    isRemoved,
+    rate: rateOn(rates, monthOf(month).to),
+    shifts: new Set(work.map(({ date }) => date)).size,
+    sessions: sumOf(work, "sessions"),
+    minutes: sumOf(work, "minutes"),
+    earned,
+    adjustments,
+    total,
+    carried,
+    paid,
+    balance: total - carried - paid,
+  };
+  const counted = [...workByMonth.keys()].map((some) => ({ month: some, earned: earnedIn(some) }));
+  return { pay, lines, rates, counted };
+}
+
+/** The only place that computes pay: for everyone or for one person, in two queries. */
+export async function countPay(
+  context: StudioContext,
+  month: Month,
+  onlyStaffId: string | null = null,
+): Promise<CountedPay[]> {
+  const ledgers = await loadLedgers(context, onlyStaffId);
+  const wanted = ledgers.flatMap((ledger) => monthsToCount(ledger, month));
+  const loaded = await loadWork(context.db, wanted);
+  return ledgers.map((ledger) => {
+    const own = loaded.filter(({ staffId }) => staffId === ledger.staffId);
+    return payOf(ledger, month, new Map(own.map((row) => [row.month, row.work])));
+  });
+}
+
+export async function countPayOf(context: StudioContext, staffId: string, month: Month): Promise<CountedPay> {
+  const [counted] = await countPay(context, month, staffId);
+  return found(counted, context.words.trainer);
+}

@@ -1,0 +1,3 @@
+const names = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
+
+export const namedWeekdays = names.map((name, position) => ({ weekday: position + 1, name }));
