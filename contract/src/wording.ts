@@ -46,3 +46,13 @@ export function countText(count: number, one: string, many: string = `${one}s`):
 export function capitalised(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
+
+export function initialsOf(name: string): string {
+  const firstLetters = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return firstLetters.slice(0, 2).join("").toUpperCase();
+}
+
+/** "Berlin time" */
+export function zoneName(timeZone: string): string {
+  return `${timeZone.replace(/.*\//, "").replaceAll("_", " ")} time`;
+}

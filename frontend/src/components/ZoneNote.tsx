@@ -1,3 +1,4 @@
+import { zoneName } from "@studiolo/contract/wording";
 import moment from "moment-timezone";
 import type { ReactNode } from "react";
 import { Icon } from "./Icon";
@@ -7,7 +8,7 @@ import { Text } from "./Text";
 /** "Berlin time" where this device's clock differs from the studio's, otherwise null. */
 export function foreignZoneName(timeZone: string): string | null {
   if (moment().utcOffset() === moment.tz(timeZone).utcOffset()) return null;
-  return `${timeZone.replace(/.*\//, "").replaceAll("_", " ")} time`;
+  return zoneName(timeZone);
 }
 
 export function ZoneNote({ timeZone }: { timeZone: string }): ReactNode {
