@@ -6,6 +6,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
+import { returnVisits } from "../passes/visits";
 import type { Actor } from "../platform/actor";
 import { bookingColumns } from "./findBooking";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
@@ -22,9 +23,11 @@ export interface ReleaseOptions {
 const { trainerId, start, isAppointment } = sessions;
 
 const setCancelled = preparedSql<Released>(sql`
-  update ${bookings} set status = 'cancelled', cancelled_at = ${arg("now")}, visit_kept = ${arg("visitKept")}
+  update ${bookings}
+  set status = 'cancelled', cancelled_at = coalesce(cancelled_at, ${arg("now")}), visit_kept = ${arg("visitKept")}
   from ${sessions} join ${services} on ${services.id} = ${sessions.serviceId}
-  where ${sessions.id} = ${bookings.sessionId} and ${isOneOf(bookings.id, arg("bookingIds"))} and ${isActiveBooking}
+  where ${sessions.id} = ${bookings.sessionId} and ${isOneOf(bookings.id, arg("bookingIds"))}
+    and (${isActiveBooking} or ${bookings.visitKept})
   returning ${selectList({ ...bookingColumns, trainerId, start, isAppointment, serviceName: services.name })}`);
 
 /** The one place where bookings become cancelled. It gives used visits back, and neither notifies nor promotes. */
@@ -35,6 +38,8 @@ export async function releaseBookings(
   { happened = "Cancelled", visitKept = false }: ReleaseOptions = {},
 ): Promise<Released[]> {
   const released = await setCancelled(tx.db, { bookingIds, visitKept, now: tx.now });
+  const usedIds = released.filter((row) => row.passId && !visitKept).map((row) => row.id);
+  if (usedIds.length > 0) await returnVisits(tx, usedIds);
   const changed = released.map((row) => ({ booking: row, session: row }));
   await recordBookingChanges(tx, actor, happened, changed);
   return released;

@@ -1,10 +1,12 @@
 import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
 import type { Feature } from "../platform/feature";
-import { write } from "../platform/http/handlers";
+import { handle, write } from "../platform/http/handlers";
 import { bookSession } from "./bookSession";
 import { closeExpiredEntries } from "./closeExpiredEntries";
 import { joinWaitlist } from "./joinWaitlist";
 import { leaveWaitlist } from "./leaveWaitlist";
+import { listMyWaitlist } from "./listMyWaitlist";
+import { getMyBooking, listMyBookings } from "./myBookings";
 
 export const bookingsFeature: Feature = {
   jobs: [closeExpiredEntries],
@@ -15,5 +17,12 @@ export const bookingsFeature: Feature = {
       await leaveWaitlist(tx, actor, entryId);
       return {};
     }),
+    handle(bookingsRoutes.listMyBookings, ({ runtime, caller, input }) =>
+      listMyBookings(runtime, caller, input),
+    ),
+    handle(bookingsRoutes.getMyBooking, ({ runtime, caller, input }) =>
+      getMyBooking(runtime, caller, input.bookingId),
+    ),
+    handle(bookingsRoutes.listMyWaitlist, ({ runtime, caller }) => listMyWaitlist(runtime, caller)),
   ],
 };

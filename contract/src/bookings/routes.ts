@@ -1,40 +1,10 @@
 import { z } from "zod";
 import { roles, route } from "../route";
-import { done, email, id, instant, name, phone, wholeNumber } from "../values";
+import { done, email, id, name, phone, wholeNumber } from "../values";
+import { myBookingsRoutes } from "./myBooking";
+import { booking, waitlistEntry } from "./shapes";
 
-export const bookingStatuses = ["pending", "confirmed", "attended", "noshow", "cancelled"] as const;
-export type BookingStatus = (typeof bookingStatuses)[number];
-
-/** Holds a place, and attendance has not been marked yet. */
-export function isUnmarked(status: BookingStatus): boolean {
-  return status === "pending" || status === "confirmed";
-}
-
-export const booking = z.object({
-  id,
-  sessionId: id,
-  clientId: id,
-  status: z.enum(bookingStatuses),
-  /** The pass that this booking has used a visit of. */
-  passId: id.nullable(),
-  price: z.int(),
-  createdAt: instant,
-});
-export type Booking = z.infer<typeof booking>;
-
-export const waitlistEntry = z.object({
-  id,
-  sessionId: id,
-  clientId: id,
-  position: z.int(),
-  noticeHours: z.int(),
-  /** From then on, a free place passes the entry by. */
-  expiresAt: instant,
-});
-export type WaitlistEntry = z.infer<typeof waitlistEntry>;
-
-export const waitingPerson = waitlistEntry.extend({ name: z.string() });
-export type WaitingPerson = z.infer<typeof waitingPerson>;
+export * from "./shapes";
 
 /** A card, one that staff make in place, or with neither the caller's own. */
 const whoFor = z
@@ -49,6 +19,7 @@ const whoFor = z
 export type WhoFor = z.infer<typeof whoFor>;
 
 export const bookingsRoutes = {
+  ...myBookingsRoutes,
   bookSession: route({
     method: "POST",
     path: "/studios/:studioId/sessions/:sessionId/bookings",

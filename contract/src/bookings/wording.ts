@@ -1,4 +1,10 @@
-import type { BookingStatus } from "./routes";
+import { moneyText } from "../currency";
+import type { StudioBrief } from "../studios/routes";
+import type { Instant } from "../time";
+import { momentText } from "../wording";
+import { cancelDeadline, isBeforeCancelDeadline } from "./deadlines";
+import type { MyBooking } from "./myBooking";
+import type { BookingStatus } from "./shapes";
 
 const staffWords: Record<BookingStatus, string> = {
   pending: "To confirm",
@@ -11,4 +17,23 @@ const statusWords = { staff: staffWords, client: { ...staffWords, pending: "Plac
 
 export function bookingStatusText(status: BookingStatus, side: "client" | "staff"): string {
   return statusWords[side][status];
+}
+
+/** What pays for a booking, in its client's words. Null where there is nothing to say. */
+export function coverText({ bill, status, visitKept, studio }: MyBooking): string | null {
+  const money = (amount: number): string => moneyText(amount, studio.currency);
+  if (bill.toRefund > 0) return `${money(bill.toRefund)} to be refunded`;
+  if (visitKept) return bill.cover ? `Visit kept from ${bill.cover.name}` : "Payment kept";
+  if (bill.cover) return `Covered by ${bill.cover.name}`;
+  if (bill.due > 0)
+    return status === "attended" ? `${money(bill.due)} due` : `Pay ${money(bill.due)} at the studio`;
+  return bill.paid > 0 ? "Paid" : null;
+}
+
+/** The cancel deadline of a booking, or of one that is about to be made. */
+export function deadlineText(start: Instant, { cancelHours, timeZone }: StudioBrief, now: Instant): string {
+  const deadline = momentText(cancelDeadline(start, cancelHours), timeZone);
+  return isBeforeCancelDeadline(start, cancelHours, now)
+    ? `You can cancel for free before ${deadline}.`
+    : `Cancelling closed on ${deadline}.`;
 }

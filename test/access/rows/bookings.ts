@@ -1,4 +1,4 @@
-import { thoseInvolved, type AccessRows } from "../answers";
+import { anySignIn, thoseInvolved, type AccessRows } from "../answers";
 
 async function fullSession({ studio, manager, trainer, client }) {
   const { id: sessionId } = await studio.addSession({
@@ -16,6 +16,18 @@ export const rows: AccessRows = {
     async request({ studio, trainer, client }) {
       const session = await studio.addSession({ trainerId: trainer.staffId, time: "10:00" });
       return { sessionId: session.id, clientId: client.clientId };
+    },
+  },
+  listMyBookings: { answers: anySignIn() },
+  getMyBooking: {
+    answers: { ...thoseInvolved(), trainer: 404, manager: 404 },
+    request: ({ booking }) => ({ bookingId: booking.id }),
+  },
+  listMyWaitlist: {
+    answers: anySignIn(),
+    async request(scene) {
+      await scene.client.joinWaitlist(await fullSession(scene));
+      return {};
     },
   },
   joinWaitlist: { answers: thoseInvolved(201), request: fullSession },

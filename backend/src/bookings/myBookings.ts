@@ -1,0 +1,68 @@
+import type { MyBooking, MyBookingsPage } from "@studiolo/contract/bookings/myBooking";
+import { found } from "@studiolo/contract/Refusal";
+import type { List } from "@studiolo/contract/values";
+import { sql, type SQL } from "drizzle-orm";
+import { arg } from "../db/prepared";
+import { isoText } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import { bookings, isActiveBooking, isFlaggedBooking } from "../db/tables/bookings";
+import { sessions } from "../db/tables/schedule";
+import type { Runtime } from "../platform/runtime";
+import { billedBookingsQuery, type BilledQuery } from "./billedBookingsQuery";
+import { bookingColumns } from "./findBooking";
+import { isHeld, myPlaceColumns, type Holder } from "./myPlaceSql";
+
+const columns = {
+  ...bookingColumns,
+  ...myPlaceColumns,
+  createdAt: isoText(bookings.createdAt),
+  cannotCome: isFlaggedBooking,
+  visitKept: bookings.visitKept,
+};
+
+const bookingsQuery = (selection: SQL): BilledQuery<MyBooking> => billedBookingsQuery(columns, selection);
+
+/** A page starts after the booking whose id is `after`. */
+function pageOf(condition: SQL, time: SQL, direction: "asc" | "desc"): SQL {
+  const follows = sql`(${time}, ${bookings.seq}) ${sql.raw(direction === "asc" ? ">" : "<")} (
+    select ${time}, ${bookings.seq} from ${bookings} join ${sessions} on ${sessions.id} = ${bookings.sessionId}
+    where ${bookings.id} = ${arg("after")}
+  )`;
+  return sql`${isHeld} and ${condition} and (${arg("after")}::uuid is null or ${follows})
+    order by ${time} ${sql.raw(direction)}, ${bookings.seq} ${sql.raw(direction)}
+    limit ${arg("limit")}`;
+}
+
+const isUpcoming = sql`(${isActiveBooking} and ${sessions.endsAt} > ${arg("now")})`;
+const isAsked = sql`${bookings.id} = ${arg("bookingId")}`;
+
+const pages = {
+  upcoming: bookingsQuery(pageOf(isUpcoming, sql`${sessions.start}`, "asc")),
+  // A cancelled booking enters the history when it is cancelled, however far off its session is.
+  past: bookingsQuery(
+    pageOf(sql`not ${isUpcoming}`, sql`least(${sessions.start}, ${bookings.cancelledAt})`, "desc"),
+  ),
+};
+const heldBooking = bookingsQuery(sql`${isAsked} and ${isHeld}`);
+const studioBooking = bookingsQuery(sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`);
+
+export async function listMyBookings(
+  { db, clock }: Runtime,
+  holder: Holder,
+  { when, after, limit }: MyBookingsPage,
+): Promise<List<MyBooking>> {
+  const rows = await pages[when](db, { ...holder, now: clock.now(), after: after ?? null, limit: limit + 1 });
+  const items = rows.slice(0, limit);
+  return { items, next: rows.length > limit ? items.at(-1)?.id : undefined };
+}
+
+export async function getMyBooking({ db }: Runtime, holder: Holder, bookingId: string): Promise<MyBooking> {
+  const [booking] = await heldBooking(db, { ...holder, bookingId });
+  return found(booking, "booking");
+}
+
+/** Any booking of the studio, as its client sees it. The caller has checked who is asking. */
+export async function readBooking({ db, studio }: StudioContext, bookingId: string): Promise<MyBooking> {
+  const [booking] = await studioBooking(db, { studioId: studio.id, bookingId });
+  return found(booking, "booking");
+}

@@ -1,0 +1,41 @@
+import { familySize, type NamedCard } from "@studiolo/contract/families/routes";
+import { Refusal } from "@studiolo/contract/Refusal";
+import { eq } from "drizzle-orm";
+import { findCard } from "../cards/findCard";
+import { logChanges } from "../db/logChanges";
+import type { StudioTx } from "../db/studioTransaction";
+import { clients, type CardRow } from "../db/tables/clients";
+import type { StaffActor } from "../platform/actor";
+import { getCardFamily } from "./getCardFamily";
+
+/** What makes the relative's card open with the same sign-in as the other. */
+function tieTo(card: CardRow, relative: CardRow): Partial<CardRow> {
+  if (relative.userId) throw new Refusal("family_other_holder", { name: relative.name });
+  if (card.userId) return { userId: card.userId };
+  if (relative.email && relative.email !== card.email) {
+    throw new Refusal("family_other_email", { name: relative.name });
+  }
+  return { email: card.email, claimable: true };
+}
+
+export async function addRelative(
+  tx: StudioTx,
+  actor: StaffActor,
+  { clientId, relativeId }: { clientId: string; relativeId: string },
+): Promise<NamedCard> {
+  const card = await findCard(tx, actor, clientId);
+  const relative = await findCard(tx, actor, relativeId);
+  const { id, name } = relative;
+  const { items, tie } = await getCardFamily(tx, clientId);
+  if (items.some((member) => member.id === id)) return { id, name };
+  if (!tie) throw new Refusal("family_needs_email", { name: card.name });
+  if (items.length >= familySize) throw new Refusal("family_too_large", { limit: familySize });
+
+  await tx.db
+    .update(clients)
+    .set({ ...tieTo(card, relative), relation: null, phone: relative.phone ?? card.phone })
+    .where(eq(clients.id, id));
+  await logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Added to a family" }]);
+  tx.emit({ type: "membership.changed" }, { clientIds: [id] });
+  return { id, name };
+}

@@ -1,0 +1,52 @@
+import type { Booking } from "@studiolo/contract/bookings/routes";
+import { found, Refusal } from "@studiolo/contract/Refusal";
+import type { MoveTarget } from "@studiolo/contract/regulars/routes";
+import { reserveTime } from "../appointments/reserveTime";
+import { startingStatus } from "../bookings/bookSession";
+import { checkCancelDeadline } from "../bookings/cancelBooking";
+import { findUnmarkedBooking } from "../bookings/findBooking";
+import { findOpenSession } from "../bookings/findOpenSession";
+import { promoteWaitlist } from "../bookings/promoteWaitlist";
+import { recordBookingChanges } from "../bookings/recordBookingChanges";
+import { freeAppointmentTimes, releaseBookings } from "../bookings/releaseBookings";
+import { takePlace } from "../bookings/takePlace";
+import { cardToServe } from "../cards/findCard";
+import type { StudioTx } from "../db/studioTransaction";
+import { carryPayment } from "../money/carryPayment";
+import type { Actor } from "../platform/actor";
+import type { PricedSession } from "../sessions/findSession";
+import { tellOfMove } from "./tellOfMove";
+
+function sessionFor(
+  tx: StudioTx,
+  actor: Actor,
+  { sessionId, appointment }: MoveTarget,
+): Promise<PricedSession> {
+  if (appointment) return reserveTime(tx, actor, appointment);
+  return findOpenSession(tx, actor, found(sessionId, tx.words.session));
+}
+
+/** Takes the new place and frees the old one, or does neither. Within one service the booking keeps its price. */
+export async function moveBooking(
+  tx: StudioTx,
+  actor: Actor,
+  { bookingId, ...target }: MoveTarget & { bookingId: string },
+): Promise<Booking> {
+  const old = await findUnmarkedBooking(tx, actor, bookingId);
+  checkCancelDeadline(tx, actor, old.session.start);
+  const card = await cardToServe(tx, actor, old.booking.clientId);
+  if (target.sessionId === old.session.id) throw new Refusal("already_booked", { name: card.name });
+
+  // Freed first, so that an appointment can move to a time that overlaps its own.
+  await freeAppointmentTimes(tx, await releaseBookings(tx, actor, [bookingId], { happened: "Moved from" }));
+  const session = await sessionFor(tx, actor, target);
+  const price = session.serviceId === old.session.serviceId ? old.booking.price : session.price;
+  const booking = await takePlace(tx, { ...session, price }, card, startingStatus(tx, actor));
+  if (session.freePlaces <= 0) throw new Refusal("session_full");
+
+  await carryPayment(tx, bookingId, booking.id);
+  await recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
+  await tellOfMove(tx, actor, old, { booking, session });
+  await promoteWaitlist(tx, [old.session.id]);
+  return booking;
+}
