@@ -1,4 +1,5 @@
 import type { Payment } from "@studiolo/contract/money/shapes";
+import { voidObstacle } from "@studiolo/contract/money/voidObstacle";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
@@ -29,10 +30,8 @@ export async function voidPayment(
   { paymentId, reason }: { paymentId: string; reason: string },
 ): Promise<Payment> {
   const payment = await findPayment(tx, actor, paymentId);
-  if (payment.voided) throw new Refusal("payment_voided");
-  if (actor.role === "trainer" && payment.date !== tx.today) throw new Refusal("void_too_late");
-  if (payment.takenById === null) throw new Refusal("payment_was_online");
-  if (payment.refunded > 0) throw new Refusal("payment_has_refunds");
+  const obstacle = voidObstacle(payment, actor.role, tx.today);
+  if (obstacle) throw new Refusal(obstacle);
 
   const voided = only(await markVoided(tx.db, { paymentId, reason, staffId: actor.staffId, now: tx.now }));
   await announceEntry(tx, actor, `Voided a ${payment.refundOfId ? "refund" : "payment"} of`, voided);

@@ -1,5 +1,5 @@
 import type { Pass } from "@studiolo/contract/passes/shapes";
-import { frozenDayCount, holdsDay } from "@studiolo/contract/passes/terms";
+import { frozenDayCount, holdsDay, thawedDayCount } from "@studiolo/contract/passes/terms";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { addDays, type Day, type DayRange } from "@studiolo/contract/time";
 import { dateText, rangeText } from "@studiolo/contract/wording";
@@ -39,13 +39,12 @@ export async function endFreeze(
   const freeze = found(named, "freeze");
   if (backOn > freeze.to) throw new Refusal("freeze_is_over");
 
-  const neverBegan = backOn <= freeze.from;
-  const thawed = { from: neverBegan ? freeze.from : backOn, to: freeze.to };
-  const days = -frozenDayCount(thawed, pass.closedDays);
+  const days = -thawedDayCount(freeze, backOn, pass.closedDays);
   const expiresAt = addDays(pass.expiresAt, days);
   const stranded = pass.freezes.find((later) => later.from > freeze.to && later.to >= expiresAt);
   if (stranded) throw new Refusal("later_freeze_depends", stranded);
 
+  const neverBegan = backOn <= freeze.from;
   const isThisOne = eq(passFreezes.id, freezeId);
   const lastFrozenDay = addDays(backOn, -1);
   if (neverBegan) await tx.db.delete(passFreezes).where(isThisOne);

@@ -16,6 +16,11 @@ export function frozenDayCount(freeze: DayRange, closedDays: Day[]): number {
   return daysBetween(freeze.from, freeze.to) + 1 - givenBack.length;
 }
 
+/** How far coming back early moves it back again. */
+export function thawedDayCount({ from, to }: DayRange, backOn: Day, closedDays: Day[]): number {
+  return Math.max(0, frozenDayCount({ from: backOn > from ? backOn : from, to }, closedDays));
+}
+
 type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "startsOn" | "expiresAt">;
 
 function unusedShare({ visits, visitsLeft, startsOn, expiresAt }: Usage, today: Day): number {

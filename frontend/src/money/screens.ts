@@ -1,9 +1,19 @@
+import type { PaymentFilter } from "@studiolo/contract/money/routes";
+import { managers, staffRoles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { MoneyScreen } from "./MoneyScreen";
+import { PaymentScreen } from "./PaymentScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
     Money: undefined;
+    Debtors: undefined;
+    Payments: PaymentFilter | undefined;
+    Payment: { paymentId: string };
   }
 }
 
-export const moneyScreens: ScreenEntry[] = [];
+export const moneyScreens: ScreenEntry[] = [
+  { name: "Money", path: "money", component: MoneyScreen, roles: managers },
+  { name: "Payment", path: "payments/:paymentId", component: PaymentScreen, roles: staffRoles },
+];

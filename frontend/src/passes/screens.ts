@@ -1,4 +1,7 @@
+import { managers } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { PassScreen } from "./PassScreen";
+import { PassTypesScreen } from "./PassTypesScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -7,4 +10,7 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const passesScreens: ScreenEntry[] = [];
+export const passesScreens: ScreenEntry[] = [
+  { name: "PassTypes", path: "passes", component: PassTypesScreen, roles: managers },
+  { name: "PassDetail", path: "passes/:passId", component: PassScreen, roles: ["manager", "client"] },
+];

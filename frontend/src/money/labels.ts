@@ -1,0 +1,17 @@
+import type { Period } from "@studiolo/contract/money/periods";
+import { deskMethods, type PaymentMethod } from "@studiolo/contract/money/shapes";
+import { methodLabels } from "@studiolo/contract/money/wording";
+import { weekOf, type Day } from "@studiolo/contract/time";
+import { longDayText, monthText, rangeText } from "@studiolo/contract/wording";
+import type { Option } from "../components/Chip";
+
+export function methodOption(method: PaymentMethod): Option<PaymentMethod> {
+  return { value: method, label: methodLabels[method] };
+}
+
+export const deskMethodOptions = deskMethods.map(methodOption);
+
+export function periodText(period: Period, date: Day): string {
+  if (period === "day") return longDayText(date);
+  return period === "week" ? rangeText(weekOf(date)) : monthText(date);
+}
