@@ -437,6 +437,21 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "change_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "change_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"trainer_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"wish" jsonb NOT NULL,
+	"before" jsonb,
+	"note" text DEFAULT '' NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"problem" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reviews_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -451,6 +466,14 @@ CREATE TABLE "reviews" (
 	"at" timestamp with time zone NOT NULL,
 	CONSTRAINT "reviews_one_per_booking" UNIQUE("booking_id"),
 	CONSTRAINT "reviews_rating" CHECK (rating between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "calls_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"news" text NOT NULL,
+	"until" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "closures" (
@@ -487,6 +510,8 @@ CREATE TABLE "sessions" (
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"is_appointment" boolean DEFAULT false NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
+	"moved_from" date,
+	"cancelled_by_closure" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "sessions_in_studio" UNIQUE("id","studio_id"),
 	CONSTRAINT "sessions_capacity" CHECK (capacity >= 1),
 	CONSTRAINT "sessions_length" CHECK (ends_at - start = make_interval(mins => duration_min))
@@ -655,9 +680,13 @@ ALTER TABLE "payouts" ADD CONSTRAINT "payouts_staff" FOREIGN KEY ("staff_id","st
 ALTER TABLE "photo_copies" ADD CONSTRAINT "photo_copies_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_trainer" FOREIGN KEY ("trainer_id","studio_id") REFERENCES "public"."staff"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking" FOREIGN KEY ("booking_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -739,8 +768,12 @@ CREATE INDEX "pay_entries_adjustments" ON "pay_entries" USING btree ("staff_id")
 CREATE INDEX "payouts_by_staff" ON "payouts" USING btree ("staff_id","month");--> statement-breakpoint
 CREATE INDEX "photos_by_studio" ON "photos" USING btree ("studio_id","chosen_as_cover","seq");--> statement-breakpoint
 CREATE INDEX "idempotency_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "change_requests_by_studio" ON "change_requests" USING btree ("studio_id","seq");--> statement-breakpoint
+CREATE INDEX "change_requests_pending" ON "change_requests" USING btree ("studio_id","seq") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "reviews_by_status" ON "reviews" USING btree ("studio_id","status","seq","rating");--> statement-breakpoint
 CREATE INDEX "reviews_by_author" ON "reviews" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calls_by_studio" ON "calls" USING btree ("studio_id","until");--> statement-breakpoint
+CREATE INDEX "calls_by_client" ON "calls" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "closures_studio" ON "closures" USING btree ("studio_id","to");--> statement-breakpoint
 CREATE INDEX "series_studio" ON "series" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_day" ON "sessions" USING btree ("studio_id","date","start");--> statement-breakpoint

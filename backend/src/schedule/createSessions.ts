@@ -1,65 +1,46 @@
-import { invalidField, Refusal } from "@studiolo/contract/Refusal";
-import { repeatDays } from "@studiolo/contract/schedule/repeatDays";
-import type { NewSession, Session } from "@studiolo/contract/schedule/routes";
-import { addMinutes, toInstant, type Day, type Instant } from "@studiolo/contract/time";
+import type { Repeat } from "@studiolo/contract/schedule/repeatDays";
+import type { CreatedSessions } from "@studiolo/contract/schedule/routes";
+import type { NewSession, Session } from "@studiolo/contract/schedule/shapes";
 import { sql } from "drizzle-orm";
-import { only } from "../db/sqlParts";
+import { arg, preparedSql } from "../db/prepared";
+import { only, selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { series, sessions } from "../db/tables/schedule";
-import { findOfferedService } from "../services/findService";
+import type { Actor } from "../platform/actor";
+import { sessionText } from "../sessions/findSession";
 import { sessionColumns } from "../sessions/sessionColumns";
-import { findStaffMember } from "../staff/listStaff";
+import { planNewSessions } from "./planNewSessions";
+import { reportToStaff, type Cause } from "./reportToStaff";
 
-interface Occurrence {
-  date: Day;
-  start: Instant;
-  endsAt: Instant;
-}
+const insertSessions = preparedSql<Session>(sql`
+  insert into ${sessions} (studio_id, service_id, trainer_id, series_id, date, start, ends_at, duration_min, capacity)
+  select ${arg("studioId")}, ${arg("serviceId")}, "trainerId", ${arg("seriesId")}, date, start,
+    start + make_interval(mins => "durationMin"), "durationMin", ${arg("capacity")}
+  from json_to_recordset(${arg("placements")})
+    as placement("trainerId" uuid, date date, start timestamptz, "durationMin" int)
+  returning ${selectList(sessionColumns)}`);
 
-async function clashingDates(tx: StudioTx, trainerId: string, wanted: Occurrence[]): Promise<Day[]> {
-  const { rows } = await tx.db.execute<{ date: Day }>(sql`
-    select distinct wanted.date
-    from json_to_recordset(${JSON.stringify(wanted)}) as wanted(date text, start timestamptz, "endsAt" timestamptz)
-    join ${sessions} on ${sessions.trainerId} = ${trainerId}
-      and ${sessions.status} = 'scheduled'
-      and tstzrange(${sessions.start}, ${sessions.endsAt}) && tstzrange(wanted.start, wanted."endsAt")
-    order by 1`);
-  return rows.map((row) => row.date);
+async function startSeries(tx: StudioTx, repeat: Repeat): Promise<string> {
+  const values = { ...repeat, studioId: tx.studio.id };
+  return only(await tx.db.insert(series).values(values).returning({ id: series.id })).id;
 }
 
 export async function createSessions(
   tx: StudioTx,
-  input: NewSession,
-): Promise<{ items: Session[]; capped: boolean }> {
-  const { serviceId, trainerId, durationMin, capacity, repeat } = input;
-  await findOfferedService(tx, serviceId);
-  await findStaffMember(tx, trainerId);
-
-  const { days, capped } = repeatDays(input.date, repeat);
-  if (days.length === 0) throw invalidField("repeat.until", "No day of the repeat falls before this date");
-  const wanted = days.map((date): Occurrence => {
-    const start = toInstant(date, input.time, tx.studio.timeZone);
-    return { date, start, endsAt: addMinutes(start, durationMin) };
+  actor: Actor,
+  input: NewSession & Cause,
+): Promise<CreatedSessions> {
+  const { serviceName, placements, skipped, capped } = await planNewSessions(tx, input);
+  const items = await insertSessions(tx.db, {
+    ...input,
+    studioId: tx.studio.id,
+    seriesId: input.repeat ? await startSeries(tx, input.repeat) : null,
+    placements: JSON.stringify(placements),
   });
-
-  const dates = await clashingDates(tx, trainerId, wanted);
-  const free = wanted.filter(({ date }) => !dates.includes(date));
-  if (free.length === 0 || (dates.length > 0 && !input.skipClashes))
-    throw new Refusal("trainer_clash", { dates });
-
-  const studioId = tx.studio.id;
-  const seriesId =
-    repeat &&
-    only(
-      await tx.db
-        .insert(series)
-        .values({ ...repeat, studioId })
-        .returning(),
-    ).id;
-  const shared = { studioId, serviceId, trainerId, seriesId, durationMin, capacity };
-  const items = await tx.db
-    .insert(sessions)
-    .values(free.map((occurrence) => ({ ...shared, ...occurrence })))
-    .returning(sessionColumns);
-  return { items, capped };
+  await reportToStaff(tx, actor, input, {
+    happened: "Scheduled",
+    sessions: items,
+    describe: ({ start }) => sessionText(tx, { serviceName, start }),
+  });
+  return { items, capped, skipped };
 }

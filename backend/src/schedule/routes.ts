@@ -1,12 +1,21 @@
 import { scheduleRoutes } from "@studiolo/contract/schedule/routes";
+import { trainerScope } from "../platform/actor";
 import type { Feature } from "../platform/feature";
 import { read, write } from "../platform/http/handlers";
 import { listSessions } from "../sessions/listSessions";
-import { createSessions } from "./createSessions";
+import { finishCall, listCalls } from "./calls";
+import { previewCancellation } from "./cancelSessions";
+import { selectSessions } from "./storedSessions";
 
+/** Saving a session is bound in `requests`, as a trainer's save becomes one. */
 export const scheduleFeature: Feature = {
   handlers: [
     read(scheduleRoutes.listSessions, listSessions),
-    write(scheduleRoutes.createSessions, (tx, _actor, input) => createSessions(tx, input)),
+    read(scheduleRoutes.previewCancellation, async (context, actor, input) => {
+      const { reached } = await selectSessions(context, { ...input, askedBy: trainerScope(actor) });
+      return previewCancellation(context, reached);
+    }),
+    read(scheduleRoutes.listCalls, listCalls),
+    write(scheduleRoutes.finishCall, (tx, _actor, { clientId }) => finishCall(tx, clientId)),
   ],
 };

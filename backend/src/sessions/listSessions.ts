@@ -1,12 +1,16 @@
-import type { Session } from "@studiolo/contract/schedule/routes";
+import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import type { DayRange } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
+import { bookings } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
+import { services, staff } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
+import { needsCover } from "./needsCover";
 import { sessionColumns } from "./sessionColumns";
 import { isSessionInScope, sessionScope } from "./sessionScope";
 
@@ -15,20 +19,38 @@ export interface SessionFilter extends DayRange {
   serviceId?: string;
 }
 
-const sessionsInRange = preparedSql<Session>(sql`
-  select ${selectList(sessionColumns)}
+const listedColumns = {
+  ...sessionColumns,
+  serviceName: services.name,
+  colour: services.colour,
+  trainerName: staff.name,
+  clientName: sql`case when ${arg("isStaff")} and ${sessions.isAppointment} then (
+    select ${clients.name} from ${bookings} join ${clients} on ${clients.id} = ${bookings.clientId}
+    where ${bookings.sessionId} = ${sessions.id} limit 1
+  ) end`,
+  needsCover: sql`(${arg("isStaff")} and ${needsCover})`,
+};
+
+/** Selects each `ListedSession` in scope. Add conditions with `and`; it needs `sessionScope` and `now`. */
+export const selectListedSessions = sql`
+  select ${selectList(listedColumns)}
   from ${sessions}
-  where ${isSessionInScope}
+  join ${services} on ${services.id} = ${sessions.serviceId} and ${services.studioId} = ${arg("studioId")}
+  join ${staff} on ${staff.id} = ${sessions.trainerId} and ${staff.studioId} = ${arg("studioId")}
+  where ${isSessionInScope}`;
+
+const sessionsInRange = preparedSql<ListedSession>(sql`
+  ${selectListedSessions}
     and ${sessions.date} between ${arg("from")} and ${arg("to")}
     and (${arg("trainerId")}::uuid is null or ${sessions.trainerId} = ${arg("trainerId")})
     and (${arg("serviceId")}::uuid is null or ${sessions.serviceId} = ${arg("serviceId")})
-  order by ${sessions.date}, ${sessions.start}`);
+  order by ${sessions.start}, ${staff.seq}`);
 
 export async function listSessions(
   context: StudioContext,
   actor: Actor | null,
   filter: SessionFilter,
-): Promise<List<Session>> {
+): Promise<List<ListedSession>> {
   const values = { trainerId: null, serviceId: null, ...filter, ...sessionScope(context, actor) };
-  return { items: await sessionsInRange(context.db, values) };
+  return { items: await sessionsInRange(context.db, { ...values, now: context.now }) };
 }

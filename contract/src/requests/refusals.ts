@@ -1,1 +1,13 @@
-export const requestsRefusals = {};
+import { refusalRule } from "../refusalRule";
+
+export const requestsRefusals = {
+  request_already_decided: refusalRule<{ status: string }>(
+    409,
+    ({ status }) => `This request was already ${status}.`,
+  ),
+  request_changes_nothing: refusalRule(409, "Nothing was changed, so there is nothing to ask for."),
+  request_session_reassigned: refusalRule(
+    409,
+    (_, words) => `This ${words.session} has since gone to another ${words.trainer}.`,
+  ),
+};

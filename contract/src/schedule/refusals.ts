@@ -1,18 +1,22 @@
 import { refusalRule } from "../refusalRule";
 import type { Day } from "../time";
-import { dayText } from "../wording";
-
-const namedDates = 5;
-
-function datesText(dates: Day[]): string {
-  const named = dates.slice(0, namedDates).map(dayText).join(", ");
-  return dates.length > namedDates ? `${named} and ${dates.length - namedDates} more` : named;
-}
+import { countText, dayText } from "../wording";
+import { clashesText, type Clash } from "./clashes";
 
 export const scheduleRefusals = {
-  trainer_clash: refusalRule<{ dates: Day[] }>(
+  /** `remaining` is how many sessions `skipClashes` would still make or change. */
+  schedule_clash: refusalRule<{ clashes: Clash[]; remaining: number }>(409, ({ clashes }, words) =>
+    clashesText(clashes, words),
+  ),
+  capacity_below_bookings: refusalRule<{ date: Day; booked: number }>(
     409,
-    ({ dates }, words) =>
-      `This ${words.trainer} already has ${words.aSession} at that time on ${datesText(dates)}.`,
+    ({ date, booked }) =>
+      `${dayText(date)} has ${countText(booked, "booking")}, so it needs that many places.`,
+    "capacity",
+  ),
+  appointment_has_one_place: refusalRule(409, "A one-to-one visit has one place.", "capacity"),
+  no_following_sessions: refusalRule(
+    409,
+    (_, words) => `Every ${words.session} from this one on is cancelled or already marked.`,
   ),
 };

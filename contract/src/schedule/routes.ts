@@ -1,44 +1,32 @@
 import { z } from "zod";
-import { managers, roles, route } from "../route";
-import { capacity, day, durationMin, id, instant, listOf, scheduleRange, wallTime, weekday } from "../values";
-import { repeatRules } from "./repeatDays";
+import { requested } from "../requests/shapes";
+import { managers, roles, route, staffRoles } from "../route";
+import { day, done, id, listOf, scheduleRange } from "../values";
+import {
+  changeEffect,
+  listedSession,
+  newSession,
+  personToCall,
+  scope,
+  session,
+  sessionUpdate,
+} from "./shapes";
 
-export const sessionStatuses = ["scheduled", "cancelled"] as const;
+export { session, type ListedSession, type Session } from "./shapes";
 
-export const session = z.object({
-  id,
-  serviceId: id,
-  trainerId: id,
-  start: instant,
-  date: day,
-  durationMin: z.int(),
-  capacity: z.int(),
-  freePlaces: z.int(),
-  status: z.enum(sessionStatuses),
-  seriesId: id.nullable(),
-  /** Made by booking a free time: only its client and staff see it. */
-  isAppointment: z.boolean(),
+const createdSessions = z.object({
+  items: z.array(session),
+  capped: z.boolean(),
+  /** Days left out because the studio is closed, or because they clash. */
+  skipped: z.array(day),
 });
-export type Session = z.infer<typeof session>;
+export type CreatedSessions = z.infer<typeof createdSessions>;
 
-export const repeat = z
-  .object({ rule: z.enum(repeatRules), weekdays: z.array(weekday).max(7).optional(), until: day })
-  .refine(({ rule, weekdays }) => rule !== "weekdays" || Boolean(weekdays?.length), {
-    path: ["weekdays"],
-    error: "Choose at least one weekday",
-  });
+const updatedSessions = z.object({ items: z.array(session), callList: z.array(personToCall) });
+export type UpdatedSessions = z.infer<typeof updatedSessions>;
 
-export const newSession = z.object({
-  serviceId: id,
-  trainerId: id,
-  date: day,
-  time: wallTime,
-  durationMin,
-  capacity,
-  repeat: repeat.optional(),
-  skipClashes: z.boolean().optional(),
-});
-export type NewSession = z.infer<typeof newSession>;
+const call = z.object({ ...personToCall.shape, news: z.array(z.string()) });
+export type Call = z.infer<typeof call>;
 
 export const scheduleRoutes = {
   listSessions: route({
@@ -47,17 +35,51 @@ export const scheduleRoutes = {
     summary: "The sessions of a range of days",
     access: roles,
     input: scheduleRange.safeExtend({ trainerId: id.optional(), serviceId: id.optional() }),
-    output: listOf(session),
-    topics: ["schedule", "bookings"],
+    output: listOf(listedSession),
+    topics: ["schedule", "bookings", "staff"],
   }),
   createSessions: route({
     method: "POST",
     path: "/studios/:studioId/sessions",
-    summary: "Schedule a session or a series",
-    access: managers,
+    summary: "Schedule a session or a series; a trainer gets 202 and a request",
+    access: staffRoles,
     input: newSession,
-    output: z.object({ items: z.array(session), capped: z.boolean() }),
+    output: z.union([createdSessions, requested]),
     status: 201,
+    topics: ["schedule", "requests"],
+  }),
+  updateSessions: route({
+    method: "PATCH",
+    path: "/studios/:studioId/sessions/:sessionId",
+    summary: "Edit or cancel a session, or it and those following; a trainer gets 202 and a request",
+    access: staffRoles,
+    input: sessionUpdate,
+    output: z.union([updatedSessions, requested]),
+    topics: ["schedule", "bookings", "passes", "money", "payroll", "requests"],
+  }),
+  previewCancellation: route({
+    method: "GET",
+    path: "/studios/:studioId/sessions/:sessionId/cancellation",
+    summary: "What cancelling would do",
+    access: staffRoles,
+    input: z.object({ scope: scope.default("one") }),
+    output: changeEffect,
+    topics: ["schedule", "bookings"],
+  }),
+  listCalls: route({
+    method: "GET",
+    path: "/studios/:studioId/calls",
+    summary: "People whom no message could tell of a change, with what to tell them",
+    access: managers,
+    output: listOf(call),
+    topics: ["schedule", "clients"],
+  }),
+  finishCall: route({
+    method: "DELETE",
+    path: "/studios/:studioId/calls/:clientId",
+    summary: "Take a person off the call list",
+    access: managers,
+    output: done,
     topics: ["schedule"],
   }),
 };

@@ -1,4 +1,8 @@
+import { managers } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { CloseStudioScreen } from "./CloseStudioScreen";
+import { ClosuresScreen } from "./ClosuresScreen";
+import { CoverScreen } from "./CoverScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -8,4 +12,8 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const closuresScreens: ScreenEntry[] = [];
+export const closuresScreens: ScreenEntry[] = [
+  { name: "Closures", path: "closures", component: ClosuresScreen, roles: managers },
+  { name: "CloseStudio", path: "closures/new", component: CloseStudioScreen, roles: managers },
+  { name: "Cover", path: "cover", component: CoverScreen, roles: managers },
+];

@@ -1,10 +1,12 @@
 import { repeatRules } from "@studiolo/contract/schedule/repeatDays";
-import { sessionStatuses } from "@studiolo/contract/schedule/routes";
+import { sessionStatuses } from "@studiolo/contract/schedule/shapes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { clients } from "./clients";
 import { owningStudio, services, staff } from "./studios";
 
+/** The rule that a series was made with. Edits change its sessions, and not this. */
 export const series = pgTable(
   "series",
   {
@@ -37,8 +39,12 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     status: text({ enum: sessionStatuses }).notNull().default("scheduled"),
     isAppointment: boolean().notNull().default(false),
-    /** Rises whenever the time or status changes; calendars need it. */
+    /** Rises whenever anything but the capacity changes; calendars need it. */
     revision: integer().notNull().default(0),
+    /** Its day in the series, once it has been moved away from that on its own. */
+    movedFrom: date(),
+    /** Reopening the day puts it back. */
+    cancelledByClosure: boolean().notNull().default(false),
   },
   (table) => [
     unique("sessions_in_studio").on(table.id, table.studioId),
@@ -69,5 +75,23 @@ export const closures = pgTable(
   (table) => [
     index("closures_studio").on(table.studioId, table.to),
     check("closures_order", sql`"from" <= "to"`),
+  ],
+);
+
+/** News that no message could bring to a card's person. Making the call deletes the row. */
+export const calls = pgTable(
+  "calls",
+  {
+    seq: sequence().primaryKey(),
+    studioId: owningStudio(),
+    clientId: uuid().notNull(),
+    news: text().notNull(),
+    /** The last day on which the news matters. */
+    until: date().notNull(),
+  },
+  (table) => [
+    sameStudioKey("calls_client", table, table.clientId, clients).onDelete("cascade"),
+    index("calls_by_studio").on(table.studioId, table.until),
+    index("calls_by_client").on(table.clientId),
   ],
 );

@@ -1,0 +1,40 @@
+import { Refusal } from "@studiolo/contract/Refusal";
+import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
+import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
+import { addTimeOff } from "../availability/addTimeOff";
+import type { StudioTx } from "../db/studioTransaction";
+import type { StaffActor } from "../platform/actor";
+import { createSessions } from "../schedule/createSessions";
+import type { Edit } from "../schedule/planEdit";
+import { updateSessions } from "../schedule/updateSessions";
+import { findSession } from "../sessions/findSession";
+
+async function updateOwnSessions(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<Partial<FollowUp>> {
+  const session = await findSession(tx, manager, edit.sessionId);
+  if (session.trainerId !== edit.askedBy) throw new Refusal("request_session_reassigned");
+  const { callList } = await updateSessions(tx, manager, edit);
+  return { peopleToCall: callList.length };
+}
+
+/** Does what was asked, as the manager. The trainer's note is for the managers, and never reaches clients. */
+export async function grantWish(
+  tx: StudioTx,
+  manager: StaffActor,
+  { wish, note, trainerId: askedBy }: ChangeRequest,
+  { skipClashes }: Decision,
+): Promise<Partial<FollowUp>> {
+  const terms = { askedBy, ...(skipClashes && { skipClashes }) };
+  switch (wish.kind) {
+    case "create":
+      await createSessions(tx, manager, { ...wish.draft, ...terms });
+      return {};
+    case "edit":
+      return updateOwnSessions(tx, manager, { ...wish, ...wish.changes, ...terms });
+    case "cancel":
+      return updateOwnSessions(tx, manager, { ...wish, status: "cancelled", ...terms });
+    case "time_off": {
+      const { sessionsToCover } = await addTimeOff(tx, manager, { ...wish.timeOff, note, staffId: askedBy });
+      return { sessionsToCover };
+    }
+  }
+}

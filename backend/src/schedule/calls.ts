@@ -1,0 +1,48 @@
+import { found } from "@studiolo/contract/Refusal";
+import type { Call } from "@studiolo/contract/schedule/routes";
+import type { Day } from "@studiolo/contract/time";
+import type { List } from "@studiolo/contract/values";
+import { and, eq, gte, sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import type { StudioContext } from "../db/studioContext";
+import type { StudioTx } from "../db/studioTransaction";
+import { clients } from "../db/tables/clients";
+import { calls } from "../db/tables/schedule";
+
+const isOpenCall = and(eq(calls.studioId, arg("studioId")), gte(calls.until, arg("today")));
+
+/** How many people are on the call list. Needs the values `studioId` and `today`. */
+export const openCallCount = sql<number>`(select count(distinct client_id)::int from ${calls} where ${isOpenCall})`;
+
+const insertCalls = preparedSql(sql`
+  with outdated as (delete from ${calls} where studio_id = ${arg("studioId")} and until < ${arg("today")})
+  insert into ${calls} (studio_id, client_id, news, until)
+  select ${arg("studioId")}, "clientId", news, until
+  from json_to_recordset(${arg("added")}) as added("clientId" uuid, news text, until date)`);
+
+export async function addCalls(
+  { db, studio, today }: StudioTx,
+  added: { clientId: string; news: string; until: Day }[],
+): Promise<void> {
+  if (added.length > 0) await insertCalls(db, { studioId: studio.id, today, added: JSON.stringify(added) });
+}
+
+const openCalls = preparedSql<Call>(sql`
+  select ${clients.id}, ${clients.name}, ${clients.phone}, array_agg(${calls.news} order by ${calls.seq}) as news
+  from ${calls} join ${clients} on ${clients.id} = ${calls.clientId}
+  where ${isOpenCall}
+  group by ${clients.id}
+  order by min(${calls.seq})`);
+
+export async function listCalls({ db, studio, today }: StudioContext): Promise<List<Call>> {
+  return { items: await openCalls(db, { studioId: studio.id, today }) };
+}
+
+export async function finishCall({ db, studio }: StudioTx, clientId: string): Promise<Record<string, never>> {
+  const [finished] = await db
+    .delete(calls)
+    .where(and(eq(calls.studioId, studio.id), eq(calls.clientId, clientId)))
+    .returning({ seq: calls.seq });
+  found(finished, "call");
+  return {};
+}

@@ -1,0 +1,82 @@
+import { groupBy } from "@studiolo/contract/groupBy";
+import { hasEnded } from "@studiolo/contract/schedule/hasEnded";
+import type { ChangeEffect } from "@studiolo/contract/schedule/shapes";
+import { sql } from "drizzle-orm";
+import { emptySessions } from "../bookings/emptySessions";
+import { arg, preparedSql } from "../db/prepared";
+import { isOneOf } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import type { StudioTx } from "../db/studioTransaction";
+import { sessions as sessionsTable } from "../db/tables/schedule";
+import type { NoticeDraft } from "../notices/notify";
+import type { Actor } from "../platform/actor";
+import { sessionText } from "../sessions/findSession";
+import { describeEffect } from "./describeEffect";
+import { findPlaces, type Place, type PlaceNews } from "./findPlaces";
+import { messageBody } from "./messageBody";
+import { reportToStaff, type Cause } from "./reportToStaff";
+import type { StoredSession } from "./storedSessions";
+import { foreseeCalls, tellPeople, type Digest } from "./tellPeople";
+
+interface CancelCause extends Cause {
+  /** A closure words each person's message itself. */
+  closureNotice?(digest: Digest): NoticeDraft;
+}
+
+const markCancelled = preparedSql(sql`
+  update ${sessionsTable}
+  set status = 'cancelled', revision = revision + 1, cancelled_by_closure = ${arg("byClosure")}
+  where ${isOneOf(sessionsTable.id, arg("sessionIds"))}`);
+
+/** Soonest first. Nobody is told about a session that is over. */
+export function cancellationNews(
+  context: StudioContext,
+  sessions: StoredSession[],
+  places: Place[],
+): PlaceNews[] {
+  const placesIn = groupBy(places, ({ sessionId }) => sessionId);
+  return sessions.flatMap((session) => {
+    if (hasEnded(session, context.now)) return [];
+    const text = sessionText(context, session);
+    return placesIn.get(session.id)?.map((place) => ({ ...place, text, until: session.date })) ?? [];
+  });
+}
+
+export async function previewCancellation(
+  context: StudioContext,
+  sessions: StoredSession[],
+): Promise<ChangeEffect> {
+  const places = await findPlaces(context, sessions);
+  const callList = await foreseeCalls(context, cancellationNews(context, sessions, places));
+  return describeEffect(sessions, places, callList);
+}
+
+/** Closes the waitlists, cancels the bookings free of charge and tells everyone, in a fixed number of queries. */
+export async function cancelSessions(
+  tx: StudioTx,
+  actor: Actor | null,
+  sessions: StoredSession[],
+  cause: CancelCause = {},
+): Promise<ChangeEffect> {
+  const sessionIds = sessions.map(({ id }) => id);
+  const places = await findPlaces(tx, sessions);
+  await markCancelled(tx.db, { sessionIds, byClosure: Boolean(cause.closureNotice) });
+  if (places.length > 0) await emptySessions(tx, actor, sessionIds);
+
+  const usualNotice = ({ list, count }: Digest): NoticeDraft => ({
+    kind: "session_cancelled",
+    title: `${count === 1 ? tx.words.Session : tx.words.Sessions} cancelled`,
+    body: messageBody(list, "There is no charge.", cause.note),
+  });
+  const callList = await tellPeople(
+    tx,
+    cancellationNews(tx, sessions, places),
+    cause.closureNotice ?? usualNotice,
+  );
+  await reportToStaff(tx, actor, cause, {
+    happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
+    sessions,
+    describe: (session) => sessionText(tx, session),
+  });
+  return describeEffect(sessions, places, callList);
+}

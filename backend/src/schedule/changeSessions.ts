@@ -1,0 +1,91 @@
+import { sql } from "drizzle-orm";
+import { promoteWaitlist } from "../bookings/promoteWaitlist";
+import { arg, preparedSql } from "../db/prepared";
+import type { StudioTx } from "../db/studioTransaction";
+import { sessions } from "../db/tables/schedule";
+import type { PersonToCall } from "../notices/notify";
+import type { Actor } from "../platform/actor";
+import { sessionText } from "../sessions/findSession";
+import { changeNews, changeText, concernsClients, type SessionChange } from "./changeNews";
+import { findPlaces } from "./findPlaces";
+import { messageBody } from "./messageBody";
+import { reportToStaff, tellTrainers, type Cause } from "./reportToStaff";
+import type { StoredSession } from "./storedSessions";
+import { tellPeople } from "./tellPeople";
+
+// One statement, as the rule against overlaps is checked when it ends: a shifted series passes through itself.
+const saveSessions = preparedSql(sql`
+  update ${sessions}
+  set service_id = "serviceId", trainer_id = "trainerId", date = saved.date, moved_from = "movedFrom",
+    start = saved.start, ends_at = saved.start + make_interval(mins => "durationMin"),
+    duration_min = "durationMin", capacity = saved.capacity, revision = revision + "isRevised"::int
+  from json_to_recordset(${arg("saved")}) as saved(
+    id uuid, "serviceId" uuid, "trainerId" uuid, date date, "movedFrom" date, start timestamptz,
+    "durationMin" int, capacity int, "isRevised" boolean
+  )
+  where ${sessions.id} = saved.id`);
+
+async function tellClients(tx: StudioTx, changes: SessionChange[], { note }: Cause): Promise<PersonToCall[]> {
+  if (changes.length === 0) return [];
+  const places = await findPlaces(
+    tx,
+    changes.map(({ after }) => after),
+  );
+  for (const { bookingId, sessionId, clientId } of places) {
+    const holder = { clientIds: [clientId] };
+    if (bookingId) tx.emit({ type: "booking.changed", bookingId, sessionId }, holder);
+    else tx.emit({ type: "studio.changed", topics: ["bookings"] }, holder);
+  }
+  return tellPeople(tx, changeNews(tx, changes, places), ({ list, count }) => ({
+    kind: "session_changed",
+    title: `${count === 1 ? tx.words.Session : tx.words.Sessions} changed`,
+    body: messageBody(list, note),
+  }));
+}
+
+/** After a handover, each trainer hears only of their own side of it. */
+async function tellStaff(tx: StudioTx, actor: Actor, changes: SessionChange[], cause: Cause): Promise<void> {
+  const isHandover = ({ before, after }: SessionChange): boolean => before.trainerId !== after.trainerId;
+  const handovers = changes.filter(isHandover);
+  const describe = (session: StoredSession): string => sessionText(tx, session);
+  await reportToStaff(tx, actor, cause, {
+    happened: "Changed",
+    sessions: changes.filter((change) => !isHandover(change)).map((change) => ({ ...change.after, change })),
+    describe: ({ change }) => changeText(tx, change),
+  });
+  await reportToStaff(tx, actor, cause, {
+    happened: `Given to another ${tx.words.trainer}`,
+    sessions: handovers.map(({ before }) => before),
+    describe,
+  });
+  await tellTrainers(tx, actor, cause, {
+    happened: "Now yours",
+    sessions: handovers.map(({ after }) => after),
+    describe,
+  });
+}
+
+/** Saves changes that have been checked, tells everyone and offers new places. Returns the call list. */
+export async function changeSessions(
+  tx: StudioTx,
+  actor: Actor,
+  checked: SessionChange[],
+  cause: Cause = {},
+): Promise<PersonToCall[]> {
+  const changes = checked.filter(
+    (change) => concernsClients(change) || change.after.capacity !== change.before.capacity,
+  );
+  if (changes.length === 0) return [];
+  const saved = changes.map((change) => ({ ...change.after, isRevised: concernsClients(change) }));
+  await saveSessions(tx.db, { saved: JSON.stringify(saved) });
+
+  const callList = await tellClients(tx, changes.filter(concernsClients), cause);
+  await tellStaff(tx, actor, changes, cause);
+  const enlarged = changes.filter(({ before, after }) => after.capacity > before.capacity);
+  if (enlarged.length > 0)
+    await promoteWaitlist(
+      tx,
+      enlarged.map(({ after }) => after.id),
+    );
+  return callList;
+}

@@ -1,0 +1,67 @@
+import { groupBy } from "@studiolo/contract/groupBy";
+import type { StudioContext } from "../db/studioContext";
+import type { StudioTx } from "../db/studioTransaction";
+import { notifyClients, type NoticeDraft, type PersonToCall } from "../notices/notify";
+import { peopleToCall } from "../notices/peopleToCall";
+import { addCalls } from "./calls";
+import type { PlaceNews } from "./findPlaces";
+import { shortList } from "./messageBody";
+
+/** All of one person's news. */
+export interface Digest extends Pick<PlaceNews, "person" | "clientId" | "bookingId" | "until"> {
+  list: string;
+  count: number;
+}
+
+function digestOf(own: [PlaceNews, ...PlaceNews[]]): Digest {
+  const [{ person, clientId, until }] = own;
+  const needsNames = own.some((news) => news.isForFamily || news.clientId !== clientId);
+  const lines = own.map(({ name, text, bookingId }) => {
+    const line = bookingId ? text : `${text} (waitlist)`;
+    return needsNames ? `${name}: ${line}` : line;
+  });
+  return {
+    person,
+    clientId,
+    bookingId: own.find((news) => news.bookingId)?.bookingId ?? null,
+    until: own.reduce((last, news) => (news.until > last ? news.until : last), until),
+    list: shortList(lines),
+    count: new Set(own.map(({ sessionId }) => sessionId)).size,
+  };
+}
+
+function digestsOf(news: PlaceNews[]): Digest[] {
+  return [...groupBy(news, ({ person }) => person).values()].map(digestOf);
+}
+
+/** Sends one message a person. Those whom it cannot reach go on the call list, and are returned. */
+export async function tellPeople(
+  tx: StudioTx,
+  news: PlaceNews[],
+  compose: (digest: Digest) => NoticeDraft,
+): Promise<PersonToCall[]> {
+  const messages = digestsOf(news).map((digest) => {
+    const { clientId, bookingId, until } = digest;
+    const subject = bookingId ? ({ type: "booking", id: bookingId } as const) : undefined;
+    return { draft: { ...compose(digest), clientId, subject }, until };
+  });
+  const callList = await notifyClients(
+    tx,
+    messages.map(({ draft }) => draft),
+  );
+
+  const unreached = new Set(callList.map(({ id }) => id));
+  const calls = messages
+    .filter(({ draft }) => unreached.has(draft.clientId))
+    .map(({ draft, until }) => ({ clientId: draft.clientId, news: `${draft.title}\n${draft.body}`, until }));
+  await addCalls(tx, calls);
+  return callList;
+}
+
+/** The call list that `tellPeople` would give now, if it were called with each batch in turn. */
+export function foreseeCalls(context: StudioContext, ...batches: PlaceNews[][]): Promise<PersonToCall[]> {
+  return peopleToCall(
+    context,
+    batches.flatMap(digestsOf).map(({ clientId }) => clientId),
+  );
+}

@@ -1,0 +1,23 @@
+import { sql } from "drizzle-orm";
+import { arg } from "../db/prepared";
+import { isInTimeOff, timeOff } from "../db/tables/availability";
+import { sessions } from "../db/tables/schedule";
+import { staff } from "../db/tables/studios";
+
+/** Needs the value `now`. */
+export const isStillToCome = sql<boolean>`(${sessions.status} = 'scheduled' and ${sessions.endsAt} > ${arg("now")})`;
+
+/** For sessions joined with their trainers. Needs the value `now`. */
+export const needsCover = sql<boolean>`(${isStillToCome} and (${staff.removedAt} is not null or ${isInTimeOff}))`;
+
+/** For staff. Starting from the few people who are away spares reading everyone's sessions. Needs `today`. */
+export const isAway = sql<boolean>`(${staff.removedAt} is not null or exists (
+  select from ${timeOff} where ${timeOff.staffId} = ${staff.id} and ${timeOff.to} >= ${arg("today")}
+))`;
+
+const uncoveredSessions = sql`
+  ${staff} join ${sessions} on ${sessions.trainerId} = ${staff.id} and ${sessions.date} >= ${arg("today")}
+  where ${staff.studioId} = ${arg("studioId")} and ${isAway} and ${needsCover}`;
+
+/** Needs the values `studioId`, `today` and `now`. */
+export const uncoveredSessionCount = sql<number>`(select count(*)::int from ${uncoveredSessions})`;

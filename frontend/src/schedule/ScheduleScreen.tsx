@@ -1,0 +1,46 @@
+import { useNavigation, type NavigationProp, type ParamListBase } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Column } from "../components/layout";
+import { Page } from "../components/Page";
+import { ZoneNote } from "../components/ZoneNote";
+import { goTo, useParams } from "../navigation/goTo";
+import { useStudio } from "../store/hooks";
+import { ScheduleToolbar } from "./ScheduleToolbar";
+import { TrainerFilter } from "./TrainerFilter";
+import { useSchedulePosition } from "./useSchedulePosition";
+import { useWeekPlans } from "./useWeekPlans";
+import { ScheduleBoard } from "./views/ScheduleBoard";
+
+export function ScheduleScreen(): ReactNode {
+  const { studio, words, role, staffId } = useStudio();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const params = useParams<"Schedule">();
+  const trainerId = role === "manager" ? params.trainerId : (staffId ?? undefined);
+  const position = useSchedulePosition();
+  const week = useWeekPlans(position.from, trainerId);
+
+  return (
+    <Page
+      area="Every day"
+      title="Schedule"
+      action={{
+        label: `New ${words.session}`,
+        icon: "plus",
+        onPress: () => goTo("NewSession", { date: position.day ?? position.from, trainerId }),
+      }}
+      fixed
+    >
+      <Column grow gap="tight">
+        <ScheduleToolbar position={position} />
+        {role === "manager" && (
+          <TrainerFilter
+            trainerId={trainerId}
+            onChange={(chosen) => navigation.setParams({ trainerId: chosen })}
+          />
+        )}
+        <ZoneNote timeZone={studio.timeZone} />
+        <ScheduleBoard position={position} {...week} />
+      </Column>
+    </Page>
+  );
+}

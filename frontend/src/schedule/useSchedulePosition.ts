@@ -1,0 +1,54 @@
+import { useNavigation, type NavigationProp, type ParamListBase } from "@react-navigation/native";
+import { minuteOfDay } from "@studiolo/contract/availability/wallRange";
+import { addDays, type Day } from "@studiolo/contract/time";
+import { day as dayValue, wallTime } from "@studiolo/contract/values";
+import { useState } from "react";
+import { stripWeek } from "../components/DayStrip";
+import { useParams } from "../navigation/goTo";
+import { useStudio } from "../store/hooks";
+
+export interface SchedulePosition {
+  /** The first of the seven days. */
+  from: Day;
+  /** Set in the day view. */
+  day?: Day;
+  /** The minute of the day to scroll to. */
+  focus?: number;
+  startAt(from: Day): void;
+  showDay(day: Day): void;
+  showWeek(): void;
+  /** Moves by a week, or in the day view by a day. */
+  step(direction: 1 | -1): void;
+}
+
+/** The first day is part of the screen's address, so a reload or a link shows the same week. */
+export function useSchedulePosition(): SchedulePosition {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const params = useParams<"Schedule">();
+  const { today } = useStudio();
+  const from = dayValue.safeParse(params.from).data ?? today;
+  const time = wallTime.safeParse(params.time).data;
+  const [dayView, setDayView] = useState<{ from: Day; day: Day }>();
+  const day = dayView && (dayView.from === from ? dayView.day : from);
+
+  const startAt = (first: Day): void => navigation.setParams({ from: first, time: undefined });
+
+  function showDay(chosen: Day): void {
+    const week = stripWeek(from, chosen);
+    setDayView({ from: week.from, day: chosen });
+    startAt(week.from);
+  }
+
+  return {
+    from,
+    day,
+    focus: time ? minuteOfDay(time) : undefined,
+    startAt(first) {
+      if (dayView) setDayView({ from: first, day: first });
+      startAt(first);
+    },
+    showDay,
+    showWeek: () => setDayView(undefined),
+    step: (direction) => (day ? showDay(addDays(day, direction)) : startAt(addDays(from, direction * 7))),
+  };
+}

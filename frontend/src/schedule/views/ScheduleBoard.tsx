@@ -1,0 +1,97 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ListedSession } from "@studiolo/contract/schedule/shapes";
+import type { List } from "@studiolo/contract/values";
+import { longDayText } from "@studiolo/contract/wording";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Reading } from "../../api/defineRead";
+import { RowList } from "../../components/ListRow";
+import { Loaded } from "../../components/Loaded";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useLayout } from "../../components/useLayout";
+import { goTo } from "../../navigation/goTo";
+import { SessionRow } from "../../sessions/SessionRow";
+import { useStudio } from "../../store/hooks";
+import { corner, palette, space } from "../../theme";
+import type { SchedulePosition } from "../useSchedulePosition";
+import { DayHeads, SwipeableDayHeads } from "./DayHeads";
+import { DaysTimeline, hourLabelWidth } from "./DaysTimeline";
+import { clockText, type CrowdEntry, type DayPlan, type Entry } from "./planDays";
+import { StackedWeek } from "./StackedWeek";
+import { useWidth } from "./useWidth";
+
+interface ScheduleBoardProps {
+  position: SchedulePosition;
+  plans: DayPlan[];
+  reading: Reading<List<ListedSession>>;
+}
+
+export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps): ReactNode {
+  const { today } = useStudio();
+  const { isPhone, gutter } = useLayout();
+  const [width, onLayout] = useWidth();
+  const [crowd, setCrowd] = useState<CrowdEntry | null>(null);
+  // A browser cannot scroll a hidden screen, so what scrolls by itself waits until it shows.
+  const isShowing = useIsFocused() && width > 0;
+  const { day, from } = position;
+
+  function open(entry: Entry): void {
+    setCrowd(entry.kind === "crowd" ? entry : null);
+    if (entry.kind === "session") goTo("SessionDetail", { sessionId: entry.session.id });
+    if (entry.kind === "free") {
+      goTo("NewSession", { date: entry.date, time: clockText(entry.from), trainerId: entry.trainerId });
+    }
+  }
+
+  const week = { plans, today, chosen: day, onChoose: position.showDay };
+  const shown = {
+    plans: plans.filter(({ date }) => !day || date === day),
+    focus: isShowing ? position.focus : undefined,
+    onOpen: open,
+  };
+  return (
+    <View style={[styles.board, isPhone ? { marginHorizontal: -gutter } : styles.card]}>
+      <View style={styles.inside} onLayout={onLayout}>
+        {isPhone && isShowing ? (
+          <SwipeableDayHeads {...week} from={from} width={width} onSwipe={position.startAt} />
+        ) : (
+          <DayHeads {...week} inset={isPhone ? 0 : hourLabelWidth} />
+        )}
+        <Loaded reading={reading}>
+          {() =>
+            isPhone && !day ? (
+              <StackedWeek {...shown} />
+            ) : (
+              width > 0 && <DaysTimeline {...shown} width={width} />
+            )
+          }
+        </Loaded>
+      </View>
+      {crowd && (
+        <Sheet
+          title={longDayText(crowd.date)}
+          lead={`Starting from ${clockText(crowd.from)}`}
+          onClose={() => setCrowd(null)}
+        >
+          <RowList>
+            {crowd.sessions.map((entry) => (
+              <SessionRow key={entry.session.id} session={entry.session} onPress={() => open(entry)} />
+            ))}
+          </RowList>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    flex: 1,
+    paddingHorizontal: 2,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.white,
+  },
+  card: { overflow: "hidden", marginBottom: space.base, borderRadius: corner.card, borderWidth: 1 },
+  inside: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { dayText } from "@studiolo/contract/wording";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/layout";
+import { Tappable } from "../../components/Tappable";
+import { Text } from "../../components/Text";
+import { bookedText } from "../../sessions/sessionWording";
+import { font, serviceColour, space } from "../../theme";
+import { clockText, type SessionEntry } from "./planDays";
+import { tileStyle, type TileProps } from "./tile";
+
+/** From this length, a tile on the timeline has room for a second line of its name. */
+const tallFromMin = 55;
+
+export function SessionTile({ entry, isNarrow, onOpen }: TileProps<SessionEntry>): ReactNode {
+  const { session, date, from, to } = entry;
+  const { serviceName, trainerName, clientName, needsCover, capacity, freePlaces } = session;
+  const { edge, fill } = serviceColour(session.colour);
+  const spoken = [
+    serviceName,
+    dayText(date),
+    clockText(from),
+    trainerName,
+    clientName ?? bookedText(session),
+  ];
+  const places = (
+    <Row gap="none" style={styles.places}>
+      {needsCover && <Icon name="alert-triangle" size={11} ink="danger" />}
+      {!session.isAppointment && (
+        <Text kind="tiny" ink={needsCover ? "danger" : "second"} numberOfLines={1}>
+          {capacity - freePlaces}/{capacity}
+        </Text>
+      )}
+    </Row>
+  );
+
+  return (
+    <Tappable
+      spoken={[...spoken, ...(needsCover ? ["needs cover"] : [])].join(", ")}
+      testID="session-tile"
+      onPress={() => onOpen(entry)}
+      style={[tileStyle(isNarrow), { borderColor: edge, backgroundColor: fill }]}
+    >
+      <Row spread gap="hair" style={styles.top}>
+        <Text kind="tiny" style={styles.time}>
+          {clockText(from)}
+        </Text>
+        {!isNarrow && places}
+      </Row>
+      <Text
+        kind={isNarrow ? "tiny" : "label"}
+        ink="text"
+        numberOfLines={isNarrow || to - from < tallFromMin ? 1 : 2}
+        style={[styles.name, isNarrow && styles.narrowName]}
+      >
+        {serviceName}
+      </Text>
+      <Text kind="tiny" numberOfLines={1} style={styles.person}>
+        {isNarrow
+          ? (clientName ?? trainerName).split(" ")[0]
+          : [clientName, trainerName].filter(Boolean).join(" · ")}
+      </Text>
+      {isNarrow && places}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexShrink: 0 },
+  time: { flexShrink: 0 },
+  places: { flexShrink: 1, gap: space.hair / 2 },
+  name: { flexShrink: 0, fontFamily: font.bold },
+  narrowName: { letterSpacing: -0.2 },
+  person: { flexShrink: 0, fontFamily: font.regular },
+});

@@ -1,0 +1,104 @@
+import type { FreeDay, TeamFreeTime } from "@studiolo/contract/availability/routes";
+import { minuteOfDay, minutesPerDay } from "@studiolo/contract/availability/wallRange";
+import { groupBy } from "@studiolo/contract/groupBy";
+import type { ListedSession } from "@studiolo/contract/schedule/shapes";
+import { dayOf, timeOf, type Day, type Instant, type WallTime } from "@studiolo/contract/time";
+
+/** Minutes on the studio's wall clock. */
+export interface Stretch {
+  date: Day;
+  from: number;
+  to: number;
+}
+
+export type SessionEntry = Stretch & { kind: "session"; session: ListedSession };
+export type FreeEntry = Stretch & { kind: "free"; trainerId: string };
+/** More sessions than there is room for. The first `shownApart` of them have tiles of their own. */
+export type CrowdEntry = Stretch & { kind: "crowd"; sessions: SessionEntry[]; shownApart: number };
+export type ShutEntry = Stretch & { kind: "shut" };
+export type Entry = SessionEntry | FreeEntry | CrowdEntry | ShutEntry;
+
+export interface DayPlan {
+  date: Day;
+  sessions: SessionEntry[];
+  free: FreeEntry[];
+  shut: "Closed" | "Time off" | null;
+}
+
+interface Sources {
+  sessions: ListedSession[];
+  /** Missing while it loads, and offline. */
+  freeTime?: TeamFreeTime;
+  trainerId?: string;
+  now: Instant;
+  zone: string;
+}
+
+const shortestSlotMin = 15;
+
+export const hourOf = (minute: number): number => Math.floor(minute / 60);
+
+export function clockText(minute: number): WallTime {
+  return [hourOf(minute), minute % 60].map((part) => String(part).padStart(2, "0")).join(":");
+}
+
+function sessionEntry(session: ListedSession, zone: string): SessionEntry {
+  const from = minuteOfDay(timeOf(session.start, zone));
+  return {
+    kind: "session",
+    session,
+    date: session.date,
+    from,
+    to: Math.min(from + session.durationMin, minutesPerDay),
+  };
+}
+
+/** Where someone is free and nothing else is drawn, cut at each full hour so that a tap names a time. */
+function freeEntries(date: Day, people: FreeDay[], taken: Pick<Stretch, "from" | "to">[]): FreeEntry[] {
+  const whoIsFree = new Array<string | null>(minutesPerDay).fill(null);
+  for (const { trainerId, free } of [...people].reverse()) {
+    for (const { from, to } of free) whoIsFree.fill(trainerId, minuteOfDay(from), minuteOfDay(to));
+  }
+  for (const { from, to } of taken) whoIsFree.fill(null, from, to);
+
+  const slots: FreeEntry[] = [];
+  whoIsFree.forEach((trainerId, minute) => {
+    if (!trainerId) return;
+    const last = slots.at(-1);
+    if (last?.to === minute && minute % 60 !== 0) last.to = minute + 1;
+    else slots.push({ kind: "free", date, from: minute, to: minute + 1, trainerId });
+  });
+  return slots.filter(({ from, to }) => to - from >= shortestSlotMin);
+}
+
+function minutesGone(date: Day, { now, zone }: Sources): number {
+  const today = dayOf(now, zone);
+  if (date !== today) return date < today ? minutesPerDay : 0;
+  return Math.ceil(minuteOfDay(timeOf(now, zone)) / shortestSlotMin) * shortestSlotMin;
+}
+
+function shutReason(date: Day, { freeTime, trainerId }: Sources): DayPlan["shut"] {
+  if (freeTime?.closedDays.includes(date)) return "Closed";
+  const isAway = freeTime?.timeOff.some(
+    ({ staffId, from, to }) => staffId === trainerId && from <= date && date <= to,
+  );
+  const hasFreeTime =
+    isAway && freeTime?.items.some((day) => day.trainerId === trainerId && day.date === date);
+  return isAway && !hasFreeTime ? "Time off" : null;
+}
+
+/** What each day shows, for one trainer or for everyone. */
+export function planDays(days: Day[], sources: Sources): DayPlan[] {
+  const isShown = (item: { trainerId: string }): boolean =>
+    !sources.trainerId || item.trainerId === sources.trainerId;
+  const scheduled = sources.sessions.filter((session) => session.status === "scheduled" && isShown(session));
+  const sessionsOn = groupBy(scheduled, ({ date }) => date);
+  const peopleFreeOn = groupBy(sources.freeTime?.items.filter(isShown) ?? [], ({ date }) => date);
+
+  return days.map((date) => {
+    const sessions = sessionsOn.get(date)?.map((session) => sessionEntry(session, sources.zone)) ?? [];
+    const taken = [...sessions, { from: 0, to: minutesGone(date, sources) }];
+    const free = freeEntries(date, peopleFreeOn.get(date) ?? [], taken);
+    return { date, sessions, free, shut: shutReason(date, sources) };
+  });
+}
