@@ -6,3 +6,4 @@ import { defineWrite } from "../api/defineWrite";
 export const useClientPages = definePages(clientsRoutes.searchClients);
 export const useClientCard = defineRead(clientsRoutes.getClient);
 export const useCreateClient = defineWrite(clientsRoutes.createClient);
+export const useUnlinkClient = defineWrite(clientsRoutes.unlinkClient);
