@@ -4,6 +4,7 @@ import { createApp } from "../../frontend/app/createApp";
 import { deviceServices } from "../../frontend/src/device/deviceServices";
 import { browserStandIns } from "./browserStandIns";
 import { DemoLogins } from "./DemoLogins";
+import { paymentStandIn } from "./paymentStandIn";
 import { pushStandIn } from "./pushStandIn";
 
 const device = deviceServices(process.env.EXPO_PUBLIC_SERVER_URL);
@@ -13,6 +14,7 @@ registerRootComponent(
     ...device,
     ...browserStandIns,
     push: pushStandIn(device.serverUrl),
+    paymentSheet: paymentStandIn(device.serverUrl),
     SignInFooter: DemoLogins,
   }),
 );

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { CalendarKeeper } from "../src/calendar/CalendarKeeper";
 import { useLayout } from "../src/components/useLayout";
 import { useAppServices } from "../src/device/services";
 import { navigationRef } from "../src/navigation/goTo";
@@ -24,6 +25,7 @@ const backgroundWork = (
   <>
     <NoticeListener />
     <QuickActions />
+    <CalendarKeeper />
   </>
 );
 

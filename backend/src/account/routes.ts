@@ -2,7 +2,11 @@ import { accountRoutes } from "@studiolo/contract/account/routes";
 import { spendCode } from "../auth/codes";
 import { sendEmailCode } from "../auth/sendEmailCode";
 import type { Feature } from "../platform/feature";
-import { handle } from "../platform/http/handlers";
+import { handle, write } from "../platform/http/handlers";
+import { deleteAccount } from "./deleteAccount";
+import { deleteStudio } from "./deleteStudio";
+import { exportMyData } from "./exportMyData";
+import { farewellMail } from "./farewellMail";
 
 export const accountFeature: Feature = {
   handlers: [
@@ -14,5 +18,12 @@ export const accountFeature: Feature = {
       await spendCode(runtime, caller.email, input.code);
       return {};
     }),
+    handle(accountRoutes.exportMyData, ({ runtime, caller }) => exportMyData(runtime, caller.userId)),
+    handle(accountRoutes.deleteAccount, async ({ runtime, caller }) => {
+      await deleteAccount(runtime, caller);
+      return {};
+    }),
+    write(accountRoutes.deleteStudio, deleteStudio),
   ],
+  jobs: [farewellMail],
 };

@@ -3,12 +3,15 @@ import type { ReactNode } from "react";
 import { Page } from "../components/Page";
 import { Text } from "../components/Text";
 import { LockSetting } from "../lock/LockSetting";
-import { useMe } from "../store/hooks";
+import { useMe, useMembership } from "../store/hooks";
+import { MyDataCard } from "./MyDataCard";
 import { ProfileCard } from "./ProfileCard";
 import { SignOutCard } from "./SignOutCard";
+import { StudioDataCard } from "./StudioDataCard";
 
 export function SettingsScreen(): ReactNode {
   const isBotSignIn = useMe().onlyStudioId !== null;
+  const membership = useMembership();
   return (
     <Page area="Account" title="Settings" narrow>
       {!isBotSignIn && (
@@ -18,6 +21,8 @@ export function SettingsScreen(): ReactNode {
         </>
       )}
       <SignOutCard offersEverywhere={!isBotSignIn} />
+      {!isBotSignIn && <MyDataCard />}
+      {membership?.role === "manager" && <StudioDataCard key={membership.studio.id} />}
       <Text kind="detail" ink="faint" align="center">
         Studiolo {Constants.expoConfig?.version} · Free, with no ads
       </Text>

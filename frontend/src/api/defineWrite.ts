@@ -6,6 +6,7 @@ import { toFailure } from "./failure";
 import { refuseOffline } from "./refuseOffline";
 import { serverApi } from "./serverApi";
 import type { ServerCall, UploadFile } from "./serverCall";
+import { announceStale } from "./staleTopics";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
 
 /** Resolves to the route's answer, or rejects with a `Failure`. Buttons and forms show those by themselves. */
@@ -53,6 +54,7 @@ export function defineWrite<R extends Route>(
         const { data, error } = await dispatch(
           initiate({ request, idempotencyKey, ...options }, { track: false }),
         );
+        announceStale(route.topics);
         const failure = error && toFailure(error);
         if (!failure || failure.kind === "refused") openKeys.delete(fingerprint);
         if (failure) throw failure;

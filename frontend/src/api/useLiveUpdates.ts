@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector, useIsOffline } from "../store/hooks";
 import { checkConnection } from "./checkConnection";
 import { serverApi } from "./serverApi";
 import { announceSocketEvent } from "./socketEvents";
+import { announceStale } from "./staleTopics";
 
 // One write sends several events; gathering them makes one refetch.
 const gatherMs = 25;
@@ -24,6 +25,7 @@ export function useLiveUpdates(): void {
 
     function flush(): void {
       dispatch(serverApi.util.invalidateTags([...stale]));
+      announceStale([...stale]);
       stale.clear();
     }
 

@@ -25,7 +25,11 @@ export const accountSlice = createSlice({
     },
     meLoaded(state, { payload }: PayloadAction<Me>) {
       // Every screen depends on this, so an unchanged answer must not redraw them.
-      if (state.token && JSON.stringify(state.me) !== JSON.stringify(payload)) state.me = payload;
+      if (!state.token || JSON.stringify(state.me) === JSON.stringify(payload)) return;
+      const isInChosen = (me: Me | null): boolean =>
+        me?.memberships.some(({ studio }) => studio.id === state.chosen?.studio.id) ?? false;
+      if (state.me?.id !== payload.id || (isInChosen(state.me) && !isInChosen(payload))) state.chosen = null;
+      state.me = payload;
     },
     membershipChosen(state, { payload }: PayloadAction<Membership>) {
       state.chosen = payload;
@@ -75,6 +79,7 @@ export function signIn({ token, user }: { token: string; user: Me }): AppThunk {
 /** Clears everything of the account from this device. */
 export function forgetSignIn(): AppThunk {
   return async (dispatch, getState, { tokenStore, calendar }) => {
+    if (!getState().account.token) return;
     const eventIds = Object.values(getState().calendar.bookings).flatMap(({ eventId }) => eventId ?? []);
     dispatch(signedOut());
     clearOverlays();

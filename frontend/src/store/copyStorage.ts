@@ -5,6 +5,16 @@ import type { CopiesState, SavedCopy } from "./savedCopies";
 
 const prefix = "copy:";
 
+// The answer follows on a line of its own: inside a JSON string, its escaped quotes would add a tenth.
+function toText({ json, ...facts }: SavedCopy): string {
+  return `${JSON.stringify(facts)}\n${json}`;
+}
+
+function fromText(text: string): SavedCopy {
+  const [facts = "", json] = text.split("\n");
+  return { ...JSON.parse(facts), json };
+}
+
 async function storedKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
@@ -17,9 +27,7 @@ export function copyStorage(): Storage {
   async function read(): Promise<CopiesState> {
     const pairs = await AsyncStorage.multiGet(await storedKeys());
     written = Object.fromEntries(
-      pairs.flatMap(([key, value]) =>
-        value ? [[key.slice(prefix.length), JSON.parse(value) as SavedCopy]] : [],
-      ),
+      pairs.flatMap(([key, value]) => (value ? [[key.slice(prefix.length), fromText(value)]] : [])),
     );
     return { byKey: written };
   }
@@ -29,7 +37,7 @@ export function copyStorage(): Storage {
     const unwanted = [...stored].filter((key) => !byKey[key.slice(prefix.length)]);
     const changed = Object.entries(byKey)
       .filter(([key, copy]) => written[key] !== copy || !stored.has(prefix + key))
-      .map(([key, copy]): [string, string] => [prefix + key, JSON.stringify(copy)]);
+      .map(([key, copy]): [string, string] => [prefix + key, toText(copy)]);
     if (unwanted.length > 0) await AsyncStorage.multiRemove(unwanted);
     if (changed.length > 0) await AsyncStorage.multiSet(changed);
     written = byKey;

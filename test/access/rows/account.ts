@@ -1,4 +1,4 @@
-import { anySignIn, type AccessRows } from "../answers";
+import { anySignIn, emailSignIn, managerOnly, type AccessRows } from "../answers";
 
 export const rows: AccessRows = {
   sendUnlockCode: { answers: anySignIn() },
@@ -10,4 +10,8 @@ export const rows: AccessRows = {
       return { code: await server.codeFor(client.email) };
     },
   },
+  exportMyData: { answers: emailSignIn() },
+  // Both managers own a studio.
+  deleteAccount: { answers: { ...emailSignIn(), manager: 409, outsider: 409 } },
+  deleteStudio: { answers: managerOnly(), request: ({ studio }) => ({ name: studio.name }) },
 };

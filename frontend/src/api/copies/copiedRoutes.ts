@@ -1,6 +1,6 @@
 import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
-import { datedItems, type DaySplit } from "./daySplits";
+import { datedItems, freeTime, type DaySplit } from "./daySplits";
 
 export interface CopyRule {
   /** Drawn before the server has answered. Nothing that fills a form is, or the form would save old values. */
@@ -16,6 +16,17 @@ export interface CopyRule {
 /** What opens offline. */
 export const copiedRoutes = new Map<Route, CopyRule>([
   [routes.listSessions, { drawsAtOnce: true, byDay: datedItems }],
+  [routes.listFreeTime, { drawsAtOnce: true, byDay: freeTime }],
+  [routes.listRegisters, { itemsAs: { route: routes.getSession, idName: "sessionId" }, itemsOnly: true }],
+  [routes.getSession, {}],
   [routes.listServices, {}],
   [routes.listStaff, {}],
+  [
+    routes.listMyBookings,
+    { drawsAtOnce: true, itemsAs: { route: routes.getMyBooking, idName: "bookingId" } },
+  ],
+  [routes.getMyBooking, {}],
+  [routes.listMyWaitlist, { drawsAtOnce: true }],
+  [routes.listMyPasses, { drawsAtOnce: true }],
+  [routes.getPass, {}],
 ]);

@@ -37,12 +37,13 @@ function partsOf({ route, request }: ServerCall, rule: CopyRule, answer: unknown
 }
 
 function toCopy({ key, answer, keepUntil }: Part, askedAt: Instant): SavedCopy {
-  const copy = {
-    json: JSON.stringify(answer),
+  const json = JSON.stringify(answer);
+  return {
+    json,
+    bytes: new TextEncoder().encode(key + json).length,
     askedAt,
     keepUntil: keepUntil ?? addMinutes(askedAt, keptDays.back * 24 * 60),
   };
-  return { ...copy, bytes: new TextEncoder().encode(key + JSON.stringify(copy)).length };
 }
 
 export function saveCopies(call: ServerCall, answer: unknown, askedAt: Instant): AppThunk<void> {

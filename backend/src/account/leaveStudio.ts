@@ -1,0 +1,51 @@
+import { Refusal } from "@studiolo/contract/Refusal";
+import { and, eq, gt, sql } from "drizzle-orm";
+import { cancelBookings } from "../bookings/cancelBookings";
+import { removeEntries } from "../bookings/removeEntries";
+import { isOneOf } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
+import { sessions } from "../db/tables/schedule";
+import { staff } from "../db/tables/studios";
+import { removeAccountChats } from "../inbox/accountChats";
+import type { ClientActor } from "../platform/actor";
+import { removeAccountReviews } from "../reviews/accountReviews";
+import { releaseCards } from "./releaseCards";
+import { removeNoticesAbout } from "./removeNoticesAbout";
+
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+async function giveUpPlaces(tx: StudioTx, actor: ClientActor, cardIds: string[]): Promise<void> {
+  const entries = await tx.db
+    .select({ id: waitlistEntries.id })
+    .from(waitlistEntries)
+    .where(isOneOf(waitlistEntries.clientId, cardIds));
+  await removeEntries(tx, idsOf(entries));
+  const future = await tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
+    .where(and(isOneOf(bookings.clientId, cardIds), isActiveBooking, gt(sessions.start, tx.now)));
+  await cancelBookings(tx, actor, idsOf(future));
+}
+
+/** Takes an account out of one studio. Its staff record keeps its history and unpaid pay, as after a removal. */
+export async function leaveStudio(tx: StudioTx, actor: ClientActor): Promise<void> {
+  const { userId } = actor;
+  if (tx.studio.ownerId === userId) throw new Refusal("account_owns_studio", { names: [tx.studio.name] });
+  const cards = await tx.db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(and(eq(clients.userId, userId), eq(clients.studioId, tx.studio.id)));
+
+  await giveUpPlaces(tx, actor, idsOf(cards));
+  await removeNoticesAbout(tx, userId);
+  await removeAccountChats(tx, userId);
+  await removeAccountReviews(tx, userId);
+  await releaseCards(tx, actor, idsOf(cards));
+  await tx.db
+    .update(staff)
+    .set({ userId: null, removedAt: sql`coalesce(${staff.removedAt}, ${tx.now})` })
+    .where(and(eq(staff.userId, userId), eq(staff.studioId, tx.studio.id)));
+}

@@ -1,0 +1,36 @@
+import { sql } from "drizzle-orm";
+import { logChanges } from "../db/logChanges";
+import { arg, preparedSql } from "../db/prepared";
+import { searchKey } from "../db/searchKey";
+import { isOneOf } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { clients } from "../db/tables/clients";
+import { passes } from "../db/tables/passes";
+import { allDebts } from "../money/balances";
+import { isLivePass } from "../passes/passColumns";
+import type { ClientActor } from "../platform/actor";
+
+const blankSettledCards = preparedSql(sql`
+  update ${clients}
+  set name = ${arg("name")}, search_key = ${arg("searchKey")}, phone = null, email = null, note = '', archived = true
+  where ${isOneOf(clients.id, arg("cardIds"))} and not ${clients.madeByStaff}
+    and not exists (select from ${allDebts} as debt where debt.client_id = ${clients.id})
+    and not exists (select from ${passes} where ${passes.clientId} = ${clients.id} and ${isLivePass})`);
+
+/** A card that staff made, or that has debt or a live pass, stays as the studio's record. The others lose their person. */
+export async function releaseCards(tx: StudioTx, actor: ClientActor, cardIds: string[]): Promise<void> {
+  const name = `Deleted ${tx.words.client}`;
+  await blankSettledCards(tx.db, {
+    cardIds,
+    name,
+    searchKey: searchKey(name),
+    studioId: tx.studio.id,
+    today: tx.today,
+  });
+  await tx.db.update(clients).set({ userId: null, relation: null }).where(isOneOf(clients.id, cardIds));
+  await logChanges(
+    tx,
+    actor,
+    cardIds.map((id) => ({ about: "client", aboutId: id, clientId: id, summary: "Account deleted" })),
+  );
+}

@@ -1,0 +1,51 @@
+import { Refusal } from "@studiolo/contract/Refusal";
+import type { InputOf, OutputOf, Route } from "@studiolo/contract/route";
+import { routes, type RouteName } from "@studiolo/contract/routeTable";
+
+type RouteOf<Name extends RouteName> = (typeof routes)[Name];
+
+export type FakeAnswers = {
+  [Name in RouteName]?: (input: InputOf<RouteOf<Name>>) => OutputOf<RouteOf<Name>>;
+};
+
+function findRoute(method: string, path: string) {
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const match = new RegExp(`^${route.path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`).exec(path);
+    if (match && route.method === method.toUpperCase()) return { name, route, params: match.groups };
+  }
+  throw new Error(`No route is declared for ${method} ${path}`);
+}
+
+/** The REST routes in memory, as an axios adapter. Requests and answers pass through the contract's schemas. */
+export function fakeServer(answers: FakeAnswers) {
+  function answer({ method, url, params: query, data: body }) {
+    if (url === "/health") return { ok: true };
+    const { name, route, params } = findRoute(method, url);
+    if (!answers[name])
+      throw new Error(`The fake server has no answer for ${name}: add one to sampleAnswers.ts`);
+    const input = route.input?.parse(body ? JSON.parse(body) : query);
+    return route.output.parse(answers[name]({ ...params, ...input }));
+  }
+
+  const server = {
+    isDown: false,
+    /** Answers wait for this, as on a slow network. */
+    delay: undefined as Promise<unknown> | undefined,
+    faults: [] as string[],
+
+    async adapter(config) {
+      if (server.isDown) throw { isAxiosError: true };
+      try {
+        const data = answer(config);
+        await server.delay;
+        return { status: 200, data, headers: {}, config };
+      } catch (error) {
+        const isRefusal = error instanceof Refusal;
+        if (!isRefusal) server.faults.push(`${config.url}: ${error.message}`);
+        const response = isRefusal ? { status: error.status, data: error.toBody() } : { status: 500 };
+        throw { isAxiosError: true, response };
+      }
+    },
+  };
+  return server;
+}
