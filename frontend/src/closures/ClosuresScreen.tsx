@@ -9,7 +9,7 @@ import { Loaded } from "../components/Loaded";
 import { askFirst, showToast } from "../components/overlays/overlayState";
 import { Page } from "../components/Page";
 import { goTo } from "../navigation/goTo";
-import { useClosures } from "../schedule/api";
+import { useClosures } from "../sessions/api";
 import { sessionCountText } from "../sessions/sessionWording";
 import { useStudio } from "../store/hooks";
 import { useReopenStudio } from "./api";

@@ -1,4 +1,3 @@
-import { closuresRoutes } from "@studiolo/contract/closures/routes";
 import { scheduleRoutes } from "@studiolo/contract/schedule/routes";
 import { defineRead } from "../api/defineRead";
 import { defineWrite } from "../api/defineWrite";
@@ -8,4 +7,3 @@ export const useUpdateSessions = defineWrite(scheduleRoutes.updateSessions);
 export const useCancellationPreview = defineRead(scheduleRoutes.previewCancellation);
 export const useCalls = defineRead(scheduleRoutes.listCalls);
 export const useFinishCall = defineWrite(scheduleRoutes.finishCall);
-export const useClosures = defineRead(closuresRoutes.listClosures);
