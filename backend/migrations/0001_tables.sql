@@ -140,6 +140,26 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_in_studio" UNIQUE("id","studio_id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_items" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "imports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"studio_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"choices" json NOT NULL,
+	"cells" text,
+	"reading" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"totals" json,
+	CONSTRAINT "imports_in_studio" UNIQUE("id","studio_id")
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "conversations_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -624,6 +644,8 @@ ALTER TABLE "card_invitations" ADD CONSTRAINT "card_invitations_studio_id_studio
 ALTER TABLE "card_invitations" ADD CONSTRAINT "card_invitations_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_items" ADD CONSTRAINT "imported_items_import" FOREIGN KEY ("import_id","studio_id") REFERENCES "public"."imports"("id","studio_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -724,6 +746,8 @@ CREATE INDEX "clients_search" ON "clients" USING gin ("studio_id","search_key" g
 CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint
+CREATE INDEX "imported_items_by_import" ON "imported_items" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "imports_by_studio" ON "imports" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "conversations_latest" ON "conversations" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "conversations_by_client" ON "conversations" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "conversations_unread" ON "conversations" USING btree ("studio_id") WHERE unread_by_studio > 0;--> statement-breakpoint

@@ -13,6 +13,7 @@ import type { Providers, Runtime } from "./platform/runtime";
 import { StartupError } from "./platform/StartupError";
 
 const shutdownGraceMs = 10_000;
+const simultaneousExports = 4;
 
 export interface EntryOptions {
   /** Routes of the entry point's own, mounted before all others. */
@@ -65,7 +66,8 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
   await checkDatabase(pool);
   await migrateDatabase(pool, providers.folders.migrations);
 
-  const runtime: Runtime = { ...providers, pool, db: dbOn(pool) };
+  const exportPool = openPool(settings.databaseUrl, providers.log, simultaneousExports);
+  const runtime: Runtime = { ...providers, pool, exportPool, db: dbOn(pool) };
   const app = createHttpApp(runtime, features, entry.routes?.(runtime));
   const httpServer = entry.httpServer ?? (await listenOn(settings.port, settings.host));
   httpServer.on("request", app);
@@ -79,7 +81,7 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
     runtime,
     async stop() {
       await Promise.all([stopRealtime(), drain(httpServer), jobs.stop()]);
-      await pool.end();
+      await Promise.all([pool.end(), exportPool.end()]);
     },
   };
 }

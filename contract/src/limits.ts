@@ -18,4 +18,5 @@ export const limits = {
   importBytes: 20 * megabyte,
   importUnpackedBytes: 100 * megabyte,
   importRows: 50_000,
+  importColumns: 250,
 } as const;

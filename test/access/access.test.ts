@@ -27,10 +27,12 @@ test.each(Object.keys(rows))("%s", async (name) => {
     const botElsewhere = await callers.bot.with({ studioId: otherStudio.id }).send(name, request);
     expect(botElsewhere.status, "a bot sign-in in another studio").toBe(403);
     if (holdsAnId(request)) {
-      expect(
-        (await otherStudio.manager.send(name, request)).status,
-        "this studio's ids under another studio",
-      ).toBe(404);
+      const neighbour = otherStudio.manager.with({
+        as: routes[name].access.includes("manager") ? undefined : "client",
+      });
+      expect((await neighbour.send(name, request)).status, "this studio's ids under another studio").toBe(
+        404,
+      );
     }
   }
 

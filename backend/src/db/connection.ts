@@ -7,10 +7,10 @@ export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 const poolSize = 12;
 const handles = new WeakMap<pg.Pool | pg.PoolClient, Db>();
 
-export function openPool(databaseUrl: string, log: Logger): pg.Pool {
+export function openPool(databaseUrl: string, log: Logger, size: number = poolSize): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: poolSize,
+    max: size,
     connectionTimeoutMillis: 10_000,
     // Prepared statements live on the connection, so an idle one is worth keeping.
     idleTimeoutMillis: 300_000,

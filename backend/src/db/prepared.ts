@@ -6,7 +6,8 @@ import type { Db } from "./connection";
 const dialect = new PgDialect({ casing: "snake_case" });
 let preparedCount = 0;
 
-const apiTypes = new pg.TypeOverrides();
+/** Days, instants and sums as the API writes them. */
+export const apiTypes = new pg.TypeOverrides();
 apiTypes.setTypeParser(pg.types.builtins.DATE, String);
 apiTypes.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
 apiTypes.setTypeParser(pg.types.builtins.INT8, Number);
@@ -28,17 +29,23 @@ export function prepared<Query>(build: (db: Db) => { prepare(name: string): Quer
   };
 }
 
-/** The same for a statement that the query builder cannot say. Days, instants and sums read as in the API. */
+export function compile(
+  statement: SQL,
+): (values: Record<string, unknown>) => { text: string; values: unknown[] } {
+  const { sql: text, params } = dialect.sqlToQuery(statement);
+  return (values) => ({ text, values: fillPlaceholders(params, values) });
+}
+
+/** A prepared statement written in SQL, for what the query builder cannot say. */
 export function preparedSql<Row extends object>(
   statement: SQL,
 ): (db: Db, values: Record<string, unknown>) => Promise<Row[]> {
   const name = `query_${++preparedCount}`;
-  const { sql: text, params } = dialect.sqlToQuery(statement);
+  const withValues = compile(statement);
   return async (db, values) => {
     const result = await db.$client.query<Row>({
       name,
-      text,
-      values: fillPlaceholders(params, values),
+      ...withValues(values),
       types: apiTypes,
     });
     return result.rows;

@@ -29,5 +29,7 @@ export interface Providers {
 
 export interface Runtime extends Providers {
   pool: pg.Pool;
+  /** An export holds its connection for as long as the download lasts, so exports have a few of their own. */
+  exportPool: pg.Pool;
   db: Db;
 }

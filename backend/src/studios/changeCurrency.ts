@@ -1,28 +1,48 @@
 import { minorDigits } from "@studiolo/contract/currency";
 import { limits } from "@studiolo/contract/limits";
 import { Refusal } from "@studiolo/contract/Refusal";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
-import { payments } from "../db/tables/money";
-import { passes, passTypes } from "../db/tables/passes";
+import { openingBalances, payments } from "../db/tables/money";
+import { orders, passes, passTypes } from "../db/tables/passes";
+import { payEntries, payouts, payRates } from "../db/tables/payroll";
 import { services } from "../db/tables/studios";
 
-/** Allowed until the first payment. Prices keep their figure: 15.00 EUR becomes 15 JPY, not 1,500. */
-export async function changeCurrency(tx: StudioTx, currency: string): Promise<void> {
-  const [payment] = await tx.db
-    .select({ id: payments.id })
-    .from(payments)
-    .where(eq(payments.studioId, tx.studio.id))
+async function hasMovedMoney({ db, studio }: StudioTx): Promise<boolean> {
+  const rowsOf = (table: typeof payments | typeof payouts | typeof orders, which?: SQL) =>
+    db
+      .select({ id: table.id })
+      .from(table)
+      .where(and(eq(table.studioId, studio.id), which));
+  const moved = await rowsOf(payments)
+    .unionAll(rowsOf(payouts, isNull(payouts.undoneAt)))
+    .unionAll(rowsOf(orders, eq(orders.status, "pending")))
     .limit(1);
-  if (payment) throw new Refusal("currency_locked");
+  return moved.length > 0;
+}
 
-  const factor = 10 ** (minorDigits(currency) - minorDigits(tx.studio.currency));
+/** Allowed until money has moved. Amounts keep their figure: 15.00 EUR becomes 15 JPY, not 1,500. */
+export async function changeCurrency(tx: StudioTx, currency: string): Promise<void> {
+  if (await hasMovedMoney(tx)) throw new Refusal("currency_locked");
+  const { db, studio } = tx;
+  const factor = 10 ** (minorDigits(currency) - minorDigits(studio.currency));
   if (factor === 1) return;
-  for (const table of [services, passTypes, passes, bookings]) {
-    await tx.db
+
+  const rescaled = (amount: SQLWrapper): SQL =>
+    sql`least(ceil(${amount} * ${factor}::numeric), ${limits.amount})`;
+  for (const table of [services, passTypes, passes, bookings, openingBalances]) {
+    await db
       .update(table)
-      .set({ price: sql`least(round(${table.price} * ${factor}::numeric), ${limits.amount})` })
-      .where(eq(table.studioId, tx.studio.id));
+      .set({ price: rescaled(table.price) })
+      .where(eq(table.studioId, studio.id));
   }
+  await db
+    .update(payRates)
+    .set({ rate: rescaled(payRates.rate) })
+    .where(and(eq(payRates.studioId, studio.id), ne(payRates.rateType, "percent")));
+  await db
+    .update(payEntries)
+    .set({ amount: rescaled(payEntries.amount) })
+    .where(and(eq(payEntries.studioId, studio.id), ne(payEntries.kind, "desk")));
 }

@@ -1,4 +1,6 @@
+import { managers } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { ImportScreen } from "./ImportScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const importsScreens: ScreenEntry[] = [];
+export const importsScreens: ScreenEntry[] = [
+  { name: "Import", path: "import", component: ImportScreen, roles: managers },
+];

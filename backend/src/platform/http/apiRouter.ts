@@ -9,6 +9,8 @@ import { admit } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
 
+const stalledDownloadMs = 60_000;
+
 function serve(runtime: Runtime, handler: Handler): RequestHandler {
   const { route } = handler;
   return async (request, response) => {
@@ -20,6 +22,7 @@ function serve(runtime: Runtime, handler: Handler): RequestHandler {
 
     if (route.download) {
       const { fileName, body } = answer as Download;
+      response.setTimeout(stalledDownloadMs);
       await pipeline(Readable.from(body), response.attachment(fileName).type(route.download));
     } else {
       response.status(handler.statusOf?.(answer) ?? route.status ?? 200).json(answer);

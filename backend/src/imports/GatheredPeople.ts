@@ -1,0 +1,40 @@
+import type { ListedPass, ListedPerson } from "@studiolo/contract/imports/routes";
+import { CellProblem } from "./CellProblem";
+import { readNote } from "./readCells";
+import { nameKey, PeopleIndex } from "./samePerson";
+
+export function passFingerprint({ name, visitsLeft, expiresAt }: ListedPass): string {
+  return `${name.toLowerCase()}\n${visitsLeft}\n${expiresAt}`;
+}
+
+/** Joins the rows of one person, as a list has a row for each pass. */
+export class GatheredPeople {
+  readonly all: ListedPerson[] = [];
+  private readonly byContact = new PeopleIndex<ListedPerson>();
+  private readonly byNumber = new Map<string, ListedPerson>();
+
+  /** Where the list numbers its cards, the number alone tells namesakes apart. */
+  add(person: ListedPerson, cardNumber: string): void {
+    const numberKey = cardNumber && `${cardNumber}\n${nameKey(person.name)}`;
+    const earlier = numberKey ? this.byNumber.get(numberKey) : this.byContact.find(person);
+    if (earlier) return this.join(earlier, person, Boolean(numberKey));
+    this.all.push(person);
+    if (numberKey) this.byNumber.set(numberKey, person);
+    else this.byContact.add(person);
+  }
+
+  private join(earlier: ListedPerson, later: ListedPerson, isNumbered: boolean): void {
+    if (earlier.debt > 0 && later.debt > 0 && earlier.debt !== later.debt) {
+      throw new CellProblem(`Row ${earlier.row} gives this person a different debt.`);
+    }
+    const known = earlier.passes.map(passFingerprint);
+    if (!isNumbered && later.passes.some((pass) => known.includes(passFingerprint(pass)))) {
+      throw new CellProblem(`This repeats the pass in row ${earlier.row}, so it is counted once.`);
+    }
+    if (!earlier.note.includes(later.note)) earlier.note = readNote(`${earlier.note}\n${later.note}`);
+    earlier.phone ??= later.phone;
+    earlier.email ??= later.email;
+    earlier.debt ||= later.debt;
+    earlier.passes.push(...later.passes);
+  }
+}

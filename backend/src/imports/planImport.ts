@@ -1,0 +1,117 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import type { ImportTotals, ListedPass, ListedPerson, RowProblem } from "@studiolo/contract/imports/routes";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import type { StudioContext } from "../db/studioContext";
+import { debtOf } from "../money/balances";
+import { passFingerprint } from "./GatheredPeople";
+import type { ListReading } from "./readList";
+import { PeopleIndex, type Contact } from "./samePerson";
+
+/** A person with only what importing would add. `cardId` is set where they already have a card. */
+export type PlannedPerson = ListedPerson & { cardId?: string };
+
+export interface ImportPlan {
+  people: PlannedPerson[];
+  problems: RowProblem[];
+  totals: ImportTotals;
+}
+
+interface Holdings {
+  id: string;
+  passes: (ListedPass & { importedAs: string | null })[];
+  openingBalances: number[];
+  debt: number;
+  hasAccounts: boolean;
+}
+
+const peopleBetweenPauses = 1000;
+
+const studioCards = preparedSql<Contact & { id: string }>(sql`
+  select id, name, phone, email from clients where studio_id = ${arg("studioId")} order by seq`);
+
+const holdingsOfCards = preparedSql<Holdings>(sql`
+  select card.id, ${debtOf(sql`card.id`)} as debt,
+    array(select price from opening_balances where client_id = card.id) as "openingBalances",
+    exists (select from payments where client_id = card.id) as "hasAccounts",
+    array(
+      select json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at, 'importedAs', fingerprint)
+      from passes left join imported_items on item_id = passes.id
+      where client_id = card.id
+    ) as passes
+  from unnest(${arg("cardIds")}::uuid[]) as card (id)`);
+
+/** Each card stands for one person at most, and identical details get the first pick. */
+async function withCardIds({ db, studio }: StudioContext, listed: ListedPerson[]): Promise<PlannedPerson[]> {
+  const people: PlannedPerson[] = listed.map((person) => ({ ...person }));
+  const cards = new PeopleIndex<Contact & { id: string }>();
+  for (const [index, card] of (await studioCards(db, { studioId: studio.id })).entries()) {
+    if (index % peopleBetweenPauses === 0) await letOthersRun();
+    cards.add(card);
+  }
+  for (const how of ["findIdentical", "find"] as const) {
+    for (const [index, person] of people.entries()) {
+      if (index % peopleBetweenPauses === 0) await letOthersRun();
+      const card = person.cardId ? undefined : cards[how](person);
+      if (!card) continue;
+      person.cardId = card.id;
+      cards.remove(card);
+    }
+  }
+  return people;
+}
+
+/** A pass is already there if one looks like it now, or did when it was imported. */
+function missingPasses(wanted: ListedPass[], held: Holdings["passes"]): ListedPass[] {
+  const unmatched = new Set(held);
+  return wanted.filter((pass) => {
+    const twin = [...unmatched].find((other) =>
+      [other.importedAs, passFingerprint(other)].includes(passFingerprint(pass)),
+    );
+    return !(twin && unmatched.delete(twin));
+  });
+}
+
+function totalsOf(people: PlannedPerson[], problems: RowProblem[]): ImportTotals {
+  const knownCards = people.filter(({ cardId }) => cardId).length;
+  return {
+    newCards: people.length - knownCards,
+    knownCards,
+    passes: people.flatMap(({ passes }) => passes).length,
+    balances: people.filter(({ debt }) => debt > 0).length,
+    debt: people.reduce((sum, { debt }) => sum + debt, 0),
+    problems: problems.length,
+  };
+}
+
+/** What importing the list would add. The preview and the commit both come from here. */
+export async function planImport(context: StudioContext, reading: ListReading): Promise<ImportPlan> {
+  const people = await withCardIds(context, reading.people);
+  const cardIds = people.flatMap(({ cardId, passes, debt }) =>
+    cardId && (passes.length > 0 || debt > 0) ? [cardId] : [],
+  );
+  const rows = await holdingsOfCards(context.db, {
+    cardIds,
+    studioId: context.studio.id,
+    scopeTrainerId: null,
+  });
+  const holdings = new Map(rows.map((row) => [row.id, row]));
+  const problems = [...reading.problems];
+
+  for (const person of people) {
+    const held = holdings.get(person.cardId ?? "");
+    if (!held) continue;
+    person.passes = missingPasses(person.passes, held.passes);
+    // Once a card has accounts here, a listed debt could be the same money a second time.
+    if (!held.hasAccounts && held.debt === 0 && held.openingBalances.length === 0) continue;
+    if (![0, held.debt, ...held.openingBalances].includes(person.debt)) {
+      problems.push({
+        row: person.row,
+        message: `${person.name} already has payments or debt here, so this debt is left out.`,
+      });
+    }
+    person.debt = 0;
+  }
+  problems.sort((one, other) => one.row - other.row);
+  return { people, problems, totals: totalsOf(people, problems) };
+}

@@ -1,0 +1,36 @@
+import type { ImportChoices, ImportField, ListedPass, ListedPerson } from "@studiolo/contract/imports/routes";
+import { CellProblem } from "./CellProblem";
+import { readDebt, readEmailCell, readName, readNote, readPhoneCell, readVisits } from "./readCells";
+import { readDate } from "./readDate";
+
+/** A row's cleaned text for each field; empty where it has none. */
+export type RowValues = Record<ImportField, string>;
+
+export interface RowRules extends Pick<ImportChoices, "dateOrder" | "expiry"> {
+  country: string;
+  currency: string;
+}
+
+export function hasPass({ pass, visitsLeft }: RowValues): boolean {
+  return pass !== "" || !/^0?$/.test(visitsLeft);
+}
+
+function readPass({ pass, visitsLeft, expires }: RowValues, rules: RowRules): ListedPass {
+  const expiresAt = expires ? readDate(expires, rules.dateOrder) : rules.expiry;
+  if (!expiresAt) throw new CellProblem("The pass has no expiry date.");
+  return { name: readName(pass || "Pass", "pass name"), visitsLeft: readVisits(visitsLeft), expiresAt };
+}
+
+/** Throws a `CellProblem` for the first value that cannot be read for certain. */
+export function readRow(row: number, values: RowValues, rules: RowRules): ListedPerson {
+  const joinedName = `${values.firstName} ${values.middleName} ${values.lastName}`.trim();
+  return {
+    row,
+    name: readName(values.name || joinedName),
+    phone: readPhoneCell(values.phone, rules.country),
+    email: readEmailCell(values.email),
+    note: readNote(values.note),
+    passes: hasPass(values) ? [readPass(values, rules)] : [],
+    debt: readDebt(values.debt, rules.currency),
+  };
+}
