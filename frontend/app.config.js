@@ -36,6 +36,7 @@ module.exports = {
     buildNumber,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: appId,
@@ -52,7 +53,7 @@ module.exports = {
   web: { output: "single", favicon: asset("favicon.png"), themeColor: navy },
   plugins: [
     "expo-font",
-    "expo-localization",
+
     "expo-quick-actions",
     ["expo-calendar", { calendarPermission: reasons.calendar, remindersPermission: false }],
     [
@@ -64,6 +65,7 @@ module.exports = {
       { photosPermission: reasons.photos, cameraPermission: reasons.camera, microphonePermission: false },
     ],
     ["expo-local-authentication", { faceIDPermission: reasons.faceId }],
+    ["expo-localization", { supportsRTL: false }],
     ["expo-notifications", { icon: asset("notification.png"), color: navy }],
     ["expo-secure-store", { faceIDPermission: reasons.faceId }],
     ["expo-splash-screen", { image: asset("mark.png"), imageWidth: 220, backgroundColor: navy }],

@@ -7,6 +7,7 @@ import { useLayout } from "../src/components/useLayout";
 import { useAppServices } from "../src/device/services";
 import { navigationRef } from "../src/navigation/goTo";
 import { NoticeListener } from "../src/notices/NoticeListener";
+import { CopyKeeper } from "../src/offline/CopyKeeper";
 import { OfflineBanner } from "../src/offline/OfflineBanner";
 import { QuickActions } from "../src/shortcuts/QuickActions";
 import { navigationTheme } from "../src/theme";
@@ -26,6 +27,7 @@ const backgroundWork = (
     <NoticeListener />
     <QuickActions />
     <CalendarKeeper />
+    <CopyKeeper />
   </>
 );
 

@@ -5,6 +5,7 @@ import { Icon } from "../src/components/Icon";
 import { Tappable } from "../src/components/Tappable";
 import { Text } from "../src/components/Text";
 import { useLayout } from "../src/components/useLayout";
+import { useIsKeyboardOpen } from "../src/device/useIsKeyboardOpen";
 import { goTo } from "../src/navigation/goTo";
 import { tabNames } from "../src/navigation/screenEntry";
 import { palette, space } from "../src/theme";
@@ -15,7 +16,8 @@ const menuTab: MenuItem = { screen: "Menu", label: "Menu", icon: "menu" };
 
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const tabs = useMenu().flatMap(({ items }) => items.filter(({ screen }) => tabNames.includes(screen)));
-  if (useLayout().hasSidebar) return null;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (useLayout().hasSidebar || isKeyboardOpen) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {[...tabs, menuTab].map((item) => {

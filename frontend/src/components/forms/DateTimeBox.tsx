@@ -1,8 +1,8 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { dateText } from "@studiolo/contract/wording";
 import moment from "moment";
 import { useState, type ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import { palette } from "../../theme";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
@@ -23,27 +23,38 @@ export function DateTimeBox({ mode, spoken, value, onChange, hasError }: PickerP
   const [isOpen, setIsOpen] = useState(false);
   const shown = (value && mode === "date" ? dateText(value) : value) || "Choose";
 
-  function pick(picked: Date): void {
-    // Android shows a dialog that has closed by now; the wheel on iOS stays until the box is tapped again.
-    if (Platform.OS === "android" || mode === "date") setIsOpen(false);
-    onChange(moment(picked).format(formats[mode]));
+  const carrier = carrierOf({ mode, value });
+  const pick = (picked: Date): void => onChange(moment(picked).format(formats[mode]));
+
+  function toggle(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === "android") {
+      // As a component, Android's dialog would jump back to `value` at every redraw of the form.
+      return DateTimePickerAndroid.open({
+        mode,
+        value: carrier,
+        is24Hour: true,
+        firstDayOfWeek: 1,
+        onValueChange: (_event, picked) => pick(picked),
+      });
+    }
+    // iOS reports only changes, so the value that it opens on could otherwise not be chosen.
+    if (!value) pick(carrier);
+    setIsOpen(!isOpen);
   }
 
   return (
     <>
-      <Tappable
-        spoken={`${spoken}, ${shown}`}
-        onPress={() => setIsOpen(!isOpen)}
-        style={[boxStyle(hasError), styles.box]}
-      >
+      <Tappable spoken={`${spoken}, ${shown}`} onPress={toggle} style={[boxStyle(hasError), styles.box]}>
         <Text>{shown}</Text>
         <Icon name={mode === "date" ? "calendar" : "clock"} />
       </Tappable>
       {isOpen && (
         <DateTimePicker
           mode={mode}
-          value={carrierOf({ mode, value })}
-          display={Platform.OS === "ios" ? iosDisplays[mode] : "default"}
+          value={carrier}
+          display={iosDisplays[mode]}
+          locale="en-GB"
           accentColor={palette.action}
           onValueChange={(_event, picked) => pick(picked)}
           onDismiss={() => setIsOpen(false)}
