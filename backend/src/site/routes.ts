@@ -1,3 +1,24 @@
+import { siteRoutes } from "@studiolo/contract/site/routes";
+import { findBooking } from "../bookings/findBooking";
+import { readBooking } from "../bookings/myBookings";
 import type { Feature } from "../platform/feature";
+import { read, write } from "../platform/http/handlers";
+import { bookingEvent, eventFileName } from "./bookingEvent";
+import { siteRouter } from "./siteRouter";
+import { getWebsite, updateWebsite } from "./websiteText";
 
-export const siteFeature: Feature = { handlers: [] };
+export const siteFeature: Feature = {
+  pages: siteRouter,
+  handlers: [
+    read(siteRoutes.getWebsite, getWebsite),
+    write(siteRoutes.updateWebsite, (tx, _actor, changes) => updateWebsite(tx, changes)),
+    read(siteRoutes.downloadBookingEvent, async (context, actor, { bookingId }) => {
+      await findBooking(context, actor, bookingId);
+      const [booking, { address }] = await Promise.all([
+        readBooking(context, bookingId),
+        getWebsite(context),
+      ]);
+      return { fileName: eventFileName, body: [bookingEvent(context, booking, address)] };
+    }),
+  ],
+};

@@ -1,7 +1,9 @@
 import { bestRating } from "./routes";
 
-/** A five-pointed star on a 24-unit square. */
-export const starOutline = "M12 2.8l2.8 5.9 6.4.8-4.7 4.5 1.2 6.4-5.7-3.1-5.7 3.1L7.5 14 2.8 9.5l6.4-.8z";
+/** A five-pointed star on a 24-unit square, which stands at the given place in a row of them. */
+export function starOutline(place: number = 0): string {
+  return `M${12 + place * 24} 2l3 6.3 7 1-5 4.8 1.2 6.9-6.2-3.3-6.2 3.3 1.2-6.9-5-4.8 7-1z`;
+}
 
 export function ratingText(rating: number): string {
   return `${rating} out of ${bestRating} stars`;

@@ -9,7 +9,7 @@ export function Star({ isLit, size }: { isLit: boolean; size: number }): ReactNo
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
-        d={starOutline}
+        d={starOutline()}
         fill={isLit ? palette.action : "none"}
         stroke={isLit ? palette.action : palette.inputEdge}
         strokeWidth={1.5}

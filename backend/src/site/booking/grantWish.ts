@@ -1,0 +1,73 @@
+import { invalidField } from "@studiolo/contract/Refusal";
+import { id, name, wholeNumber } from "@studiolo/contract/values";
+import { z } from "zod";
+import { joinWaitlist } from "../../bookings/joinWaitlist";
+import { readBooking } from "../../bookings/myBookings";
+import { isSameName } from "../../cards/ownCard";
+import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
+import { addChild } from "../../families/addChild";
+import { listFamily } from "../../families/listFamily";
+import { updateFamilyMember } from "../../families/updateFamilyMember";
+import { queueMail } from "../../notices/queueMail";
+import type { ClientActor } from "../../platform/actor";
+import type { Site } from "../web/enterSite";
+import { bookingPath } from "./bookingLink";
+import { confirmationMail } from "./confirmationMail";
+import type { Wish } from "./readWish";
+
+export const bookingChoices = z.object({
+  who: z.union([z.enum(["me", "child"]), id]).default("me"),
+  childName: name.optional(),
+  /** Given only by the waitlist's form, so that nobody who asked to book is put on a waitlist. */
+  noticeHours: z.coerce.number().pipe(wholeNumber(0, 720)).optional(),
+});
+export type BookingChoices = z.infer<typeof bookingChoices>;
+
+export function checkChildIsNamed({ who, childName }: BookingChoices): void {
+  if (who === "child" && !childName) throw invalidField("childName", "Enter your child’s name");
+}
+
+/** The card that was chosen. Undefined is the visitor's own, which booking makes if need be. */
+async function chosenCardId(
+  tx: StudioTx,
+  visitor: ClientActor,
+  { who, childName = "" }: BookingChoices,
+): Promise<string | undefined> {
+  if (who !== "me" && who !== "child") return who;
+  const { items: family } = await listFamily(tx, visitor);
+  if (who === "child") {
+    const known = family.find((member) => isSameName(member.name, childName));
+    return (known ?? (await addChild(tx, visitor, { name: childName }))).id;
+  }
+  // The form offered these by name, so choosing "me" beside them answers "Is this you?" with no.
+  for (const member of family.filter(({ isUnsure }) => isUnsure)) {
+    await updateFamilyMember(tx, visitor, { clientId: member.id, relation: "family" });
+  }
+  return undefined;
+}
+
+/** Books or joins the waitlist, and gives the path of the page that shows the outcome. */
+export function grantWish(
+  site: Site,
+  visitor: ClientActor,
+  wish: Wish,
+  choices: BookingChoices,
+): Promise<string> {
+  const write = { studioId: site.studio.id, topics: ["bookings", "schedule", "clients"] } as const;
+  return studioTransaction(site.runtime, write, async (tx) => {
+    const clientId = await chosenCardId(tx, visitor, choices);
+    const { noticeHours } = choices;
+    if (wish.session && noticeHours !== undefined) {
+      await joinWaitlist(tx, visitor, { sessionId: wish.session.id, clientId, noticeHours });
+      return `${site.home}/bookings?joined`;
+    }
+    const { id: bookingId } = await wish.book(tx, visitor, clientId);
+    const path = bookingPath(site, bookingId, visitor.userId);
+    await queueMail(
+      tx,
+      confirmationMail(site, visitor.email, await readBooking(tx, bookingId), path),
+      "proved",
+    );
+    return `${path}?new`;
+  });
+}

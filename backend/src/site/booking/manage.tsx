@@ -1,0 +1,76 @@
+import { found } from "@studiolo/contract/Refusal";
+import { and, eq } from "drizzle-orm";
+import type { Request } from "express";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { cancelBooking } from "../../bookings/cancelBooking";
+import { readBooking } from "../../bookings/myBookings";
+import { studioTransaction } from "../../db/studioTransaction";
+import { users } from "../../db/tables/accounts";
+import { bookings } from "../../db/tables/bookings";
+import { clients } from "../../db/tables/clients";
+import { clientActor, type ClientActor } from "../../platform/actor";
+import { parseOrRefuse } from "../../platform/http/readInput";
+import { sayCannotCome, withdrawCannotCome } from "../../regulars/cannotCome";
+import { bookingEvent, eventFileName } from "../bookingEvent";
+import { personColumns, type Site } from "../web/enterSite";
+import { postedValues, readAddress, submitForm, type FormState } from "../web/forms";
+import { checkLinkKey, mailedLink } from "../web/mailedLinks";
+import type { Reply } from "../web/servePage";
+import { bookingKey, bookingPath } from "./bookingLink";
+import { ManagePage } from "./ManagePage";
+
+const changes = { cancel: cancelBooking, cannotCome: sayCannotCome, coming: withdrawCannotCome };
+const wantedChange = z.object({ change: z.enum(["cancel", "cannotCome", "coming"]) });
+
+interface LinkedBooking {
+  id: string;
+  path: string;
+  /** The link acts in their name, for this booking alone. */
+  holder: ClientActor;
+}
+
+async function openLink(site: Site, request: Request): Promise<LinkedBooking> {
+  const { id, key } = readAddress(mailedLink, request);
+  const [person] = await site.db
+    .select(personColumns)
+    .from(bookings)
+    .innerJoin(clients, eq(clients.id, bookings.clientId))
+    .innerJoin(users, eq(users.id, clients.userId))
+    .where(and(eq(bookings.id, id), eq(bookings.studioId, site.studio.id)));
+  const holder = clientActor(found(person, "page"));
+  checkLinkKey(key, bookingKey(site, id, holder.userId));
+  return { id, holder, path: bookingPath(site, id, holder.userId) };
+}
+
+export async function showBooking(site: Site, request: Request): Promise<Reply> {
+  const { id, path } = await openLink(site, request);
+  return {
+    page: <ManagePage booking={await readBooking(site, id)} path={path} isNew={"new" in request.query} />,
+  };
+}
+
+export async function downloadEvent(site: Site, request: Request): Promise<Reply> {
+  const { id } = await openLink(site, request);
+  return {
+    fileName: eventFileName,
+    content: bookingEvent(site, await readBooking(site, id), site.text.address),
+  };
+}
+
+export async function changeBooking(site: Site, request: Request): Promise<Reply> {
+  const { id, path, holder } = await openLink(site, request);
+  const values = postedValues(request);
+
+  async function change(): Promise<Reply> {
+    const useCase = changes[parseOrRefuse(wantedChange, values).change];
+    const write = { studioId: site.studio.id, topics: ["bookings", "schedule"] } as const;
+    await studioTransaction<unknown>(site.runtime, write, (tx) => useCase(tx, holder, id));
+    return { redirect: path };
+  }
+
+  async function showAgain({ problem }: FormState): Promise<ReactNode> {
+    return <ManagePage booking={await readBooking(site, id)} path={path} problem={problem} />;
+  }
+  return submitForm(site, values, change, showAgain);
+}

@@ -1,0 +1,51 @@
+import { expect, test } from "../support/browserTest";
+import { expectAccessible, field, see, tap } from "../support/screen";
+
+async function say(page, text) {
+  await field(page, "Message").fill(text);
+  await tap(page, "Send");
+}
+
+test("two browsers chat across a server restart, with nothing lost or doubled", async ({ server, open }) => {
+  const studio = await server.openStudio();
+  const clara = await studio.addClient("Clara Brandt");
+  const [phone, desk] = await Promise.all([open(clara, "/app/chat"), open(studio.manager, "/app/inbox")]);
+  await say(phone, "Do you lend mats?");
+  await tap(desk, /^Clara Brandt, 1 new/);
+  await say(desk, "We do");
+  await see(phone.getByTestId("message"), "We do");
+
+  // The server stores this one and goes down before its answer is out.
+  const stopped = new Promise((resolve) => {
+    void phone.route("**/studios/*/chat?*", async (route) => {
+      if (route.request().method() === "POST")
+        await route
+          .fetch()
+          .then(() => server.stop())
+          .then(resolve);
+      await route.abort();
+    });
+  });
+  await say(phone, "And towels?");
+  await stopped;
+  await see(phone, "Not sent");
+  await say(desk, "Come early");
+  await see(desk, "Not sent");
+
+  await server.start();
+  await see(desk.getByTestId("message"), "And towels?");
+  await tap(desk.getByRole("log"), "Retry");
+  await phone.unrouteAll({ behavior: "wait" });
+  await say(desk, "Towels too");
+
+  const newestFirst = ["Towels too", "Come early", "And towels\\?", "We do", "Do you lend mats\\?"];
+  for (const page of [phone, desk]) {
+    await expect(page.getByTestId("message")).toHaveText(
+      newestFirst.map((text) => new RegExp(`^${text}.*09:00$`)),
+    );
+  }
+  await expect
+    .poll(() => Promise.all([clara.countUnread(), studio.manager.countUnread()]))
+    .toEqual([{ count: 0 }, { count: 0 }]);
+  await expectAccessible(phone);
+});
