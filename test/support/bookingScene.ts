@@ -13,16 +13,6 @@ export async function annaHoldsTheOnlyPlace(server: Driver, details = {}) {
   return { studio, manager: studio.manager, anna, ben, session, sessionId, bookingId };
 }
 
-export async function sellVisits(manager: Person, clientId: string, visits: number, sale = {}) {
-  const type = await manager.createPassType({
-    name: `${visits} visits`,
-    visits,
-    validDays: 365,
-    price: 4800,
-  });
-  return manager.sellPass({ clientId, typeId: type.id, payment: { method: "cash", amount: 4800 }, ...sale });
-}
-
 export async function noticesOf(person: Person, kind: string) {
   return (await person.listNotices()).items.filter((notice) => notice.kind === kind);
 }

@@ -3,9 +3,9 @@ import {
   annaHoldsTheOnlyPlace,
   freePlacesIn,
   noticesOf,
-  sellVisits,
   upcomingOf,
 } from "../../../test/support/bookingScene";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -85,8 +85,8 @@ describe("cancelling", () => {
   });
 
   test("only staff can cancel a marked booking, and that gives its visit back", async () => {
-    const { manager, anna, bookingId } = await annaHoldsTheOnlyPlace(server);
-    const { id: passId } = await sellVisits(manager, anna.clientId, 1);
+    const { studio, manager, anna, bookingId } = await annaHoldsTheOnlyPlace(server);
+    const { id: passId } = await sellPass(studio, anna.clientId, 1);
     await manager.updateBooking({ bookingId, status: "attended" });
     expect(await manager.getPass({ passId })).toMatchObject({ visitsLeft: 0, status: "used" });
 

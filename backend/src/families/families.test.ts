@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
-import { freePlacesIn, sellVisits, upcomingOf } from "../../../test/support/bookingScene";
+import { freePlacesIn, upcomingOf } from "../../../test/support/bookingScene";
 import { uniqueEmail } from "../../../test/support/driver";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -20,8 +21,8 @@ async function parentOfTwins() {
 }
 
 test("twins in a class of 8 leave 6 places, cannot be booked twice, and take a shared pass from 16 to 14", async () => {
-  const { manager, parent, twins, session, bothAttend } = await parentOfTwins();
-  const pass = await sellVisits(manager, parent.clientId, 16, { shared: true });
+  const { studio, manager, parent, twins, session, bothAttend } = await parentOfTwins();
+  const pass = await sellPass(studio, parent.clientId, 16, { shared: true });
   expect(await freePlacesIn(parent, session)).toBe(6);
   await expect(parent.bookSession({ sessionId: session.id, clientId: twins[0].id })).rejects.toMatchObject({
     code: "already_booked",

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { annaHoldsTheOnlyPlace, noticesOf, sellVisits, upcomingOf } from "../../../test/support/bookingScene";
+import { annaHoldsTheOnlyPlace, noticesOf, upcomingOf } from "../../../test/support/bookingScene";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -33,8 +34,8 @@ test.each([
 ])(
   "keepVisit $keepVisit leaves $visitsLeft of 8 visits and promotes the waitlist",
   async ({ keepVisit, visitsLeft }) => {
-    const { manager, anna, ben, bookingId } = await annaCannotCome();
-    const { id: passId } = await sellVisits(manager, anna.clientId, 8);
+    const { studio, manager, anna, ben, bookingId } = await annaCannotCome();
+    const { id: passId } = await sellPass(studio, anna.clientId, 8);
 
     await manager.releasePlace({ bookingId, keepVisit });
     await expect(manager.releasePlace({ bookingId, keepVisit: true })).rejects.toMatchObject({
@@ -57,8 +58,8 @@ test("keeping a part-paid visit keeps the payment and adds no debt", async () =>
 });
 
 test("a kept visit comes back when the studio then cancels the session", async () => {
-  const { manager, anna, sessionId, bookingId } = await annaCannotCome();
-  const { id: passId } = await sellVisits(manager, anna.clientId, 8);
+  const { studio, manager, anna, sessionId, bookingId } = await annaCannotCome();
+  const { id: passId } = await sellPass(studio, anna.clientId, 8);
   await manager.releasePlace({ bookingId, keepVisit: true });
   await manager.updateSessions({ sessionId, scope: "one", status: "cancelled" });
   expect((await manager.getPass({ passId })).visitsLeft).toBe(8);

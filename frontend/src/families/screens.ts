@@ -1,4 +1,6 @@
+import { clientsOnly } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { FamilyScreen } from "./FamilyScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const familiesScreens: ScreenEntry[] = [];
+export const familiesScreens: ScreenEntry[] = [
+  { name: "Family", path: "family", component: FamilyScreen, roles: clientsOnly },
+];

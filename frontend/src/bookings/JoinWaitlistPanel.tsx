@@ -1,0 +1,54 @@
+import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
+import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
+import type { ListedSession } from "@studiolo/contract/schedule/shapes";
+import { countText } from "@studiolo/contract/wording";
+import type { ReactNode } from "react";
+import { ChoiceField } from "../components/forms/ChoiceField";
+import { SubmitButton } from "../components/forms/SubmitButton";
+import { useEntryForm } from "../components/forms/useEntryForm";
+import { showToast } from "../components/overlays/overlayState";
+import { useStudio } from "../store/hooks";
+import { useJoinWaitlist } from "./api";
+import { DeadlineNote } from "./DeadlineNote";
+import { positionText } from "./WaitingPanel";
+
+const usualNotices = [0, 2, 6, 12, 24];
+
+interface JoinWaitlistPanelProps {
+  session: ListedSession;
+  clientId?: string;
+  onJoined(): void;
+}
+
+export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistPanelProps): ReactNode {
+  const { studio } = useStudio();
+  const joinWaitlist = useJoinWaitlist();
+  const noticeHours = defaultNoticeHours(studio.cancelHours);
+  const notices = [...new Set([...usualNotices, noticeHours])].sort((one, other) => one - other);
+  const form = useEntryForm({
+    schema: bookingsRoutes.joinWaitlist.input,
+    defaults: { noticeHours },
+    async onSubmit(values) {
+      const entry = await joinWaitlist({ ...values, sessionId: session.id, clientId });
+      onJoined();
+      showToast(`On the waitlist. ${positionText(entry)}.`);
+    },
+  });
+
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="noticeHours"
+        label="How much notice do you need?"
+        hint="A place that comes free in time is booked for you, and you get a message."
+        options={notices.map((hours) => ({
+          value: hours,
+          label: hours === 0 ? "None" : countText(hours, "hour"),
+        }))}
+      />
+      <DeadlineNote start={session.start} studio={studio} />
+      <SubmitButton form={form} label="Join waitlist" />
+    </>
+  );
+}
