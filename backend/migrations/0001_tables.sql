@@ -95,7 +95,6 @@ CREATE TABLE "bots" (
 	"hook" text NOT NULL,
 	"problem" text,
 	"paused_until" timestamp with time zone,
-	"connected_at" timestamp with time zone NOT NULL,
 	"checked_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "bots_hook_unique" UNIQUE("hook"),
 	CONSTRAINT "bots_one_per_platform" UNIQUE("studio_id","platform"),

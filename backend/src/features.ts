@@ -19,6 +19,7 @@ import { payrollFeature } from "./payroll/routes";
 import { photosFeature } from "./photos/routes";
 import type { Feature } from "./platform/feature";
 import { regularsFeature } from "./regulars/routes";
+import { remindersFeature } from "./reminders/routes";
 import { requestsFeature } from "./requests/routes";
 import { reviewsFeature } from "./reviews/routes";
 import { scheduleFeature } from "./schedule/routes";
@@ -56,6 +57,7 @@ export const features: Feature[] = [
   photosFeature,
   siteFeature,
   noticesFeature,
+  remindersFeature,
   botsFeature,
   importsFeature,
   exportsFeature,

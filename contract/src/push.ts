@@ -1,14 +1,17 @@
-import type { NoticeSubject } from "./notices/kinds";
+import { z } from "zod";
+import { noticeSubject } from "./notices/kinds";
+import { id } from "./values";
 
-export interface PushPayload {
-  noticeId: string;
-  studioId: string;
+export const pushPayload = z.object({
+  noticeId: id,
+  studioId: id,
   /** It opens in the staff mode. */
-  forStaff: boolean;
-  title: string;
-  body: string;
-  subject: NoticeSubject | null;
-}
+  forStaff: z.boolean(),
+  title: z.string(),
+  body: z.string(),
+  subject: noticeSubject.nullable(),
+});
+export type PushPayload = z.infer<typeof pushPayload>;
 
 /** Studiolo names no push vendor. The app is handed `register` and `onReceive`, and the server `send`. */
 export interface PushService {

@@ -8,6 +8,7 @@ import { tabNames, type ScreenEntry } from "../src/navigation/screenEntry";
 import { useMembership } from "../src/store/hooks";
 import { SwitcherButton } from "../src/studios/SwitcherButton";
 import { palette, space } from "../src/theme";
+import { NoticesBell } from "./NoticesBell";
 import { ScreenFrame } from "./ScreenFrame";
 import { screens } from "./screens";
 import { TabBar } from "./TabBar";
@@ -26,6 +27,7 @@ function TopBar(): ReactNode {
   return (
     <View role="banner" style={[styles.topBar, { paddingHorizontal: gutter }]}>
       <SwitcherButton />
+      <NoticesBell />
     </View>
   );
 }

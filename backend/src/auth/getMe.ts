@@ -15,6 +15,8 @@ const accountWithSeats = prepared((db) => {
     select studio_id, role, id as staff_id from ${staff} where user_id = ${arg("userId")} and removed_at is null
     union
     select studio_id, 'client', null from ${clients} where user_id = ${arg("userId")}
+    union
+    select ${arg("onlyStudioId")}::uuid, 'client', null
   ) as seat`;
   return db
     .select({
@@ -34,7 +36,7 @@ export async function getMe(
   { db, settings }: Runtime,
   { userId, onlyStudioId }: Pick<Caller, "userId" | "onlyStudioId">,
 ): Promise<Me> {
-  const rows = await accountWithSeats(db).execute({ userId });
+  const rows = await accountWithSeats(db).execute({ userId, onlyStudioId });
   const { id, email, name, phone, lockEnabled } = found(rows[0], "account").user;
   const memberships = rows.flatMap(({ studio, role, staffId }): Membership[] => {
     const isOpen = onlyStudioId === null || (onlyStudioId === studio?.id && role === "client");

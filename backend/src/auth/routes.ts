@@ -2,23 +2,19 @@ import { authRoutes } from "@studiolo/contract/auth/routes";
 import type { Feature } from "../platform/feature";
 import { handle } from "../platform/http/handlers";
 import { getMe } from "./getMe";
-import { issueToken } from "./issueToken";
-import { proveEmail } from "./proveEmail";
 import { sendEmailCode } from "./sendEmailCode";
+import { startBotSignIn } from "./signInByBot";
 import { signOut } from "./signOut";
 import { updateMe } from "./updateMe";
+import { verifyCode } from "./verifyCode";
 
 export const authFeature: Feature = {
   handlers: [
-    handle(authRoutes.sendCode, async ({ runtime, request, input }) => {
-      await sendEmailCode(runtime, input.email, request.ip ?? "");
-      return {};
+    handle(authRoutes.sendCode, async ({ runtime, request: { ip = "" }, input: { email, botId } }) => {
+      if (email) await sendEmailCode(runtime, email, ip);
+      return botId ? startBotSignIn(runtime, botId, ip) : {};
     }),
-    handle(authRoutes.verifyCode, async ({ runtime, input }) => {
-      const { id: userId } = await proveEmail(runtime, input.email, input.code);
-      const token = await issueToken(runtime, userId, { kind: "email" });
-      return { token, user: await getMe(runtime, { userId, onlyStudioId: null }) };
-    }),
+    handle(authRoutes.verifyCode, ({ runtime, input }) => verifyCode(runtime, input)),
     handle(authRoutes.signOut, async ({ runtime, caller, input }) => {
       await signOut(runtime.db, caller, input.everywhere);
       return {};

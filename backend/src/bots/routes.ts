@@ -1,3 +1,41 @@
+import { botsRoutes } from "@studiolo/contract/bots/routes";
+import { startHandshake } from "../auth/botHandshakes";
+import { isLinkOfAccount, removeLinks } from "../auth/chatLinks";
 import type { Feature } from "../platform/feature";
+import { handle, prepareThenWrite, read } from "../platform/http/handlers";
+import { registerBot, saveBot } from "./connectBot";
+import { botDeliveryJobs } from "./deliverByBot";
+import { removeBot, unregisterBot } from "./disconnectBot";
+import { findBots, listBots, listMyBots } from "./listBots";
+import { checkBots, forgetOldBotRows } from "./upkeepJobs";
+import { webhooks } from "./webhooks";
 
-export const botsFeature: Feature = { handlers: [] };
+export const botsFeature: Feature = {
+  pages: webhooks,
+  jobs: [...botDeliveryJobs, checkBots, forgetOldBotRows],
+  handlers: [
+    read(botsRoutes.listBots, listBots),
+    prepareThenWrite(
+      botsRoutes.connectBot,
+      (context, _manager, input) => registerBot(context, input),
+      (tx, _manager, checked) => saveBot(tx, checked),
+    ),
+    prepareThenWrite(
+      botsRoutes.disconnectBot,
+      (context, _manager, { botId }) => unregisterBot(context, botId),
+      async (tx, _manager, botId) => {
+        await removeBot(tx, botId);
+        return {};
+      },
+    ),
+    handle(botsRoutes.findBots, ({ runtime, input }) => findBots(runtime, input.query)),
+    handle(botsRoutes.listMyBots, ({ runtime, caller }) => listMyBots(runtime.db, caller.userId)),
+    handle(botsRoutes.startBotLink, ({ runtime, caller, input }) =>
+      startHandshake(runtime, input.botId, { userId: caller.userId }),
+    ),
+    handle(botsRoutes.unlinkBot, async ({ runtime, caller, input }) => {
+      await removeLinks(runtime.db, isLinkOfAccount(input.botId, caller.userId));
+      return {};
+    }),
+  ],
+};

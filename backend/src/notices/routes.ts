@@ -7,12 +7,10 @@ import { getNoticeSwitches, setNoticeSwitch } from "./noticeSwitches";
 import { deliverMail } from "./outbox/deliverMail";
 import { deliverPush } from "./outbox/deliverPush";
 import { removeOldDeliveries } from "./outbox/removeOldDeliveries";
-import { remindOfBookings } from "./remindOfBookings";
 import { savePushToken } from "./savePushToken";
-import { warnOfEndingPasses } from "./warnOfEndingPasses";
 
 export const noticesFeature: Feature = {
-  jobs: [deliverMail, deliverPush, removeOldDeliveries, remindOfBookings, warnOfEndingPasses],
+  jobs: [deliverMail, deliverPush, removeOldDeliveries],
   handlers: [
     handle(noticesRoutes.listNotices, ({ runtime, caller, input }) => listNotices(runtime.db, caller, input)),
     handle(noticesRoutes.getUnreadNotices, ({ runtime, caller }) => getUnreadNotices(runtime.db, caller)),

@@ -9,5 +9,6 @@ export const authRefusals = {
     "code",
   ),
   locked_out: refusalRule<Wait>(429, (wait) => `Too many wrong codes. Try again in ${waitText(wait)}.`),
+  chat_not_linked: refusalRule(409, "This chat has no account yet. Confirm an e-mail once to link it."),
   mail_unavailable: refusalRule(503, "We could not send the e-mail just now. Try again in a moment."),
 };

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { botInvitation } from "../bots/routes";
 import { roles, route } from "../route";
 import { studio } from "../studios/routes";
-import { done, email, id, name, phone } from "../values";
+import { done, email, id, name, phone, text } from "../values";
 
 export const membership = z.object({
   studio,
@@ -29,14 +30,23 @@ export const signInCode = z
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "Enter the 6 digits");
 
+/** The chat that opens `link` gets the code, and verifying it needs `secret`. */
+export const botSignIn = botInvitation.extend({ secret: z.string() });
+export type BotSignInStart = z.infer<typeof botSignIn>;
+
 export const authRoutes = {
   sendCode: route({
     method: "POST",
     path: "/auth/code",
-    summary: "Send a sign-in code",
+    summary: "Send a sign-in code by e-mail, or start a sign-in through a studio's bot",
     access: "public",
-    input: z.object({ email }),
-    output: done,
+    input: z
+      .object({ email: email.optional(), botId: id.optional() })
+      .refine((given) => (given.email === undefined) !== (given.botId === undefined), {
+        path: ["email"],
+        error: "Give either an e-mail address or a botId",
+      }),
+    output: botSignIn.partial(),
     topics: [],
   }),
   verifyCode: route({
@@ -44,7 +54,13 @@ export const authRoutes = {
     path: "/auth/verify",
     summary: "Exchange a code for a token",
     access: "public",
-    input: z.object({ email, code: signInCode }),
+    /** With both `email` and `secret`, the code is the e-mail's, and the chat proved before is linked. */
+    input: z
+      .object({ code: signInCode, email: email.optional(), secret: text(100).optional() })
+      .refine((given) => given.email ?? given.secret, {
+        path: ["email"],
+        error: "Give an e-mail address or a bot sign-in's secret",
+      }),
     output: z.object({ token: z.string(), user: me }),
     topics: [],
   }),

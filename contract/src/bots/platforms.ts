@@ -15,3 +15,12 @@ export function botProblemText(platform: BotPlatform, problem: BotProblem): stri
     webhook_lost: `${name} no longer passes its messages to Studiolo. Connect it again.`,
   }[problem];
 }
+
+/** The address that opens a chat with the bot and hands it the payload. */
+export function chatLink(
+  { platform, username }: { platform: BotPlatform; username: string },
+  payload: string,
+): string {
+  const [host, parameter] = platform === "telegram" ? ["t.me", "start"] : ["vk.me", "ref"];
+  return `https://${host}/${username}?${parameter}=${payload}`;
+}

@@ -14,9 +14,11 @@ interface CodeFormProps {
   submitLabel: string;
   onCode(code: string): Promise<unknown>;
   onResend?(): Promise<unknown>;
+  /** False where the person must fetch the code first, and a keyboard would be in the way. */
+  autoFocus?: boolean;
 }
 
-export function CodeForm({ submitLabel, onCode, onResend }: CodeFormProps): ReactNode {
+export function CodeForm({ submitLabel, onCode, onResend, autoFocus = true }: CodeFormProps): ReactNode {
   const form = useEntryForm({
     schema: codeEntry,
     defaults: { code: "" },
@@ -30,7 +32,7 @@ export function CodeForm({ submitLabel, onCode, onResend }: CodeFormProps): Reac
 
   return (
     <Column>
-      <TextField form={form} name="code" label="6-digit code" kind="code" autoFocus />
+      <TextField form={form} name="code" label="6-digit code" kind="code" autoFocus={autoFocus} />
       <SubmitButton form={form} label={submitLabel} />
       {onResend && <Button label="Send a new code" kind="secondary" onPress={resend} />}
     </Column>

@@ -55,7 +55,7 @@ function Introduction(): ReactNode {
   );
 }
 
-interface WelcomeFrameProps {
+export interface WelcomeFrameProps {
   title: string;
   lead: string;
   children: ReactNode;

@@ -1,4 +1,5 @@
 import { authRoutes, type Me } from "@studiolo/contract/auth/routes";
+import { botsRoutes } from "@studiolo/contract/bots/routes";
 import { useEffect } from "react";
 import { defineRead, type Reading } from "../api/defineRead";
 import { defineWrite } from "../api/defineWrite";
@@ -7,6 +8,7 @@ import { useAppDispatch, useAppSelector } from "../store/hooks";
 
 export const useSendCode = defineWrite(authRoutes.sendCode);
 export const useVerifyCode = defineWrite(authRoutes.verifyCode);
+export const useFoundBots = defineRead(botsRoutes.findBots);
 export const useSignOut = defineWrite(authRoutes.signOut);
 export const useUpdateMe = defineWrite(authRoutes.updateMe);
 const useFetchMe = defineWrite({ ...authRoutes.getMe, topics: [] });

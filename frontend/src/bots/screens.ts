@@ -1,4 +1,7 @@
+import { managers } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { useBots } from "./api";
+import { BotsScreen } from "./BotsScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +9,10 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const botsScreens: ScreenEntry[] = [];
+function useStoppedBotCount(): number | undefined {
+  return useBots({}).data?.items.filter(({ problem }) => problem).length;
+}
+
+export const botsScreens: ScreenEntry[] = [
+  { name: "Bots", path: "bots", component: BotsScreen, roles: managers, useWaitingCount: useStoppedBotCount },
+];

@@ -1,5 +1,6 @@
 import type { Membership } from "@studiolo/contract/auth/routes";
 import type { ReactNode } from "react";
+import { ConfirmByEmail } from "../auth/ConfirmByEmail";
 import { Avatar } from "../components/Avatar";
 import { Card } from "../components/Card";
 import { ListRow, RowList } from "../components/ListRow";
@@ -13,7 +14,7 @@ import { useSwitchTo } from "./useSwitchTo";
 const keyOf = ({ studio, role }: Membership): string => `${studio.id} ${role}`;
 
 export function StudiosScreen(): ReactNode {
-  const { memberships } = useMe();
+  const { memberships, onlyStudioId } = useMe();
   const active = useMembership();
   const switchTo = useSwitchTo();
   const listed = !active || memberships.includes(active) ? memberships : [...memberships, active];
@@ -36,22 +37,25 @@ export function StudiosScreen(): ReactNode {
           </RowList>
         </Card>
       )}
-      <Card>
-        <RowList>
-          <ListRow
-            title="Find studio"
-            detail="Book somewhere new"
-            icon="search"
-            onPress={() => goTo("FindStudio")}
-          />
-          <ListRow
-            title="Register studio"
-            detail="Run your own, with a website"
-            icon="plus"
-            onPress={() => goTo("RegisterStudio")}
-          />
-        </RowList>
-      </Card>
+      <ConfirmByEmail />
+      {onlyStudioId === null && (
+        <Card>
+          <RowList>
+            <ListRow
+              title="Find studio"
+              detail="Book somewhere new"
+              icon="search"
+              onPress={() => goTo("FindStudio")}
+            />
+            <ListRow
+              title="Register studio"
+              detail="Run your own, with a website"
+              icon="plus"
+              onPress={() => goTo("RegisterStudio")}
+            />
+          </RowList>
+        </Card>
+      )}
     </Page>
   );
 }

@@ -20,7 +20,6 @@ export const bots = pgTable(
     problem: text({ enum: botProblems }),
     /** The platform asked for a rest until then, by the database's clock. */
     pausedUntil: instant(),
-    connectedAt: instant().notNull(),
     checkedAt: instant().notNull(),
   },
   (table) => [

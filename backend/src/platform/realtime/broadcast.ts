@@ -14,7 +14,12 @@ export interface Audience {
   staff?: "all" | string[];
 }
 
-export type Broadcast = { event: SocketEvent; audience: Audience } | { signedOutUserId: string };
+export interface AddressedEvent {
+  event: SocketEvent;
+  audience: Audience;
+}
+
+export type Broadcast = AddressedEvent | { signedOutUserId: string };
 
 const notifyAll = prepared((db) =>
   db

@@ -5,9 +5,8 @@ import { WebSocket, WebSocketServer, type RawData } from "ws";
 import { z } from "zod";
 import { findCaller } from "../findCaller";
 import type { Runtime } from "../runtime";
-import { audienceAccounts } from "./audienceAccounts";
-import type { Broadcast } from "./broadcast";
 import { listenForBroadcasts } from "./listenForBroadcasts";
+import { inBatches, relayBroadcasts } from "./relayBroadcasts";
 import { SocketDirectory } from "./SocketDirectory";
 
 const helloDeadlineMs = 10_000;
@@ -60,24 +59,6 @@ export async function startRealtime(
     send(socket, { type: "ready" });
   }
 
-  async function relay(message: Broadcast): Promise<void> {
-    if (directory.isEmpty) return;
-    if ("signedOutUserId" in message) {
-      for (const { socket, token } of directory.of(message.signedOutUserId)) {
-        if (!(await findCaller(db, token))) socket.close(socketSignedOutCode);
-      }
-      return;
-    }
-    const { event, audience } = message;
-    const { everyone, cardHolders } = await audienceAccounts(db, event.studioId, audience);
-    for (const userId of everyone) {
-      for (const { socket, onlyStudioId } of directory.of(userId)) {
-        const mayHear = onlyStudioId === null || (onlyStudioId === event.studioId && cardHolders.has(userId));
-        if (mayHear) send(socket, event);
-      }
-    }
-  }
-
   // An app refetches when it reconnects, which makes up for any event that was lost.
   function makeAllReconnect(): void {
     for (const socket of server.clients) socket.close(reconnectCode);
@@ -95,12 +76,12 @@ export async function startRealtime(
   const stopHeartbeat = keepAlive(server);
   const stopListening = await listenForBroadcasts(settings.databaseUrl, {
     onResume: makeAllReconnect,
-    onBroadcast(message) {
-      relay(message).catch((error: unknown) => {
-        log.warn({ err: error }, "event not relayed");
+    onBroadcast: inBatches((messages) =>
+      relayBroadcasts(db, directory, messages).catch((error: unknown) => {
+        log.warn({ err: error }, "events not relayed");
         makeAllReconnect();
-      });
-    },
+      }),
+    ),
   });
 
   return async () => {

@@ -1,8 +1,8 @@
 import type { Instant } from "@studiolo/contract/time";
 import type { Db } from "../db/connection";
 import { studioTransaction } from "../db/studioTransaction";
+import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
 import type { JobDefinition } from "../platform/jobs";
-import { notifyClients, type ClientNoticeDraft } from "./notify";
 
 export type DueNotice = ClientNoticeDraft & { studioId: string; onceKey: string };
 

@@ -10,8 +10,8 @@ import { clients } from "../db/tables/clients";
 import { notices } from "../db/tables/notices";
 import { sessions } from "../db/tables/schedule";
 import { services, studios, type StudioRow } from "../db/tables/studios";
+import { isStillExpected, reminderKey } from "../notices/reminderKey";
 import { periodicNotices, type DueNotice } from "./periodicNotices";
-import { isStillExpected, reminderKey } from "./reminderKey";
 import { longestLeadHours, reminderTime } from "./reminderTime";
 
 interface Unreminded extends Pick<StudioRow, "cancelHours" | "timeZone" | "field"> {
