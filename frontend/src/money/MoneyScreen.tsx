@@ -3,13 +3,14 @@ import type { Debtor, Payment } from "@studiolo/contract/money/shapes";
 import { countText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
 import { Card } from "../components/Card";
-import { SideBySide } from "../components/layout";
+import { Row, SideBySide } from "../components/layout";
 import { RowList } from "../components/ListRow";
 import { allOf, Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { StatTile, StatTiles } from "../components/StatTile";
 import { Text } from "../components/Text";
 import { ZoneNote } from "../components/ZoneNote";
+import { ExportButton } from "../exports/ExportButton";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { useLargestDebts, useRevenue } from "./api";
@@ -108,6 +109,9 @@ export function MoneyScreen(): ReactNode {
               <LargestDebts debtors={debts.items} />
               <RecentPayments payments={revenue.recent} />
             </SideBySide>
+            <Row>
+              <ExportButton kind="payments" />
+            </Row>
           </>
         )}
       </Loaded>

@@ -5,8 +5,8 @@ import { capitalised } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../components/Card";
-import { IconButton } from "../components/IconButton";
 import { Row, SideBySide } from "../components/layout";
+import { Pager } from "../components/Pager";
 import { Segments } from "../components/Segments";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
@@ -66,18 +66,12 @@ export function RevenueCard({
           value={period}
           onChange={(next) => onShow({ period: next, date })}
         />
-        <Row spread>
-          <IconButton icon="chevron-left" spoken={`Previous ${period}`} onPress={() => onShow(step(-1))} />
-          <Text kind="heading" level={2} align="center">
-            {periodText(period, date)}
-          </Text>
-          <IconButton
-            icon="chevron-right"
-            spoken={`Next ${period}`}
-            disabled={range.to >= today}
-            onPress={() => onShow(step(1))}
-          />
-        </Row>
+        <Pager
+          title={periodText(period, date)}
+          unit={period}
+          isLast={range.to >= today}
+          onStep={(steps) => onShow(step(steps))}
+        />
       </SideBySide>
       <Row gap="loose" wrap>
         <Total label="Revenue" amount={revenue[period]} range={range} />

@@ -1,8 +1,10 @@
 import type { PaymentFilter } from "@studiolo/contract/money/routes";
 import { managers, staffRoles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { DebtorsScreen } from "./DebtorsScreen";
 import { MoneyScreen } from "./MoneyScreen";
 import { PaymentScreen } from "./PaymentScreen";
+import { PaymentsScreen } from "./PaymentsScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -15,5 +17,7 @@ declare module "../navigation/screenEntry" {
 
 export const moneyScreens: ScreenEntry[] = [
   { name: "Money", path: "money", component: MoneyScreen, roles: managers },
+  { name: "Debtors", path: "debts", component: DebtorsScreen, roles: managers },
+  { name: "Payments", path: "payments", component: PaymentsScreen, roles: staffRoles },
   { name: "Payment", path: "payments/:paymentId", component: PaymentScreen, roles: staffRoles },
 ];

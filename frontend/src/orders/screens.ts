@@ -1,4 +1,6 @@
+import { clientsOnly } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { BuyPassScreen } from "./BuyPassScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const ordersScreens: ScreenEntry[] = [];
+export const ordersScreens: ScreenEntry[] = [
+  { name: "BuyPass", path: "buy-pass", component: BuyPassScreen, roles: clientsOnly },
+];

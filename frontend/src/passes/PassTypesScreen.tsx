@@ -3,10 +3,12 @@ import { termsText } from "@studiolo/contract/passes/wording";
 import { useState, type ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { Card } from "../components/Card";
+import { Row } from "../components/layout";
 import { ListRow, RowList } from "../components/ListRow";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { Text } from "../components/Text";
+import { ExportButton } from "../exports/ExportButton";
 import { Amount } from "../money/Amount";
 import { useServices } from "../services/api";
 import { useStudio } from "../store/hooks";
@@ -82,6 +84,9 @@ export function PassTypesScreen(): ReactNode {
           )
         }
       </Loaded>
+      <Row>
+        <ExportButton kind="passes" />
+      </Row>
       {edited && (
         <PassTypeSheet type={edited === "new" ? undefined : edited} onClose={() => setEdited(undefined)} />
       )}

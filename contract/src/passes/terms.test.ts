@@ -1,0 +1,44 @@
+import { expect, test } from "vitest";
+import { frozenDayCount, lastValidDay, suggestedRefund, thawedDayCount } from "./terms";
+
+const june = { from: "2027-06-01", to: "2027-06-05" };
+const pass = {
+  visits: 8,
+  visitsLeft: 5,
+  price: 4800,
+  paid: 4800,
+  startsOn: "2027-05-12",
+  expiresAt: "2027-06-10",
+};
+
+test("the start is day 1, also across a clock change", () => {
+  expect(lastValidDay("2027-05-12", 30)).toBe("2027-06-10");
+  expect(lastValidDay("2027-03-28", 1)).toBe("2027-03-28");
+  expect(lastValidDay("2027-10-30", 3)).toBe("2027-11-01");
+});
+
+test("both ends of a freeze count, but not days that a closure gave back", () => {
+  expect(frozenDayCount(june, [])).toBe(5);
+  expect(frozenDayCount(june, ["2027-05-31", "2027-06-01", "2027-06-05"])).toBe(3);
+});
+
+test.each([
+  ["2027-05-20", 5],
+  ["2027-06-03", 3],
+  ["2027-06-05", 1],
+  ["2027-06-09", 0],
+])("coming back on %s thaws %i days", (backOn, days) => {
+  expect(thawedDayCount(june, backOn, [])).toBe(days);
+});
+
+test.each([
+  ["3 of 8 visits used", {}, 3000],
+  ["a part payment", { paid: 2000 }, 200],
+  ["less paid than used", { paid: 1000 }, 0],
+  ["visits added as a gift", { visitsLeft: 10 }, 4800],
+  ["10 of 30 unlimited days used", { visits: null, visitsLeft: null }, 3200],
+  ["an expired unlimited pass", { visits: null, visitsLeft: null, expiresAt: "2027-05-15" }, 0],
+  ["an imported empty pass", { visits: 0, visitsLeft: 0, price: 0, paid: 0 }, 0],
+])("the suggested refund with %s", (_case, changes, amount) => {
+  expect(suggestedRefund({ ...pass, ...changes }, "2027-05-22")).toBe(amount);
+});
