@@ -27,14 +27,16 @@ async function administer(statement: string): Promise<pg.QueryResult> {
   }
 }
 
-/** Creates the database unless it exists, and returns its address. */
-export async function ensureDatabase(name: string, template: string = "template0"): Promise<string> {
-  const { rowCount } = await administer(`select from pg_database where datname = ${pg.escapeLiteral(name)}`);
-  if (rowCount === 0) {
-    await administer(
-      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
-    );
-  }
+export async function hasDatabase(name: string): Promise<boolean> {
+  return (
+    (await administer(`select from pg_database where datname = ${pg.escapeLiteral(name)}`)).rowCount === 1
+  );
+}
+
+export async function createDatabase(name: string, template: string = "template0"): Promise<string> {
+  await administer(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
   return databaseUrlOf(name);
 }
 
@@ -50,5 +52,5 @@ export interface ScratchDatabase {
 
 export async function scratchDatabase(purpose: string, template?: string): Promise<ScratchDatabase> {
   const name = `studiolo_${purpose}_${randomBytes(6).toString("hex")}`;
-  return { name, url: await ensureDatabase(name, template), drop: () => dropDatabase(name) };
+  return { name, url: await createDatabase(name, template), drop: () => dropDatabase(name) };
 }

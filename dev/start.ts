@@ -1,12 +1,12 @@
 import concurrently from "concurrently";
 import cors from "cors";
-import { Router } from "express";
 import { exitOnStartupError, StartupError } from "../backend/src/platform/StartupError";
 import { listenOn } from "../backend/src/startServer";
-import { dropDatabase, ensureDatabase } from "./databases";
+import { createDatabase, databaseUrlOf, dropDatabase, hasDatabase, scratchDatabase } from "./databases";
 import { addDemoStudios } from "./demo/addDemoStudios";
 import { demoLogins } from "./demo/logins";
 import { startWithStandIns } from "./startWithStandIns";
+import { Router } from "express";
 
 const databaseName = "studiolo_dev";
 const port = Number(process.env.PORT || 4000);
@@ -41,12 +41,24 @@ async function checkPortIsFree(wanted: number, variable: string): Promise<void> 
   await new Promise((resolve) => probe.close(resolve));
 }
 
+/** Filled under another name first, so that an interrupted start leaves no half-made studios. */
+async function createDemoDatabase(): Promise<void> {
+  console.log("Adding the demo studios…");
+  const draft = await scratchDatabase("demo");
+  try {
+    await addDemoStudios(draft.url);
+    await createDatabase(databaseName, draft.name);
+  } finally {
+    await draft.drop();
+  }
+}
+
 async function start(): Promise<void> {
   await checkPortIsFree(port, "PORT");
   await checkPortIsFree(bundlerPort, "APP_PORT");
   if (process.argv.includes("--reset")) await dropDatabase(databaseName);
-  const databaseUrl = await ensureDatabase(databaseName);
-  await addDemoStudios(databaseUrl);
+  if (!(await hasDatabase(databaseName))) await createDemoDatabase();
+  const databaseUrl = databaseUrlOf(databaseName);
 
   const server = await startWithStandIns({
     // The mailbox is open to all, so other machines reach it only once PUBLIC_URL asks for that.

@@ -1,39 +1,35 @@
-import { apiClient } from "../apiClient";
-import { signInByMailbox } from "../signInByMailbox";
+import { systemClock } from "../../backend/src/platform/runtime";
 import { startWithStandIns } from "../startWithStandIns";
-import { demoLogins } from "./logins";
-import { addDays, dayOf } from "@studiolo/contract/time";
+import { addNews } from "./addNews";
+import { fillDiary } from "./fillDiary";
+import { openDemoStudio, type DemoStudio } from "./openDemoStudio";
+import { plans } from "./plans";
+import { workADay } from "./workADay";
+import { addDays, dayOf, eachDay, toInstant } from "@studiolo/contract/time";
 
+const zone = "Europe/Berlin";
+
+/** Lives through the last two weeks by the API alone, on a clock of its own, so every figure is a true one. */
 export async function addDemoStudios(databaseUrl: string): Promise<void> {
-  const { url, stop } = await startWithStandIns({ settings: { databaseUrl } });
-  const { token, user } = await signInByMailbox(url, demoLogins.manager.email);
-  if (user.memberships.length === 0) {
-    const owner = apiClient({ url, token });
-    await owner.updateMe({ name: demoLogins.manager.name });
-    const studio = await owner.registerStudio({
-      name: "Lotus Yoga",
-      slug: "lotus-yoga",
-      field: "sport",
-      timeZone: "Europe/Berlin",
-    });
-    const manager = owner.with({ studioId: studio.id });
-    const trainer = await manager.inviteStaff({ ...demoLogins.trainer, role: "trainer" });
-    const service = await manager.createService({
-      name: "Vinyasa flow",
-      durationMin: 60,
-      capacity: 12,
-      price: 1600,
-    });
-    const date = dayOf(new Date().toISOString(), studio.timeZone);
-    await manager.createSessions({
-      serviceId: service.id,
-      trainerId: trainer.id,
-      date,
-      time: "18:00",
-      durationMin: 60,
-      capacity: 12,
-      repeat: { rule: "daily", until: addDays(date, 28) },
-    });
+  const today = dayOf(systemClock.now(), zone);
+  const range = { from: addDays(today, -14), to: addDays(today, 28) };
+  let now = toInstant(range.from, "07:00", zone);
+  const server = await startWithStandIns({
+    settings: { databaseUrl },
+    providers: { clock: { now: () => now } },
+  });
+
+  try {
+    const studios: DemoStudio[] = [];
+    for (const plan of plans) studios.push(await openDemoStudio(server.url, plan, range));
+    await Promise.all(studios.map((studio) => fillDiary(studio, { ...range, to: addDays(today, 9) })));
+    for (const day of eachDay({ ...range, to: addDays(today, -1) })) {
+      now = toInstant(day, "20:45", zone);
+      await Promise.all(studios.map((studio) => workADay(studio, day)));
+    }
+    now = systemClock.now();
+    for (const studio of studios) await addNews(studio, today);
+  } finally {
+    await server.stop();
   }
-  await stop();
 }

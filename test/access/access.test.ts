@@ -1,13 +1,10 @@
 import { expect, test } from "vitest";
 import { testServer } from "../support/testServer";
+import { rows } from "./allRows";
 import { buildScene } from "./scene";
 import { routes } from "@studiolo/contract/routeTable";
 
 const server = testServer();
-const rows = Object.assign(
-  {},
-  ...Object.values(import.meta.glob("./rows/*.ts", { eager: true, import: "rows" })),
-);
 const holdsAnId = (request) => /"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"/.test(JSON.stringify(request));
 
 test("every route has a row, and every row a route", () => {

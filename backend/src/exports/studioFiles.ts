@@ -20,6 +20,7 @@ export const exportedTables = [
   "series",
   "sessions",
   "closures",
+  "calls",
   "change_requests",
   "clients",
   "bookings",

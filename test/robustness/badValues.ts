@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { pathParameterNames } from "@studiolo/contract/route";
+
+const byType = {
+  string: [7, "a\0b", "\uD800", "x".repeat(5000), "", "'; --%_\\"],
+  integer: ["seven", -1, 0, 1.5, 2 ** 31, 1e300],
+  boolean: ["perhaps"],
+  array: ["one", [], [null], [["nested"]]],
+  object: ["one", {}],
+  date: ["2027-02-30", "0000-01-01", "2000-01-01", "2099-12-31", "tomorrow"],
+  uuid: ["1", "00000000-0000-4000-8000-000000000000"],
+};
+const cursors = ["99999999999999999999999", "-1", "[1,2]", "W10", "2027-02-30T00:00:00.000Z 1"];
+
+function* badVersions(schema, valid, foreignIds) {
+  for (const option of schema.anyOf ?? schema.oneOf ?? []) yield* badVersions(option, valid, foreignIds);
+  for (const value of byType[schema.format] ?? byType[schema.type] ?? []) yield { value };
+  if (schema.maximum) yield { value: schema.maximum };
+  for (const item of schema.items ? badVersions(schema.items, valid?.[0], foreignIds) : [])
+    yield { ...item, value: [item.value] };
+
+  for (const [name, property] of Object.entries(schema.properties ?? {})) {
+    const holding = (value) => ({ ...valid, [name]: value });
+    if (foreignIds[name]) yield { value: holding(foreignIds[name]), isForeign: true };
+    for (const value of name === "after" ? cursors : [null]) yield { value: holding(value) };
+    for (const bad of badVersions(property, valid?.[name], foreignIds))
+      yield { ...bad, value: holding(bad.value) };
+  }
+}
+
+/** The valid request with one value spoilt at a time, by the route's own schema. Foreign ids come first. */
+export function badRequests(route, valid, foreignIds) {
+  const input = z.toJSONSchema(route.input ?? z.object({}), { io: "input", unrepresentable: "any" });
+  const names = pathParameterNames(route).filter((name) => name !== "studioId");
+  const path = { properties: Object.fromEntries(names.map((name) => [name, { format: "uuid" }])) };
+  return [...badVersions(input, valid, foreignIds), ...badVersions(path, valid, foreignIds)]
+    .filter(({ value }) => typeof value === "object")
+    .sort((one, other) => Number(Boolean(other.isForeign)) - Number(Boolean(one.isForeign)));
+}
