@@ -1,6 +1,7 @@
 import { isMarked } from "@studiolo/contract/attendance/register";
 import type { AttendanceMark } from "@studiolo/contract/attendance/routes";
 import type { Booking } from "@studiolo/contract/bookings/routes";
+import { groupBy } from "@studiolo/contract/groupBy";
 import { found } from "@studiolo/contract/Refusal";
 import { confirmBookings } from "../bookings/confirmBooking";
 import { findActiveBookings, type FoundBooking } from "../bookings/findBooking";
@@ -21,10 +22,8 @@ function passWishOf({ booking, mark }: Marking): PassWish {
 async function settlePasses(tx: StudioTx, actor: StaffActor, markings: Marking[]): Promise<UsedPasses> {
   const changing = markings.filter((marking) => passWishOf(marking) !== marking.booking.passId);
   const used: UsedPasses = new Map(markings.map(({ booking }) => [booking.id, booking.passId]));
-  for (const wish of new Set(changing.map(passWishOf))) {
-    const bookingIds = changing
-      .filter((marking) => passWishOf(marking) === wish)
-      .map(({ booking }) => booking.id);
+  for (const [wish, group] of groupBy(changing, passWishOf)) {
+    const bookingIds = group.map(({ booking }) => booking.id);
     (await deductVisits(tx, bookingIds, wish)).forEach((passId, bookingId) => used.set(bookingId, passId));
   }
   const inSameState = changing.filter(({ booking, mark }) => booking.status === mark.status);
@@ -37,8 +36,8 @@ async function settleStatuses(tx: StudioTx, actor: StaffActor, markings: Marking
   const isConfirming = ({ booking, mark }: Marking): boolean =>
     booking.status === "pending" && mark.status === "confirmed";
   await confirmBookings(tx, actor, changing.filter(isConfirming));
-  for (const status of new Set(changing.map(({ mark }) => mark.status))) {
-    const places = changing.filter((marking) => marking.mark.status === status && !isConfirming(marking));
+  const others = changing.filter((marking) => !isConfirming(marking));
+  for (const [status, places] of groupBy(others, ({ mark }) => mark.status)) {
     await setBookingStatuses(tx, actor, places, status);
   }
 }

@@ -1,4 +1,5 @@
 import type { ClientCard } from "@studiolo/contract/clients/card";
+import { totalOf } from "@studiolo/contract/money/shapes";
 import { found } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
 import { coverAdder } from "../attendance/billedBookingColumns";
@@ -51,7 +52,7 @@ export async function getClient(
   const { facts, ...card } = found(row, words.client);
   return {
     ...card,
-    debt: card.debtLines.reduce((sum, { amount }) => sum + amount, 0),
+    debt: totalOf(card.debtLines),
     bookings: card.bookings.map(coverAdder(facts)),
   };
 }

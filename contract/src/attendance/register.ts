@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { waitingPerson, type BookingStatus } from "../bookings/routes";
 import { billedBooking } from "../clients/card";
-import { session } from "../schedule/routes";
+import { session } from "../schedule/shapes";
 
 export const registerRow = billedBooking.extend({
   name: z.string(),

@@ -1,4 +1,6 @@
+import { staffRoles } from "@studiolo/contract/route";
 import type { ScreenEntry } from "../navigation/screenEntry";
+import { SessionDetailScreen } from "./SessionDetailScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
@@ -6,4 +8,6 @@ declare module "../navigation/screenEntry" {
   }
 }
 
-export const attendanceScreens: ScreenEntry[] = [];
+export const attendanceScreens: ScreenEntry[] = [
+  { name: "SessionDetail", path: "sessions/:sessionId", component: SessionDetailScreen, roles: staffRoles },
+];

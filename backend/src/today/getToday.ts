@@ -1,0 +1,59 @@
+import type { StudioDay } from "@studiolo/contract/today/routes";
+import { sql, type SQL } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { only, selectList } from "../db/sqlParts";
+import type { StudioContext } from "../db/studioContext";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
+import { sessions } from "../db/tables/schedule";
+import type { StaffActor } from "../platform/actor";
+import { pendingRequestCount } from "../requests/pendingRequestCount";
+import { openCallCount } from "../schedule/calls";
+import { listSessions } from "../sessions/listSessions";
+import { uncoveredSessionCount } from "../sessions/needsCover";
+import { isSessionInScope, sessionScope } from "../sessions/sessionScope";
+import { setupProgress } from "./setupProgress";
+import { waitingQueues } from "./waitingQueues";
+
+type Overview = Omit<StudioDay, "date" | "sessions"> & { unmarkedBySession: Record<string, number> | null };
+
+const shownLines = 3;
+
+const unmarkedBySession = sql`(
+  select json_object_agg(id, (select count(*) from ${bookings} where session_id = ${sessions.id} and ${isUnmarkedBooking}))
+  from ${sessions} where ${isSessionInScope} and date = ${arg("today")}
+)`;
+
+const forManagers = (count: SQL): SQL =>
+  sql`case when ${arg("scopeTrainerId")}::uuid is null then ${count} else 0 end`;
+
+const overviewColumns = selectList({
+  ...waitingQueues,
+  unmarkedBySession,
+  pendingRequests: pendingRequestCount,
+  uncoveredSessions: forManagers(uncoveredSessionCount),
+  peopleToCall: forManagers(openCallCount),
+  setup: setupProgress,
+});
+const overview = preparedSql<Overview>(sql`select ${overviewColumns}`);
+
+export async function getToday(context: StudioContext, actor: StaffActor): Promise<StudioDay> {
+  const { db, now, today, studio } = context;
+  const [schedule, rows] = await Promise.all([
+    listSessions(context, actor, { from: today, to: today }),
+    overview(db, {
+      ...sessionScope(context, actor),
+      now,
+      today,
+      registeredAt: studio.createdAt,
+      lines: shownLines,
+    }),
+  ]);
+  const { unmarkedBySession: counts, ...waiting } = only(rows);
+  return {
+    ...waiting,
+    date: today,
+    sessions: schedule.items
+      .filter(({ status }) => status === "scheduled")
+      .map((session) => ({ ...session, unmarked: counts?.[session.id] ?? 0 })),
+  };
+}

@@ -1,0 +1,87 @@
+import { unmarkedDays, type WaitingKind } from "@studiolo/contract/today/waiting";
+import { sql, type SQL } from "drizzle-orm";
+import { isCardInScope } from "../cards/cardScope";
+import { arg } from "../db/prepared";
+import { isoText } from "../db/sqlParts";
+import { bookings, isPendingBooking, isUnmarkedBooking } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
+import { passes } from "../db/tables/passes";
+import { sessions } from "../db/tables/schedule";
+import { services, staff } from "../db/tables/studios";
+import { bookingToRefund, isToRefund, openDebts } from "../money/balances";
+import { isPassEnding } from "../passes/passColumns";
+import { isSessionInScope } from "../sessions/sessionScope";
+
+interface Queue {
+  /** Every line, with no more than counting and ordering need. */
+  lines: SQL;
+  order: SQL;
+  /** The select list for the first lines. Names are looked up here, for those alone. */
+  shown: SQL;
+  /** Further pairs of the JSON object, over all lines. */
+  totals?: SQL;
+}
+
+function queueJson({ lines, order, shown, totals = sql.empty() }: Queue): SQL {
+  return sql`(
+    with line as materialized (${lines})
+    select json_build_object('count', count(*), 'items', (
+      select coalesce(json_agg(item), '[]')
+      from (select ${shown} from (select * from line order by ${order} limit ${arg("lines")}) as line) as item
+    ) ${totals})
+    from line
+  )`;
+}
+
+const person = sql`client_id as "clientId", (select name from ${clients} where id = line.client_id) as name`;
+const inSession = sql`session_id as "sessionId", ${isoText(sql`start`)} as start,
+  (select name from ${services} where id = line.service_id) as "serviceName"`;
+const personInSession = sql`id as "bookingId", ${person}, ${inSession}`;
+
+const bookingsWhere = (condition: SQL | undefined, amount: SQL = sql`0`): SQL => sql`
+  select ${bookings.id}, seq, client_id, session_id, service_id, start, ${amount} as amount
+  from ${bookings} join ${sessions} on ${sessions.id} = session_id
+  where ${bookings.studioId} = ${arg("studioId")} and ${isSessionInScope} and ${condition}`;
+
+/** Each kind as one JSON value. They take `sessionScope`'s values, `now`, `today`, and how many `lines` to show. */
+export const waitingQueues: Record<WaitingKind, SQL> = {
+  unconfirmed: queueJson({
+    lines: bookingsWhere(sql`${isPendingBooking} and ends_at > ${arg("now")}`),
+    order: sql`start, seq`,
+    shown: personInSession,
+  }),
+  unmarked: queueJson({
+    lines: sql`
+      select * from (
+        select id as session_id, service_id, trainer_id, start,
+          (select count(*) from ${bookings} where session_id = ${sessions.id} and ${isUnmarkedBooking}) as unmarked
+        from ${sessions}
+        where ${isSessionInScope} and ends_at <= ${arg("now")}
+          and date between ${arg("today")}::date - ${unmarkedDays}::int and ${arg("today")}
+        offset 0
+      ) as ended where unmarked > 0`,
+    order: sql`start desc, session_id`,
+    shown: sql`${inSession}, unmarked as bookings, (select name from ${staff} where id = line.trainer_id) as "trainerName"`,
+  }),
+  unpaid: queueJson({
+    lines: sql`select client_id, sum(amount) as amount from ${openDebts} as debt group by client_id`,
+    order: sql`amount desc, client_id`,
+    shown: sql`${person}, amount`,
+    totals: sql`, 'total', coalesce(sum(amount), 0)`,
+  }),
+  // Only managers refund.
+  refunds: queueJson({
+    lines: bookingsWhere(sql`${isToRefund} and ${arg("scopeTrainerId")}::uuid is null`, bookingToRefund),
+    order: sql`start, seq`,
+    shown: sql`${personInSession}, amount`,
+  }),
+  ending: queueJson({
+    lines: sql`
+      select id, client_id, name, visits_left, expires_at from ${passes}
+      where studio_id = ${arg("studioId")} and ${isPassEnding}
+        and (select not archived and ${isCardInScope} from ${clients} where id = ${passes.clientId})`,
+    order: sql`expires_at, id`,
+    shown: sql`${person}, id as "passId",
+      json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at) as pass`,
+  }),
+};

@@ -1,0 +1,51 @@
+import type { RegisterRow } from "@studiolo/contract/attendance/register";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Row } from "../components/layout";
+import { Tappable } from "../components/Tappable";
+import { Text } from "../components/Text";
+import { corner, palette, space } from "../theme";
+import type { Mark } from "./useMarking";
+
+const choices = [
+  { status: "attended", label: "Attended", fill: palette.good },
+  { status: "noshow", label: "No-show", fill: palette.danger },
+] as const;
+
+/** Tapping the chosen one again does nothing, so that a double tap cannot take a mark back. */
+export function MarkButtons({ row, mark }: { row: RegisterRow; mark: Mark }): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={`Attendance of ${row.name}`} style={styles.group}>
+      {choices.map(({ status, label, fill }) => {
+        const isChosen = row.status === status;
+        return (
+          <Tappable
+            key={status}
+            role="radio"
+            spoken={`${label}: ${row.name}`}
+            isChosen={isChosen}
+            onPress={() => !isChosen && mark([row], status)}
+            style={[styles.choice, isChosen && { borderColor: fill, backgroundColor: fill }]}
+          >
+            <Text kind="label" ink={isChosen ? "white" : "navy"}>
+              {label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexGrow: 1 },
+  choice: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.tight,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: palette.navyTint,
+  },
+});

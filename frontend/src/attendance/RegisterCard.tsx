@@ -1,0 +1,51 @@
+import type { RegisterRow } from "@studiolo/contract/attendance/register";
+import type { BookingStatus } from "@studiolo/contract/bookings/routes";
+import type { ReactNode } from "react";
+import { Blank } from "../components/Blank";
+import { Card } from "../components/Card";
+import { RowList } from "../components/ListRow";
+import { useStudio } from "../store/hooks";
+import type { OpenTask } from "./bookingTask";
+import { CountStrip } from "./CountStrip";
+import { RegisterLine } from "./RegisterLine";
+import type { Mark } from "./useMarking";
+
+interface RegisterCardProps {
+  rows: RegisterRow[];
+  capacity: number;
+  mark: Mark;
+  openTask: OpenTask;
+}
+
+export function RegisterCard({ rows, capacity, mark, openTask }: RegisterCardProps): ReactNode {
+  const { money } = useStudio();
+  const thatAre = (status: BookingStatus): RegisterRow[] => rows.filter((row) => row.status === status);
+  const pending = thatAre("pending");
+  const due = rows.reduce((sum, { bill }) => sum + bill.due, 0);
+  const confirmAll = { label: `Confirm all ${pending.length}`, onPress: () => mark(pending, "confirmed") };
+
+  return (
+    <Card title="Register" link={pending.length > 1 ? confirmAll : undefined}>
+      <CountStrip
+        counts={[
+          { label: "Booked", value: `${rows.length} of ${capacity}` },
+          { label: "Attended", value: thatAre("attended").length },
+          { label: "No-show", value: thatAre("noshow").length },
+          { label: "Due", value: money(due), ink: due > 0 ? "danger" : "navy" },
+        ]}
+      />
+      {rows.length === 0 && (
+        <Blank
+          icon="users"
+          title="Nobody is booked yet"
+          text="Book a caller or a walk-in. Online bookings appear here by themselves."
+        />
+      )}
+      <RowList>
+        {rows.map((row) => (
+          <RegisterLine key={row.id} row={row} mark={mark} openTask={openTask} />
+        ))}
+      </RowList>
+    </Card>
+  );
+}

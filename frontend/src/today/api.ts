@@ -1,0 +1,7 @@
+import { todayRoutes } from "@studiolo/contract/today/routes";
+import { definePages } from "../api/definePages";
+import { defineRead } from "../api/defineRead";
+
+export const useToday = defineRead(todayRoutes.getToday);
+export const useWaiting = defineRead(todayRoutes.listWaiting);
+export const useChanges = definePages(todayRoutes.listChanges);

@@ -1,0 +1,36 @@
+import type { WaitingLine } from "@studiolo/contract/today/waiting";
+import { countText } from "@studiolo/contract/wording";
+import { useState, type ReactNode } from "react";
+import { useMarkBookings } from "../attendance/api";
+import { showToast } from "../components/overlays/overlayState";
+import { RefundVisitSheet } from "../money/RefundVisitSheet";
+import { TakePaymentSheet } from "../money/TakePaymentSheet";
+import { SellPassSheet } from "../passes/SellPassSheet";
+
+export interface DeskActions {
+  confirm(lines: WaitingLine<"unconfirmed">[]): Promise<void>;
+  takePayment(line: WaitingLine<"unpaid">): void;
+  refund(line: WaitingLine<"refunds">): void;
+  sellPass(line: WaitingLine<"ending">): void;
+  /** The screen draws it, so that it stays open when its line leaves the list. */
+  sheet: ReactNode;
+}
+
+export function useDeskActions(): DeskActions {
+  const markBookings = useMarkBookings();
+  const [sheet, setSheet] = useState<ReactNode>(null);
+  const close = (): void => setSheet(null);
+  return {
+    sheet,
+    async confirm(lines) {
+      await markBookings({
+        marks: lines.map(({ bookingId }) => ({ bookingId, status: "confirmed", onlyFrom: ["pending"] })),
+      });
+      showToast(`${countText(lines.length, "booking")} confirmed`);
+    },
+    takePayment: ({ clientId }) => setSheet(<TakePaymentSheet clientId={clientId} onClose={close} />),
+    refund: ({ bookingId, amount }) =>
+      setSheet(<RefundVisitSheet bookingId={bookingId} amount={amount} onClose={close} />),
+    sellPass: ({ clientId }) => setSheet(<SellPassSheet clientId={clientId} onClose={close} />),
+  };
+}
