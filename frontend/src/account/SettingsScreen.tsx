@@ -1,8 +1,11 @@
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
+import { ConfirmByEmail } from "../auth/ConfirmByEmail";
+import { BotLinks } from "../bots/BotLinks";
 import { Page } from "../components/Page";
 import { Text } from "../components/Text";
 import { LockSetting } from "../lock/LockSetting";
+import { NotificationSettings } from "../notices/NotificationSettings";
 import { useMe, useMembership } from "../store/hooks";
 import { MyDataCard } from "./MyDataCard";
 import { ProfileCard } from "./ProfileCard";
@@ -14,10 +17,13 @@ export function SettingsScreen(): ReactNode {
   const membership = useMembership();
   return (
     <Page area="Account" title="Settings" narrow>
+      <ConfirmByEmail />
       {!isBotSignIn && (
         <>
           <ProfileCard />
           <LockSetting />
+          <NotificationSettings />
+          <BotLinks />
         </>
       )}
       <SignOutCard offersEverywhere={!isBotSignIn} />

@@ -11,6 +11,7 @@ import { SideBySide } from "../components/layout";
 import { showToast } from "../components/overlays/overlayState";
 import { Sheet } from "../components/overlays/Sheet";
 import { Text } from "../components/Text";
+import { ExportButton } from "../exports/ExportButton";
 import { goHome } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { useDeleteStudio } from "./api";
@@ -59,8 +60,15 @@ export function StudioDataCard(): ReactNode {
     <Card title="Studio data">
       <Text ink="second">The records of {studio.name} are yours to take along at any time.</Text>
       <SideBySide>
+        <ExportButton kind="studio" />
         {isOwner && (
-          <Button label="Delete studio" icon="trash-2" kind="danger" onPress={() => setIsDeleting(true)} />
+          <Button
+            label="Delete studio"
+            icon="trash-2"
+            kind="danger"
+            small
+            onPress={() => setIsDeleting(true)}
+          />
         )}
       </SideBySide>
       {isDeleting && <DeleteStudioSheet onClose={() => setIsDeleting(false)} />}

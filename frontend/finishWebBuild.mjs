@@ -1,6 +1,18 @@
+import { readdir, readFile, writeFile } from "node:fs/promises";
+import { promisify } from "node:util";
+import { brotliCompress } from "node:zlib";
 import { generateSW } from "workbox-build";
 
 const [folder] = process.argv.slice(2);
+
+// Brotli's best level saves a fifth more than the server could while it answers.
+const largeFiles = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|ttf)$/.test(name));
+await Promise.all(
+  largeFiles.map(async (name) => {
+    const packed = await promisify(brotliCompress)(await readFile(`${folder}/${name}`));
+    await writeFile(`${folder}/${name}.br`, packed);
+  }),
+);
 
 const { count, warnings } = await generateSW({
   globDirectory: folder,
