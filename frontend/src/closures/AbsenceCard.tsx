@@ -5,7 +5,7 @@ import { Card } from "../components/Card";
 import { DateTimeBox } from "../components/forms/DateTimeBox";
 import { FieldFrame } from "../components/forms/FieldFrame";
 import { SelectBox } from "../components/forms/SelectBox";
-import { SideBySide } from "../components/layout";
+import { PickerPair } from "../schedule/PickerPair";
 
 interface AbsenceCardProps {
   team: StaffMember[];
@@ -26,7 +26,7 @@ export function AbsenceCard({ team, value, problems, onChange }: AbsenceCardProp
           onChange={(staffId) => onChange({ ...value, staffId })}
         />
       </FieldFrame>
-      <SideBySide always>
+      <PickerPair>
         <FieldFrame label="First day" error={problems.from?.[0]}>
           <DateTimeBox mode="date" spoken="First day" value={value.from} onChange={startOn} />
         </FieldFrame>
@@ -38,7 +38,7 @@ export function AbsenceCard({ team, value, problems, onChange }: AbsenceCardProp
             onChange={(to) => onChange({ ...value, to })}
           />
         </FieldFrame>
-      </SideBySide>
+      </PickerPair>
     </Card>
   );
 }

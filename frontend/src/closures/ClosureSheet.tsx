@@ -37,7 +37,7 @@ export function ClosureSheet({ range, onClose }: { range: DayRange; onClose(): v
       <Loaded reading={preview}>
         {(effect) => (
           <>
-            <EffectSummary effect={effect} outcome="Each gets one message, and is not charged.">
+            <EffectSummary effect={effect} outcome="Each is told once, and nobody is charged.">
               <SessionsEffect sessions={effect.sessions} fate="to cancel" />
               {extendsPasses && (
                 <EffectRow

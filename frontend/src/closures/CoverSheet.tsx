@@ -44,7 +44,7 @@ export function CoverSheet({ plan, undecided, onSaved, onClose }: CoverSheetProp
       <Loaded reading={preview}>
         {(effect) => (
           <>
-            <EffectSummary effect={effect} outcome="They get a message. What is cancelled is not charged.">
+            <EffectSummary effect={effect} outcome="They are told. What is cancelled is free.">
               {plan.absence && (
                 <ListRow
                   icon="clock"

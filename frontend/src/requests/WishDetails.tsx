@@ -1,7 +1,7 @@
 import { timeOffText } from "@studiolo/contract/availability/timeOffText";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
 import { fieldsOf } from "@studiolo/contract/schedule/changedFields";
-import type { Repeat } from "@studiolo/contract/schedule/repeatDays";
+import { repeatDays, type Repeat } from "@studiolo/contract/schedule/repeatDays";
 import type { SessionFields } from "@studiolo/contract/schedule/shapes";
 import {
   capitalised,
@@ -96,7 +96,7 @@ export function WishDetails({ request: { wish, before } }: { request: ChangeRequ
     const { serviceId, date, time, durationMin, capacity, repeat } = wish.draft;
     return (
       <Subject
-        title={`${serviceName(serviceId)}, ${dayText(date)}, ${time}`}
+        title={`${serviceName(serviceId)}, ${dayText(repeatDays(date, repeat).days[0] ?? date)}, ${time}`}
         details={[durationText(durationMin), countText(capacity, "place"), repeat && repeatText(repeat)]}
       />
     );

@@ -58,7 +58,7 @@ export function CancelSessionSheet({ session, onClose }: CancelSessionSheetProps
               outcome={
                 isOver
                   ? "Their marks are undone and their visits returned."
-                  : "They get a message, and are not charged."
+                  : "They are told, and nobody is charged."
               }
             >
               <SessionsEffect sessions={effect.sessions} fate="to cancel" />

@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { Column } from "../components/layout";
 import { Page } from "../components/Page";
 import { ZoneNote } from "../components/ZoneNote";
@@ -11,11 +12,15 @@ import { useSchedulePosition } from "./useSchedulePosition";
 import { useWeekPlans } from "./useWeekPlans";
 import { ScheduleBoard } from "./views/ScheduleBoard";
 
+/** Under this width the whole label would push the button onto a line of its own. */
+const wholeLabelWidth = 385;
+
 export function ScheduleScreen(): ReactNode {
   const { studio, words, role, staffId } = useStudio();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useParams<"Schedule">();
   const trainerId = role === "manager" ? params.trainerId : (staffId ?? undefined);
+  const isTight = useWindowDimensions().width < wholeLabelWidth;
   const position = useSchedulePosition();
   const week = useWeekPlans(position.from, trainerId);
 
@@ -24,7 +29,8 @@ export function ScheduleScreen(): ReactNode {
       area="Every day"
       title="Schedule"
       action={{
-        label: `New ${words.session}`,
+        label: isTight ? "New" : `New ${words.session}`,
+        spoken: `New ${words.session}`,
         icon: "plus",
         onPress: () => goTo("NewSession", { date: position.day ?? position.from, trainerId }),
       }}

@@ -7,6 +7,7 @@ import { NumberField } from "../../components/forms/NumberField";
 import { SideBySide } from "../../components/layout";
 import { ZoneNote } from "../../components/ZoneNote";
 import { useStudio } from "../../store/hooks";
+import { PickerPair } from "../PickerPair";
 import type { SessionForm } from "./useSessionForm";
 
 interface SessionCardsProps {
@@ -52,10 +53,10 @@ export function SessionCards({
         </SideBySide>
       </Card>
       <Card title="When">
-        <SideBySide always>
+        <PickerPair>
           <DateField form={form} name="date" label="Date" />
           <TimeField form={form} name="time" label="Start" />
-        </SideBySide>
+        </PickerPair>
         <SideBySide always>
           <NumberField form={form} name="durationMin" label="Length" unit="min" />
           {!isAppointment && <NumberField form={form} name="capacity" label="Places" />}

@@ -11,7 +11,7 @@ import { tileStyle, type TileProps } from "./tile";
 
 const linesInAnHour = 5;
 
-export function CrowdTile({ entry, isNarrow, onOpen }: TileProps<CrowdEntry>): ReactNode {
+export function CrowdTile({ entry, onOpen, ...shape }: TileProps<CrowdEntry>): ReactNode {
   const { sessions, shownApart, date, from } = entry;
   const fitting = sessions.length > linesInAnHour ? linesInAnHour - 1 : linesInAnHour;
   const named = shownApart > 0 ? [] : sessions.slice(0, fitting);
@@ -20,7 +20,7 @@ export function CrowdTile({ entry, isNarrow, onOpen }: TileProps<CrowdEntry>): R
     <Tappable
       spoken={`Show all ${sessions.length} from ${clockText(from)} on ${dayText(date)}`}
       onPress={() => onOpen(entry)}
-      style={[tileStyle(isNarrow), styles.crowd, named.length === 0 && styles.countOnly]}
+      style={[tileStyle(shape), styles.crowd, named.length === 0 && styles.countOnly]}
     >
       {named.map(({ session, from: start }) => (
         <Row key={session.id} gap="hair">
@@ -32,7 +32,7 @@ export function CrowdTile({ entry, isNarrow, onOpen }: TileProps<CrowdEntry>): R
       ))}
       {more > 0 && (
         <Text kind="label" ink="navy">
-          {isNarrow ? `+${more}` : `+${more} more`}
+          {shape.isNarrow ? `+${more}` : `+${more} more`}
         </Text>
       )}
     </Tappable>

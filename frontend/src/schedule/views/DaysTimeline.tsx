@@ -55,6 +55,7 @@ export function DaysTimeline({ plans, focus, onOpen, width }: DaysViewProps & { 
       renderEvent={(event) => (
         <EntryTile
           entry={(event as typeof event & EntryEvent).entry}
+          isToScale
           isNarrow={event.width < narrowUnder}
           onOpen={onOpen}
         />
@@ -74,5 +75,5 @@ const theme = {
     fontSize: 11,
     color: palette.textFaint,
   },
-  event: { paddingLeft: 2, paddingRight: 2, paddingTop: 2, paddingBottom: 2, borderWidth: 0 },
+  event: { paddingLeft: 2, paddingRight: 2, paddingTop: 1, paddingBottom: 0, borderWidth: 0 },
 };

@@ -4,23 +4,23 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Tappable } from "../../components/Tappable";
 import { Text } from "../../components/Text";
-import { palette } from "../../theme";
+import { font, minTarget, palette, space } from "../../theme";
 import { CrowdTile } from "./CrowdTile";
 import { clockText, type FreeEntry } from "./planDays";
 import { SessionTile } from "./SessionTile";
 import { tileStyle, type TileProps } from "./tile";
 
-function FreeTile({ entry, isNarrow, onOpen }: TileProps<FreeEntry>): ReactNode {
+function FreeTile({ entry, onOpen, ...shape }: TileProps<FreeEntry>): ReactNode {
   const { date, from, to } = entry;
   return (
     <Tappable
       spoken={`Free, ${dayText(date)}, ${clockText(from)} to ${clockText(to)}`}
       onPress={() => onOpen(entry)}
-      style={[tileStyle(isNarrow), styles.free]}
+      style={[tileStyle(shape), styles.free, shape.isToScale && styles.oneLine]}
     >
       <Icon name="plus" size={14} ink="action" />
-      <Text kind="tiny" ink="faint" align="center">
-        {to - from > 60 ? `${clockText(from)}\n${clockText(to)}` : clockText(from)}
+      <Text kind="tiny" ink="faint" align="center" style={styles.time}>
+        {to - from > 60 ? `${clockText(from)}–\n${clockText(to)}` : clockText(from)}
       </Text>
     </Tappable>
   );
@@ -35,16 +35,24 @@ export function EntryTile({ entry, ...tile }: TileProps): ReactNode {
     case "free":
       return <FreeTile entry={entry} {...tile} />;
     case "shut":
-      return <View style={[tileStyle(tile.isNarrow), styles.shut]} />;
+      return <View style={[tileStyle(tile), styles.shut]} />;
   }
 }
 
 const styles = StyleSheet.create({
   free: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     borderStyle: "dashed",
     borderColor: palette.navyTint,
   },
-  shut: { minHeight: 44, borderColor: palette.navyWash, backgroundColor: palette.navyWash },
+  oneLine: { flexDirection: "row", gap: space.hair, paddingVertical: 0 },
+  time: { fontFamily: font.regular },
+  shut: {
+    flexGrow: 1,
+    minHeight: minTarget,
+    borderColor: palette.navyWash,
+    backgroundColor: palette.navyWash,
+  },
 });

@@ -14,11 +14,12 @@ import { SessionRow } from "../../sessions/SessionRow";
 import { useStudio } from "../../store/hooks";
 import { corner, palette, space } from "../../theme";
 import type { SchedulePosition } from "../useSchedulePosition";
-import { DayHeads, SwipeableDayHeads } from "./DayHeads";
+import { DayHeads } from "./DayHeads";
 import { DaysTimeline, hourLabelWidth } from "./DaysTimeline";
 import { clockText, type CrowdEntry, type DayPlan, type Entry } from "./planDays";
 import { StackedWeek } from "./StackedWeek";
 import { useWidth } from "./useWidth";
+import { WeekPager } from "./WeekPager";
 
 interface ScheduleBoardProps {
   position: SchedulePosition;
@@ -31,8 +32,8 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
   const { isPhone, gutter } = useLayout();
   const [width, onLayout] = useWidth();
   const [crowd, setCrowd] = useState<CrowdEntry | null>(null);
-  // A browser cannot scroll a hidden screen, so what scrolls by itself waits until it shows.
-  const isShowing = useIsFocused() && width > 0;
+  // A browser cannot scroll a hidden screen, so the focus waits until it shows.
+  const isShowing = useIsFocused();
   const { day, from } = position;
 
   function open(entry: Entry): void {
@@ -52,11 +53,13 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
   return (
     <View style={[styles.board, isPhone ? { marginHorizontal: -gutter } : styles.card]}>
       <View style={styles.inside} onLayout={onLayout}>
-        {isPhone && isShowing ? (
-          <SwipeableDayHeads {...week} from={from} width={width} onSwipe={position.startAt} />
-        ) : (
-          <DayHeads {...week} inset={isPhone ? 0 : hourLabelWidth} />
-        )}
+        <View style={styles.heads}>
+          {isPhone ? (
+            <WeekPager week={week} from={from} width={width} onSwipe={position.startAt} />
+          ) : (
+            <DayHeads week={week} inset={hourLabelWidth} />
+          )}
+        </View>
         <Loaded reading={reading}>
           {() =>
             isPhone && !day ? (
@@ -94,4 +97,5 @@ const styles = StyleSheet.create({
   },
   card: { overflow: "hidden", marginBottom: space.base, borderRadius: corner.card, borderWidth: 1 },
   inside: { flex: 1 },
+  heads: { paddingVertical: space.hair, borderBottomWidth: 1, borderColor: palette.line },
 });

@@ -10,10 +10,10 @@ import { font, serviceColour, space } from "../../theme";
 import { clockText, type SessionEntry } from "./planDays";
 import { tileStyle, type TileProps } from "./tile";
 
-/** From this length, a tile on the timeline has room for a second line of its name. */
-const tallFromMin = 55;
+/** From these lengths, a tile on a timeline has room for who it is with, and for a second line of its name. */
+const roomFromMin = { person: 40, longName: 55 };
 
-export function SessionTile({ entry, isNarrow, onOpen }: TileProps<SessionEntry>): ReactNode {
+export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<SessionEntry>): ReactNode {
   const { session, date, from, to } = entry;
   const { serviceName, trainerName, clientName, needsCover, capacity, freePlaces } = session;
   const { edge, fill } = serviceColour(session.colour);
@@ -24,6 +24,7 @@ export function SessionTile({ entry, isNarrow, onOpen }: TileProps<SessionEntry>
     trainerName,
     clientName ?? bookedText(session),
   ];
+  const hasRoom = !isToScale || to - from >= roomFromMin.person;
   const places = (
     <Row gap="none" style={styles.places}>
       {needsCover && <Icon name="alert-triangle" size={11} ink="danger" />}
@@ -40,7 +41,7 @@ export function SessionTile({ entry, isNarrow, onOpen }: TileProps<SessionEntry>
       spoken={[...spoken, ...(needsCover ? ["needs cover"] : [])].join(", ")}
       testID="session-tile"
       onPress={() => onOpen(entry)}
-      style={[tileStyle(isNarrow), { borderColor: edge, backgroundColor: fill }]}
+      style={[tileStyle({ isNarrow, isToScale }), { borderColor: edge, backgroundColor: fill }]}
     >
       <Row spread gap="hair" style={styles.top}>
         <Text kind="tiny" style={styles.time}>
@@ -51,17 +52,19 @@ export function SessionTile({ entry, isNarrow, onOpen }: TileProps<SessionEntry>
       <Text
         kind={isNarrow ? "tiny" : "label"}
         ink="text"
-        numberOfLines={isNarrow || to - from < tallFromMin ? 1 : 2}
+        numberOfLines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
         style={[styles.name, isNarrow && styles.narrowName]}
       >
         {serviceName}
       </Text>
-      <Text kind="tiny" numberOfLines={1} style={styles.person}>
-        {isNarrow
-          ? (clientName ?? trainerName).split(" ")[0]
-          : [clientName, trainerName].filter(Boolean).join(" · ")}
-      </Text>
-      {isNarrow && places}
+      {hasRoom && (
+        <Text kind="tiny" numberOfLines={1} style={styles.person}>
+          {isNarrow
+            ? (clientName ?? trainerName).split(" ")[0]
+            : [clientName, trainerName].filter(Boolean).join(" · ")}
+        </Text>
+      )}
+      {hasRoom && isNarrow && places}
     </Tappable>
   );
 }

@@ -2,20 +2,24 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { corner, space } from "../../theme";
 import type { Entry } from "./planDays";
 
-export interface TileProps<Shown extends Entry = Entry> {
-  entry: Shown;
+interface TileShape {
   /** About a seventh of a phone's width. */
   isNarrow: boolean;
+  /** On a timeline, where its length sets its height. */
+  isToScale?: boolean;
+}
+
+export interface TileProps<Shown extends Entry = Entry> extends TileShape {
+  entry: Shown;
   onOpen(entry: Entry): void;
 }
 
-export function tileStyle(isNarrow: boolean): StyleProp<ViewStyle> {
-  return [styles.tile, isNarrow && styles.narrow];
+export function tileStyle({ isNarrow, isToScale }: TileShape): StyleProp<ViewStyle> {
+  return [styles.tile, isNarrow && styles.narrow, isToScale && styles.toScale];
 }
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     alignSelf: "stretch",
     minWidth: 0,
     overflow: "hidden",
@@ -25,4 +29,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   narrow: { paddingLeft: 3, paddingRight: 1 },
+  toScale: { flex: 1, minHeight: 0 },
 });

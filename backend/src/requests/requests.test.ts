@@ -1,0 +1,120 @@
+import { expect, test } from "vitest";
+import { testServer } from "../../../test/support/testServer";
+
+const server = testServer();
+const march = { from: "2027-03-01", to: "2027-03-31" };
+
+async function trainerWithSessions(details = {}) {
+  const studio = await server.openStudio();
+  const trainer = await studio.addStaff("Tomas Novak");
+  const sessions = await studio.addSessions({ trainerId: trainer.staffId, time: "18:00", ...details });
+  const approve = ({ request }, terms = {}) =>
+    studio.manager.decideRequest({ requestId: request.id, status: "approved", ...terms });
+  return { ...studio, trainer, sessions, sessionId: sessions[0].id, approve };
+}
+
+test("approval applies only the fields that the trainer changed", async () => {
+  const { manager, trainer, sessionId, approve } = await trainerWithSessions();
+  const asked = await trainer.updateSessions({ sessionId, scope: "one", time: "19:00", capacity: 10 });
+  expect((await manager.getSession({ sessionId })).start).toBe("2027-03-03T17:00:00.000Z");
+  expect(await manager.countRequests()).toEqual({ pending: 1 });
+  await manager.updateSessions({ sessionId, capacity: 12 });
+
+  const decided = await approve(asked);
+  expect(decided).toMatchObject({
+    status: "approved",
+    before: { start: "2027-03-03T17:00:00.000Z", capacity: 12 },
+  });
+  expect(await manager.getSession({ sessionId })).toMatchObject({
+    start: "2027-03-03T18:00:00.000Z",
+    capacity: 12,
+  });
+  expect((await trainer.listNotices()).items[0]).toMatchObject({
+    kind: "request_decided",
+    title: "Request approved",
+  });
+  expect(await manager.countRequests()).toEqual({ pending: 0 });
+  await expect(approve(asked)).rejects.toThrow("This request was already approved.");
+});
+
+test("a clash leaves the request pending with the reason, and its other dates can still be approved", async () => {
+  const { manager, trainer, sessions, addSession, approve } = await trainerWithSessions();
+  const repeat = { rule: "daily", until: "2027-03-05" };
+  const asked = await trainer.createSessions({ ...sessions[0], time: "10:00", repeat });
+  await addSession({ trainerId: trainer.staffId, date: "2027-03-04", time: "10:30" });
+
+  await expect(approve(asked)).rejects.toMatchObject({ status: 409, code: "schedule_clash" });
+  expect((await trainer.listRequests()).items).toMatchObject([
+    { status: "pending", problem: "This trainer already has a class at that time on Thu 4 Mar." },
+  ]);
+  expect(await approve(asked, { skipClashes: true })).toMatchObject({ status: "approved", problem: null });
+  expect((await manager.listSessions(march)).items).toHaveLength(4);
+});
+
+test("a cancellation reaches the trainer's own sessions only, and their note never reaches clients", async () => {
+  const { manager, trainer, sessions, sessionId, addClient, approve } = await trainerWithSessions({
+    repeat: { rule: "daily", until: "2027-03-05" },
+  });
+  const client = await addClient("Clara Brandt");
+  await client.bookSession({ sessionId });
+  await manager.updateSessions({ sessionId: sessions[1].id, trainerId: manager.staffId });
+
+  await approve(
+    await trainer.updateSessions({ sessionId, scope: "following", status: "cancelled", note: "Surgery" }),
+  );
+  const { items } = await manager.listSessions(march);
+  expect(items.map(({ status }) => status)).toEqual(["cancelled", "scheduled", "cancelled"]);
+  expect((await client.listNotices()).items[0].body).toBe("Yoga, Wed 3 Mar, 18:00\nThere is no charge.");
+});
+
+test("a session that has gone to someone else is neither changed nor shown by the old request", async () => {
+  const { manager, trainer, sessionId, approve } = await trainerWithSessions();
+  const asked = await trainer.updateSessions({ sessionId, time: "19:00" });
+  await manager.updateSessions({ sessionId, trainerId: manager.staffId, capacity: 30 });
+  await expect(approve(asked)).rejects.toMatchObject({ code: "request_session_reassigned" });
+  expect((await trainer.listRequests()).items[0].before).toEqual(asked.request.before);
+});
+
+test("approved time off blocks the time and counts the sessions that need cover", async () => {
+  const { manager, trainer, sessionId, approve } = await trainerWithSessions();
+  const asked = await trainer.requestTimeOff({ from: "2027-03-03", to: "2027-03-04", note: "Wedding" });
+  expect((await manager.listCover()).items).toEqual([]);
+  expect(await approve(asked)).toMatchObject({ sessionsToCover: 1 });
+  expect((await manager.listCover()).items).toMatchObject([{ id: sessionId }]);
+});
+
+test("a trainer asks only about themselves, sees only their own requests, and alone can withdraw them", async () => {
+  const { manager, trainer, sessions, sessionId, addStaff } = await trainerWithSessions();
+  const colleague = await addStaff("Ida Falk");
+  await expect(colleague.updateSessions({ sessionId, time: "19:00" })).rejects.toMatchObject({ status: 404 });
+  await expect(colleague.createSessions({ ...sessions[0], time: "10:00" })).rejects.toMatchObject({
+    status: 404,
+  });
+  await expect(trainer.updateSessions({ sessionId, time: "18:00" })).rejects.toMatchObject({
+    code: "request_changes_nothing",
+  });
+
+  const { request } = await trainer.updateSessions({ sessionId, time: "19:00" });
+  const withdrawal = { requestId: request.id, status: "withdrawn" };
+  expect((await colleague.listRequests()).items).toEqual([]);
+  await expect(colleague.decideRequest(withdrawal)).rejects.toMatchObject({ status: 404 });
+  await expect(manager.decideRequest(withdrawal)).rejects.toMatchObject({ status: 403 });
+  expect(await trainer.decideRequest(withdrawal)).toMatchObject({ status: "withdrawn" });
+});
+
+test("rejected requests change nothing, keep the reply, and are listed in pages", async () => {
+  const { manager, trainer, sessions, sessionId } = await trainerWithSessions();
+  for (const time of ["10:00", "11:00", "12:00"]) {
+    const { request } = await trainer.updateSessions({ sessionId, time });
+    await manager.decideRequest({ requestId: request.id, status: "rejected", reply: `Not at ${time}` });
+  }
+  const page = await trainer.listRequests({ status: "decided", limit: 2 });
+  const last = await trainer.listRequests({ status: "decided", limit: 2, after: page.next });
+  expect([...page.items, ...last.items].map(({ reply }) => reply)).toEqual([
+    "Not at 12:00",
+    "Not at 11:00",
+    "Not at 10:00",
+  ]);
+  expect(last.next).toBeUndefined();
+  expect((await manager.getSession({ sessionId })).start).toBe(sessions[0].start);
+});
