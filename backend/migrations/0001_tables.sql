@@ -40,6 +40,7 @@ CREATE TABLE "bookings" (
 	"pass_id" uuid,
 	"cannot_come_at" timestamp with time zone,
 	"cancelled_at" timestamp with time zone,
+	"moved_to_id" uuid,
 	"visit_kept" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "bookings_in_studio" UNIQUE("id","studio_id"),
 	CONSTRAINT "bookings_price" CHECK (price >= 0),
@@ -629,6 +630,7 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_studio_id_studios_id_fk" FOREIGN
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pass" FOREIGN KEY ("pass_id","studio_id") REFERENCES "public"."passes"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_moved_to" FOREIGN KEY ("moved_to_id","studio_id") REFERENCES "public"."bookings"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_session" FOREIGN KEY ("session_id","studio_id") REFERENCES "public"."sessions"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_client" FOREIGN KEY ("client_id","studio_id") REFERENCES "public"."clients"("id","studio_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -725,6 +727,7 @@ ALTER TABLE "websites" ADD CONSTRAINT "websites_studio_id_studios_id_fk" FOREIGN
 CREATE INDEX "time_off_by_staff" ON "time_off" USING btree ("staff_id","to");--> statement-breakpoint
 CREATE INDEX "time_off_by_studio" ON "time_off" USING btree ("studio_id","to");--> statement-breakpoint
 CREATE INDEX "working_hours_studio" ON "working_hours" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_moved_to" ON "bookings" USING btree ("moved_to_id") WHERE moved_to_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("session_id","client_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> statement-breakpoint

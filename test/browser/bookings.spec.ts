@@ -14,7 +14,7 @@ test("acceptance check 2: a third client sees only Join waitlist in a session of
   await expect(button(sheet(page), /^Book/)).toHaveCount(0);
   await expectAccessible(page);
 
-  await choose(page, "6 hours");
+  await choose(page, "6 h");
   await tap(page, "Join waitlist");
   await tap(page, /^Yoga.*First in line$/);
   await see(page, "If a place comes free before Wed 3 Mar, 13:00");

@@ -30,7 +30,8 @@ test("a parent says whose card it is, books two children, and sees their booking
   await tap(page, "Edit Max");
   await field(page, "Child's name").fill("Max Lang");
   await tap(page, "Save name");
-  await expect(button(page, /^Yoga · Max Lang, Wed 3 Mar/)).toBeVisible();
+  const max = page.getByTestId("family-member").filter({ hasText: "Max Lang" });
+  await expect(button(max, /^Yoga, Wed 3 Mar.*€8.00 due$/)).toBeVisible();
   await see(page, /^€16\.00$/);
   await expectAccessible(page);
 });

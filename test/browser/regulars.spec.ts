@@ -1,7 +1,7 @@
 import { annaHoldsTheOnlyPlace, upcomingOf } from "../support/bookingScene";
 import { expect, test } from "../support/browserTest";
 import { sellPass } from "../support/frontDesk";
-import { agree, choose, see, sheet, tap } from "../support/screen";
+import { choose, see, sheet, tap } from "../support/screen";
 
 test("a client enrols in the rest of a series around a full date, and leaves from a date", async ({
   server,
@@ -42,7 +42,7 @@ test("a client moves a paid booking of a studio that is not the active one", asy
   await tap(page, "Move booking");
   await choose(sheet(page), "Friday 5 March");
   await tap(sheet(page), /^Yoga, 08:00/);
-  await agree(page, "Move booking");
+  await tap(page, "Move to Fri 5 Mar, 08:00");
   await see(page, "Friday 5 March");
   await see(page, "Paid");
   expect(await upcomingOf(anna)).toMatchObject([{ session: { date: "2027-03-05" } }]);

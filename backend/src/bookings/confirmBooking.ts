@@ -1,28 +1,27 @@
 import type { Booking } from "@studiolo/contract/bookings/routes";
+import { groupBy } from "@studiolo/contract/groupBy";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { StudioTx } from "../db/studioTransaction";
-import { notifyClients, type NoticeDraft } from "../notices/notify";
+import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 import { findActiveBooking, type FoundBooking } from "./findBooking";
 import { setBookingStatuses } from "./setBookingStatus";
 
 /** One notice for each card, so that confirming a whole term does not send fifteen. */
-function confirmations(tx: StudioTx, places: FoundBooking[]): (NoticeDraft & { clientId: string })[] {
-  const byCard = new Map<string, { first: FoundBooking; count: number }>();
-  for (const place of [...places].sort((one, other) =>
-    one.session.start.localeCompare(other.session.start),
-  )) {
-    const { first = place, count = 0 } = byCard.get(place.booking.clientId) ?? {};
-    byCard.set(place.booking.clientId, { first, count: count + 1 });
-  }
-  return [...byCard].map(([clientId, { first, count }]) => ({
-    clientId,
-    kind: "booking_confirmed",
-    title: count > 1 ? `${count} bookings confirmed` : "Booking confirmed",
-    body: `${first.card.name}: ${sessionText(tx, first.session)}${count > 1 ? ` and ${count - 1} more` : ""}`,
-    subject: { type: "booking", id: first.booking.id },
-  }));
+function confirmations(tx: StudioTx, places: FoundBooking[]): ClientNoticeDraft[] {
+  const inOrder = places.toSorted((one, other) => one.session.start.localeCompare(other.session.start));
+  const byCard = groupBy(inOrder, ({ booking }) => booking.clientId);
+  return [...byCard].map(([clientId, [first, ...later]]) => {
+    const body = `${first.card.name}: ${sessionText(tx, first.session)}`;
+    return {
+      clientId,
+      kind: "booking_confirmed",
+      title: later.length > 0 ? "Bookings confirmed" : "Booking confirmed",
+      body: later.length > 0 ? `${body} and ${later.length} more` : body,
+      subject: { type: "booking", id: first.booking.id },
+    };
+  });
 }
 
 /** Confirms those of the bookings that are pending, and returns them. */

@@ -18,6 +18,7 @@ const columns = {
   createdAt: isoText(bookings.createdAt),
   cannotCome: isFlaggedBooking,
   visitKept: bookings.visitKept,
+  movedToId: bookings.movedToId,
 };
 
 const bookingsQuery = (selection: SQL): BilledQuery<MyBooking> => billedBookingsQuery(columns, selection);
@@ -34,14 +35,13 @@ function pageOf(condition: SQL, time: SQL, direction: "asc" | "desc"): SQL {
 }
 
 const isUpcoming = sql`(${isActiveBooking} and ${sessions.endsAt} > ${arg("now")})`;
+const isHistory = sql`(not ${isUpcoming} and ${bookings.movedToId} is null)`;
 const isAsked = sql`${bookings.id} = ${arg("bookingId")}`;
 
 const pages = {
   upcoming: bookingsQuery(pageOf(isUpcoming, sql`${sessions.start}`, "asc")),
   // A cancelled booking enters the history when it is cancelled, however far off its session is.
-  past: bookingsQuery(
-    pageOf(sql`not ${isUpcoming}`, sql`least(${sessions.start}, ${bookings.cancelledAt})`, "desc"),
-  ),
+  past: bookingsQuery(pageOf(isHistory, sql`least(${sessions.start}, ${bookings.cancelledAt})`, "desc")),
 };
 const heldBooking = bookingsQuery(sql`${isAsked} and ${isHeld}`);
 const studioBooking = bookingsQuery(sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`);

@@ -1,23 +1,25 @@
 import { Refusal } from "@studiolo/contract/Refusal";
-import { and, eq, isNotNull, isNull } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
 import { findUnmarkedBooking, type FoundBooking } from "../bookings/findBooking";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
+import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 
+const changeFlag = preparedSql(sql`
+  update ${bookings} set cannot_come_at = ${arg("at")}::timestamptz
+  where id = ${arg("bookingId")} and (cannot_come_at is null) <> (${arg("at")}::timestamptz is null)
+  returning id`);
+
 /** Saying the same thing twice tells the studio once. */
 async function setFlag(tx: StudioTx, actor: Actor, place: FoundBooking, cannotCome: boolean): Promise<void> {
   const { booking, session, card } = place;
-  const isNews = cannotCome ? isNull(bookings.cannotComeAt) : isNotNull(bookings.cannotComeAt);
-  const { rowCount } = await tx.db
-    .update(bookings)
-    .set({ cannotComeAt: cannotCome ? tx.now : null })
-    .where(and(eq(bookings.id, booking.id), isNews));
-  if (!rowCount) return;
+  const changed = await changeFlag(tx.db, { bookingId: booking.id, at: cannotCome ? tx.now : null });
+  if (changed.length === 0) return;
 
   const title = cannotCome ? "Can't come" : "Coming after all";
   await recordBookingChanges(tx, actor, title, [place]);

@@ -11,12 +11,14 @@ test("a move carries price and payment, and gives the old place to the waitlist"
   await manager.updateService({ serviceId: studio.service.id, price: 900 });
   const thursday = await studio.addSession({ date: "2027-03-04" });
 
-  await manager.moveBooking({ bookingId, sessionId: thursday.id });
+  const moved = await manager.moveBooking({ bookingId, sessionId: thursday.id });
+  expect((await anna.listMyBookings({ when: "past" })).items).toEqual([]);
   expect(await upcomingOf(anna)).toMatchObject([
     { sessionId: thursday.id, price: 800, bill: { paid: 800, due: 0 } },
   ]);
   expect(await anna.getMyBooking({ bookingId })).toMatchObject({
     status: "cancelled",
+    movedToId: moved.id,
     bill: { paid: 0, toRefund: 0 },
   });
   expect((await anna.listNotices()).items).toMatchObject([{ kind: "booking_moved" }]);

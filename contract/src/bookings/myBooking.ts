@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { bill } from "../money/shapes";
 import { route } from "../route";
-import { session } from "../schedule/routes";
+import { session } from "../schedule/shapes";
 import { studioBrief } from "../studios/routes";
 import { id, listOf, paging } from "../values";
 import { booking, waitlistEntry } from "./shapes";
@@ -29,6 +29,7 @@ export const myBooking = booking.extend({
   bill,
   cannotCome: z.boolean(),
   visitKept: z.boolean(),
+  movedToId: id.nullable(),
 });
 export type MyBooking = z.infer<typeof myBooking>;
 

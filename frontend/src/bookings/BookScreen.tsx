@@ -34,7 +34,7 @@ function StudioChoice(): ReactNode {
   const studios = own.some(({ id }) => id === studio.id) ? own : [studio, ...own];
   if (studios.length < 2) return null;
   const options = studios.map(({ id, name }) => ({ value: id, label: name }));
-  return <Chips spoken="Studio" options={options} value={studio.id} onChange={enterAsClient} scrolls />;
+  return <Chips spoken="Studio" options={options} value={studio.id} onChange={enterAsClient} />;
 }
 
 function Offers({ services }: { services: Service[] }): ReactNode {

@@ -11,9 +11,9 @@ import { Column } from "../components/layout";
 import { Sheet } from "../components/overlays/Sheet";
 import { WhoIsItFor, type Attendee } from "../families/WhoIsItFor";
 import { CommitButton } from "../myBookings/CommitButton";
+import { DeadlineNote } from "../myBookings/DeadlineNote";
 import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
-import { DeadlineNote } from "./DeadlineNote";
 import { OfferFacts } from "./OfferFacts";
 import { useShowNewBooking } from "./useShowNewBooking";
 

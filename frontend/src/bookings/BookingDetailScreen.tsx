@@ -1,13 +1,13 @@
 import type { MyBooking } from "@studiolo/contract/bookings/myBooking";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
-import { addMinutes } from "@studiolo/contract/time";
+import { hasEnded } from "@studiolo/contract/schedule/hasEnded";
 import type { ReactNode } from "react";
 import { AddToCalendar } from "../calendar/AddToCalendar";
 import { Button } from "../components/Button";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
-import { useMyBooking, useUpcomingBookings } from "../myBookings/api";
-import { goTo, useParams } from "../navigation/goTo";
+import { useMyBooking, usePastBookings, useUpcomingBookings } from "../myBookings/api";
+import { goTo, replaceWith, useParams } from "../navigation/goTo";
 import { ReviewCard } from "../reviews/ReviewCard";
 import { useNow } from "../store/hooks";
 import { BookingSummary } from "./BookingSummary";
@@ -16,15 +16,23 @@ import { ChangeButtons } from "./ChangeButtons";
 import { useEnterAsClient } from "./useEnterAsClient";
 
 function BookingActions({ booking }: { booking: MyBooking }): ReactNode {
-  const { id, status, session, studio } = booking;
+  const { id, status, session, studio, movedToId } = booking;
   const enterAsClient = useEnterAsClient();
-  const isOver = addMinutes(session.start, session.durationMin) <= useNow();
+  const isOver = hasEnded(session, useNow());
 
   async function bookAgain(): Promise<void> {
     await enterAsClient(studio.id);
     goTo("Book", { serviceId: session.serviceId });
   }
 
+  if (movedToId) {
+    return (
+      <Button
+        label="Open the new booking"
+        onPress={() => replaceWith("BookingDetail", { bookingId: movedToId })}
+      />
+    );
+  }
   if (isUnmarked(status) && !isOver) {
     return (
       <>
@@ -46,8 +54,8 @@ export function BookingDetailScreen(): ReactNode {
   const { bookingId } = useParams<"BookingDetail">();
   const reading = useMyBooking({ bookingId });
   // Home has usually loaded it already, so the screen opens at once.
-  const listed = useUpcomingBookings().data?.find(({ id }) => id === bookingId);
-  const data = reading.data ?? listed;
+  const listed = [useUpcomingBookings(), usePastBookings()].flatMap((list) => list.data ?? []);
+  const data = reading.data ?? listed.find(({ id }) => id === bookingId);
   return (
     <Page
       area={data?.studio.name ?? "My bookings"}

@@ -12,7 +12,8 @@ import { foreignZoneName } from "../components/ZoneNote";
 import { BookingStatusPill } from "../myBookings/BookingStatusPill";
 import { useNow } from "../store/hooks";
 
-function statusSentence({ status, session, studio, cannotCome }: MyBooking): string | null {
+function statusSentence({ status, session, studio, cannotCome, movedToId }: MyBooking): string | null {
+  if (movedToId) return "This booking was moved to another time.";
   if (session.status === "cancelled" && !session.isAppointment) {
     return `The studio cancelled this ${vocabulary[studio.field].session}.`;
   }

@@ -1,15 +1,15 @@
 import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
 import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
-import { countText } from "@studiolo/contract/wording";
+import { durationText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { ChoiceField } from "../components/forms/ChoiceField";
 import { SubmitButton } from "../components/forms/SubmitButton";
 import { useEntryForm } from "../components/forms/useEntryForm";
 import { showToast } from "../components/overlays/overlayState";
+import { DeadlineNote } from "../myBookings/DeadlineNote";
 import { useStudio } from "../store/hooks";
 import { useJoinWaitlist } from "./api";
-import { DeadlineNote } from "./DeadlineNote";
 import { positionText } from "./WaitingPanel";
 
 const usualNotices = [0, 2, 6, 12, 24];
@@ -44,7 +44,7 @@ export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistP
         hint="A place that comes free in time is booked for you, and you get a message."
         options={notices.map((hours) => ({
           value: hours,
-          label: hours === 0 ? "None" : countText(hours, "hour"),
+          label: hours === 0 ? "None" : durationText(hours * 60),
         }))}
       />
       <DeadlineNote start={session.start} studio={studio} />

@@ -47,6 +47,7 @@ export function ServiceOptions({
           <Text kind="strong">{service.name}</Text>
           <Text kind="detail">{terms}</Text>
         </Column>
+        {!isChosen && !isOneLine && <Icon name="chevron-right" ink="faint" />}
         {isChosen && services.length > 1 && <Icon name="x" ink="action" />}
       </Tappable>
     );

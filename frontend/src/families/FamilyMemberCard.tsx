@@ -23,7 +23,10 @@ export function FamilyMemberCard({ member, onEdit }: { member: FamilyMember; onE
       />
       <Loaded reading={useUpcomingBookings()}>
         {(upcoming) => {
-          const bookings = upcoming.filter((booking) => booking.clientId === id);
+          // The card's heading already says whose they are.
+          const bookings = upcoming
+            .filter((booking) => booking.clientId === id)
+            .map((booking) => ({ ...booking, isForFamily: false }));
           if (bookings.length === 0) return <Text ink="second">No upcoming bookings.</Text>;
           return <MyBookingList bookings={bookings} firstRows={2} spoken={`bookings of ${name}`} />;
         }}

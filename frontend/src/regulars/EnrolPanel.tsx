@@ -1,6 +1,6 @@
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
 import { dayOf } from "@studiolo/contract/time";
-import { countText, dayText } from "@studiolo/contract/wording";
+import { dayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { Banner } from "../components/Banner";
 import { Fact } from "../components/Fact";
@@ -8,6 +8,7 @@ import { Column, Row } from "../components/layout";
 import { StatusPill } from "../components/StatusPill";
 import { Text } from "../components/Text";
 import { CommitButton } from "../myBookings/CommitButton";
+import { sessionCountText } from "../sessions/sessionWording";
 import { useStudio } from "../store/hooks";
 import type { Tone } from "../theme";
 
@@ -51,10 +52,7 @@ export function EnrolPanel({ dates, onEnrol }: { dates: SeriesDate[]; onEnrol():
       ) : (
         <>
           <Fact label="Total without a pass" value={money(open.reduce((sum, date) => sum + date.price, 0))} />
-          <CommitButton
-            label={`Book ${countText(open.length, words.session, words.sessions)}`}
-            onPress={onEnrol}
-          />
+          <CommitButton label={`Book ${sessionCountText(open.length, words)}`} onPress={onEnrol} />
         </>
       )}
     </>

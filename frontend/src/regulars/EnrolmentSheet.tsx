@@ -5,6 +5,7 @@ import { Loaded } from "../components/Loaded";
 import { showToast } from "../components/overlays/overlayState";
 import { Sheet } from "../components/overlays/Sheet";
 import { Segments } from "../components/Segments";
+import { sessionCountText } from "../sessions/sessionWording";
 import { useStudio } from "../store/hooks";
 import { useEnrol, useLeaveSeries, useSeriesDates } from "./api";
 import { EnrolPanel } from "./EnrolPanel";
@@ -39,7 +40,7 @@ export function EnrolmentSheet({
   async function enrolInRest(): Promise<void> {
     const { items } = await enrol({ sessionId, clientId });
     onClose();
-    showToast(`${countText(items.length, words.session, words.sessions)} booked`);
+    showToast(`${sessionCountText(items.length, words)} booked`);
     onEnrolled?.(items);
   }
 

@@ -42,6 +42,8 @@ export const bookings = pgTable(
     /** When the client said, after the deadline, that they cannot come. */
     cannotComeAt: instant(),
     cancelledAt: instant(),
+    /** The booking that took over from this one when it was moved. */
+    movedToId: uuid(),
     /** Cancelled late, with the studio keeping the pass's visit or the payment. */
     visitKept: boolean().notNull().default(false),
   },
@@ -50,6 +52,10 @@ export const bookings = pgTable(
     sameStudioKey("bookings_session", table, table.sessionId, sessions),
     sameStudioKey("bookings_client", table, table.clientId, clients),
     sameStudioKey("bookings_pass", table, table.passId, passes),
+    sameStudioKey("bookings_moved_to", table, table.movedToId, table),
+    index("bookings_by_moved_to")
+      .on(table.movedToId)
+      .where(sql`moved_to_id is not null`),
     uniqueIndex("bookings_one_active")
       .on(table.sessionId, table.clientId)
       .where(sql`status <> 'cancelled'`),
