@@ -1,3 +1,4 @@
+import { groupBy } from "@studiolo/contract/groupBy";
 import type { Month } from "@studiolo/contract/payroll/months";
 import { rateOn } from "@studiolo/contract/payroll/rateOn";
 import type { MonthPay, PayRate, RateLine } from "@studiolo/contract/payroll/shapes";
@@ -66,9 +67,9 @@ export async function countPay(
 ): Promise<CountedPay[]> {
   const ledgers = await loadLedgers(context, onlyStaffId);
   const wanted = ledgers.flatMap((ledger) => monthsToCount(ledger, month));
-  const loaded = await loadWork(context.db, wanted);
+  const workByPerson = groupBy(await loadWork(context.db, wanted), ({ staffId }) => staffId);
   return ledgers.map((ledger) => {
-    const own = loaded.filter(({ staffId }) => staffId === ledger.staffId);
+    const own = workByPerson.get(ledger.staffId) ?? [];
     return payOf(ledger, month, new Map(own.map((row) => [row.month, row.work])));
   });
 }

@@ -1,10 +1,15 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { TeamMember } from "@studiolo/contract/team/routes";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
-import { studios } from "../db/tables/studios";
+import { staff, studios } from "../db/tables/studios";
 import type { StaffActor } from "../platform/actor";
 import { changeSeat, findSeat } from "./seats";
+
+const makeOwner = preparedSql(sql`
+  update ${studios} set owner_id = ${staff.userId}
+  from ${staff} where ${staff.id} = ${arg("staffId")} and ${studios.id} = ${staff.studioId}`);
 
 /** The new owner becomes a manager, and the old one stays one. */
 export async function handOverStudio(
@@ -13,10 +18,10 @@ export async function handOverStudio(
   { staffId }: { staffId: string },
 ): Promise<TeamMember> {
   if (actor.userId !== tx.studio.ownerId) throw new Refusal("only_owner_hands_over");
-  const seat = await findSeat(tx, staffId);
-  if (!seat.userId) throw new Refusal("new_owner_not_joined", { name: seat.name });
+  const member = await findSeat(tx, staffId);
+  if (!member.hasJoined) throw new Refusal("new_owner_not_joined", { name: member.name });
 
-  await tx.db.update(studios).set({ ownerId: seat.userId }).where(eq(studios.id, tx.studio.id));
+  await makeOwner(tx.db, { staffId });
   tx.emit({ type: "membership.changed" }, { userIds: [actor.userId] });
-  return { ...(await changeSeat(tx, seat, { role: "manager" })), isOwner: true };
+  return changeSeat(tx, { ...member, isOwner: true }, { role: "manager" });
 }

@@ -5,6 +5,7 @@ import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { sessions } from "../db/tables/schedule";
 import { staff } from "../db/tables/studios";
+import { isStillToCome } from "../sessions/needsCover";
 import { staffColumns } from "../staff/listStaff";
 
 const memberColumns = {
@@ -15,8 +16,7 @@ const memberColumns = {
   removedAt: staff.removedAt,
   upcomingSessions: sql`(
     select count(*) from ${sessions}
-    where ${sessions.trainerId} = ${staff.id} and ${sessions.date} >= ${arg("today")}
-      and ${sessions.start} > ${arg("now")} and ${sessions.status} <> 'cancelled')`,
+    where ${sessions.trainerId} = ${staff.id} and ${sessions.date} >= ${arg("today")} and ${isStillToCome})`,
 };
 
 const selectTeam = preparedSql<TeamMember>(sql`

@@ -1,16 +1,25 @@
-import { Refusal } from "@studiolo/contract/Refusal";
+import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { TeamMember } from "@studiolo/contract/team/routes";
 import { eq } from "drizzle-orm";
+import { arg, prepared } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { staff } from "../db/tables/studios";
-import { findStaffRecord, type StaffRecord } from "../staff/findStaffRecord";
 import { listTeam } from "./listTeam";
 
-export async function findSeat(tx: StudioTx, staffId: string): Promise<StaffRecord> {
-  const seat = await findStaffRecord(tx, staffId);
-  if (seat.removedAt) throw new Refusal("no_longer_on_team", { name: seat.name });
-  return seat;
+const updateSeat = prepared((db) =>
+  db
+    .update(staff)
+    .set({ name: arg("name"), role: arg("role"), removedAt: arg("removedAt") })
+    .where(eq(staff.id, arg("id")))
+    .returning({ userId: staff.userId }),
+);
+
+export async function findSeat(tx: StudioTx, staffId: string): Promise<TeamMember> {
+  const [row] = await listTeam(tx, staffId);
+  const member = found(row, tx.words.trainer);
+  if (member.removedAt) throw new Refusal("no_longer_on_team", { name: member.name });
+  return member;
 }
 
 /**
@@ -19,14 +28,12 @@ export async function findSeat(tx: StudioTx, staffId: string): Promise<StaffReco
  */
 export async function changeSeat(
   tx: StudioTx,
-  seat: StaffRecord,
-  changes: Partial<Pick<StaffRecord, "name" | "role" | "removedAt">>,
+  member: TeamMember,
+  { name = member.name, role = member.role, removedAt = null }: Partial<TeamMember>,
 ): Promise<TeamMember> {
-  const { name, role, removedAt, userId } = { ...seat, ...changes };
-  if (userId === tx.studio.ownerId && (removedAt || role !== "manager")) {
-    throw new Refusal("owner_stays_manager");
-  }
-  await tx.db.update(staff).set({ name, role, removedAt }).where(eq(staff.id, seat.id));
+  if (member.isOwner && (removedAt || role !== "manager")) throw new Refusal("owner_stays_manager");
+  const changed = { ...member, name, role, removedAt };
+  const { userId } = only(await updateSeat(tx.db).execute(changed));
   if (userId) tx.emit({ type: "membership.changed" }, { userIds: [userId] });
-  return only(await listTeam(tx, seat.id));
+  return changed;
 }

@@ -9,7 +9,7 @@ const teamMember = staffMember.extend({
   /** Someone has proved the invited address. */
   hasJoined: z.boolean(),
   removedAt: instant.nullable(),
-  /** Scheduled sessions that have not started. A former member's need cover. */
+  /** Scheduled sessions that have not ended. A former member's need cover. */
   upcomingSessions: z.int(),
 });
 export type TeamMember = z.infer<typeof teamMember>;

@@ -18,6 +18,7 @@ export function NextFreeTime({ search, onChoose }: NextFreeTimeProps): ReactNode
       {({ freeTime }) =>
         freeTime ? (
           <Button
+            small
             kind="secondary"
             icon="skip-forward"
             label={`Next free: ${freeTimeText(freeTime)}`}

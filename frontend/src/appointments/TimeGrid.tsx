@@ -1,6 +1,6 @@
 import type { WallTime } from "@studiolo/contract/time";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "../components/Chip";
 import { Column } from "../components/layout";
 import { Text } from "../components/Text";
@@ -11,7 +11,8 @@ const partsOfDay = [
   { title: "Afternoon", from: "12:00", to: "17:00" },
   { title: "Evening", from: "17:00", to: "24:00" },
 ];
-const roomForEight = 600;
+const columnCounts = [8, 4, 3, 2];
+const narrowestCell = 76;
 
 interface TimeGridProps {
   times: WallTime[];
@@ -19,9 +20,12 @@ interface TimeGridProps {
   onChange(time: WallTime): void;
 }
 
-/** Four or eight to a line, so that quarter hours stand under each other. */
+/** Four or eight to a line where they fit, so that quarter hours stand under each other. */
 export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
-  const [isWide, setIsWide] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const [columns, setColumns] = useState(4);
+  const fitTo = (width: number): void =>
+    setColumns(columnCounts.find((count) => width / count >= narrowestCell * fontScale) ?? 1);
   const parts = partsOfDay
     .map(({ title, from, to }) => ({ title, starts: times.filter((time) => from <= time && time < to) }))
     .filter(({ starts }) => starts.length > 0);
@@ -29,14 +33,14 @@ export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
     <Column
       role="radiogroup"
       aria-label="Time"
-      onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= roomForEight)}
+      onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout.width)}
     >
       {parts.map(({ title, starts }) => (
         <Column key={title} gap="hair">
           <Text kind="caps">{title}</Text>
           <View style={styles.grid}>
             {starts.map((time) => (
-              <View key={time} style={[styles.cell, isWide && styles.wideCell]}>
+              <View key={time} style={[styles.cell, { width: `${100 / columns}%` }]}>
                 <Chip label={time} isChosen={time === value} onPress={() => onChange(time)} />
               </View>
             ))}
@@ -49,6 +53,5 @@ export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.hair },
-  cell: { minWidth: "25%", padding: space.hair },
-  wideCell: { minWidth: "12.5%" },
+  cell: { padding: space.hair },
 });

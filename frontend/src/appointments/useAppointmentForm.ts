@@ -19,6 +19,8 @@ const appointmentForm = newAppointment.extend({
 });
 export type AppointmentValues = z.infer<typeof appointmentForm>;
 
+const wishFields = ["serviceId", "trainerId", "date", "time"] as const;
+
 interface AppointmentForm {
   form: EntryForm<AppointmentValues>;
   /** Set from a refusal of the chosen time until another is chosen. */
@@ -31,7 +33,7 @@ export function useAppointmentForm(services: Service[]): AppointmentForm {
   const { today } = useStudio();
   const { trainerId, clientId = "", ...slot } = useParams<"NewAppointment">();
   const bookAppointment = useBookAppointment();
-  const [nearest, setNearest] = useState<FreeTime[]>();
+  const [refused, setRefused] = useState<{ wish: AppointmentValues; nearest: FreeTime[] }>();
   const service = services.find((one) => !trainerId || isOfferedBy(one, trainerId)) ?? services[0];
 
   async function book(values: AppointmentValues): Promise<void> {
@@ -40,10 +42,10 @@ export function useAppointmentForm(services: Service[]): AppointmentForm {
     replaceWith("SessionDetail", { sessionId });
   }
 
-  function offerNearest(error: unknown): void {
-    const refused = refusalDetails(error, "time_not_free");
-    if (!refused) throw error;
-    setNearest(refused.nearest);
+  function offerNearest(wish: AppointmentValues, error: unknown): void {
+    const details = refusalDetails(error, "time_not_free");
+    if (!details) throw error;
+    setRefused({ wish, ...details });
   }
 
   const form = useEntryForm({
@@ -55,15 +57,16 @@ export function useAppointmentForm(services: Service[]): AppointmentForm {
       date: day.catch(today).parse(slot.date),
       time: wallTime.catch("").parse(slot.time),
     },
-    onSubmit: (values) => book(values).catch(offerNearest),
+    onSubmit: (values) => book(values).catch((error: unknown) => offerNearest(values, error)),
   });
 
   function chooseTime(choice: TimeChoice): void {
-    setNearest(undefined);
     form.setValue("trainerId", choice.trainerId);
     form.setValue("date", choice.date);
     form.setValue("time", choice.time ?? "");
   }
 
-  return { form, nearest, chooseTime };
+  const entered = form.watch();
+  const isStillRefused = wishFields.every((name) => entered[name] === refused?.wish[name]);
+  return { form, nearest: isStillRefused ? refused?.nearest : undefined, chooseTime };
 }

@@ -1,5 +1,5 @@
 import type { NewTimeOff } from "@studiolo/contract/availability/routes";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { DateField, TimeField } from "../components/forms/DateField";
 import { SwitchRow } from "../components/forms/SwitchField";
 import { TextField } from "../components/forms/TextField";
@@ -7,7 +7,13 @@ import type { EntryForm } from "../components/forms/useEntryForm";
 import { SideBySide } from "../components/layout";
 
 export function TimeOffFields({ form }: { form: EntryForm<NewTimeOff> }): ReactNode {
-  const hasTimes = typeof form.watch("fromTime") === "string";
+  const [from, fromTime] = form.watch(["from", "fromTime"]);
+  const hasTimes = typeof fromTime === "string";
+  const { getValues, setValue } = form;
+
+  useEffect(() => {
+    if (getValues("to") < from) setValue("to", from);
+  }, [from, getValues, setValue]);
 
   function setWholeDays(isWhole: boolean): void {
     form.setValue("fromTime", isWhole ? null : "12:00", { shouldDirty: true });

@@ -12,12 +12,7 @@ import { Sheet } from "../components/overlays/Sheet";
 import { useSetWorkingHours } from "./api";
 import { BreakFields } from "./BreakFields";
 import { hoursForm } from "./hoursForm";
-import { namedWeekdays } from "./weekdays";
-
-const weekdayOptions = namedWeekdays.map(({ weekday, name }) => ({
-  value: weekday,
-  label: name.slice(0, 3),
-}));
+import { weekdayOptions } from "./weekdays";
 
 interface WorkingDaySheetProps {
   hours: WorkingHours;

@@ -1,9 +1,11 @@
 import type { MonthPay } from "@studiolo/contract/payroll/shapes";
 import { useState, type ReactNode } from "react";
+import { Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { StatTile, StatTiles } from "../components/StatTile";
 import { useLayout } from "../components/useLayout";
+import { ExportButton } from "../exports/ExportButton";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { usePayroll } from "./api";
@@ -43,6 +45,9 @@ export function PayrollScreen(): ReactNode {
               onOpen={(staffId) => goTo("PayStatement", { staffId, month })}
               onPayOut={setPayeeId}
             />
+            <Row>
+              <ExportButton kind="payroll" />
+            </Row>
           </>
         )}
       </Loaded>
