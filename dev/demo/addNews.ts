@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import type { ApiClient } from "../apiClient";
+import { connectSampleBot, linkSampleChat } from "../standIns/messengers/chatClient";
 import { demoLogins } from "./logins";
 import { nth, signInAs, type DemoStudio } from "./openDemoStudio";
 import { addDays, type Day } from "@studiolo/contract/time";
@@ -56,6 +57,14 @@ async function addPictures({ manager, plan }: DemoStudio): Promise<void> {
   }
 }
 
+async function addBot(studio: DemoStudio): Promise<void> {
+  const { manager, plan } = studio;
+  const platform = plan.studio.field === "beauty" ? "vk" : "telegram";
+  const bot = await connectSampleBot(manager, platform, `${plan.studio.slug.replace("-", "_")}_bot`);
+  await linkSampleChat(manager.options.url, await visitAs(studio, demoLogins.client), bot, 1);
+  await linkSampleChat(manager.options.url, manager, bot, 2);
+}
+
 /** Leaves something in every tray: a booking to confirm, a waitlist, a request, messages and reviews. */
 export async function addNews(studio: DemoStudio, today: Day): Promise<void> {
   const newcomer = await visitAs(studio, { name: "Tara Quinn", email: "tara.quinn@example.com" });
@@ -77,4 +86,5 @@ export async function addNews(studio: DemoStudio, today: Day): Promise<void> {
   await addReviews(studio);
   await addMessages(studio);
   await addPictures(studio);
+  await addBot(studio);
 }

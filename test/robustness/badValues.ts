@@ -14,26 +14,23 @@ const cursors = ["99999999999999999999999", "-1", "[1,2]", "W10", "2027-02-30T00
 
 function* badVersions(schema, valid, foreignIds) {
   for (const option of schema.anyOf ?? schema.oneOf ?? []) yield* badVersions(option, valid, foreignIds);
-  for (const value of byType[schema.format] ?? byType[schema.type] ?? []) yield { value };
-  if (schema.maximum) yield { value: schema.maximum };
-  for (const item of schema.items ? badVersions(schema.items, valid?.[0], foreignIds) : [])
-    yield { ...item, value: [item.value] };
+  yield* byType[schema.format] ?? byType[schema.type] ?? [];
+  if (schema.maximum) yield schema.maximum;
+  for (const item of schema.items ? badVersions(schema.items, valid?.[0], foreignIds) : []) yield [item];
 
   for (const [name, property] of Object.entries(schema.properties ?? {})) {
-    const holding = (value) => ({ ...valid, [name]: value });
-    if (foreignIds[name]) yield { value: holding(foreignIds[name]), isForeign: true };
-    for (const value of name === "after" ? cursors : [null]) yield { value: holding(value) };
-    for (const bad of badVersions(property, valid?.[name], foreignIds))
-      yield { ...bad, value: holding(bad.value) };
+    const particular = name === "after" ? cursors : [foreignIds[name] ?? null];
+    for (const value of [...particular, ...badVersions(property, valid?.[name], foreignIds)])
+      yield { ...valid, [name]: value };
   }
 }
 
-/** The valid request with one value spoilt at a time, by the route's own schema. Foreign ids come first. */
+/** The valid request with one value spoilt at a time, by the route's own schema. */
 export function badRequests(route, valid, foreignIds) {
   const input = z.toJSONSchema(route.input ?? z.object({}), { io: "input", unrepresentable: "any" });
   const names = pathParameterNames(route).filter((name) => name !== "studioId");
   const path = { properties: Object.fromEntries(names.map((name) => [name, { format: "uuid" }])) };
-  return [...badVersions(input, valid, foreignIds), ...badVersions(path, valid, foreignIds)]
-    .filter(({ value }) => typeof value === "object")
-    .sort((one, other) => Number(Boolean(other.isForeign)) - Number(Boolean(one.isForeign)));
+  return [path, input]
+    .flatMap((schema) => [...badVersions(schema, valid, foreignIds)])
+    .filter((request) => typeof request === "object");
 }

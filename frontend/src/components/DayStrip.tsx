@@ -3,8 +3,8 @@ import { longDayText, rangeText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { corner, palette, space } from "../theme";
-import { IconButton } from "./IconButton";
-import { Column, Row } from "./layout";
+import { Column } from "./layout";
+import { Pager } from "./Pager";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -27,20 +27,12 @@ export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): R
   const week = stripWeek(first, value);
   return (
     <Column gap="tight">
-      <Row spread>
-        <IconButton
-          icon="chevron-left"
-          spoken="Earlier days"
-          disabled={week.from <= first}
-          onPress={() => onChange(addDays(week.from, -7))}
-        />
-        <Text kind="strong">{rangeText(week)}</Text>
-        <IconButton
-          icon="chevron-right"
-          spoken="Later days"
-          onPress={() => onChange(addDays(week.from, 7))}
-        />
-      </Row>
+      <Pager
+        title={rangeText(week)}
+        unit="week"
+        isFirst={week.from <= first}
+        onStep={(steps) => onChange(addDays(week.from, steps * 7))}
+      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

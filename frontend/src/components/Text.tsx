@@ -38,7 +38,7 @@ export function Text({ kind = "body", ink, align, level, style, ...rest }: TextP
   );
 }
 
-const base = { flexShrink: 1, color: palette.text };
+const base = { flexShrink: 1, minWidth: 0, color: palette.text };
 
 const kinds = StyleSheet.create({
   hero: { ...base, fontFamily: font.heavy, fontSize: 56, lineHeight: 62, letterSpacing: -2 },

@@ -17,7 +17,7 @@ const kinds = {
 interface TextFieldProps<Values extends FieldValues>
   extends
     FieldProps<Values>,
-    Pick<TextInputProps, "autoFocus" | "autoComplete" | "placeholder" | "secureTextEntry"> {
+    Pick<TextInputProps, "autoFocus" | "autoComplete" | "placeholder" | "secureTextEntry" | "numberOfLines"> {
   kind?: keyof typeof kinds;
   /** A blank field then gives null. */
   optional?: boolean;
