@@ -26,6 +26,8 @@ export type ApiClient = Calls & {
   send(name: RouteName, request?: object): Promise<Response>;
 };
 
+const namedRoutes = Object.entries<Route>(routes);
+
 function asForm(body: Record<string, unknown>): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(body)) {
@@ -68,15 +70,12 @@ async function call(options: ClientOptions, route: Route, request?: object): Pro
 
 /** A refused call throws an error with the answer's `status`, `code`, `message`, `fields` and `details`. */
 export function apiClient(options: ClientOptions): ApiClient {
-  const calls = Object.entries<Route>(routes).map(([name, route]) => [
-    name,
-    (request?: object) => call(options, route, request),
-  ]);
-  return {
-    ...(Object.fromEntries(calls) as Calls),
+  const client: Omit<ApiClient, RouteName> & Record<string, unknown> = {
     options,
     with: (changes) => apiClient({ ...options, ...changes }),
     requestFor: (name, request) => requestFor(options, routes[name], request),
     send: (name, request) => fetch(requestFor(options, routes[name], request)),
   };
+  for (const [name, route] of namedRoutes) client[name] = (request?: object) => call(options, route, request);
+  return client as ApiClient;
 }
