@@ -11,7 +11,7 @@ import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
-import { debtOf } from "../money/balances";
+import { debtsOfCard } from "../money/balances";
 import { coverFacts, type CoverFacts } from "../passes/bills";
 import type { Actor, StaffActor } from "../platform/actor";
 import { pricedSessionColumns } from "../sessions/findSession";
@@ -31,7 +31,7 @@ const rowColumns = selectList({
   note: clients.note,
   isNew: isFirstVisit,
   cannotCome: isNotNull(bookings.cannotComeAt),
-  debt: debtOf(clients.id),
+  otherDebt: sql`(select coalesce(sum(amount), 0) from (${debtsOfCard(clients.id)}) as owed where owed.id <> ${bookings.id})`,
 });
 
 const rowsOfSession = sql`(select coalesce(json_agg(line), '[]') from (

@@ -18,13 +18,16 @@ interface CardFilter {
 const visits = sql`${bookingsOfCard} and ${bookings.status} = 'attended'`;
 const endingPasses = sql`${passes} where ${passes.studioId} = ${arg("studioId")} and ${isPassEnding}`;
 
+/** `is true` makes it a look-up in a set, card by card, in place of a join that has to be sorted whole. */
+const isAmong = (rows: SQL): SQL => sql`(id in (select client_id from ${rows})) is true`;
+
 export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
   none: { condition: sql`not archived` },
   archived: { condition: sql`archived` },
   // Archiving a card does not settle what it owes.
-  debt: { condition: sql`id in (select client_id from ${openDebts} as debt)` },
+  debt: { condition: isAmong(sql`${openDebts} as debt`) },
   ending: {
-    condition: sql`not archived and id in (select client_id from ${endingPasses})`,
+    condition: sql`not archived and ${isAmong(endingPasses)}`,
     column: sql`, (
       select json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at)
       from ${endingPasses} and client_id = ${clients.id}
@@ -34,7 +37,8 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
   absent: {
     condition: sql`not archived and coalesce(
       (select max(${sessions.date}) from ${visits}) <= ${arg("today")}::date - ${absenceDays}::int,
-      created_at <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
+      (select created_at from ${clients} as card where card.id = ${clients.id})
+        <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
     )`,
     column: sql`, (select max(${sessions.date}) from ${visits}) as "lastVisit"`,
   },

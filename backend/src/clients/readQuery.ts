@@ -2,21 +2,23 @@ import { AsYouType, isSupportedCountry } from "libphonenumber-js/max";
 import { containing, searchKey } from "../db/searchKey";
 import { readPhone } from "../platform/phones";
 
-/** Which index can answer: none of the text's words is long enough for trigrams, one is, or it is a number. */
 export type QueryKind = "short" | "name" | "phone";
 
 export interface ClientQuery {
   kind: QueryKind;
   words: string[];
-  /** LIKE patterns, the longest first. A name must match them all. */
-  namePatterns: string[];
-  /** LIKE patterns: the digits as typed, and read as the start of a number. A phone must match either. */
-  phonePatterns: string[];
+  /** LIKE patterns, which a name must all match. */
+  wordPatterns: string[];
+  longestWordPattern: string;
+  /** A phone matches if it holds the digits as typed, or starts as they would in E.164. */
+  digitsPattern?: string;
+  numberStart?: string;
   wholePhone: string | null;
 }
 
 export const wordBreak = "[ ,-]+";
-const trigramLength = 3;
+const fewestDigits = 3;
+const longestShortText = 5;
 
 function startOfNumber(typed: string, country: string): string | undefined {
   const reader = new AsYouType(isSupportedCountry(country) ? country : undefined);
@@ -27,18 +29,23 @@ function startOfNumber(typed: string, country: string): string | undefined {
 /** What someone typed into the search box, as the patterns that find it. */
 export function readQuery(typed: string, country: string): ClientQuery {
   const key = searchKey(typed);
-  const words = key
+  const [longestWord = key, ...otherWords] = key
     .split(new RegExp(wordBreak))
     .filter(Boolean)
     .sort((one, other) => other.length - one.length);
-  const byName = { words, namePatterns: (words.length > 0 ? words : [key]).map(containing) };
+  const words = [longestWord, ...otherWords];
+  const byName = { words, wordPatterns: words.map(containing), longestWordPattern: containing(longestWord) };
 
   const digits = key.replace(/\D/g, "");
-  if (digits.length >= trigramLength && /^[\d ()+./-]+$/.test(key)) {
-    const wholePhone = readPhone(key, country);
-    const phonePatterns = [containing(digits), `${startOfNumber(key, country) ?? digits}%`];
-    return { ...byName, kind: "phone", phonePatterns, wholePhone };
+  if (digits.length >= fewestDigits && /^[\d ()+./-]+$/.test(key)) {
+    return {
+      ...byName,
+      kind: "phone",
+      digitsPattern: containing(digits),
+      numberStart: startOfNumber(key, country),
+      wholePhone: readPhone(key, country),
+    };
   }
-  const hasTrigram = new RegExp(`[a-z\\d]{${trigramLength}}`).test(words[0] ?? "");
-  return { ...byName, kind: hasTrigram ? "name" : "short", phonePatterns: [], wholePhone: null };
+  const suitsTrigrams = key.length > longestShortText && /[a-z\d]{3}/.test(longestWord);
+  return { ...byName, kind: suitsTrigrams ? "name" : "short", wholePhone: null };
 }

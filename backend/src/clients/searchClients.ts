@@ -12,29 +12,44 @@ import { cardFilters } from "./cardFilters";
 import { pageOf } from "./pageOf";
 import { readQuery, wordBreak, type QueryKind } from "./readQuery";
 
-const hasAllWords = sql`(search_key like (${arg("namePatterns")}::text[])[1] and search_key like all (${arg("namePatterns")}::text[]))`;
-const hasNumber = sql`(phone like (${arg("phonePatterns")}::text[])[1] or phone like (${arg("phonePatterns")}::text[])[2])`;
-const studioCards = sql`select * from ${clients} where studio_id = ${arg("studioId")}`;
+interface SearchShape {
+  kind: QueryKind;
+  filter?: ClientFilter;
+  isTrainer: boolean;
+  isFirstPage: boolean;
+}
 
-/** Short text walks the names in order until the page is full. An offset keeps the others on the trigram index. */
+const hasAllWords = sql`search_key like all (${arg("wordPatterns")}::text[])`;
+const hasTrigrams = sql`search_key like ${arg("longestWordPattern")} and ${hasAllWords}`;
+const hasNumber = sql`phone like ${arg("digitsPattern")}
+  or phone between ${arg("numberStart")} and ${arg("numberStart")}::text || repeat('9', 15)`;
+
+/**
+ * Short text matches many cards, so it walks the names' index in order until the page is full.
+ * The others match few, and the offset keeps them on the trigram index.
+ */
 const matches: Record<QueryKind, SQL> = {
-  short: sql`${studioCards} and search_key like all (${arg("namePatterns")}::text[])`,
-  name: sql`${studioCards} and ${hasAllWords} offset 0`,
-  phone: sql`${studioCards} and (${hasNumber} or ${hasAllWords}) offset 0`,
+  short: hasAllWords,
+  name: sql`${hasTrigrams} offset 0`,
+  phone: sql`(${hasNumber} or ${hasTrigrams}) offset 0`,
 };
 
 const nameWords = sql`regexp_split_to_array(search_key, ${wordBreak})`;
-const isNamedInFull = sql`(phone = ${arg("wholePhone")}
-  or (${nameWords} @> ${arg("words")}::text[] and ${nameWords} <@ ${arg("words")}::text[]))`;
+const isNamedInFull = sql`(
+  id in (select id from ${clients} where studio_id = ${arg("studioId")} and phone = ${arg("wholePhone")})
+  or (${nameWords} <@ ${arg("words")}::text[] and ${nameWords} @> ${arg("words")}::text[])
+)`;
 
 const followsPreviousPage = sql`(search_key, id) > (
   select search_key, id from ${clients} where id = ${arg("after")} and studio_id = ${arg("studioId")}
 )`;
 
-function searchStatement(kind: QueryKind, filter: ClientFilter | "none", isFirstPage: boolean): SQL {
-  const { condition, column = sql.empty() } = cardFilters[filter];
-  // A filter would tell a trainer more about a stranger than the name.
-  const isWalkIn = filter === "none" ? isNamedInFull : sql`false`;
+function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape): SQL {
+  const { condition, column = sql.empty() } = cardFilters[filter ?? "none"];
+  const conditions = [condition];
+  if (!isFirstPage) conditions.unshift(followsPreviousPage);
+  // A filter would tell a trainer more about a walk-in than the name.
+  if (isTrainer) conditions.unshift(filter ? sql`is_open` : sql`(is_open or ${isNamedInFull})`);
   return sql`
     select id, name, archived, not is_open as "nameOnly",
       case when is_open then phone end as phone,
@@ -42,12 +57,17 @@ function searchStatement(kind: QueryKind, filter: ClientFilter | "none", isFirst
       ${debtOf(clients.id)} as debt
       ${column}
     from (
-      select *, ${isCardInScope} as is_open
-      from (${matches[kind]}) as clients
-      where ${isFirstPage ? sql`true` : followsPreviousPage} and ${condition} and (${isCardInScope} or ${isWalkIn})
-      order by search_key, id
-      limit ${arg("limit")}
-    ) as clients
+      select * from (
+        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open
+        from (
+          select id, search_key, archived from ${clients} where studio_id = ${arg("studioId")} and ${matches[kind]}
+        ) as clients
+        order by search_key, id offset 0
+      ) as clients
+      where ${sql.join(conditions, sql` and `)}
+      order by search_key, id limit ${arg("limit")}
+    ) as clients,
+    lateral (select name, phone, email from ${clients} as card where card.id = ${clients.id} offset 0) as card
     order by search_key, id`;
 }
 
@@ -59,16 +79,18 @@ export async function searchClients(
   actor: StaffActor,
   { query, filter, after, limit }: ClientSearch,
 ): Promise<List<FoundClient>> {
-  const { kind, ...patterns } = readQuery(query, context.studio.country);
-  const shape = [kind, filter ?? "none", !after] as const;
-  const search = searches.get(shape.join()) ?? preparedSql<FoundClient>(searchStatement(...shape));
-  searches.set(shape.join(), search);
+  const { db, studio, today, now } = context;
+  const { kind, ...patterns } = readQuery(query, studio.country);
+  const shape = { kind, filter, isTrainer: actor.role === "trainer", isFirstPage: !after };
+  const key = JSON.stringify(shape);
+  const search = searches.get(key) ?? preparedSql<FoundClient>(searchStatement(shape));
+  searches.set(key, search);
 
-  const rows = await search(context.db, {
+  const rows = await search(db, {
     ...sessionScope(context, actor),
     ...patterns,
-    today: context.today,
-    now: context.now,
+    today,
+    now,
     after,
     limit: limit + 1,
   });

@@ -1,5 +1,6 @@
 import { unmarkedDays, type WaitingKind } from "@studiolo/contract/today/waiting";
 import { sql, type SQL } from "drizzle-orm";
+import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
 import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
@@ -38,9 +39,9 @@ const inSession = sql`session_id as "sessionId", ${isoText(sql`start`)} as start
   (select name from ${services} where id = line.service_id) as "serviceName"`;
 const personInSession = sql`id as "bookingId", ${person}, ${inSession}`;
 
-const bookingsWhere = (condition: SQL | undefined, amount: SQL = sql`0`): SQL => sql`
+const bookingsWhere = (condition: SQL, amount: SQL = sql`0`): SQL => sql`
   select ${bookings.id}, seq, client_id, session_id, service_id, start, ${amount} as amount
-  from ${bookings} join ${sessions} on ${sessions.id} = session_id
+  from ${bookingsThenSessions}
   where ${bookings.studioId} = ${arg("studioId")} and ${isSessionInScope} and ${condition}`;
 
 /** Each kind as one JSON value. They take `sessionScope`'s values, `now`, `today`, and how many `lines` to show. */

@@ -10,8 +10,8 @@ export const registerRow = billedBooking.extend({
   /** The card has attended nothing before this session. */
   isNew: z.boolean(),
   cannotCome: z.boolean(),
-  /** All that the card owes, this visit included. */
-  debt: z.int(),
+  /** What the card owes besides this visit. */
+  otherDebt: z.int(),
 });
 export type RegisterRow = z.infer<typeof registerRow>;
 

@@ -12,7 +12,7 @@ export const clientSearch = z.object({
   query: text(limits.nameLength).default(""),
   filter: z.enum(clientFilters).optional(),
   after: id.optional(),
-  limit: paging.limit,
+  limit: paging.limit.default(25),
 });
 export type ClientSearch = z.infer<typeof clientSearch>;
 

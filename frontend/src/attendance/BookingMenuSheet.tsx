@@ -79,6 +79,9 @@ export function BookingMenuSheet({ session, row, mark, openTask, onClose }: Book
         )}
         <ListRow icon="credit-card" title="Choose the pass" onPress={() => openTask(bookingId, "pass")} />
         {isManager && (
+          <ListRow icon="plus-square" title="Sell a pass" onPress={() => openTask(bookingId, "sale")} />
+        )}
+        {isManager && (
           <ListRow
             icon="tag"
             title="Change price"

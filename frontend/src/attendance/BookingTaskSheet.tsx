@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { RefundVisitSheet } from "../money/RefundVisitSheet";
 import { TakePaymentSheet } from "../money/TakePaymentSheet";
+import { SellPassSheet } from "../passes/SellPassSheet";
 import { EnrolmentSheet } from "../regulars/EnrolmentSheet";
 import { MoveBookingSheet } from "../regulars/MoveBookingSheet";
 import { BookingMenuSheet, type BookingSheetProps } from "./BookingMenuSheet";
@@ -17,6 +18,8 @@ export function BookingTaskSheet({ task, ...props }: BookingSheetProps & { task:
       return <TakePaymentSheet clientId={row.clientId} bookingId={row.id} onClose={onClose} />;
     case "pass":
       return <ChoosePassSheet row={row} onClose={onClose} />;
+    case "sale":
+      return <SellPassSheet clientId={row.clientId} onClose={onClose} />;
     case "price":
       return <ChangePriceSheet row={row} onClose={onClose} />;
     case "refund":

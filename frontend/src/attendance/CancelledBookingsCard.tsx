@@ -26,7 +26,7 @@ export function CancelledBookingsCard({
             key={id}
             title={name}
             detail={billText(bill, studio.currency)}
-            onPress={() => goTo("ClientCard", { clientId })}
+            onPress={role === "manager" ? () => goTo("ClientCard", { clientId }) : undefined}
             action={
               role === "manager" && bill.toRefund > 0 ? (
                 <Button

@@ -1,5 +1,6 @@
 import type { RegisterRow } from "@studiolo/contract/attendance/register";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
+import { billText } from "@studiolo/contract/money/wording";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../components/Avatar";
@@ -12,7 +13,7 @@ import { Text } from "../components/Text";
 import { useLayout } from "../components/useLayout";
 import { BillPill } from "../money/BillPill";
 import { useStudio } from "../store/hooks";
-import { space } from "../theme";
+import { space, type Tone } from "../theme";
 import type { OpenTask } from "./bookingTask";
 import { MarkButtons } from "./MarkButtons";
 import type { Mark } from "./useMarking";
@@ -23,24 +24,44 @@ interface RegisterLineProps {
   openTask: OpenTask;
 }
 
-function Person({ row }: { row: RegisterRow }): ReactNode {
+function Person({ row, openTask }: Omit<RegisterLineProps, "mark">): ReactNode {
   const { studio, money } = useStudio();
-  const otherDebt = row.debt - (row.status === "attended" ? row.bill.due : 0);
+  const { isPhone } = useLayout();
+  const flags: { label: string; tone: Tone; isShown: boolean }[] = [
+    { label: "First visit", tone: "action", isShown: row.isNew },
+    { label: "Can’t come", tone: "danger", isShown: row.cannotCome && isUnmarked(row.status) },
+    { label: `Owes ${money(row.otherDebt)}`, tone: "danger", isShown: row.otherDebt > 0 },
+  ];
+  const shown = flags.filter(({ isShown }) => isShown);
+  const spoken = [
+    row.name,
+    billText(row.bill, studio.currency),
+    ...shown.map(({ label }) => label),
+    "more actions",
+  ];
   return (
-    <Column grow gap="hair">
-      <Text kind="strong">{row.name}</Text>
-      <Row wrap gap="hair">
-        {row.isNew && <StatusPill label="First visit" tone="action" />}
-        {row.cannotCome && isUnmarked(row.status) && <StatusPill label="Can’t come" tone="danger" />}
-        <BillPill bill={row.bill} currency={studio.currency} />
-        {otherDebt > 0 && <StatusPill label={`Also owes ${money(otherDebt)}`} tone="danger" />}
-      </Row>
-      {row.note !== "" && (
-        <Text kind="detail" numberOfLines={1}>
-          {row.note}
-        </Text>
-      )}
-    </Column>
+    <Tappable
+      spoken={spoken.filter(Boolean).join(", ")}
+      onPress={() => openTask(row.id, "menu")}
+      style={[styles.person, !isPhone && styles.widePerson]}
+    >
+      <Avatar name={row.name} />
+      <Column grow gap="hair">
+        <Text kind="strong">{row.name}</Text>
+        <Row wrap gap="hair">
+          <BillPill bill={row.bill} currency={studio.currency} />
+          {shown.map(({ label, tone }) => (
+            <StatusPill key={label} label={label} tone={tone} />
+          ))}
+        </Row>
+        {row.note !== "" && (
+          <Text kind="detail" numberOfLines={1}>
+            {row.note}
+          </Text>
+        )}
+      </Column>
+      <Icon name="more-horizontal" ink="faint" />
+    </Tappable>
   );
 }
 
@@ -51,15 +72,7 @@ export function RegisterLine({ row, mark, openTask }: RegisterLineProps): ReactN
   const marks = <MarkButtons row={row} mark={mark} />;
   return (
     <View testID="register-row" style={[styles.line, !isPhone && styles.wideLine]}>
-      <Tappable
-        spoken={`More for ${row.name}`}
-        onPress={() => openTask(row.id, "menu")}
-        style={[styles.person, !isPhone && styles.widePerson]}
-      >
-        <Avatar name={row.name} />
-        <Person row={row} />
-        <Icon name="more-horizontal" ink="faint" />
-      </Tappable>
+      <Person row={row} openTask={openTask} />
       <Row wrap={isPhone}>
         {isPhone && marks}
         {row.status === "pending" && (

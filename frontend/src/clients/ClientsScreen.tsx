@@ -26,7 +26,7 @@ const managerFilters = [...everydayFilters, { value: "archived", label: "Archive
 
 export function ClientsScreen(): ReactNode {
   const { words, role } = useStudio();
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, isPhone } = useLayout();
   const params = useParams<"Clients">();
   const filter = clientFilters.find((known) => known === params.filter);
   const [typed, setTyped] = useState("");
@@ -48,7 +48,7 @@ export function ClientsScreen(): ReactNode {
           <Column grow>
             <SearchBox label="Name or phone" value={typed} onChange={setTyped} />
           </Column>
-          {isManager && <ExportButton kind="clients" />}
+          {!isPhone && <ExportButton kind="clients" />}
         </Row>
         <Chips
           spoken="Filter"
@@ -64,6 +64,7 @@ export function ClientsScreen(): ReactNode {
         keyOf={({ id }) => id}
         head={hasSidebar && <ClientTableHead />}
         row={(client) => (hasSidebar ? <ClientTableRow client={client} /> : <ClientRow client={client} />)}
+        foot={isPhone && !query && !filter && <ExportButton kind="clients" />}
         blank={<NoClients isSearching={query !== ""} filter={filter} onAdd={add} />}
       />
       {isAdding && <AddClientSheet query={query} onClose={() => setIsAdding(false)} />}

@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   row(item: Item): ReactElement;
   /** Stays above the rows, as a table's head does. */
   head?: ReactNode;
+  /** Follows the last row. */
+  foot?: ReactNode;
   blank: ReactNode;
 }
 
@@ -21,7 +23,7 @@ function Divider(): ReactNode {
 }
 
 /** A virtualised list in a card, which fills a `fixed` page and loads more as it is scrolled. */
-export function PagedList<Item>({ pages, keyOf, row, head, blank }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedListProps<Item>): ReactNode {
   const refresh = useAction(pages.refetch);
   return (
     <Loaded reading={pages}>
@@ -36,7 +38,9 @@ export function PagedList<Item>({ pages, keyOf, row, head, blank }: PagedListPro
               keyExtractor={keyOf}
               renderItem={({ item }) => row(item)}
               ItemSeparatorComponent={Divider}
-              ListFooterComponent={pages.hasMore && !pages.failure ? Waiting : null}
+              ListFooterComponent={
+                pages.hasMore && !pages.failure ? <Waiting /> : <View style={styles.foot}>{foot}</View>
+              }
               onEndReached={pages.loadMore}
               onEndReachedThreshold={1}
               refreshing={refresh.isBusy}
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
   },
   head: { paddingHorizontal: space.base, paddingTop: space.base },
   rows: { paddingHorizontal: space.base, paddingVertical: space.hair },
+  foot: { paddingVertical: space.tight },
   divider: { height: 1, backgroundColor: palette.line },
 });

@@ -29,7 +29,8 @@ export const clients = pgTable(
   },
   (table) => [
     unique("clients_in_studio").on(table.id, table.studioId),
-    index("clients_by_name").on(table.studioId, table.searchKey, table.id),
+    index("clients_by_name").on(table.studioId, table.searchKey, table.id, table.archived),
+    index("clients_by_phone").on(table.studioId, table.phone),
     index("clients_search")
       .using("gin", table.studioId, table.searchKey.op("gin_trgm_ops"), table.phone.op("gin_trgm_ops"))
       // Every search would otherwise read all cards added since the last vacuum.
