@@ -64,3 +64,36 @@ test("a client cannot come, and from Today staff keep the visit with one tap", a
   await expect(today.getByTestId("cannot-come")).toHaveCount(0);
   expect(await upcomingOf(ben)).toMatchObject([{ status: "confirmed" }]);
 });
+
+test("from the register, staff enrol a client and move her booking to an appointment time", async ({
+  server,
+  open,
+}) => {
+  const { manager, anna, sessionId } = await annaHoldsTheOnlyPlace(server, {
+    repeat: { rule: "daily", until: "2027-03-05" },
+  });
+  await manager.createService({
+    name: "Massage",
+    kind: "appointment",
+    durationMin: 60,
+    capacity: 1,
+    price: 5000,
+  });
+  const page = await open(manager, `/app/sessions/${sessionId}`);
+  await tap(page, "More for Anna Adler");
+  await tap(page, /^Enrol/);
+  await tap(page, "Book 2 classes");
+  await tap(page, "More for Anna Adler");
+  await tap(page, "Move to another time");
+  await tap(page, "Service, Yoga");
+  await choose(page, "Massage");
+  await choose(page, "10:00");
+  await see(sheet(page), "€50.00");
+  await tap(page, "Move to Wed 3 Mar, 10:00");
+  await see(page, "Moved to Wed 3 Mar, 10:00");
+  expect((await upcomingOf(anna)).map(({ session }) => session.serviceName)).toEqual([
+    "Massage",
+    "Yoga",
+    "Yoga",
+  ]);
+});

@@ -5,7 +5,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
-import { findActiveBooking, type FoundBooking } from "./findBooking";
+import type { FoundBooking } from "./findBooking";
 import { setBookingStatuses } from "./setBookingStatus";
 
 /** One notice for each card, so that confirming a whole term does not send fifteen. */
@@ -34,10 +34,4 @@ export async function confirmBookings(
   const pending = places.filter(({ booking }) => booking.status === "pending");
   await notifyClients(tx, confirmations(tx, pending));
   return setBookingStatuses(tx, actor, pending, "confirmed");
-}
-
-export async function confirmBooking(tx: StudioTx, actor: Actor, bookingId: string): Promise<Booking> {
-  const place = await findActiveBooking(tx, actor, bookingId);
-  const [confirmed] = await confirmBookings(tx, actor, [place]);
-  return confirmed ?? place.booking;
 }

@@ -1,8 +1,8 @@
 import { moneyText } from "../currency";
 import type { StudioBrief } from "../studios/routes";
 import type { Instant } from "../time";
-import { momentText } from "../wording";
-import { cancelDeadline, isBeforeCancelDeadline } from "./deadlines";
+import { countText, durationText, momentText } from "../wording";
+import { cancelDeadline, defaultNoticeHours, isBeforeCancelDeadline } from "./deadlines";
 import type { MyBooking } from "./myBooking";
 import type { BookingStatus } from "./shapes";
 
@@ -36,4 +36,17 @@ export function deadlineText(start: Instant, { cancelHours, timeZone }: StudioBr
   return isBeforeCancelDeadline(start, cancelHours, now)
     ? `You can cancel for free before ${deadline}.`
     : `Cancelling closed on ${deadline}.`;
+}
+
+export function placesLeftText(freePlaces: number): string {
+  return freePlaces > 0 ? `${countText(freePlaces, "place")} left` : "Full";
+}
+
+const usualNotices = [0, 2, 6, 12, 24];
+
+/** The hours of notice that someone joining a waitlist can choose from. */
+export function noticeOptions(cancelHours: number): { value: number; label: string }[] {
+  return [...new Set([...usualNotices, defaultNoticeHours(cancelHours)])]
+    .sort((one, other) => one - other)
+    .map((hours) => ({ value: hours, label: hours === 0 ? "None" : durationText(hours * 60) }));
 }

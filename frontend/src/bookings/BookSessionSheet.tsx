@@ -1,3 +1,4 @@
+import { placesLeftText } from "@studiolo/contract/bookings/wording";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import { durationText, momentText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
@@ -13,7 +14,6 @@ import { CommitButton } from "../myBookings/CommitButton";
 import { DeadlineNote } from "../myBookings/DeadlineNote";
 import { goTo } from "../navigation/goTo";
 import { EnrolmentSheet } from "../regulars/EnrolmentSheet";
-import { placesText } from "../regulars/OpenSessionRow";
 import { useStudio } from "../store/hooks";
 import { useBookSession } from "./api";
 import { JoinWaitlistPanel } from "./JoinWaitlistPanel";
@@ -97,7 +97,7 @@ export function BookSessionSheet({ session, onClose }: BookSessionSheetProps): R
       onClose={onClose}
     >
       <OfferFacts serviceId={session.serviceId} trainerName={session.trainerName}>
-        <Fact label="Places" value={placesText(session.freePlaces)} />
+        <Fact label="Places" value={placesLeftText(session.freePlaces)} />
       </OfferFacts>
       <WhoIsItFor>
         {(attendee) => (

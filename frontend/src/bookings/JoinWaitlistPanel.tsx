@@ -1,7 +1,7 @@
 import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
 import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
+import { noticeOptions } from "@studiolo/contract/bookings/wording";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
-import { durationText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { ChoiceField } from "../components/forms/ChoiceField";
 import { SubmitButton } from "../components/forms/SubmitButton";
@@ -11,8 +11,6 @@ import { DeadlineNote } from "../myBookings/DeadlineNote";
 import { useStudio } from "../store/hooks";
 import { useJoinWaitlist } from "./api";
 import { positionText } from "./WaitingPanel";
-
-const usualNotices = [0, 2, 6, 12, 24];
 
 interface JoinWaitlistPanelProps {
   session: ListedSession;
@@ -24,7 +22,6 @@ export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistP
   const { studio } = useStudio();
   const joinWaitlist = useJoinWaitlist();
   const noticeHours = defaultNoticeHours(studio.cancelHours);
-  const notices = [...new Set([...usualNotices, noticeHours])].sort((one, other) => one - other);
   const form = useEntryForm({
     schema: bookingsRoutes.joinWaitlist.input,
     defaults: { noticeHours },
@@ -42,10 +39,7 @@ export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistP
         name="noticeHours"
         label="How much notice do you need?"
         hint="A place that comes free in time is booked for you, and you get a message."
-        options={notices.map((hours) => ({
-          value: hours,
-          label: hours === 0 ? "None" : durationText(hours * 60),
-        }))}
+        options={noticeOptions(studio.cancelHours)}
       />
       <DeadlineNote start={session.start} studio={studio} />
       <SubmitButton form={form} label="Join waitlist" />

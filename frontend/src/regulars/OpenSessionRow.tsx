@@ -1,6 +1,7 @@
+import { placesLeftText } from "@studiolo/contract/bookings/wording";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import { timeOf } from "@studiolo/contract/time";
-import { countText, durationText } from "@studiolo/contract/wording";
+import { durationText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Column, Row } from "../components/layout";
@@ -12,10 +13,6 @@ import { useStudio } from "../store/hooks";
 import { space, type Tone } from "../theme";
 
 const fewPlaces = 2;
-
-export function placesText(freePlaces: number): string {
-  return freePlaces > 0 ? `${countText(freePlaces, "place")} left` : "Full";
-}
 
 function placesTone(freePlaces: number): Tone {
   if (freePlaces <= 0) return "neutral";
@@ -36,7 +33,9 @@ export function OpenSessionRow({ session, standing, onPress }: OpenSessionRowPro
     <ListRow
       title={serviceName}
       detail={`${durationText(session.durationMin)} · ${trainerName}`}
-      spoken={[serviceName, time, trainerName, placesText(freePlaces), standing].filter(Boolean).join(", ")}
+      spoken={[serviceName, time, trainerName, placesLeftText(freePlaces), standing]
+        .filter(Boolean)
+        .join(", ")}
       leading={
         <>
           <Column style={styles.time}>
@@ -48,7 +47,7 @@ export function OpenSessionRow({ session, standing, onPress }: OpenSessionRowPro
       onPress={onPress}
     >
       <Row wrap gap="hair" style={styles.pills}>
-        <StatusPill label={placesText(freePlaces)} tone={placesTone(freePlaces)} />
+        <StatusPill label={placesLeftText(freePlaces)} tone={placesTone(freePlaces)} />
         {standing !== undefined && <StatusPill label={standing} tone="action" />}
       </Row>
     </ListRow>
