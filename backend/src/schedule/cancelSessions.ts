@@ -61,7 +61,7 @@ export async function cancelSessions(
   const sessionIds = sessions.map(({ id }) => id);
   const places = await findPlaces(tx, sessions);
   await markCancelled(tx.db, { sessionIds, byClosure: Boolean(cause.closureNotice) });
-  if (places.length > 0) await emptySessions(tx, actor, sessionIds);
+  await emptySessions(tx, actor, sessionIds);
 
   const usualNotice = ({ list, count }: Digest): NoticeDraft => ({
     kind: "session_cancelled",

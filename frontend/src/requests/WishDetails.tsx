@@ -13,10 +13,10 @@ import {
 } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { weekdayOptions } from "../availability/weekdays";
 import { Icon } from "../components/Icon";
 import { Column, Row } from "../components/layout";
 import { Text } from "../components/Text";
-import { weekdayOptions } from "../schedule/weekdays";
 import { useServices } from "../services/api";
 import { bookedText } from "../sessions/sessionWording";
 import { useStudio } from "../store/hooks";

@@ -3,13 +3,13 @@ import { longDayText, monthText } from "@studiolo/contract/wording";
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
+import { weekdayOptions } from "../availability/weekdays";
 import { IconButton } from "../components/IconButton";
 import { Column, Row } from "../components/layout";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
 import { useStudio } from "../store/hooks";
 import { corner, palette } from "../theme";
-import { weekdayOptions } from "./weekdays";
 
 interface MonthPickerProps {
   chosen?: DayRange;

@@ -5,6 +5,7 @@ import { Column } from "../components/layout";
 import { Page } from "../components/Page";
 import { ZoneNote } from "../components/ZoneNote";
 import { goTo, useParams } from "../navigation/goTo";
+import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
 import { ScheduleToolbar } from "./ScheduleToolbar";
 import { TrainerFilter } from "./TrainerFilter";
@@ -19,7 +20,9 @@ export function ScheduleScreen(): ReactNode {
   const { studio, words, role, staffId } = useStudio();
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useParams<"Schedule">();
-  const trainerId = role === "manager" ? params.trainerId : (staffId ?? undefined);
+  const team = useStaff({}).data?.items ?? [];
+  const chosenId = team.find(({ id }) => id === params.trainerId)?.id;
+  const trainerId = role === "manager" ? chosenId : (staffId ?? undefined);
   const isTight = useWindowDimensions().width < wholeLabelWidth;
   const position = useSchedulePosition();
   const week = useWeekPlans(position.from, trainerId);
@@ -38,8 +41,9 @@ export function ScheduleScreen(): ReactNode {
     >
       <Column grow gap="tight">
         <ScheduleToolbar position={position} />
-        {role === "manager" && (
+        {team.length > 1 && (
           <TrainerFilter
+            team={team}
             trainerId={trainerId}
             onChange={(chosen) => navigation.setParams({ trainerId: chosen })}
           />

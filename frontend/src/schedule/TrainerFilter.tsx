@@ -1,21 +1,20 @@
+import type { StaffMember } from "@studiolo/contract/staff/routes";
 import type { ReactNode } from "react";
 import { Chips } from "../components/Chip";
 import { SelectBox } from "../components/forms/SelectBox";
-import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
 
 const everyone = "everyone";
 const mostChips = 12;
 
 interface TrainerFilterProps {
+  team: StaffMember[];
   trainerId?: string;
   onChange(trainerId: string | undefined): void;
 }
 
-export function TrainerFilter({ trainerId, onChange }: TrainerFilterProps): ReactNode {
+export function TrainerFilter({ team, trainerId, onChange }: TrainerFilterProps): ReactNode {
   const { words } = useStudio();
-  const team = useStaff({}).data?.items ?? [];
-  if (team.length < 2 && !trainerId) return null;
   const choice = {
     spoken: words.Trainer,
     options: [

@@ -1,10 +1,10 @@
 import { weekdayOf } from "@studiolo/contract/time";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { weekdayOptions } from "../../availability/weekdays";
 import { Card } from "../../components/Card";
 import { ChoiceField, ChoicesField } from "../../components/forms/ChoiceField";
 import { DateField } from "../../components/forms/DateField";
-import { weekdayOptions } from "../weekdays";
 import type { SessionForm } from "./useSessionForm";
 
 const rules = [
