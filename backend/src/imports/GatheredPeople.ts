@@ -11,16 +11,24 @@ export function passFingerprint({ name, visitsLeft, expiresAt }: ListedPass): st
 export class GatheredPeople {
   readonly all: ListedPerson[] = [];
   private readonly byContact = new PeopleIndex<ListedPerson>();
+  private readonly passNames = new Map<string, string>();
   private readonly byNumber = new Map<string, ListedPerson>();
 
   /** Where the list numbers its cards, the number alone tells namesakes apart. */
   add(person: ListedPerson, cardNumber: string): void {
+    for (const pass of person.passes) pass.name = this.firstSpellingOf(pass.name);
     const numberKey = cardNumber && `${cardNumber}\n${nameKey(person.name)}`;
     const earlier = numberKey ? this.byNumber.get(numberKey) : this.byContact.find(person);
     if (earlier) return this.join(earlier, person, Boolean(numberKey));
     this.all.push(person);
     if (numberKey) this.byNumber.set(numberKey, person);
     else this.byContact.add(person);
+  }
+
+  private firstSpellingOf(passName: string): string {
+    const spelling = this.passNames.get(passName.toLowerCase()) ?? passName;
+    this.passNames.set(passName.toLowerCase(), spelling);
+    return spelling;
   }
 
   private join(earlier: ListedPerson, later: ListedPerson, isNumbered: boolean): void {

@@ -18,10 +18,12 @@ export interface ListLayout {
 }
 
 const sampleLength = 80;
+// A Japanese keyboard types these in full-width digits.
+const figures = new Set(["phone", "visitsLeft", "expires", "debt"]);
 const totalsLabel =
   /^((grand |sub-?)?totals?|sum|summe|gesamt(summe)?|итого|всего)( (clients|customers|rows|records))?[\s:]*(\(?\d.*)?$/i;
 const closingRemark =
-  /^(#\s|(exported|generated|printed) (on|at|by|from|\d)|(source|note):|page \d|end of report|\(?\d+ (rows|records|clients))/i;
+  /^(#\s|```|(exported|generated|printed) (on|at|by|from|\d)|(source|note):|page \d|end of report|\(?\d+ (rows|records|clients))/i;
 
 function isSummary({ cells }: SheetRow): boolean {
   const first = cells.find((cell) => cell.trim() !== "")?.trim() ?? "";
@@ -65,7 +67,7 @@ export function valuesReader(columns: Column[]): (cells: string[]) => RowValues 
   return (cells) => {
     const values = { ...blank };
     for (const { field, index } of used) {
-      const value = cleanCell(cells[index]);
+      const value = cleanCell(figures.has(field) ? cells[index]?.normalize("NFKC") : cells[index]);
       values[field] = field === "note" ? `${values.note}\n${value}`.trim() : values[field] || value;
     }
     return values;

@@ -13,7 +13,7 @@ const textMarker = /^'(?=[=+\-@'])/;
 const mostVisits = 10_000;
 
 export function cleanCell(cell: string = ""): string {
-  const value = cell.normalize("NFC").replace(invisible, "").trim();
+  const value = cell.normalize("NFC").replace(invisible, "").replaceAll("\u00A0", " ").trim();
   return meansEmpty.test(value) ? "" : value.replace(textMarker, "");
 }
 

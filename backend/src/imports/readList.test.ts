@@ -28,6 +28,8 @@ const expected = [
 
 test.each([
   ["a clean file", clean],
+  ["full-width digits and no-break spaces", clean.replace("7.50", "７．５０").replaceAll(" ", "\u00A0")],
+  ["rows pasted from a chat", `\`\`\`csv\n${clean}\n\`\`\``],
   ["old Mac line ends", clean.replaceAll("\n", "\r")],
   [
     "a heading, empty rows, repeated titles and totals",
@@ -68,6 +70,11 @@ test("a contacts export takes the first value, and never a label", async () => {
     `Given Name,Family Name,Notes,Phone 1 - Type,Phone 1 - Value\nLéa,Weiß,"One\r\nTwo",Mobile,0176 12345002 ::: 030 901820`,
   );
   expect(reading.people).toMatchObject([{ name: "Léa Weiß", phone: "+4917612345002", note: "One\nTwo" }]);
+});
+
+test("one pass in two letter cases keeps its first spelling", async () => {
+  const { people } = await read(`${clean}\nAda,,,,10 VISITS,1,2027-05-31,`);
+  expect(people.at(-1).passes[0].name).toBe("10 visits");
 });
 
 test("pasted cells without titles are matched by what they hold", async () => {
