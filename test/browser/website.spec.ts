@@ -23,7 +23,7 @@ test("a website booking with JavaScript off appears live in the staff app", asyn
   await field(site, "6-digit code").fill(await server.codeFor(email));
   await site.keyboard.press("Enter");
   await see(site, "Your place is held");
-  await see(desk, "Jana Weber");
+  await see(desk.getByTestId("register-row"), "Jana Weber");
 
   await follow(site, /^Book$/);
   await follow(site, /19:00.*9 places left/);
@@ -31,7 +31,7 @@ test("a website booking with JavaScript off appears live in the staff app", asyn
   await field(site, "Child’s name").fill("Mia Weber");
   await tap(site, "Confirm booking");
   await see(site, "For Mia Weber");
-  await see(desk, "Mia Weber");
+  await see(desk.getByTestId("register-row"), "Mia Weber");
 });
 
 test("the booking pages of a busy studio are accessible, and within 50 KB and 5 requests", async ({

@@ -64,6 +64,15 @@ test("a retried message is stored once, and pages neither skip nor repeat", asyn
   await expect(clara.sendChatMessage({ text: "a".repeat(4001) })).rejects.toThrow("4000");
 });
 
+test("an inbox holds its own studio's threads alone, whichever id sorts first", async () => {
+  const studios = await Promise.all([server.openStudio(), server.openStudio()]);
+  const clara = await server.signIn("Clara Brandt");
+  for (const { id } of studios) await clara.with({ studioId: id }).sendChatMessage({ text: id });
+  for (const { id, manager } of studios) {
+    expect((await manager.listConversations()).items).toMatchObject([{ lastWords: id }]);
+  }
+});
+
 test("a chat stays with its account when the card passes to another", async () => {
   const { id: studioId, manager, addClient } = await server.openStudio();
   const [clara, heir] = [await addClient("Clara Brandt"), await server.signIn("Clara Brandt", { studioId })];

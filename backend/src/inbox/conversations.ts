@@ -22,18 +22,20 @@ const conversationColumns = selectList({
   lastWords: conversations.lastWords,
 });
 
-const fromStudioThreads = sql`
-  from ${conversations} left join ${clients} on ${clients.id} = ${conversations.clientId}
-  where ${conversations.studioId} = ${arg("studioId")}`;
+const threadsWithCards = sql`${conversations} left join ${clients} on ${clients.id} = ${conversations.clientId}`;
 
+// Told "studio_id = …", the planner expects the few rows of an average studio and sorts them all.
+// Asked for the same rows as a stretch of the index, it walks that and stops at the limit.
 const latestThreads = preparedSql<Conversation & { seq: number }>(sql`
-  select ${conversations.seq}, ${conversationColumns} ${fromStudioThreads}
-    and ${conversations.seq} < ${arg("before")}
+  select ${conversations.seq}, ${conversationColumns} from ${threadsWithCards}
+  where ${conversations.studioId} >= ${arg("studioId")}
+    and (${conversations.studioId}, ${conversations.seq}) < (${arg("studioId")}, ${arg("before")})
     and (${arg("source")}::text is null or ${conversations.source} = ${arg("source")})
-  order by ${conversations.seq} desc limit ${arg("limit")}`);
+  order by ${conversations.studioId} desc, ${conversations.seq} desc limit ${arg("limit")}`);
 
 const threadById = preparedSql<Conversation>(sql`
-  select ${conversationColumns} ${fromStudioThreads} and ${conversations.id} = ${arg("conversationId")}`);
+  select ${conversationColumns} from ${threadsWithCards}
+  where ${conversations.id} = ${arg("conversationId")} and ${conversations.studioId} = ${arg("studioId")}`);
 
 export function isThread({ studio }: StudioContext, conversationId: string): SQL | undefined {
   return and(eq(conversations.id, conversationId), eq(conversations.studioId, studio.id));

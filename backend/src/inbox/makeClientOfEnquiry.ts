@@ -1,7 +1,8 @@
 import type { Conversation } from "@studiolo/contract/inbox/routes";
-import { and, eq, or } from "drizzle-orm";
+import { and, eq, like, or } from "drizzle-orm";
 import { createCard } from "../cards/createCard";
 import { isSameName } from "../cards/ownCard";
+import { containing, searchKey } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
@@ -16,10 +17,13 @@ async function cardOfEnquirer(
     email ? eq(clients.email, email) : undefined,
     phone ? eq(clients.phone, phone) : undefined,
   );
+  const hasEachWord = searchKey(name)
+    .split(" ")
+    .map((word) => like(clients.searchKey, containing(word)));
   const candidates = await tx.db
     .select()
     .from(clients)
-    .where(and(eq(clients.studioId, tx.studio.id), hasSameContact));
+    .where(and(eq(clients.studioId, tx.studio.id), hasSameContact, ...hasEachWord));
   return candidates.find((card) => isSameName(card.name, name));
 }
 

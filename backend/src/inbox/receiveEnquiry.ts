@@ -4,7 +4,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
 import { notifyStaff } from "../notices/notify";
 import { phoneOrRefuse } from "../platform/phones";
-import { addMessage } from "./addMessage";
+import { addToThread } from "./addMessage";
 import { listConversations } from "./conversations";
 import { excerpt } from "./excerpt";
 import { listThreadMessages } from "./listMessages";
@@ -17,7 +17,7 @@ export async function continueEnquiry(
 ): Promise<void> {
   const [latest] = (await listThreadMessages(tx, { conversationId: id, limit: 1 })).items;
   if (latest?.sender === "client" && latest.text === text) return;
-  await addMessage(tx, { conversationId: id, text });
+  await addToThread(tx, { conversationId: id, text });
   await notifyStaff(tx, null, {
     kind: "new_enquiry",
     title: `Enquiry from ${name}`,

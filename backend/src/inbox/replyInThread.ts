@@ -1,14 +1,13 @@
 import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { and, eq } from "drizzle-orm";
-import { heldCards } from "../cards/ownCard";
 import { arg, prepared } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
 import { notifyClients, type NoticeDraft } from "../notices/notify";
 import { queueMail } from "../notices/queueMail";
 import type { StaffActor } from "../platform/actor";
-import { addMessage } from "./addMessage";
+import { addToThread } from "./addMessage";
 import { enquiryLink } from "./enquiryLink";
 import { excerpt } from "./excerpt";
 
@@ -21,10 +20,8 @@ const addresseeOf = prepared((db) =>
 
 type Reply = NewMessage & { conversationId: string; staffId: string };
 
-async function replyInChat(tx: StudioTx, userId: string, draft: Reply): Promise<Message> {
-  // Not the thread's own card, which may have passed to another account since.
-  const [card] = await heldCards(tx, userId);
-  const reply = await addMessage(tx, draft, { userIds: [userId], clientIds: card && [card.id] });
+async function replyInChat(tx: StudioTx, draft: Reply): Promise<Message> {
+  const { message: reply, card } = await addToThread(tx, draft);
   const notice: NoticeDraft = {
     kind: "reply",
     title: "New message",
@@ -37,7 +34,7 @@ async function replyInChat(tx: StudioTx, userId: string, draft: Reply): Promise<
 
 async function replyByMail(tx: StudioTx, email: string | null, draft: Reply): Promise<Message> {
   if (!email) throw new Refusal("enquiry_without_email");
-  const reply = await addMessage(tx, draft);
+  const { message: reply } = await addToThread(tx, draft);
   const { name, slug } = tx.studio;
   const link = enquiryLink(tx.runtime.settings, slug, reply.conversationId);
   const mail = {
@@ -57,5 +54,5 @@ export async function replyInThread(
   const [row] = await addresseeOf(tx.db).execute({ conversationId, studioId: tx.studio.id });
   const { userId, email } = found(row, "conversation");
   const draft = { conversationId, text, draftId, staffId };
-  return userId ? replyInChat(tx, userId, draft) : replyByMail(tx, email, draft);
+  return userId ? replyInChat(tx, draft) : replyByMail(tx, email, draft);
 }

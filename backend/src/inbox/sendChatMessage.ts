@@ -1,43 +1,33 @@
 import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
 import { ownCard } from "../cards/ownCard";
-import { arg, prepared } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
 import { notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
-import { addMessage } from "./addMessage";
+import { addToChat, addToThread, type AddedMessage } from "./addMessage";
 import { excerpt } from "./excerpt";
 
-const openChat = prepared((db) =>
-  db
+async function openChatWith(tx: StudioTx, actor: Actor, draft: NewMessage): Promise<AddedMessage> {
+  const { id: clientId } = await ownCard(tx, actor);
+  const rows = await tx.db
     .insert(conversations)
-    .values({
-      studioId: arg("studioId"),
-      source: "chat",
-      userId: arg("userId"),
-      clientId: arg("clientId"),
-      lastAt: arg("now"),
-    })
-    .onConflictDoUpdate({
-      target: [conversations.userId, conversations.studioId],
-      set: { clientId: arg("clientId") },
-    })
-    .returning({ id: conversations.id }),
-);
+    .values({ studioId: tx.studio.id, source: "chat", userId: actor.userId, clientId, lastAt: tx.now })
+    .onConflictDoUpdate({ target: [conversations.userId, conversations.studioId], set: { clientId } })
+    .returning({ conversationId: conversations.id });
+  tx.emit({ type: "studio.changed", topics: ["clients"] }, { staff: [] });
+  return addToThread(tx, { ...draft, ...only(rows) });
+}
 
 /** An account has one chat with a studio. Its first message opens it, and makes a card where there is none. */
 export async function sendChatMessage(tx: StudioTx, actor: Actor, draft: NewMessage): Promise<Message> {
-  const card = await ownCard(tx, actor);
-  const values = { studioId: tx.studio.id, userId: actor.userId, clientId: card.id, now: tx.now };
-  const chat = only(await openChat(tx.db).execute(values));
-  const client = { userIds: [actor.userId], clientIds: [card.id] };
-  const message = await addMessage(tx, { ...draft, conversationId: chat.id }, client);
+  const added = await addToChat(tx, { ...draft, userId: actor.userId });
+  const { message, card } = added ?? (await openChatWith(tx, actor, draft));
   await notifyStaff(tx, actor, {
     kind: "new_message",
-    title: `Message from ${card.name}`,
+    title: `Message from ${(card ?? actor).name}`,
     body: excerpt(message.text),
-    subject: { type: "conversation", id: chat.id },
+    subject: { type: "conversation", id: message.conversationId },
   });
   return message;
 }

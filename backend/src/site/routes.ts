@@ -13,10 +13,11 @@ export const siteFeature: Feature = {
     read(siteRoutes.getWebsite, getWebsite),
     write(siteRoutes.updateWebsite, (tx, _actor, changes) => updateWebsite(tx, changes)),
     read(siteRoutes.downloadBookingEvent, async (context, actor, { bookingId }) => {
-      await findBooking(context, actor, bookingId);
       const [booking, { address }] = await Promise.all([
         readBooking(context, bookingId),
         getWebsite(context),
+        // Refuses a booking that is outside the actor's reach.
+        findBooking(context, actor, bookingId),
       ]);
       return { fileName: eventFileName, body: [bookingEvent(context, booking, address)] };
     }),

@@ -57,5 +57,5 @@ export function ConversationRow({ thread }: { thread: Conversation }): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.snug, paddingVertical: space.snug },
-  when: { flexShrink: 0 },
+  when: { flexShrink: 0, alignSelf: "flex-start", marginTop: space.hair },
 });

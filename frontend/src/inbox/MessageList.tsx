@@ -84,11 +84,14 @@ export function MessageList({ messages, outbox, side, whenEmpty }: MessageListPr
       ListFooterComponent={<Loaded reading={messages}>{() => null}</Loaded>}
       onEndReached={messages.loadMore}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // The list is upside down, so this starts a short thread at the top.
+  content: { flexGrow: 1, justifyContent: "flex-end" },
   newest: { paddingBottom: space.base },
   day: { marginTop: space.base },
   remedies: { justifyContent: "flex-end" },

@@ -1,4 +1,5 @@
 import type { Failure } from "../api/failure";
+import type { AccountState } from "../store/account";
 
 export interface UnsentMessage {
   draftId: string;
@@ -42,12 +43,12 @@ function createOutboxStore(): OutboxStore {
 }
 
 const stores = new Map<string, OutboxStore>();
-let ownerId: string | undefined;
+let ownerToken: AccountState["token"];
 
-/** A thread's outbox outlives its screen, so that looking something up loses no text. */
-export function outboxStore(userId: string, threadKey: string): OutboxStore {
-  if (userId !== ownerId) stores.clear();
-  ownerId = userId;
+/** A thread's outbox outlives its screen, so that looking something up loses no text, but never its sign-in. */
+export function outboxStore(token: AccountState["token"], threadKey: string): OutboxStore {
+  if (token !== ownerToken) stores.clear();
+  ownerToken = token;
   const store = stores.get(threadKey) ?? createOutboxStore();
   stores.set(threadKey, store);
   return store;

@@ -1,15 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { Message } from "@studiolo/contract/inbox/routes";
-import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect, useEffectEvent } from "react";
 import { ignoreFailure } from "../api/failure";
-
-function watchAppState(watcher: () => void): () => void {
-  const subscription = AppState.addEventListener("change", watcher);
-  return () => subscription.remove();
-}
-
-const isAppInFront = (): boolean => AppState.currentState === "active";
+import { useIsInFront } from "../device/useIsInFront";
 
 /** Marks a thread as read whenever its unread messages are really before the person's eyes. */
 export function useMarkWhenSeen(
@@ -17,7 +10,7 @@ export function useMarkWhenSeen(
   unread: number | undefined,
   markRead: () => Promise<unknown>,
 ): void {
-  const isInFront = useSyncExternalStore(watchAppState, isAppInFront);
+  const isInFront = useIsInFront();
   const isSeen = useIsFocused() && isInFront;
   const newestId = messages?.[0]?.id;
   // A failure only leaves the count standing, and the next look tries again.

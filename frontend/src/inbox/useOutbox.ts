@@ -2,7 +2,7 @@ import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
 import { useEffect, useSyncExternalStore } from "react";
 import { toFailure, type Failure } from "../api/failure";
 import { newId } from "../device/newId";
-import { useMe } from "../store/hooks";
+import { useAppSelector } from "../store/hooks";
 import { outboxStore, type OutboxState, type UnsentMessage } from "./outboxStore";
 
 export interface Outbox extends OutboxState {
@@ -21,7 +21,8 @@ function notYetListed(unsent: UnsentMessage[], listed: Message[] = []): UnsentMe
 
 /** A message stays in the outbox until the thread lists it. Its id is its idempotency key, so a retry never doubles it. */
 export function useOutbox(threadKey: string, listed: Message[] | undefined, post: Post): Outbox {
-  const store = outboxStore(useMe().id, threadKey);
+  const token = useAppSelector((state) => state.account.token);
+  const store = outboxStore(token, threadKey);
   const { typed, unsent } = useSyncExternalStore(store.watch, store.read);
 
   useEffect(() => store.change({ unsent: notYetListed(store.read().unsent, listed) }), [store, listed]);

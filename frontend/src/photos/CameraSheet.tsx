@@ -10,6 +10,19 @@ import { useLayout } from "../components/useLayout";
 import { corner, palette } from "../theme";
 import type { Picture } from "./compressPicture";
 
+const frameWaitMs = 100;
+
+/** In a browser the camera calls itself ready before its first frame, so an early tap waits for that. */
+async function capture(camera: CameraView | null, triesLeft: number = 50): Promise<Picture | undefined> {
+  try {
+    return await camera?.takePictureAsync();
+  } catch (error) {
+    if ((error as { code?: string }).code !== "ERR_CAMERA_NOT_READY" || triesLeft === 0) return undefined;
+    await new Promise((resolve) => setTimeout(resolve, frameWaitMs));
+    return capture(camera, triesLeft - 1);
+  }
+}
+
 export function CameraSheet({
   onTake,
   onClose,
@@ -24,7 +37,7 @@ export function CameraSheet({
   const [problem, setProblem] = useState<string>();
 
   async function take(): Promise<void> {
-    const picture = await camera.current?.takePictureAsync().catch(() => undefined);
+    const picture = await capture(camera.current);
     if (!picture) return setProblem("The camera gave no picture. Try again.");
     onTake(picture);
     onClose();

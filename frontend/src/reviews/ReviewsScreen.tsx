@@ -32,7 +32,7 @@ export function ReviewsScreen(): ReactNode {
     <Page
       area="Online"
       title="Reviews"
-      lead="A review reaches your website only when you publish it."
+      lead="Your website shows only those that you publish."
       narrow
       onRefresh={reviews.refetch}
     >

@@ -47,6 +47,7 @@ function WebsiteTextForm({ text }: { text: WebsiteText }): ReactNode {
           form={form}
           name="about"
           label="About you"
+          numberOfLines={8}
           kind="paragraph"
           optional
           placeholder="What you do, for whom, and what a first visit is like."

@@ -5,10 +5,10 @@ import { z } from "zod";
 import { motifs, plainShapes } from "./tiles";
 
 const colourings = [
-  { ground: palette.cyan, main: palette.navyDeep, accent: palette.white },
+  { ground: palette.cyan, main: palette.navyRaised, accent: palette.white },
   { ground: palette.navyRaised, main: palette.cyan, accent: palette.actionTint },
   { ground: palette.actionTint, main: palette.action, accent: palette.cyan },
-  { ground: palette.action, main: palette.white, accent: palette.navyDeep },
+  { ground: palette.action, main: palette.white, accent: palette.navyRaised },
   { ground: palette.navy, main: palette.navyTint, accent: palette.cyan },
 ];
 const variantCount = colourings.length * plainShapes.length;
@@ -33,12 +33,20 @@ interface TileProps extends SVGProps<SVGSVGElement> {
   /** The tile's place, counted row by row. */
   index: number;
   columns: number;
+  /** Without a motif. Alone, a ball or a mirror would say more about the studio than we know. */
+  plain?: boolean;
 }
 
 /** The field's motifs and plain shapes alternate as on a chessboard, and no two neighbours share a ground. */
-export function Tile({ choice: { field, variant }, index, columns, ...placing }: TileProps): ReactNode {
+export function Tile({
+  choice: { field, variant },
+  index,
+  columns,
+  plain,
+  ...placing
+}: TileProps): ReactNode {
   const [row, column] = [Math.floor(index / columns), index % columns];
-  const drawings = (row + column) % 2 === 0 ? motifs[field] : plainShapes;
+  const drawings = plain || (row + column) % 2 === 1 ? plainShapes : motifs[field];
   const { main, accent, cuts } = inTurn(drawings, variant + Math.floor(index / 2));
   const colours = inTurn(colourings, variant + column + 2 * row);
   return (

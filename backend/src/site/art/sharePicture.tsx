@@ -19,7 +19,7 @@ export function tabIconPath({ field, variant }: MosaicChoice): string {
 }
 
 export function tabIcon(choice: MosaicChoice): string {
-  return renderToStaticMarkup(<Tile choice={choice} index={0} columns={1} xmlns={xmlns} />);
+  return renderToStaticMarkup(<Tile choice={choice} index={0} columns={1} plain xmlns={xmlns} />);
 }
 
 /** For a studio without photos. It has no lettering, so it needs no fonts on the server. */

@@ -15,7 +15,7 @@ const quarter = "M0 100V0a100 100 0 0 1 100 100z";
 
 const shapes = {
   sunrise: { main: quarter, accent: "M0 100V55a45 45 0 0 1 45 45z" },
-  door: { main: "M20 100V50a1 1 0 0 1 60 0v50z", accent: disc(50, 52, 11) },
+  eclipse: { main: disc(50, 50, 50), accent: disc(50, 68, 22) },
   bowls: { main: "M0 0a1 1 0 0 0 100 0z", accent: "M0 50a1 1 0 0 0 100 0z" },
   dots: { main: disc(25, 25, 25) + disc(75, 75, 25), accent: disc(75, 25, 11) + disc(25, 75, 11) },
   lanes: {

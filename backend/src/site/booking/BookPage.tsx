@@ -82,7 +82,7 @@ export function BookPage(props: BookPageProps): ReactNode {
         <Ticket
           visit={wish}
           state={wish.obstacle ? "Not available" : availability}
-          cost={wish.price > 0 ? `${price}, paid at the studio` : price}
+          cost={wish.price > 0 ? `${price} at the studio, or a pass` : price}
           terms={wish.obstacle ? undefined : deadlineText(wish.start, site.studio, site.now)}
         />
         <div className="stack tight">

@@ -19,7 +19,7 @@ export function EnquiryForm({ refused }: { refused?: FormState }): ReactNode {
           label="Phone"
           type="tel"
           autoComplete="tel"
-          hint="One of the two is enough."
+          hint="An e-mail or a phone is enough."
         />
       </div>
       <Field form={form} name="text" label="Message" rows={4} required />

@@ -21,7 +21,13 @@ function Mosaic(): ReactNode {
     <div className="mosaic" aria-hidden>
       {coverId && <img src={photoPath(coverId, "medium")} alt="" />}
       {places.map((index) => (
-        <Tile key={index} choice={mosaicOf(studio)} index={index} columns={columns} />
+        <Tile
+          key={index}
+          choice={mosaicOf(studio)}
+          index={index}
+          columns={columns}
+          plain={Boolean(coverId)}
+        />
       ))}
     </div>
   );

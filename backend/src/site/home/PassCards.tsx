@@ -25,7 +25,7 @@ function PassCard({ pass, services }: { pass: PassOffer; services: Service[] }):
 
 export function PassCards({ passes, services }: { passes: PassOffer[]; services: Service[] }): ReactNode {
   return (
-    <ul className="grid passes">
+    <ul className="row passes">
       {passes.map((pass) => (
         <PassCard key={pass.id} pass={pass} services={services} />
       ))}

@@ -1,3 +1,4 @@
+import { groupBy } from "@studiolo/contract/groupBy";
 import { daysBetween, timeOf, type Day } from "@studiolo/contract/time";
 import { durationText, longDayText, rangeText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
@@ -31,14 +32,13 @@ function SessionLink({ session }: { session: OpenSession }): ReactNode {
 }
 
 export function SessionDays({ sessions }: { sessions: OpenSession[] }): ReactNode {
-  const days = [...new Set(sessions.map(({ date }) => date))];
-  return days.map((day) => (
+  return [...groupBy(sessions, ({ date }) => date)].map(([day, sessionsOfDay]) => (
     <div key={day} className="stack tight">
       <DayHeading day={day} />
       <div className="list">
-        {sessions.map(
-          (session) => session.date === day && <SessionLink key={session.id} session={session} />,
-        )}
+        {sessionsOfDay.map((session) => (
+          <SessionLink key={session.id} session={session} />
+        ))}
       </div>
     </div>
   ));

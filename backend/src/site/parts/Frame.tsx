@@ -1,5 +1,6 @@
+import { initialsOf } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
-import { mosaicOf, Tile } from "../art/mosaic";
+import { mosaicOf } from "../art/mosaic";
 import { tabIconPath } from "../art/sharePicture";
 import { Document } from "./Document";
 import { Icon } from "./Icon";
@@ -13,7 +14,7 @@ function TopBar({ sections }: { sections: Link[] }): ReactNode {
     <header className="top dark">
       <div className="wrap">
         <a className="brand" href={home}>
-          <Tile choice={mosaicOf(studio)} index={0} columns={1} aria-hidden />
+          <i aria-hidden>{initialsOf(studio.name)}</i>
           <span>{studio.name}</span>
         </a>
         <nav aria-label="Main">

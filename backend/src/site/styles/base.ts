@@ -29,6 +29,9 @@ export const baseStyles = `
   h3 { font-size: 1.125rem; letter-spacing: -0.01em; }
   a { font-weight: 600; color: var(--action); text-underline-offset: 3px; }
   a:active, button:active, summary:active { opacity: 0.7; }
+  b { font-weight: 700; }
+  p { text-wrap: pretty; }
+  h1, .tagline { text-wrap: balance; }
   ul { padding: 0; list-style: none; }
   img, svg { display: block; }
   small { display: block; font-size: 0.875rem; font-weight: 400; color: var(--textSecond); }

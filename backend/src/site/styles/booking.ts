@@ -25,7 +25,8 @@ export const bookingStyles = `
   .slot em { font-size: 0.875rem; font-style: normal; font-weight: 600; color: var(--good); }
   .slot em.caution { color: var(--caution); }
 
-  .times { display: grid; gap: var(--tight); grid-template-columns: repeat(auto-fill, minmax(72px, 1fr)); }
+  .times { display: grid; gap: var(--tight); grid-template-columns: repeat(auto-fill, minmax(64px, 1fr)); }
+  .times h4 { grid-column: 1 / -1; margin-top: var(--tight); }
   .times .button { padding: 0; font-variant-numeric: tabular-nums; }
   .empty { justify-items: center; padding-block: var(--wide); text-align: center; }
   .empty p { max-width: 26em; }
@@ -38,6 +39,12 @@ export const bookingStyles = `
   .said { justify-self: start; max-width: 88%; padding: var(--snug) var(--base); border-bottom-left-radius: var(--hair); }
   .said.dark { justify-self: end; border-radius: var(--cardCorner); border-bottom-right-radius: var(--hair); }
 
+  @media (max-width: 359px) {
+    .week { margin-inline: calc(-1 * var(--gutter)); border-inline: 0; border-radius: 0; }
+    .slot { gap: var(--tight); }
+    .slot > div { padding-left: var(--tight); }
+    .slot .button { padding-inline: 10px; }
+  }
   @media (max-width: 767px) {
     .answering .ticket { order: 1; }
   }

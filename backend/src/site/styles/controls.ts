@@ -24,6 +24,7 @@ export const controlStyles = `
   }
   .chips a[aria-current] { border-color: var(--navy); color: var(--white); background: var(--navy); }
   .chips.wrapping { flex-wrap: wrap; }
+  @media (min-width: 768px) { .chips { flex-wrap: wrap; } }
 
   .field { display: grid; gap: var(--hair); align-content: start; }
   .field > label, legend { padding: 0; font-size: 0.875rem; font-weight: 600; color: var(--textSecond); }

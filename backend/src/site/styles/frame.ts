@@ -8,7 +8,10 @@ export const frameStyles = `
     min-width: ${minTarget}px; min-height: ${minTarget}px; text-decoration: none;
   }
   .top .brand { flex: 0 1 auto; gap: 10px; margin-right: auto; font-size: 1.0625rem; font-weight: 800; }
-  .brand svg { flex: none; width: 32px; border-radius: var(--smallCorner); }
+  .brand i {
+    display: grid; flex: none; place-items: center; width: 36px; height: 36px;
+    border-radius: 50%; font-size: 13px; font-style: normal; color: var(--navyDeep); background: var(--white);
+  }
   .brand span { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   .top .own { justify-content: center; }
   .top nav, .own span { display: none; }

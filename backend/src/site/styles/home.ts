@@ -19,8 +19,8 @@ export const homeStyles = `
   .price { font-size: 1.25rem; font-weight: 800; color: var(--navy); }
   .service .price { padding-left: 20px; }
 
-  .passes { grid-template-columns: repeat(auto-fill, minmax(clamp(136px, 30%, 240px), 1fr)); }
-  .pass { display: flex; flex-direction: column; gap: var(--hair); border-radius: var(--featureCorner); }
+  .passes { align-items: stretch; }
+  .pass { display: flex; flex: 1 1 max(136px, 30%); flex-direction: column; gap: var(--hair); border-radius: var(--featureCorner); }
   .pass h3 { font-size: 1rem; }
   .pass strong { display: block; font-size: 3.5rem; font-weight: 800; line-height: 1.1; letter-spacing: -0.04em; color: var(--cyan); }
   .pass .price { margin-top: auto; padding-top: var(--base); }
@@ -28,8 +28,7 @@ export const homeStyles = `
   .story { max-width: 38em; margin-bottom: var(--tight); font-size: clamp(1.0625rem, 2vw, 1.25rem); line-height: 1.6; }
   .person { display: flex; align-items: center; gap: var(--snug); line-height: 1.3; }
   .person > span {
-    display: grid; flex: none; place-items: center; width: 52px; height: 60px; padding-top: 6px;
-    border-radius: 26px 26px var(--smallCorner) var(--smallCorner);
+    display: grid; flex: none; place-items: center; width: 52px; height: 52px; border-radius: 50%;
     font-weight: 800; color: var(--navy); background: var(--navyTint);
   }
 
