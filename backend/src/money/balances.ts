@@ -16,7 +16,7 @@ export function unpaidOf(table: Chargeable): SQL<number> {
 // These predicates repeat those of the partial indexes, which is what keeps settled history unread.
 const isUnpaid = (table: Chargeable): SQL => sql`${table.paid} + ${table.waived} < ${table.price}`;
 
-export const isOwedVisit = sql`(
+const isOwedVisit = sql`(
   ${bookings.status} = 'attended' and ${bookings.passId} is null and ${isUnpaid(bookings)})`;
 
 export const isOwedPass = sql`(not ${passes.refunded} and ${isUnpaid(passes)})`;

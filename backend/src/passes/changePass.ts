@@ -31,7 +31,7 @@ function asNotice({ pass, happened }: PassNews): NoticeDraft & { clientId: strin
     kind: "pass_changed",
     clientId: pass.clientId,
     title: `Pass ${happened}`,
-    body: `${pass.name}. ${pass.refunded ? "It can no longer be used" : standing}.`,
+    body: pass.refunded ? `${pass.name} can no longer be used.` : `${pass.name}: ${standing}.`,
     subject: { type: "pass", id: pass.id },
   };
 }

@@ -23,8 +23,6 @@ const statusOn = (day: SQL): SQL<PassStatus> => sql`case
   when (select bool_or(${day} between "from" and "to") from ${ownFreezes}) then 'frozen'
   else 'active' end`;
 
-export const passStatus = statusOn(today);
-
 /** On its last visit or in its last week, with no newer pass to follow it. */
 export const isPassEnding = sql`(
   ${hasVisits}

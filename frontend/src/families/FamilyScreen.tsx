@@ -63,7 +63,7 @@ export function FamilyScreen(): ReactNode {
                   tone={due > 0 ? "caution" : "good"}
                 />
               </StatTiles>
-              <MyPasses />
+              <MyPasses studioId={studio.id} />
             </Column>
           </SideBySide>
         )}

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { CallButton } from "../cards/CallButton";
 import { Blank } from "../components/Blank";
 import { Page } from "../components/Page";
 import { PagedList } from "../components/PagedList";
@@ -12,12 +11,7 @@ export function DebtorsScreen(): ReactNode {
       <PagedList
         pages={useDebtorPages({})}
         keyOf={({ id }) => id}
-        row={(debtor) => (
-          <DebtorRow
-            debtor={debtor}
-            action={debtor.phone && <CallButton name={debtor.name} phone={debtor.phone} />}
-          />
-        )}
+        row={(debtor) => <DebtorRow debtor={debtor} />}
         blank={
           <Blank icon="check" title="Nobody owes anything" text="Unpaid visits and passes appear here." />
         }

@@ -62,6 +62,7 @@ export function PaymentCorrections({ payment }: { payment: PaymentDetail }): Rea
           title="Refund this payment"
           lead={`${payment.clientName} · ${payment.purpose}`}
           suggested={refundable}
+          mayBeOnline={payment.method === "online"}
           onRefund={(request) => refundPayment({ ...request, paymentId })}
           onClose={close}
         >

@@ -23,6 +23,7 @@ interface RefundSheetProps {
   /** The button's label at an amount of zero. Without it, zero is refused. */
   zeroLabel?: string;
   reasonHint?: string;
+  mayBeOnline?: boolean;
   children?: ReactNode;
   onRefund(request: RefundRequest): Promise<unknown>;
   onClose(): void;
@@ -32,11 +33,12 @@ export function RefundSheet({
   suggested,
   zeroLabel,
   reasonHint,
+  mayBeOnline,
   children,
   onRefund,
   ...sheet
 }: RefundSheetProps): ReactNode {
-  const { studio, money } = useStudio();
+  const { money } = useStudio();
   const form = useEntryForm({
     schema: (zeroLabel ? passRefund : refundRequest).extend(methodChoice),
     defaults: { amount: suggested, method: "asPaid", reason: "" },
@@ -56,11 +58,7 @@ export function RefundSheet({
         name="method"
         label="Given back by"
         options={methodOptions}
-        hint={
-          studio.onlinePayment
-            ? "This only records it. Return online payments through your provider."
-            : undefined
-        }
+        hint={mayBeOnline ? "This only records it. Return online payments through your provider." : undefined}
       />
       <TextField form={form} name="reason" label="Reason" hint={reasonHint} />
       <SubmitButton form={form} label={amount > 0 ? `Refund ${money(amount)}` : (zeroLabel ?? "Refund")} />

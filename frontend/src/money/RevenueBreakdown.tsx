@@ -1,7 +1,6 @@
 import { periodRange } from "@studiolo/contract/money/periods";
 import type { PaymentFilter } from "@studiolo/contract/money/routes";
-import type { PaymentMethod, Revenue } from "@studiolo/contract/money/shapes";
-import { methodLabels } from "@studiolo/contract/money/wording";
+import { totalOf, type Revenue } from "@studiolo/contract/money/shapes";
 import type { ReactNode } from "react";
 import { Card } from "../components/Card";
 import type { IconName } from "../components/Icon";
@@ -11,13 +10,7 @@ import { Text } from "../components/Text";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { Amount } from "./Amount";
-
-const methodIcons: Record<PaymentMethod, IconName> = {
-  cash: "pocket",
-  card: "credit-card",
-  transfer: "repeat",
-  online: "globe",
-};
+import { methodOption } from "./labels";
 
 interface Part {
   label: string;
@@ -53,11 +46,20 @@ function Parts({ title, parts }: { title: string; parts: Part[] }): ReactNode {
 export function RevenueBreakdown({ revenue }: { revenue: Revenue }): ReactNode {
   const range = periodRange(revenue.period, revenue.date);
   const methods = revenue.byMethod.map(({ method, amount }): Part => {
-    return { label: methodLabels[method], icon: methodIcons[method], amount, filter: { ...range, method } };
+    return { ...methodOption(method), amount, filter: { ...range, method } };
   });
   const people = revenue.byStaff.map(({ staffId, name, amount }): Part => {
     return { label: name, icon: "user", amount, filter: { ...range, takenById: staffId } };
   });
+  const boughtOnline = revenue[revenue.period] - totalOf(people);
+  if (boughtOnline > 0) {
+    people.push({
+      label: "Bought online",
+      icon: "globe",
+      amount: boughtOnline,
+      filter: { ...range, method: "online" },
+    });
+  }
   if (methods.length + people.length === 0) return null;
   return (
     <SideBySide>

@@ -3,7 +3,6 @@ import { totalOf, type BalanceLine } from "@studiolo/contract/money/shapes";
 import { useEffect, type ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { Card } from "../components/Card";
-import { ChoiceField } from "../components/forms/ChoiceField";
 import { MoneyField } from "../components/forms/NumberField";
 import { SubmitButton } from "../components/forms/SubmitButton";
 import { useEntryForm } from "../components/forms/useEntryForm";
@@ -16,6 +15,7 @@ import { Amount } from "./Amount";
 import { useDues, usePassChoices, useTakePayment, useVoidPayment } from "./api";
 import { deskMethodOptions } from "./labels";
 import { LineRow } from "./LineRow";
+import { MethodField } from "./MethodField";
 import { PassChoices } from "./PassChoices";
 
 // More would push the button off a phone's screen.
@@ -80,13 +80,7 @@ export function TakePaymentSheet({ onClose, ...target }: DueTarget & { onClose()
                 label="Amount"
                 hint={isPartPayment ? `${money(due - amount)} will still be due.` : undefined}
               />
-              <ChoiceField
-                form={form}
-                name="method"
-                label="Paid by"
-                look="segments"
-                options={deskMethodOptions}
-              />
+              <MethodField form={form} name="method" label="Paid by" options={deskMethodOptions} />
               <SubmitButton form={form} label={amount > 0 ? `Take ${money(amount)}` : "Take payment"} />
               {bookingId && <PassChoices bookingId={bookingId} choices={passChoices} onUsed={onClose} />}
             </>

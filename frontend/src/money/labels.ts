@@ -4,9 +4,19 @@ import { methodLabels } from "@studiolo/contract/money/wording";
 import { weekOf, type Day } from "@studiolo/contract/time";
 import { longDayText, monthText, rangeText } from "@studiolo/contract/wording";
 import type { Option } from "../components/Chip";
+import type { IconName } from "../components/Icon";
 
-export function methodOption(method: PaymentMethod): Option<PaymentMethod> {
-  return { value: method, label: methodLabels[method] };
+export type MethodOption<Value> = Option<Value> & { icon: IconName };
+
+const methodIcons: Record<PaymentMethod, IconName> = {
+  cash: "dollar-sign",
+  card: "credit-card",
+  transfer: "repeat",
+  online: "globe",
+};
+
+export function methodOption(method: PaymentMethod): MethodOption<PaymentMethod> {
+  return { value: method, label: methodLabels[method], icon: methodIcons[method] };
 }
 
 export const deskMethodOptions = deskMethods.map(methodOption);

@@ -1,6 +1,6 @@
 import type { Order } from "@studiolo/contract/orders/routes";
 import { useEffect, useEffectEvent, useState } from "react";
-import { ignoreFailure } from "../api/failure";
+import { isFailure } from "../api/failure";
 import type { PaymentSheet } from "../device/paymentSheet";
 import { useMe, useStudio } from "../store/hooks";
 import { useOrders, usePlaceOrder, useSubmitReceipt } from "./api";
@@ -46,7 +46,14 @@ export function usePurchase(paymentSheet: PaymentSheet): Purchase {
       await orders.refetch();
       setProgress((present) => present && afterwards);
     } catch (error) {
-      ignoreFailure(error);
+      if (!isFailure(error)) throw error;
+      if (error.code === "invalid" || error.code === "not_found") {
+        // The server will never take it, and keeping it would block every later purchase.
+        await keptReceipt(userId, studioId).forget();
+        setPaid(null);
+        setProgress("mismatch");
+        return;
+      }
       setProgress((present) => present && (order ? "slow" : "unsent"));
     }
   });

@@ -58,7 +58,10 @@ function PassStack({ passes }: { passes: HeldPass[] }): ReactNode {
   );
 }
 
-/** The account's passes in every studio, for Home. */
-export function MyPasses(): ReactNode {
-  return <Loaded reading={useMyPasses({})}>{({ items }) => <PassStack passes={items} />}</Loaded>;
+/** The account's passes, in one studio or in all. */
+export function MyPasses({ studioId }: { studioId?: string }): ReactNode {
+  const isShown = ({ studio }: HeldPass): boolean => !studioId || studio.id === studioId;
+  return (
+    <Loaded reading={useMyPasses({})}>{({ items }) => <PassStack passes={items.filter(isShown)} />}</Loaded>
+  );
 }

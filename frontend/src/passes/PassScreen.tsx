@@ -46,7 +46,9 @@ function PassRecord({ pass, isManaged }: { pass: PassDetail; isManaged: boolean 
           <Fact label="Last day" value={dateText(pass.expiresAt)} />
           <Fact label="Good for" value={coverageText(pass.serviceNames)} />
           {pass.typeId !== null && <Fact label="Price" value={money(pass.price)} />}
-          {pass.paid !== pass.price && <Fact label="Paid, less refunds" value={money(pass.paid)} />}
+          {pass.paid !== pass.price && (
+            <Fact label={pass.due > 0 ? "Paid so far" : "Paid, less refunds"} value={money(pass.paid)} />
+          )}
         </Card>
         <PassLedger pass={pass} />
       </Column>

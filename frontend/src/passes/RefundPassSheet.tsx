@@ -11,7 +11,7 @@ import { useRefundPass, useRestorePass } from "./api";
 import { reasonHint, type PassSheetProps } from "./PassChangeSheet";
 
 export function RefundPassSheet({ pass, onClose }: PassSheetProps): ReactNode {
-  const { today, money } = useStudio();
+  const { studio, today, money } = useStudio();
   const refundPass = useRefundPass();
   const suggested = suggestedRefund(pass, today);
   const dropped = pass.due > 0 ? `, and the ${money(pass.due)} due on it is no longer owed` : "";
@@ -20,6 +20,7 @@ export function RefundPassSheet({ pass, onClose }: PassSheetProps): ReactNode {
       title="Refund pass"
       lead={`${pass.clientName} · ${visitsLeftText(pass)}`}
       suggested={suggested}
+      mayBeOnline={studio.onlinePayment}
       zeroLabel="End pass with no refund"
       reasonHint={reasonHint}
       onRefund={(request) => refundPass({ ...request, passId: pass.id })}

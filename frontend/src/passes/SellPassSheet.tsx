@@ -7,7 +7,6 @@ import { dateText } from "@studiolo/contract/wording";
 import { useEffect, type ReactNode } from "react";
 import { z } from "zod";
 import { Blank } from "../components/Blank";
-import { ChoiceField } from "../components/forms/ChoiceField";
 import { DateField } from "../components/forms/DateField";
 import { MoneyField } from "../components/forms/NumberField";
 import { SubmitButton } from "../components/forms/SubmitButton";
@@ -17,28 +16,34 @@ import { Loaded } from "../components/Loaded";
 import { showToast } from "../components/overlays/overlayState";
 import { Sheet } from "../components/overlays/Sheet";
 import { deskMethodOptions } from "../money/labels";
+import { MethodField } from "../money/MethodField";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { usePassTypes, useSellPass } from "./api";
 import { PassTypeOptions } from "./PassTypeOptions";
 
-const methodOptions = [...deskMethodOptions, { value: "later", label: "Later" }];
+const methodOptions = [...deskMethodOptions, { value: "later", label: "Later", icon: "clock" } as const];
 
+const paymentForm = z
+  .object({ amount, method: z.enum([...deskMethods, "later"]).optional() })
+  .refine((payment) => payment.amount === 0 || payment.method, {
+    path: ["method"],
+    error: "Choose how it is paid",
+  });
 const saleForm = passSale
   .pick({ typeId: true, startsOn: true, price: true })
   .required()
-  .extend({
-    payment: z.object({ amount, method: z.enum([...deskMethods, "later"], "Choose how it is paid") }),
-  });
+  .extend({ payment: paymentForm });
 type SaleForm = EntryForm<z.infer<typeof saleForm>>;
 
 function SaleFields({ form, type }: { form: SaleForm; type: PassType }): ReactNode {
   const { money } = useStudio();
   const { setValue } = form;
   const { startsOn, price, payment } = form.watch();
-  useEffect(() => setValue("payment.amount", price), [setValue, price]);
-
   const paysLater = payment.method === "later";
+  // Paying later hides the field, so nothing unreadable may be left in it.
+  useEffect(() => setValue("payment.amount", price), [setValue, price, paysLater]);
+
   const paidNow = paysLater ? 0 : payment.amount;
   const expiry = day.safeParse(startsOn).success && dateText(lastValidDay(startsOn, type.validDays));
   return (
@@ -53,13 +58,11 @@ function SaleFields({ form, type }: { form: SaleForm; type: PassType }): ReactNo
         <MoneyField form={form} name="price" label="Price" />
         {!paysLater && <MoneyField form={form} name="payment.amount" label="Paid now" />}
       </SideBySide>
-      <ChoiceField
+      <MethodField
         form={form}
         name="payment.method"
         label="Paid by"
-        look="segments"
         options={methodOptions}
-        onChosen={(method) => method === "later" && setValue("payment.amount", price)}
         hint={paidNow < price ? `${money(price - paidNow)} will still be due.` : undefined}
       />
       <SubmitButton
@@ -78,7 +81,7 @@ export function SellPassSheet({ clientId, onClose }: { clientId: string; onClose
     schema: saleForm,
     defaults: { startsOn: today, price: 0, payment: { amount: 0 } },
     async onSubmit({ payment: { method, amount: paid }, ...sale }) {
-      const payment = method === "later" ? undefined : { method, amount: paid };
+      const payment = method && method !== "later" ? { method, amount: paid } : undefined;
       const pass = await sellPass({ ...sale, clientId, payment });
       showToast(`Sold: ${pass.name}`);
       onClose();

@@ -75,7 +75,7 @@ export const bookings = pgTable(
       .on(table.studioId)
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
     index("bookings_owed")
-      .on(table.studioId, table.clientId, table.price, table.paid, table.waived)
+      .on(table.studioId, table.clientId, table.price, table.paid, table.waived, table.sessionId)
       .where(sql`status = 'attended' and pass_id is null and paid + waived < price`),
     index("bookings_to_refund")
       .on(table.studioId, table.clientId)
