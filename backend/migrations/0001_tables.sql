@@ -735,6 +735,7 @@ CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE pass
 CREATE INDEX "bookings_by_studio" ON "bookings" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "bookings_pending" ON "bookings" USING btree ("studio_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "bookings_unmarked" ON "bookings" USING btree ("session_id") WHERE status in ('pending', 'confirmed');--> statement-breakpoint
+CREATE INDEX "bookings_attended" ON "bookings" USING btree ("session_id","pass_id","price") WHERE status = 'attended';--> statement-breakpoint
 CREATE INDEX "bookings_cannot_come" ON "bookings" USING btree ("studio_id") WHERE cannot_come_at is not null and status in ('pending', 'confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("studio_id","client_id","price","paid","waived","session_id") WHERE status = 'attended' and pass_id is null and paid + waived < price;--> statement-breakpoint
 CREATE INDEX "bookings_to_refund" ON "bookings" USING btree ("studio_id","client_id") WHERE paid > case when (status = 'cancelled' and not visit_kept) or pass_id is not null then 0 else price end;--> statement-breakpoint

@@ -71,6 +71,9 @@ export const bookings = pgTable(
     index("bookings_unmarked")
       .on(table.sessionId)
       .where(sql`status in ('pending', 'confirmed')`),
+    index("bookings_attended")
+      .on(table.sessionId, table.passId, table.price)
+      .where(sql`status = 'attended'`),
     index("bookings_cannot_come")
       .on(table.studioId)
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
