@@ -156,3 +156,19 @@ test("cancelling a session that is over returns its visits and tells nobody", as
   expect(await manager.getPass({ passId: pass.id })).toMatchObject({ visitsLeft: 1, status: "active" });
   expect(await noticesOf(client, "session_cancelled")).toEqual([]);
 });
+
+test("cancelling an empty session returns the visit that was kept from a late cancellation", async () => {
+  const { manager, addSession, addClient } = await server.openStudio();
+  const { id: sessionId } = await addSession();
+  const client = await addClient("Clara Brandt");
+  const type = await manager.createPassType({ name: "Two visits", visits: 2, validDays: 30, price: 1500 });
+  const { id: passId } = await manager.sellPass({ clientId: client.clientId, typeId: type.id });
+  const { id: bookingId } = await client.bookSession({ sessionId });
+  await server.setNow("2027-03-03 15:00");
+  await client.sayCannotCome({ bookingId });
+  await manager.releasePlace({ bookingId, keepVisit: true });
+  expect((await manager.getPass({ passId })).visitsLeft).toBe(1);
+
+  await manager.updateSessions({ sessionId, status: "cancelled" });
+  expect((await manager.getPass({ passId })).visitsLeft).toBe(2);
+});

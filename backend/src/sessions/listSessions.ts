@@ -35,8 +35,8 @@ const listedColumns = {
 export const selectListedSessions = sql`
   select ${selectList(listedColumns)}
   from ${sessions}
-  join ${services} on ${services.id} = ${sessions.serviceId} and ${services.studioId} = ${arg("studioId")}
-  join ${staff} on ${staff.id} = ${sessions.trainerId} and ${staff.studioId} = ${arg("studioId")}
+  join ${services} on ${services.id} = ${sessions.serviceId}
+  join ${staff} on ${staff.id} = ${sessions.trainerId}
   where ${isSessionInScope}`;
 
 const sessionsInRange = preparedSql<ListedSession>(sql`

@@ -10,14 +10,14 @@ export const isStillToCome = sql<boolean>`(${sessions.status} = 'scheduled' and 
 /** For sessions joined with their trainers. Needs the value `now`. */
 export const needsCover = sql<boolean>`(${isStillToCome} and (${staff.removedAt} is not null or ${isInTimeOff}))`;
 
-/** For staff. Starting from the few people who are away spares reading everyone's sessions. Needs `today`. */
-export const isAway = sql<boolean>`(${staff.removedAt} is not null or exists (
+/** For staff. Starting from the few who are away spares reading everyone's sessions. Needs `studioId` and `today`. */
+export const isAway = sql<boolean>`${staff.studioId} = ${arg("studioId")} and (${staff.removedAt} is not null or exists (
   select from ${timeOff} where ${timeOff.staffId} = ${staff.id} and ${timeOff.to} >= ${arg("today")}
 ))`;
 
 const uncoveredSessions = sql`
   ${staff} join ${sessions} on ${sessions.trainerId} = ${staff.id} and ${sessions.date} >= ${arg("today")}
-  where ${staff.studioId} = ${arg("studioId")} and ${isAway} and ${needsCover}`;
+  where ${isAway} and ${needsCover}`;
 
 /** Needs the values `studioId`, `today` and `now`. */
 export const uncoveredSessionCount = sql<number>`(select count(*)::int from ${uncoveredSessions})`;
