@@ -1,9 +1,8 @@
 import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
-import { deadlineText } from "@studiolo/contract/bookings/wording";
+import { deadlineText, noticeOptions, placesLeftText } from "@studiolo/contract/bookings/wording";
 import type { FamilyMember } from "@studiolo/contract/families/routes";
-import { countText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
-import { placesLeftText, priceText } from "../offer/wording";
+import { priceText } from "../offer/wording";
 import { EmailField, NameField } from "../parts/Field";
 import { InnerPage } from "../parts/InnerPage";
 import { Note } from "../parts/Note";
@@ -22,20 +21,19 @@ interface BookPageProps {
   form: FormState;
 }
 
-const longerNotices = [6, 12, 24];
-
 const isFull = ({ session }: Wish): boolean => session !== undefined && session.freePlaces <= 0;
 const finalAction = (joinsWaitlist: boolean): string => (joinsWaitlist ? "Join waitlist" : "Confirm booking");
 
 function NoticeField({ form }: { form: FormState }): ReactNode {
-  const choices = [defaultNoticeHours(useSite().studio.cancelHours), ...longerNotices];
+  const { cancelHours } = useSite().studio;
+  const chosen = form.values.noticeHours ?? defaultNoticeHours(cancelHours);
   return (
     <div className="field">
-      <label htmlFor="noticeHours">Notice you need</label>
-      <select id="noticeHours" name="noticeHours" defaultValue={form.values.noticeHours}>
-        {choices.map((hours) => (
-          <option key={hours} value={hours}>
-            {hours === 0 ? "None" : `At least ${countText(hours, "hour")}`}
+      <label htmlFor="noticeHours">How much notice do you need?</label>
+      <select id="noticeHours" name="noticeHours" defaultValue={chosen}>
+        {noticeOptions(cancelHours).map(({ value, label }) => (
+          <option key={value} value={value}>
+            {label}
           </option>
         ))}
       </select>

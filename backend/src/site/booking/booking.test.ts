@@ -104,6 +104,14 @@ test("the mailed link opens one booking, under the client's deadline", async () 
   expect((await reader.get(link)).status).toBe(404);
 });
 
+test("the mailed link follows a booking that was moved", async () => {
+  const { visitor, path, jana, register, manager, addSession } = await scene();
+  await visitor.postWithCode(path, jana);
+  const [{ id: bookingId }] = (await register()).bookings;
+  await manager.moveBooking({ bookingId, sessionId: (await addSession({ date: "2027-03-05" })).id });
+  expect((await visitor.get(linkIn(await confirmationTo(jana)))).html).toContain("Friday 5 March");
+});
+
 test("a place lost while the code was on its way leads to the waitlist", async () => {
   const { visitor, path, jana, register, manager, session } = await scene({ capacity: 1 });
   const rival = await manager.bookSession({ sessionId: session.id });

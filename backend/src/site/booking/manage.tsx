@@ -44,9 +44,11 @@ async function openLink(site: Site, request: Request): Promise<LinkedBooking> {
 }
 
 export async function showBooking(site: Site, request: Request): Promise<Reply> {
-  const { id, path } = await openLink(site, request);
+  const { id, path, holder } = await openLink(site, request);
+  const booking = await readBooking(site, id);
+  if (booking.movedToId) return { redirect: bookingPath(site, booking.movedToId, holder.userId) };
   return {
-    page: <ManagePage booking={await readBooking(site, id)} path={path} isNew={"new" in request.query} />,
+    page: <ManagePage booking={booking} path={path} isNew={"new" in request.query} />,
   };
 }
 

@@ -1,3 +1,4 @@
+import { placesLeftText } from "@studiolo/contract/bookings/wording";
 import { groupBy } from "@studiolo/contract/groupBy";
 import { daysBetween, timeOf, type Day } from "@studiolo/contract/time";
 import { durationText, longDayText, rangeText } from "@studiolo/contract/wording";
@@ -6,7 +7,6 @@ import { Note } from "../parts/Note";
 import { useSite } from "../parts/useSite";
 import { Vacancy } from "../parts/Vacancy";
 import type { ClosedDays, OpenSession } from "./offerSql";
-import { placesLeftText } from "./wording";
 
 export function DayHeading({ day }: { day: Day }): ReactNode {
   const nearness = ["Today, ", "Tomorrow, "][daysBetween(useSite().today, day)] ?? "";

@@ -26,7 +26,6 @@ export const bookingStyles = `
   .slot em.caution { color: var(--caution); }
 
   .times { display: grid; gap: var(--tight); grid-template-columns: repeat(auto-fill, minmax(64px, 1fr)); }
-  .times h4 { grid-column: 1 / -1; margin-top: var(--tight); }
   .times .button { padding: 0; font-variant-numeric: tabular-nums; }
   .empty { justify-items: center; padding-block: var(--wide); text-align: center; }
   .empty p { max-width: 26em; }
