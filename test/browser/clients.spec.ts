@@ -44,7 +44,7 @@ test("an invitation gives the card and its pass to whoever accepts it", async ({
   );
   await tap(phone, "Accept invitation");
   await see(phone, "8-visit pass");
-  await see(desk, "Uses the app");
+  await see(desk, "Linked to an account");
 });
 
 test("a new studio takes its first online booking within 12 taps and fields of signing in", async ({

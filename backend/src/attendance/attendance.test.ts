@@ -150,6 +150,17 @@ test("the register shows who is new, what covers each visit and what is due", as
   expect((await manager.listRegisters({ from: "2027-03-02", to: "2027-03-03" })).items).toEqual([register]);
 });
 
+test("an imported regular is not shown as new", async () => {
+  const { manager, sessionId } = await bookedClass();
+  const { id: importId } = await manager.uploadImport({
+    file: new File(["Name,Phone\nAnna Berg,030 901820"], "clients.csv"),
+  });
+  await manager.commitImport({ importId });
+  const [anna] = (await manager.searchClients({ query: "anna" })).items;
+  await manager.bookSession({ sessionId, clientId: anna.id });
+  expect((await manager.getSession({ sessionId })).bookings.map(({ isNew }) => isNew)).toEqual([false, true]);
+});
+
 test("a new price needs a reason, and changes what is due or to refund", async () => {
   const { manager, bookingId, clientId, mark, card } = await bookedClass();
   await mark("attended");

@@ -9,6 +9,7 @@ import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
+import { importedItems } from "../db/tables/imports";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
 import { debtsOfCard } from "../money/balances";
@@ -18,7 +19,8 @@ import { pricedSessionColumns } from "../sessions/findSession";
 import { isSessionInScope, sessionScope } from "../sessions/sessionScope";
 import { billedBookingColumns, coverAdder } from "./billedBookingColumns";
 
-const isFirstVisit = sql`not exists (
+// An imported card has a history that Studiolo does not know.
+const isFirstVisit = sql`(select item_id from ${importedItems} where item_id = ${clients.id}) is null and not exists (
   select from ${bookings} as visit
   where visit.client_id = ${clients.id} and visit.status = 'attended'
     and (select start from ${sessions} as earlier where earlier.id = visit.session_id) < ${sessions.start}

@@ -28,11 +28,14 @@ const hasNumber = sql`phone like ${arg("digitsPattern")}
  * Short text matches many cards, so it walks the names' index in order until the page is full.
  * The others match few, and the offset keeps them on the trigram index.
  */
-const matches: Record<QueryKind, SQL> = {
-  short: hasAllWords,
+const candidates: Record<QueryKind, SQL> = {
+  short: sql`true`,
   name: sql`${hasTrigrams} offset 0`,
   phone: sql`(${hasNumber} or ${hasTrigrams}) offset 0`,
 };
+
+/** No limit, but the planner cannot tell, and so it favours the plan that gives its first rows soonest. */
+const readLazily = sql`limit (select null::int)`;
 
 const nameWords = sql`regexp_split_to_array(search_key, ${wordBreak})`;
 const isNamedInFull = sql`(
@@ -50,6 +53,7 @@ function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape):
   if (!isFirstPage) conditions.unshift(followsPreviousPage);
   // A filter would tell a trainer more about a walk-in than the name.
   if (isTrainer) conditions.unshift(filter ? sql`is_open` : sql`(is_open or ${isNamedInFull})`);
+  if (kind === "short") conditions.unshift(hasAllWords);
   return sql`
     select id, name, archived, not is_open as "nameOnly",
       case when is_open then phone end as phone,
@@ -60,9 +64,9 @@ function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape):
       select * from (
         select *, ${isTrainer ? isCardInScope : sql`true`} as is_open
         from (
-          select id, search_key, archived from ${clients} where studio_id = ${arg("studioId")} and ${matches[kind]}
+          select id, search_key, archived from ${clients} where studio_id = ${arg("studioId")} and ${candidates[kind]}
         ) as clients
-        order by search_key, id offset 0
+        order by search_key, id ${readLazily}
       ) as clients
       where ${sql.join(conditions, sql` and `)}
       order by search_key, id limit ${arg("limit")}

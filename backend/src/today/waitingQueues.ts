@@ -4,7 +4,7 @@ import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
 import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
-import { bookings, isPendingBooking, isUnmarkedBooking } from "../db/tables/bookings";
+import { bookings, isFlaggedBooking, isPendingBooking, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
@@ -47,7 +47,7 @@ const bookingsWhere = (condition: SQL, amount: SQL = sql`0`): SQL => sql`
 /** Each kind as one JSON value. They take `sessionScope`'s values, `now`, `today`, and how many `lines` to show. */
 export const waitingQueues: Record<WaitingKind, SQL> = {
   unconfirmed: queueJson({
-    lines: bookingsWhere(sql`${isPendingBooking} and ends_at > ${arg("now")}`),
+    lines: bookingsWhere(sql`${isPendingBooking} and not (${isFlaggedBooking}) and ends_at > ${arg("now")}`),
     order: sql`start, seq`,
     shown: personInSession,
   }),

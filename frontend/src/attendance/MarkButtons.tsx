@@ -15,7 +15,7 @@ const choices = [
 /** Tapping the chosen one again does nothing, so that a double tap cannot take a mark back. */
 export function MarkButtons({ row, mark }: { row: RegisterRow; mark: Mark }): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={`Attendance of ${row.name}`} style={styles.group}>
+    <Row role="radiogroup" aria-label={`Attendance of ${row.name}`}>
       {choices.map(({ status, label, fill }) => {
         const isChosen = row.status === status;
         return (
@@ -38,7 +38,6 @@ export function MarkButtons({ row, mark }: { row: RegisterRow; mark: Mark }): Re
 }
 
 const styles = StyleSheet.create({
-  group: { flexGrow: 1 },
   choice: {
     flexGrow: 1,
     alignItems: "center",

@@ -1,7 +1,7 @@
 import type { RegisterRow } from "@studiolo/contract/attendance/register";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { billText } from "@studiolo/contract/money/wording";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../components/Avatar";
 import { Button } from "../components/Button";
@@ -26,7 +26,6 @@ interface RegisterLineProps {
 
 function Person({ row, openTask }: Omit<RegisterLineProps, "mark">): ReactNode {
   const { studio, money } = useStudio();
-  const { isPhone } = useLayout();
   const flags: { label: string; tone: Tone; isShown: boolean }[] = [
     { label: "First visit", tone: "action", isShown: row.isNew },
     { label: "Can’t come", tone: "danger", isShown: row.cannotCome && isUnmarked(row.status) },
@@ -43,7 +42,7 @@ function Person({ row, openTask }: Omit<RegisterLineProps, "mark">): ReactNode {
     <Tappable
       spoken={spoken.filter(Boolean).join(", ")}
       onPress={() => openTask(row.id, "menu")}
-      style={[styles.person, !isPhone && styles.widePerson]}
+      style={styles.person}
     >
       <Avatar name={row.name} />
       <Column grow gap="hair">
@@ -65,45 +64,59 @@ function Person({ row, openTask }: Omit<RegisterLineProps, "mark">): ReactNode {
   );
 }
 
-export function RegisterLine({ row, mark, openTask }: RegisterLineProps): ReactNode {
+export const RegisterLine = memo(function RegisterLine({
+  row,
+  mark,
+  openTask,
+}: RegisterLineProps): ReactNode {
   const { money } = useStudio();
   const { isPhone } = useLayout();
   const take = `Take ${money(row.bill.due)}`;
-  const marks = <MarkButtons row={row} mark={mark} />;
-  return (
-    <View testID="register-row" style={[styles.line, !isPhone && styles.wideLine]}>
-      <Person row={row} openTask={openTask} />
-      <Row wrap={isPhone}>
-        {isPhone && marks}
-        {row.status === "pending" && (
-          <Button
-            label="Confirm"
-            spoken={`Confirm ${row.name}`}
-            small
-            grow={isPhone}
-            onPress={() => mark([row], "confirmed")}
-          />
-        )}
-        {row.bill.due > 0 && (
-          <Button
-            label={take}
-            spoken={`${take} from ${row.name}`}
-            kind="secondary"
-            small
-            grow={isPhone}
-            onPress={() => openTask(row.id, "payment")}
-          />
-        )}
-        {!isPhone && <View style={styles.wideMarks}>{marks}</View>}
-      </Row>
+  const person = <Person row={row} openTask={openTask} />;
+  const marks = (
+    <View style={isPhone ? styles.marks : styles.wideMarks}>
+      <MarkButtons row={row} mark={mark} />
     </View>
   );
-}
+  const confirm = row.status === "pending" && (
+    <Button label="Confirm" spoken={`Confirm ${row.name}`} small onPress={() => mark([row], "confirmed")} />
+  );
+  const payment = row.bill.due > 0 && (
+    <Button
+      label={take}
+      spoken={`${take} from ${row.name}`}
+      kind="secondary"
+      small
+      grow={isPhone}
+      onPress={() => openTask(row.id, "payment")}
+    />
+  );
+
+  return isPhone ? (
+    <Column gap="tight" testID="register-row" style={styles.line}>
+      <Row>
+        {person}
+        {confirm}
+      </Row>
+      <Row wrap>
+        {marks}
+        {payment}
+      </Row>
+    </Column>
+  ) : (
+    <Row testID="register-row" style={styles.line}>
+      {person}
+      {confirm}
+      {payment}
+      {marks}
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({
-  line: { gap: space.tight, paddingVertical: space.snug },
-  wideLine: { flexDirection: "row", alignItems: "center", gap: space.base },
-  person: { flexDirection: "row", alignItems: "center", gap: space.snug },
-  widePerson: { flex: 1 },
+  line: { paddingVertical: space.snug },
+  person: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.snug },
+  // They keep their place as other buttons come and go, so that a second tap cannot hit the other mark.
+  marks: { minWidth: "62%" },
   wideMarks: { minWidth: 200 },
 });

@@ -1,7 +1,7 @@
 import type { Register } from "@studiolo/contract/attendance/register";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { dayText } from "@studiolo/contract/wording";
-import { useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { Banner } from "../components/Banner";
 import { Button } from "../components/Button";
 import { Loaded } from "../components/Loaded";
@@ -32,7 +32,7 @@ export function SessionDetailScreen(): ReactNode {
   const [opened, setOpened] = useState<{ bookingId: string; task: BookingTask }>();
   const [isBooking, setIsBooking] = useState(false);
 
-  const openTask: OpenTask = (bookingId, task) => setOpened({ bookingId, task });
+  const openTask = useCallback<OpenTask>((bookingId, task) => setOpened({ bookingId, task }), []);
   const openedRow = rows.find(({ id }) => id === opened?.bookingId);
   const booked = rows.filter(({ status }) => status !== "cancelled");
   const expected = booked.filter(({ status, cannotCome }) => isUnmarked(status) && !cannotCome);

@@ -1,6 +1,7 @@
 import { isMarked, type RegisterRow } from "@studiolo/contract/attendance/register";
 import type { AttendanceMark } from "@studiolo/contract/attendance/routes";
-import { useRef, useState } from "react";
+import type { Booking } from "@studiolo/contract/bookings/routes";
+import { useCallback, useRef, useState } from "react";
 import { showToast } from "../components/overlays/overlayState";
 import { lightTap } from "../device/haptics";
 import { useMarkBookings, useRegister } from "./api";
@@ -33,29 +34,44 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows:
   const [unsaved, setUnsaved] = useState<AttendanceMark[]>([]);
   const lastWrite = useRef<Promise<unknown>>(Promise.resolve());
 
-  async function send(marks: AttendanceMark[]): Promise<void> {
-    lightTap();
-    setUnsaved((earlier) => [...earlier, ...marks]);
-    // One at a time, so that a correction cannot overtake the tap that it corrects.
-    const write = lastWrite.current.then(() => markBookings({ marks }));
-    lastWrite.current = write.catch(() => undefined);
-    try {
-      const saved = new Map((await write).items.map((booking) => [booking.id, booking]));
-      cache.edit({ sessionId }, ({ bookings }) =>
-        bookings?.forEach((row) => Object.assign(row, saved.get(row.id))),
-      );
-    } finally {
-      setUnsaved((all) => all.filter((waiting) => !marks.includes(waiting)));
-    }
-  }
+  const send = useCallback(
+    async (marks: AttendanceMark[]): Promise<Map<string, Booking>> => {
+      lightTap();
+      setUnsaved((earlier) => [...earlier, ...marks]);
+      // One at a time, so that a correction cannot overtake the tap that it corrects.
+      const write = lastWrite.current.then(() => markBookings({ marks }));
+      lastWrite.current = write.catch(() => undefined);
+      try {
+        const saved = new Map((await write).items.map((booking) => [booking.id, booking]));
+        cache.edit({ sessionId }, ({ bookings }) =>
+          bookings?.forEach((row) => Object.assign(row, saved.get(row.id))),
+        );
+        return saved;
+      } finally {
+        setUnsaved((all) => all.filter((waiting) => !marks.includes(waiting)));
+      }
+    },
+    [markBookings, cache, sessionId],
+  );
 
-  const mark: Mark = async (rows, status) => {
-    const before = presentMarks(rows);
-    await send(rows.map((row) => markFor(row, status)));
-    const who = rows.length === 1 ? rows[0]?.name : rows.length;
-    showToast(`${who} ${outcomes[status]}`, { action: { label: "Undo", onPress: () => send(before) } });
-  };
+  const mark = useCallback<Mark>(
+    async (rows, status) => {
+      const saved = await send(rows.map((row) => markFor(row, status)));
+      const changed = rows.filter(({ id }) => saved.get(id)?.status === status);
+      const [first] = changed;
+      if (!first) return showToast("A colleague has already marked this", { tone: "neutral" });
+      const outcome = isMarked(first) && !isMarked({ status }) ? "is unmarked again" : outcomes[status];
+      const undo = { label: "Undo", onPress: () => send(presentMarks(changed)) };
+      showToast(`${changed.length === 1 ? first.name : changed.length} ${outcome}`, { action: undo });
+    },
+    [send],
+  );
 
   const statuses = new Map(unsaved.map(({ bookingId, status }) => [bookingId, status]));
-  return { rows: savedRows.map((row) => ({ ...row, status: statuses.get(row.id) ?? row.status })), mark };
+  // Untouched rows keep their identity, so that a mark redraws one line.
+  const rows = savedRows.map((row) => {
+    const status = statuses.get(row.id);
+    return status ? { ...row, status } : row;
+  });
+  return { rows, mark };
 }

@@ -90,7 +90,9 @@ export function ClientPicker({ onPick, hiddenIds = [], existingOnly }: ClientPic
                 onPress={() => onPick({ id, name })}
               />
             ))}
-            {cards.length === 0 && query !== "" && <Text ink="second">Nobody found.</Text>}
+            {cards.length === 0 && query !== "" && (
+              <Text ink="second">{search.data?.length ? "Nobody else found." : "Nobody found."}</Text>
+            )}
           </RowList>
         )}
       </Loaded>

@@ -1,30 +1,43 @@
+import { bookingStatusText } from "@studiolo/contract/bookings/wording";
 import type { CardBooking } from "@studiolo/contract/clients/card";
 import { billText } from "@studiolo/contract/money/wording";
 import { dayOf, timeOf } from "@studiolo/contract/time";
 import { dateText, dayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Row } from "../components/layout";
 import { ListRow } from "../components/ListRow";
-import { Text } from "../components/Text";
+import { BillPill } from "../money/BillPill";
 import { BookingStatusPill } from "../myBookings/BookingStatusPill";
 import { goTo } from "../navigation/goTo";
 import { ServiceStripe } from "../services/ServiceStripe";
 import { useStudio } from "../store/hooks";
+import { space } from "../theme";
 
 export function CardBookingRow({ booking }: { booking: CardBooking }): ReactNode {
   const { studio, today } = useStudio();
   const date = dayOf(booking.start, studio.timeZone);
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const when = `${isThisYear ? dayText(date) : dateText(date)}, ${timeOf(booking.start, studio.timeZone)}`;
+  const { serviceName, status, bill } = booking;
   return (
     <ListRow
-      title={booking.serviceName}
-      detail={`${isThisYear ? dayText(date) : dateText(date)}, ${timeOf(booking.start, studio.timeZone)}`}
+      title={serviceName}
+      detail={`${when} · ${booking.trainerName}`}
+      spoken={[serviceName, when, bookingStatusText(status, "staff"), billText(bill, studio.currency)]
+        .filter(Boolean)
+        .join(", ")}
       leading={<ServiceStripe colour={booking.colour} />}
-      trailing={<BookingStatusPill status={booking.status} side="staff" />}
       onPress={() => goTo("SessionDetail", { sessionId: booking.sessionId })}
     >
-      <Text kind="detail">
-        {[booking.trainerName, billText(booking.bill, studio.currency)].filter(Boolean).join(" · ")}
-      </Text>
+      <Row wrap gap="hair" style={styles.pills}>
+        <BookingStatusPill status={status} side="staff" />
+        <BillPill bill={bill} currency={studio.currency} />
+      </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { marginTop: space.hair },
+});

@@ -3,6 +3,7 @@ import { newClient, type NewClient } from "@studiolo/contract/clients/routes";
 import type { ReactNode } from "react";
 import { useClientPages, useCreateClient } from "../cards/api";
 import { cardFromQuery } from "../cards/cardFromQuery";
+import { phoneText } from "../cards/phoneText";
 import { Banner } from "../components/Banner";
 import { SubmitButton } from "../components/forms/SubmitButton";
 import { TextField } from "../components/forms/TextField";
@@ -65,7 +66,7 @@ export function EditClientSheet({ card, onClose }: { card: CardDetails; onClose(
   const updateClient = useUpdateClient();
   const form = useEntryForm({
     schema: newClient,
-    defaults: { name, phone, email, note },
+    defaults: { name, phone: phone && phoneText(phone), email, note },
     async onSubmit(values) {
       await updateClient({ ...values, clientId });
       onClose();

@@ -10,7 +10,7 @@ import { TableHead, TableRow, type TableColumn } from "../components/Table";
 import { Text } from "../components/Text";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
-import { minTarget, space } from "../theme";
+import { corner, minTarget, palette, space } from "../theme";
 import { ClientRow } from "./ClientRow";
 import { remarkOn } from "./listWording";
 
@@ -74,7 +74,11 @@ export function ClientTableRow({ client }: { client: FoundClient }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingRight: minTarget + space.tight },
+  head: {
+    paddingRight: minTarget + space.tight,
+    borderRadius: corner.small,
+    backgroundColor: palette.navyWash,
+  },
   plain: { paddingHorizontal: space.snug },
   call: { width: minTarget },
 });

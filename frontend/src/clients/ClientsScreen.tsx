@@ -1,5 +1,5 @@
 import { absenceDays, clientFilters, type ClientFilter } from "@studiolo/contract/clients/search";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useClientPages } from "../cards/api";
 import { Chips, type Option } from "../components/Chip";
 import { Column, Row } from "../components/layout";
@@ -24,29 +24,37 @@ const everydayFilters: Option<ClientFilter | undefined>[] = [
 ];
 const managerFilters = [...everydayFilters, { value: "archived", label: "Archived" } as const];
 
+/** Keeps the typed text to itself, so that a key redraws the box and not the list. */
+function ClientSearchBox({ onSettled }: { onSettled(query: string): void }): ReactNode {
+  const [typed, setTyped] = useState("");
+  const query = useSettled(typed.trim());
+  useEffect(() => onSettled(query), [onSettled, query]);
+  return <SearchBox label="Name or phone" value={typed} onChange={setTyped} />;
+}
+
 export function ClientsScreen(): ReactNode {
   const { words, role } = useStudio();
   const { hasSidebar, isPhone } = useLayout();
   const params = useParams<"Clients">();
   const filter = clientFilters.find((known) => known === params.filter);
-  const [typed, setTyped] = useState("");
+  const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
-  const query = useSettled(typed.trim());
   const pages = useClientPages({ query, filter }, { keepPrevious: true });
   const isManager = role === "manager";
+  const addLabel = `Add ${words.client}`;
   const add = (): void => setIsAdding(true);
 
   return (
     <Page
       area="Front desk"
       title={words.Clients}
-      action={{ label: `Add ${words.client}`, icon: "plus", onPress: add }}
+      action={{ label: isPhone ? "Add" : addLabel, spoken: addLabel, icon: "plus", onPress: add }}
       fixed
     >
       <Column>
         <Row>
           <Column grow>
-            <SearchBox label="Name or phone" value={typed} onChange={setTyped} />
+            <ClientSearchBox onSettled={setQuery} />
           </Column>
           {!isPhone && <ExportButton kind="clients" />}
         </Row>

@@ -28,7 +28,7 @@ export function ContactCard({ card }: { card: ClientCard }): ReactNode {
     <Card title="Details" link={role === "manager" ? edit : undefined}>
       <Detail icon="phone" text={card.phone ? phoneText(card.phone) : "No phone"} />
       <Detail icon="mail" text={card.email} />
-      <Detail icon="smartphone" text={card.isLinked ? "Uses the app" : "Not in the app yet"} />
+      <Detail icon="smartphone" text={card.isLinked ? "Linked to an account" : "No account yet"} />
       <Detail icon="file-text" text={card.note} />
       <CountStrip
         counts={[

@@ -1,5 +1,6 @@
+import { dayOf, timeOf } from "@studiolo/contract/time";
 import type { ChangeSubject, LoggedChange } from "@studiolo/contract/today/changes";
-import { momentText } from "@studiolo/contract/wording";
+import { dateText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
 import { useClientCard } from "../cards/api";
 import { Blank } from "../components/Blank";
@@ -30,9 +31,9 @@ function openerOf({ clientId, about }: LoggedChange): (() => void) | undefined {
 
 function ChangeRow({ change }: { change: LoggedChange }): ReactNode {
   const { studio, words } = useStudio();
-  const { personName, summary } = change;
+  const { personName, summary, at } = change;
   const author = { staff: change.staffName, client: `the ${words.client}`, system: "Studiolo" }[change.by];
-  const signature = `${momentText(change.at, studio.timeZone)}, by ${author}`;
+  const signature = `${dateText(dayOf(at, studio.timeZone))}, ${timeOf(at, studio.timeZone)}, by ${author}`;
   return (
     <ListRow
       icon={icons[change.about]}
@@ -80,7 +81,9 @@ export function ChangeLogScreen(): ReactNode {
         key={about}
         pages={pages}
         keyOf={({ seq }) => String(seq)}
-        row={(change) => <ChangeRow change={change} />}
+        row={(change) => (
+          <ChangeRow change={clientId ? { ...change, clientId: null, personName: null } : change} />
+        )}
         blank={
           <Blank
             icon="list"

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Column, SideBySide } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
+import { useLayout } from "../components/useLayout";
 import { ZoneNote } from "../components/ZoneNote";
 import { CannotComeCard } from "../regulars/CannotComeCard";
 import { useNow, useStudio } from "../store/hooks";
@@ -25,6 +26,7 @@ function useRefreshAsTimePasses(refetch: () => unknown): void {
 
 export function TodayScreen(): ReactNode {
   const { studio, today } = useStudio();
+  const { isPhone } = useLayout();
   const reading = useToday({});
   useRefreshAsTimePasses(reading.refetch);
 
@@ -41,11 +43,12 @@ export function TodayScreen(): ReactNode {
                 <SessionsCard sessions={day.sessions} />
                 <AttentionCard day={day} />
                 <CannotComeCard />
+                {!isPhone && <ShortcutsCard />}
               </Column>
               <Column gap="base">
                 <WaitingCards waiting={day} />
                 {day.setup?.hasBookings && <SetupChecklist setup={day.setup} />}
-                <ShortcutsCard />
+                {isPhone && <ShortcutsCard />}
               </Column>
             </SideBySide>
           </>
