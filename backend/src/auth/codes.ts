@@ -1,9 +1,10 @@
 import { randomInt } from "node:crypto";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { addMinutes, minutesBetween, type Instant } from "@studiolo/contract/time";
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { lockedTransaction } from "../db/lockedTransaction";
+import { arg, prepared, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import { signInCodes, signInFailures } from "../db/tables/signIn";
 import type { Runtime } from "../platform/runtime";
@@ -37,20 +38,24 @@ export async function issueCode(
   }
 }
 
+const isSubjectsCode = eq(signInCodes.subject, arg("subject"));
+const isSubjectsTally = eq(signInFailures.subject, arg("subject"));
+const failuresOf = prepared((db) => db.select().from(signInFailures).where(isSubjectsTally));
+const newestCodesOf = prepared((db) =>
+  db.select().from(signInCodes).where(isSubjectsCode).orderBy(desc(signInCodes.seq)).limit(liveCodes),
+);
+const forgetSubject = preparedSql(sql`
+  with codes as (delete from ${signInCodes} where ${isSubjectsCode})
+  delete from ${signInFailures} where ${isSubjectsTally}`);
+
 async function judgeGuess(db: Db, subject: string, codeHash: string, now: Instant): Promise<Refusal | null> {
-  const [failures] = await db.select().from(signInFailures).where(eq(signInFailures.subject, subject));
+  const [failures] = await failuresOf(db).execute({ subject });
   const waitMin = failures?.count === allowedFailures ? lockoutMin - minutesBetween(failures.lastAt, now) : 0;
   if (waitMin > 0) return new Refusal("locked_out", { retryAfterSeconds: Math.ceil(waitMin * 60) });
 
-  const codes = await db
-    .select()
-    .from(signInCodes)
-    .where(eq(signInCodes.subject, subject))
-    .orderBy(desc(signInCodes.seq))
-    .limit(liveCodes);
+  const codes = await newestCodesOf(db).execute({ subject });
   if (codes.some((code) => code.codeHash === codeHash && code.expiresAt > now)) {
-    await db.delete(signInCodes).where(eq(signInCodes.subject, subject));
-    await db.delete(signInFailures).where(eq(signInFailures.subject, subject));
+    await forgetSubject(db, { subject });
     return null;
   }
 

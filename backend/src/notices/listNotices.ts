@@ -1,13 +1,13 @@
 import type { Notice, UnreadNotices } from "@studiolo/contract/notices/routes";
 import type { List } from "@studiolo/contract/values";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, selectList } from "../db/sqlParts";
 import { notices } from "../db/tables/notices";
 import { studios } from "../db/tables/studios";
 import type { Caller } from "../platform/actor";
-import { isReadableByCaller } from "./noticeScope";
+import { isOpenToCaller } from "./noticeScope";
 
 /** Selects a `Notice` from notices joined with studios. */
 export const noticeColumns = selectList({
@@ -24,12 +24,21 @@ export const noticeColumns = selectList({
   at: isoText(notices.at),
 });
 
+/**
+ * The caller's notices before a `seq`, newest first. The account is named by a range: told of an equality,
+ * the planner expects a client's few rows, and would sort a manager's whole history.
+ */
+function newestFirst(before: SQL, condition: SQL = sql`true`): SQL {
+  const userId = arg("userId");
+  return sql`
+    select * from ${notices}
+    where user_id >= ${userId} and (user_id, seq) < (${userId}, ${before}) and ${isOpenToCaller} and ${condition}
+    order by user_id desc, seq desc`;
+}
+
 const selectPage = preparedSql<Notice & { seq: number }>(sql`
   select ${noticeColumns}, ${notices.seq}
-  from (
-    select * from ${notices} where ${isReadableByCaller} and seq < ${arg("before")}
-    order by seq desc limit ${arg("rows")}
-  ) as notices
+  from (${newestFirst(arg("before"))} limit ${arg("rows")}) as notices
   join ${studios} on ${studios.id} = ${notices.studioId}
   order by ${notices.seq} desc`);
 
@@ -37,7 +46,7 @@ const selectUnread = preparedSql<Notice & { count: number }>(sql`
   select ${noticeColumns}, count
   from (
     select *, count(*) over () as count
-    from (select * from ${notices} where ${isReadableByCaller} and not is_read order by seq desc limit 100) as unread
+    from (${newestFirst(sql`${Number.MAX_SAFE_INTEGER}`, sql`not is_read`)} limit 100) as unread
     order by seq desc limit 3
   ) as notices
   join ${studios} on ${studios.id} = ${notices.studioId}

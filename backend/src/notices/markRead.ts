@@ -7,7 +7,9 @@ import { notices } from "../db/tables/notices";
 import { studios } from "../db/tables/studios";
 import type { Caller } from "../platform/actor";
 import { noticeColumns } from "./listNotices";
-import { isReadableByCaller } from "./noticeScope";
+import { isOpenToCaller } from "./noticeScope";
+
+const isReadableByCaller = sql`${notices.userId} = ${arg("userId")} and ${isOpenToCaller}`;
 
 const markOne = preparedSql<Notice>(sql`
   update ${notices} set is_read = true from ${studios}

@@ -29,7 +29,6 @@ export const noticeKinds = {
   // For staff
   new_booking: { group: "new_bookings", byMail: false },
   client_cancelled: { group: "cancellations", byMail: false },
-  client_moved: { group: "cancellations", byMail: false },
   cannot_come: { group: "cancellations", byMail: false },
   new_message: { group: "inbox", byMail: false },
   new_enquiry: { group: "inbox", byMail: false },

@@ -1,12 +1,12 @@
-import express, { Router } from "express";
 import { z } from "zod";
 import { parseOrRefuse } from "../../../backend/src/platform/http/readInput";
 import { renderDevPage } from "../DevPage";
-import { BotList, Chat, Line, titleOf } from "./chatViews";
+import { BotList, Chat, Line } from "./chatViews";
 import type { LocalBot, LocalChat } from "./LocalBot";
 import type { LocalBots } from "./LocalBots";
 import { chatActions, personActs } from "./personActs";
-import { botPlatforms } from "@studiolo/contract/bots/platforms";
+import { botPlatforms, platformNames } from "@studiolo/contract/bots/platforms";
+import express, { Router } from "express";
 
 const chatPath = "/:platform/:username/:chatId";
 const chatAddress = z.object({
@@ -31,7 +31,10 @@ export function chatPage(bots: LocalBots): Router {
     .get(chatPath, ({ params, baseUrl, path }, response) => {
       const { bot, chat } = chatAt(params);
       response.send(
-        renderDevPage(titleOf(bot), <Chat bot={bot} isBlocked={chat.isBlocked} path={baseUrl + path} />),
+        renderDevPage(
+          platformNames[bot.platform],
+          <Chat bot={bot} isBlocked={chat.isBlocked} path={baseUrl + path} />,
+        ),
       );
     })
     .post(

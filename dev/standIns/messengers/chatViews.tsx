@@ -6,8 +6,7 @@ import { botPlatforms, platformNames } from "@studiolo/contract/bots/platforms";
 
 const samplePeople = [1, 2, 3];
 
-export const titleOf = ({ platform, username }: LocalBot): string =>
-  `${platformNames[platform]} · @${username}`;
+const titleOf = ({ platform, username }: LocalBot): string => `${platformNames[platform]} · @${username}`;
 
 function ActionButton({
   label,
@@ -88,6 +87,7 @@ export function Chat({
         <input
           name="value"
           aria-label="Message"
+          placeholder={`To @${bot.username}`}
           required
           autoFocus
           autoComplete="off"

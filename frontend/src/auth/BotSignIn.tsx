@@ -25,10 +25,10 @@ function ChatCodeStep({ attempt, onLeave }: { attempt: Attempt; onLeave(): void 
   const [needsEmail, setNeedsEmail] = useState(false);
   const startOver = <Button label="Start over" kind="quiet" onPress={onLeave} />;
 
-  function enter(answer: { token: string; user: Me }): Promise<void> {
+  async function enter(answer: { token: string; user: Me }): Promise<void> {
+    await dispatch(signIn(answer));
     const seat = answer.user.memberships.find(({ studio }) => studio.id === bot.studio.id);
     dispatch(membershipChosen(seat ?? { studio: bot.studio, role: "client", staffId: null, isOwner: false }));
-    return dispatch(signIn(answer));
   }
 
   async function giveCode(code: string): Promise<void> {

@@ -77,7 +77,7 @@ export function ConnectBotSheet({ platform, present, onClose }: ConnectBotSheetP
       {present && (
         <Banner
           tone="caution"
-          text={`Whoever signed in through the bot signs in again. Linked chats stay only if the token is @${present.username}'s.`}
+          text={`This signs out whoever signed in through @${present.username}. Another bot's token also unlinks every chat.`}
         />
       )}
       <SubmitButton form={form} label="Connect bot" />

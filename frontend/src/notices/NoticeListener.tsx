@@ -1,10 +1,14 @@
 import type { PushPayload } from "@studiolo/contract/push";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { ignoreFailure } from "../api/failure";
 import { showToast } from "../components/overlays/overlayState";
 import { notifications } from "../device/notifications";
 import { useAppServices } from "../device/services";
-import { useAppDispatch, useMe } from "../store/hooks";
-import { useSavePushToken, useUnreadNotices } from "./api";
+import { useIsInFront } from "../device/useIsInFront";
+import { navigationRef } from "../navigation/goTo";
+import { useMembership } from "../store/hooks";
+import { useMarkNoticeRead, useUnreadNotices } from "./api";
+import { useDismissAtSignOut, usePushRegistration } from "./deviceUpkeep";
 import { payloadOf, useOpenNotice } from "./useOpenNotice";
 
 const longestToast = 140;
@@ -14,37 +18,23 @@ function toastText({ title, body }: PushPayload): string {
   return `${title}\n${characters.slice(0, longestToast).join("")}${characters.length > longestToast ? "…" : ""}`;
 }
 
-/** A sign-in by bot gets no push, as a device hears of all the account's studios. */
-function usePushRegistration(): void {
-  const { push } = useAppServices();
-  const mayRegister = useMe().onlyStudioId === null;
-  const savePushToken = useSavePushToken();
-  useEffect(() => {
-    if (!push || !mayRegister) return;
-    push
-      .register()
-      .then((token) => (token ? savePushToken({ token }) : null))
-      // The next start tries again.
-      .catch(() => undefined);
-  }, [push, mayRegister, savePushToken]);
-}
-
-/** Banners hold names, so they leave with the account. Closing the app leaves them. */
-function useDismissAtSignOut(): void {
-  const dispatch = useAppDispatch();
-  useEffect(
-    () => () =>
-      dispatch((_dispatch, getState) => {
-        if (!getState().account.token) void notifications.dismissAll();
-      }),
-    [dispatch],
-  );
+/** A message in the open thread is read as it arrives, and a banner would only cover the reply box. */
+function isChatOnScreen(
+  { subject, forStaff, studioId }: PushPayload,
+  activeStudioId: string | undefined,
+): boolean {
+  if (subject?.type !== "conversation" || studioId !== activeStudioId) return false;
+  const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
+  return forStaff ? "conversationId" in params && params.conversationId === subject.id : name === "Chat";
 }
 
 /** Raises one banner for each new notice, whether the socket or a push brings it first, and opens tapped ones. */
 export function NoticeListener(): ReactNode {
   const { push } = useAppServices();
   const openNotice = useOpenNotice();
+  const markRead = useMarkNoticeRead();
+  const isInFront = useIsInFront();
+  const activeStudioId = useMembership()?.studio.id;
   const unread = useUnreadNotices({}).data?.items;
   const [announced] = useState(() => new Set<string>());
   const hasCaughtUp = useRef(false);
@@ -60,6 +50,10 @@ export function NoticeListener(): ReactNode {
   const announce = useEffectEvent(async (notice: PushPayload): Promise<void> => {
     if (announced.has(notice.noticeId)) return;
     announced.add(notice.noticeId);
+    if (isInFront && isChatOnScreen(notice, activeStudioId)) {
+      markRead({ noticeId: notice.noticeId }).catch(ignoreFailure);
+      return;
+    }
     if (await notifications.show(notice)) return;
     showToast(toastText(notice), {
       tone: "neutral",

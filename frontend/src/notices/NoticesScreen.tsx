@@ -4,7 +4,7 @@ import { longDayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { Banner } from "../components/Banner";
 import { Blank } from "../components/Blank";
-import { Button, type ButtonProps } from "../components/Button";
+import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { RowList } from "../components/ListRow";
 import { Loaded } from "../components/Loaded";
@@ -30,6 +30,10 @@ function NoticeDays({ notices }: { notices: Notice[] }): ReactNode {
   const now = useNow();
   const openNotice = useOpenNotice();
   const hasSeveralStudios = new Set(useMe().memberships.map(({ studio }) => studio.id)).size > 1;
+  const markAllRead = useMarkAllNoticesRead();
+  const markAll = useUnreadNoticeCount()
+    ? { label: "Mark all read", onPress: () => markAllRead({}) }
+    : undefined;
   if (notices.length === 0) {
     return (
       <Card>
@@ -42,8 +46,8 @@ function NoticeDays({ notices }: { notices: Notice[] }): ReactNode {
       </Card>
     );
   }
-  return byDay(notices, now).map(([title, ofTheDay]) => (
-    <Card key={title} title={title}>
+  return byDay(notices, now).map(([title, ofTheDay], index) => (
+    <Card key={title} title={title} link={index === 0 ? markAll : undefined}>
       <RowList>
         {ofTheDay.map((notice) => (
           <NoticeRow
@@ -60,18 +64,9 @@ function NoticeDays({ notices }: { notices: Notice[] }): ReactNode {
 
 export function NoticesScreen(): ReactNode {
   const notices = useNotices({ limit: 30 });
-  const hasUnread = Boolean(useUnreadNoticeCount());
-  const markAllRead = useMarkAllNoticesRead();
   const { consent, ask } = useNotificationConsent();
-  const markAll: ButtonProps = { label: "Mark all read", kind: "secondary", onPress: () => markAllRead({}) };
   return (
-    <Page
-      area="Account"
-      title="Notifications"
-      action={hasUnread ? markAll : undefined}
-      onRefresh={notices.refetch}
-      narrow
-    >
+    <Page area="Account" title="Notifications" onRefresh={notices.refetch} narrow>
       {consent === "undecided" && (
         <Banner
           icon="bell"

@@ -45,7 +45,7 @@ export const claimDeliveries = preparedSql<Delivery<unknown>>(sql`
     (select json_build_object('name', name, 'slug', slug) from ${studios} where id = claimed.studio_id) as studio,
     expires_at < now() or not coalesce(about.is_current, true) as "isOutdated", about.notice
   from claimed left join lateral (
-    select ${isStillTheirs} and (kind <> 'reminder' or ${isReminderStillTrue}) as is_current,
+    select ${isStillTheirs(notices.userId)} and (kind <> 'reminder' or ${isReminderStillTrue}) as is_current,
       json_build_object(
         'noticeId', id, 'studioId', studio_id, 'forStaff', staff_id is not null, 'kind', kind,
         'title', title, 'body', body, 'subject', subject, 'hasAccount', user_id is not null
