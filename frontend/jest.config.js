@@ -17,6 +17,7 @@ const compiledPackages = [
   "@reduxjs",
   "immer",
   "uuid",
+  "country-to-currency",
 ];
 
 function project(platform) {

@@ -1,6 +1,7 @@
 import { authRoutes } from "@studiolo/contract/auth/routes";
 import { useState, type ReactNode } from "react";
 import { useUpdateMe } from "../auth/api";
+import { phoneText } from "../cards/phoneText";
 import { Avatar } from "../components/Avatar";
 import { Card } from "../components/Card";
 import { SubmitButton } from "../components/forms/SubmitButton";
@@ -58,7 +59,7 @@ export function ProfileCard(): ReactNode {
         <Column grow gap="none">
           <Text kind="heading">{name}</Text>
           <Text kind="detail">{email}</Text>
-          {phone !== null && <Text kind="detail">{phone}</Text>}
+          {phone !== null && <Text kind="detail">{phoneText(phone)}</Text>}
         </Column>
       </Row>
       {isEditing && <ProfileSheet onClose={() => setIsEditing(false)} />}

@@ -1,5 +1,5 @@
-import Constants from "expo-constants";
 import type { ReactNode } from "react";
+import { version } from "../../package.json";
 import { ConfirmByEmail } from "../auth/ConfirmByEmail";
 import { BotLinks } from "../bots/BotLinks";
 import { Page } from "../components/Page";
@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactNode {
       {!isBotSignIn && <MyDataCard />}
       {membership?.role === "manager" && <StudioDataCard key={membership.studio.id} />}
       <Text kind="detail" ink="faint" align="center">
-        Studiolo {Constants.expoConfig?.version} · Free, with no ads
+        Studiolo {version} · Free, with no ads
       </Text>
     </Page>
   );

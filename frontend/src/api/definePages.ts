@@ -5,9 +5,9 @@ import { useMemo } from "react";
 import { useMembership } from "../store/hooks";
 import { useSavedCopy } from "./copies/useSavedCopy";
 import type { Reading, ReadOptions } from "./defineRead";
-import { toFailure } from "./failure";
 import { serverApi } from "./serverApi";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
+import { useReadFailure } from "./useReadFailure";
 
 export interface PagedReading<Item> extends Reading<Item[]> {
   hasMore: boolean;
@@ -46,7 +46,7 @@ export function definePages<R extends Route>(
       List<ItemOf<R>> | undefined;
     return {
       data: items ?? firstPage?.items,
-      failure: result.isError ? toFailure(result.error) : undefined,
+      failure: useReadFailure(result),
       isFetching: result.isFetching,
       refetch: async () => request && result.refetch(),
       hasMore: result.hasNextPage,

@@ -3,9 +3,10 @@ import type { OutputOf, Route } from "@studiolo/contract/route";
 import { useMemo } from "react";
 import { useAppDispatch, useMembership } from "../store/hooks";
 import { useSavedCopy } from "./copies/useSavedCopy";
-import { toFailure, type Failure } from "./failure";
+import type { Failure } from "./failure";
 import { serverApi } from "./serverApi";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
+import { useReadFailure } from "./useReadFailure";
 
 export interface Reading<Data> {
   data: Data | undefined;
@@ -53,7 +54,7 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
     const previous = keepPrevious && result.isFetching ? result.data : undefined;
     return {
       data: (result.currentData ?? copy ?? previous) as OutputOf<R> | undefined,
-      failure: result.isError ? toFailure(result.error) : undefined,
+      failure: useReadFailure(result),
       isFetching: result.isFetching,
       refetch: async () => request && result.refetch(),
     };

@@ -1,12 +1,15 @@
 import * as Sentry from "@sentry/react-native";
 import type { CrashReporter } from "./services";
 
+// For an error with no stack, a browser makes up a frame from the page's address, which can hold an invitation.
+const scriptName = /\.(js|bundle|jsbundle)$/;
+
 /** Keeps only what is known to be about the code. An error's own text can quote anything, so it stays behind too. */
 function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { type, event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta } = event;
   const errors = event.exception?.values?.map(({ type: name, stacktrace, mechanism }) => ({
     type: name,
-    stacktrace,
+    stacktrace: { frames: stacktrace?.frames?.filter(({ filename = "" }) => scriptName.test(filename)) },
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   }));
   return {

@@ -17,6 +17,7 @@ export function refreshStudioCopies(studioId: string, today: Day): Sync {
       dispatch(fetchAnswer(routes.listSessions, days)),
       dispatch(fetchAnswer(routes.listFreeTime, days)),
       dispatch(fetchAnswer(routes.listRegisters, { studioId, from: today, to: addDays(today, 1) })),
+      dispatch(fetchAnswer(routes.getToday, { studioId })),
       dispatch(fetchAnswer(routes.listStaff, { studioId })),
       dispatch(fetchAnswer(routes.listServices, { studioId })),
     ]);

@@ -109,6 +109,7 @@ export const notifications = {
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true, status: "undetermined" }),
   addNotificationResponseReceivedListener: () => subscription,
   getLastNotificationResponse: () => null,
+  getPresentedNotificationsAsync: async () => [],
   clearLastNotificationResponse() {},
   dismissAllNotificationsAsync: async () => {},
 };

@@ -21,22 +21,26 @@ export function fakeServer(answers: FakeAnswers) {
   function answer({ method, url, params: query, data: body }) {
     if (url === "/health") return { ok: true };
     const { name, route, params } = findRoute(method, url);
-    if (!answers[name])
-      throw new Error(`The fake server has no answer for ${name}: add one to sampleAnswers.ts`);
     const input = route.input?.parse(body ? JSON.parse(body) : query);
-    return route.output.parse(answers[name]({ ...params, ...input }));
+    if (answers[name]) return route.output.parse(answers[name]({ ...params, ...input }));
+    // A list or count that the sample has no rows for is empty.
+    const empty = route.output.safeParse({ items: [], count: 0, total: 0 });
+    if (route.method === "GET" && empty.success) return empty.data;
+    throw new Error(`The fake server has no answer for ${name}: add one to sampleAnswers.ts`);
   }
 
   const server = {
     isDown: false,
     /** Answers wait for this, as on a slow network. */
     delay: undefined as Promise<unknown> | undefined,
+    delayed: [] as string[],
     faults: [] as string[],
 
     async adapter(config) {
       if (server.isDown) throw { isAxiosError: true };
       try {
         const data = answer(config);
+        if (server.delay) server.delayed.push(config.url);
         await server.delay;
         return { status: 200, data, headers: {}, config };
       } catch (error) {

@@ -4,6 +4,11 @@ import { resetPhone } from "./expoModules";
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
@@ -21,6 +26,7 @@ jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-n
 
 jest.mock("expo-calendar", () => jest.requireActual("./expoModules").calendar);
 jest.mock("expo-crypto", () => ({ getRandomValues: jest.requireActual("node:crypto").randomFillSync }));
+jest.mock("expo-image", () => ({ Image: jest.requireActual("react-native").Image }));
 jest.mock("expo-local-authentication", () => jest.requireActual("./expoModules").localAuthentication);
 jest.mock("expo-notifications", () => jest.requireActual("./expoModules").notifications);
 jest.mock("expo-quick-actions", () => jest.requireActual("./expoModules").quickActions);

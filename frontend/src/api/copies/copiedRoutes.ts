@@ -11,6 +11,8 @@ export interface CopyRule {
   itemsAs?: { route: Route; idName: string };
   /** The list itself is not kept. */
   itemsOnly?: boolean;
+  /** The answer has a `date`, and would mislead on any other. */
+  isOfOneDay?: boolean;
 }
 
 /** What opens offline. */
@@ -19,6 +21,7 @@ export const copiedRoutes = new Map<Route, CopyRule>([
   [routes.listFreeTime, { drawsAtOnce: true, byDay: freeTime }],
   [routes.listRegisters, { itemsAs: { route: routes.getSession, idName: "sessionId" }, itemsOnly: true }],
   [routes.getSession, {}],
+  [routes.getToday, { isOfOneDay: true }],
   [routes.listServices, {}],
   [routes.listStaff, {}],
   [
