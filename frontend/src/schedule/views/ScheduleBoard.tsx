@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import type { List } from "@studiolo/contract/values";
 import { longDayText } from "@studiolo/contract/wording";
-import { useState, type ReactNode } from "react";
+import { memo, useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Reading } from "../../api/defineRead";
 import { RowList } from "../../components/ListRow";
@@ -21,6 +21,10 @@ import { StackedWeek } from "./StackedWeek";
 import { useWidth } from "./useWidth";
 import { WeekPager } from "./WeekPager";
 
+// A refetch or an opened sheet must not redraw hundreds of tiles.
+const SteadyWeek = memo(StackedWeek);
+const SteadyTimeline = memo(DaysTimeline);
+
 interface ScheduleBoardProps {
   position: SchedulePosition;
   plans: DayPlan[];
@@ -36,17 +40,17 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
   const isShowing = useIsFocused();
   const { day, from } = position;
 
-  function open(entry: Entry): void {
+  const open = useCallback((entry: Entry): void => {
     setCrowd(entry.kind === "crowd" ? entry : null);
     if (entry.kind === "session") goTo("SessionDetail", { sessionId: entry.session.id });
     if (entry.kind === "free") {
       goTo("NewSession", { date: entry.date, time: clockText(entry.from), trainerId: entry.trainerId });
     }
-  }
+  }, []);
 
   const week = { plans, today, chosen: day, onChoose: position.showDay };
   const shown = {
-    plans: plans.filter(({ date }) => !day || date === day),
+    plans: useMemo(() => plans.filter(({ date }) => !day || date === day), [plans, day]),
     focus: isShowing ? position.focus : undefined,
     onOpen: open,
   };
@@ -63,9 +67,9 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
         <Loaded reading={reading}>
           {() =>
             isPhone && !day ? (
-              <StackedWeek {...shown} />
+              <SteadyWeek {...shown} />
             ) : (
-              width > 0 && <DaysTimeline {...shown} width={width} />
+              width > 0 && <SteadyTimeline {...shown} width={width} />
             )
           }
         </Loaded>
