@@ -385,6 +385,7 @@ CREATE TABLE "known_earnings" (
 	"staff_id" uuid NOT NULL,
 	"month" text NOT NULL,
 	"earned" bigint NOT NULL,
+	"work" json NOT NULL,
 	CONSTRAINT "known_earnings_month" PRIMARY KEY("staff_id","month")
 );
 --> statement-breakpoint

@@ -54,12 +54,19 @@ async function addWorkload(studio, trainer, surname) {
   };
 }
 
+/** One set of fields for each choice that a route offers, such as a filter. */
+function choicesOf(name) {
+  return Object.entries(routes[name].input?.shape ?? {}).flatMap(([field, schema]) =>
+    Object.values(schema.enum ?? schema.unwrap?.().enum ?? {}).map((choice) => ({ [field]: choice })),
+  );
+}
+
 /** Calls every reading route with each set of fields. A route takes those that it knows. */
 async function readEverything(person, fieldSets) {
   const answers = [];
   for (const name of readingRoutes) {
     const responses = await Promise.all(
-      fieldSets.map((fields) => person.send(name, { ...usualFields, ...fields })),
+      [...fieldSets, ...choicesOf(name)].map((fields) => person.send(name, { ...usualFields, ...fields })),
     );
     for (const response of responses) answers.push({ name, isOk: response.ok, text: await response.text() });
   }

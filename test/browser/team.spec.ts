@@ -20,7 +20,7 @@ test("acceptance check 6: a trainer's menu has no Money or Team, and the schedul
   server,
   open,
 }) => {
-  const { manager, addStaff, addSession } = await server.openStudio();
+  const { manager, addStaff, addSession } = await server.openStudio({ name: "Riverside" });
   const trainer = await addStaff("Tomas Novak");
   const pilates = await manager.createService({ name: "Pilates", durationMin: 60, capacity: 8, price: 900 });
   await addSession({ trainerId: trainer.staffId });

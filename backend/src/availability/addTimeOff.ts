@@ -1,25 +1,28 @@
 import type { NewTimeOff, TimeOffWithCover } from "@studiolo/contract/availability/routes";
-import { only } from "../db/sqlParts";
+import { found } from "@studiolo/contract/Refusal";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { timeOff } from "../db/tables/availability";
+import { staff } from "../db/tables/studios";
 import type { StaffActor } from "../platform/actor";
-import { findStaffInScope } from "../staff/staffScope";
-import { listTimeOff } from "./listTimeOff";
+import { isPresentStaff } from "../staff/listStaff";
+import { staffScope } from "../staff/staffScope";
+import { timeOffWithCoverColumns } from "./timeOffColumns";
+
+const insertTimeOff = preparedSql<TimeOffWithCover>(sql`
+  insert into ${timeOff} (studio_id, staff_id, "from", "to", from_time, to_time, note)
+  select studio_id, id, ${arg("from")}, ${arg("to")}, ${arg("fromTime")}, nullif(${arg("toTime")}, '00:00'), ${arg("note")}
+  from ${staff} where ${isPresentStaff}
+  returning ${timeOffWithCoverColumns}`);
 
 /** Sessions in the time off stay scheduled until a manager arranges cover. */
 export async function addTimeOff(
   tx: StudioTx,
   actor: StaffActor,
-  { staffId, from, to, fromTime, toTime, note }: NewTimeOff & { staffId: string },
+  { staffId, from, to, fromTime = null, toTime = null, note = "" }: NewTimeOff & { staffId: string },
 ): Promise<TimeOffWithCover> {
-  await findStaffInScope(tx, actor, staffId);
-  const stretch = { from, to, fromTime, toTime: toTime === "00:00" ? null : toTime };
-  const added = only(
-    await tx.db
-      .insert(timeOff)
-      .values({ studioId: tx.studio.id, staffId, note, ...stretch })
-      .returning({ id: timeOff.id }),
-  );
-  const entries = await listTimeOff(tx, staffId, to);
-  return only(entries.filter(({ id }) => id === added.id));
+  const person = { studioId: tx.studio.id, staffId: staffScope(tx, actor, staffId) };
+  const [added] = await insertTimeOff(tx.db, { ...person, from, to, fromTime, toTime, note, now: tx.now });
+  return found(added, tx.words.trainer);
 }

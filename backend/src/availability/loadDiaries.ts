@@ -4,11 +4,12 @@ import { usualWeek, type WorkingDay } from "@studiolo/contract/availability/work
 import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
-import { isOneOf, selectList } from "../db/sqlParts";
+import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { timeOff, workingHours } from "../db/tables/availability";
 import { closures, sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
+import { isPresentStaff } from "../staff/listStaff";
 import { ClockDay } from "./ClockDay";
 import type { Diary } from "./diary";
 import { timeOffColumns } from "./timeOffColumns";
@@ -40,7 +41,7 @@ const sessionsAround = sql`
 
 const timeOffAround = sql`
   select json_agg(entry order by "from", "fromTime" nulls first) from (
-    select ${selectList(timeOffColumns)} from ${timeOff}
+    select ${timeOffColumns} from ${timeOff}
     where ${timeOff.staffId} = ${staff.id}
       and ${timeOff.to} >= ${arg("from")} and ${timeOff.from} <= ${arg("to")}::date + 2
   ) as entry`;
@@ -55,8 +56,7 @@ export const diaryRows = sql`
   select ${staff.id} as "staffId", ${workingHours.week},
     (${sessionsAround}) as sessions, (${timeOffAround}) as "timeOff", (${closuresWithin}) as closures
   from ${staff} left join ${workingHours} on ${workingHours.staffId} = ${staff.id}
-  where ${staff.studioId} = ${arg("studioId")} and ${staff.removedAt} is null
-    and ${staff.id} = coalesce(${arg("staffId")}, ${staff.id})
+  where ${isPresentStaff}
   order by ${staff.seq}`;
 
 export function diaryValues({ studio }: StudioContext, filter: DiaryFilter): Record<string, unknown> {

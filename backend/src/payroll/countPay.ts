@@ -7,7 +7,7 @@ import { monthOf } from "@studiolo/contract/time";
 import type { StudioContext } from "../db/studioContext";
 import { carriedInto } from "./carriedInto";
 import { loadLedgers, type Ledger } from "./loadLedgers";
-import { loadWork, type WantedMonth } from "./loadWork";
+import { loadWork, needsValue, type WantedMonth } from "./loadWork";
 import { rateLines, sumOf, type Work } from "./rateLines";
 
 export interface CountedPay {
@@ -15,25 +15,24 @@ export interface CountedPay {
   lines: RateLine[];
   rates: PayRate[];
   /** Every month whose work had to be counted for this. */
-  counted: { month: Month; earned: number }[];
+  counted: { month: Month; earned: number; work: Work[] }[];
 }
 
-/** The month itself, and the earlier ones that are not known and would be overpaid had they earned nothing. */
+/** Of those not known: the month itself, and earlier ones that would be overpaid had they earned nothing. */
 function monthsToCount(ledger: Ledger, month: Month): WantedMonth[] {
   const { staffId, rates, knownEarnings } = ledger;
-  const months = [month];
+  const months = ledger.knownWork ? [] : [month];
   carriedInto(month, ledger, (earlier) => {
     if (knownEarnings[earlier] === undefined) months.push(earlier);
     return knownEarnings[earlier] ?? 0;
   });
-  const needsValue = rates.some(({ rateType }) => rateType === "percent");
-  return months.map((wanted) => ({ staffId, month: wanted, needsValue }));
+  return months.map((wanted) => ({ staffId, month: wanted, needsValue: needsValue(rates) }));
 }
 
 function payOf(ledger: Ledger, month: Month, workByMonth: Map<Month, Work[]>): CountedPay {
   const { staffId, name, isRemoved, rates, knownEarnings } = ledger;
   const earnedIn = (some: Month): number => sumOf(rateLines(rates, workByMonth.get(some) ?? []), "amount");
-  const work = workByMonth.get(month) ?? [];
+  const work = ledger.knownWork ?? workByMonth.get(month) ?? [];
   const lines = rateLines(rates, work);
   const earned = sumOf(lines, "amount");
   const adjustments = ledger.adjustments[month] ?? 0;
@@ -55,7 +54,11 @@ function payOf(ledger: Ledger, month: Month, workByMonth: Map<Month, Work[]>): C
     paid,
     balance: total - carried - paid,
   };
-  const counted = [...workByMonth.keys()].map((some) => ({ month: some, earned: earnedIn(some) }));
+  const counted = [...workByMonth].map(([some, done]) => ({
+    month: some,
+    earned: earnedIn(some),
+    work: done,
+  }));
   return { pay, lines, rates, counted };
 }
 
@@ -65,7 +68,7 @@ export async function countPay(
   month: Month,
   onlyStaffId: string | null = null,
 ): Promise<CountedPay[]> {
-  const ledgers = await loadLedgers(context, onlyStaffId);
+  const ledgers = await loadLedgers(context, month, onlyStaffId);
   const wanted = ledgers.flatMap((ledger) => monthsToCount(ledger, month));
   const workByPerson = groupBy(await loadWork(context.db, wanted), ({ staffId }) => staffId);
   return ledgers.map((ledger) => {

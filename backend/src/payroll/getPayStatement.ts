@@ -12,7 +12,7 @@ import type { StaffActor } from "../platform/actor";
 import { staffScope } from "../staff/staffScope";
 import { entryColumns, payoutColumns } from "./columns";
 import { countPayOf } from "./countPay";
-import { attendedVisits, isInMonth, valueOfVisits } from "./loadWork";
+import { attendedVisits, isInMonth, needsValue, valueOfVisits } from "./loadWork";
 
 const workedColumns = {
   id: sessions.id,
@@ -21,7 +21,7 @@ const workedColumns = {
   serviceName: services.name,
   durationMin: sessions.durationMin,
   attended: sql`visits.count`,
-  visitValue: valueOfVisits,
+  visitValue: sql`case when ${arg("needsValue")} then ${valueOfVisits} else 0 end`,
 };
 
 const isStillToMark = sql`${sessions.endsAt} <= ${arg("now")} and (
@@ -62,6 +62,7 @@ export async function getPayStatement(
 ): Promise<PayStatement> {
   staffScope(context, actor, staffId);
   const { pay, lines, rates } = await countPayOf(context, staffId, month);
-  const details = only(await selectDetails(context.db, { staffId, month, now: context.now }));
+  const values = { staffId, month, now: context.now, needsValue: needsValue(rates) };
+  const details = only(await selectDetails(context.db, values));
   return { ...pay, month, lines, rates, ...details };
 }

@@ -1,3 +1,4 @@
+import type { Month } from "@studiolo/contract/payroll/months";
 import type { PayRate } from "@studiolo/contract/payroll/shapes";
 import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
@@ -7,14 +8,17 @@ import { knownEarnings, payEntries, payouts, payRates } from "../db/tables/payro
 import { staff } from "../db/tables/studios";
 import type { ByMonth, Settlements } from "./carriedInto";
 import { rateColumns } from "./columns";
+import type { Work } from "./rateLines";
 
-/** All that decides a person's pay, apart from their work. */
+/** All that decides a person's pay, apart from work that is still to be counted. */
 export interface Ledger extends Settlements {
   staffId: string;
   name: string;
   isRemoved: boolean;
   rates: PayRate[];
   knownEarnings: ByMonth;
+  /** Of the month asked for. */
+  knownWork: Work[] | null;
 }
 
 function byMonth(monthsAndSums: SQL): SQL {
@@ -34,6 +38,7 @@ const ledgerColumns = {
     select to_char(date, 'YYYY-MM'), sum(case kind when 'bonus' then amount else -amount end)
     from ${payEntries} where staff_id = ${staff.id} and kind <> 'desk' group by 1`),
   knownEarnings: byMonth(sql`select month, earned from ${knownEarnings} where staff_id = ${staff.id}`),
+  knownWork: sql`(select work from ${knownEarnings} where staff_id = ${staff.id} and month = ${arg("month")})`,
 };
 
 const selectLedgers = preparedSql<Ledger>(sql`
@@ -42,6 +47,10 @@ const selectLedgers = preparedSql<Ledger>(sql`
   order by ${staff.seq}`);
 
 /** Everyone's, former staff included, or only that of `staffId`. */
-export function loadLedgers({ db, studio }: StudioContext, staffId: string | null): Promise<Ledger[]> {
-  return selectLedgers(db, { studioId: studio.id, staffId });
+export function loadLedgers(
+  { db, studio }: StudioContext,
+  month: Month,
+  staffId: string | null,
+): Promise<Ledger[]> {
+  return selectLedgers(db, { studioId: studio.id, month, staffId });
 }

@@ -1,4 +1,5 @@
 import type { Month } from "@studiolo/contract/payroll/months";
+import type { PayRate } from "@studiolo/contract/payroll/shapes";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { arg, preparedSql } from "../db/prepared";
@@ -11,7 +12,6 @@ import type { Work } from "./rateLines";
 export interface WantedMonth {
   staffId: string;
   month: Month;
-  /** Visits are valued only for those who may be paid by them, as it reads every booking. */
   needsValue: boolean;
 }
 
@@ -19,6 +19,11 @@ interface MonthOfWork {
   staffId: string;
   month: Month;
   work: Work[];
+}
+
+/** Visits are valued only for those who may be paid by them, as that reads every booking and its pass. */
+export function needsValue(rates: PayRate[]): boolean {
+  return rates.some(({ rateType }) => rateType === "percent");
 }
 
 export function isInMonth(date: SQLWrapper, month: SQL): SQL {
@@ -49,6 +54,7 @@ const selectWork = preparedSql<MonthOfWork>(sql`
   from json_to_recordset(${arg("wanted")}) as wanted ("staffId" uuid, month text, "needsValue" boolean)`);
 
 /** A session counts once, when it is not cancelled and at least one of its bookings is attended. */
-export function loadWork(db: Db, wanted: WantedMonth[]): Promise<MonthOfWork[]> {
+export async function loadWork(db: Db, wanted: WantedMonth[]): Promise<MonthOfWork[]> {
+  if (wanted.length === 0) return [];
   return selectWork(db, { wanted: JSON.stringify(wanted) });
 }

@@ -26,9 +26,9 @@ const insertPayout = prepared((db) =>
 );
 
 const keepEarnings = preparedSql(sql`
-  insert into ${knownEarnings} (studio_id, staff_id, month, earned)
-  select ${arg("studioId")}, ${arg("staffId")}, month, earned
-  from json_to_recordset(${arg("counted")}) as counted (month text, earned bigint)
+  insert into ${knownEarnings} (studio_id, staff_id, month, earned, work)
+  select ${arg("studioId")}, ${arg("staffId")}, month, earned, work
+  from json_to_recordset(${arg("counted")}) as counted (month text, earned bigint, work json)
   on conflict do nothing`);
 
 function payoutText({ studio }: StudioTx, { amount, month }: NewPayout): string {

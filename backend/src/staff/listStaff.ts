@@ -7,18 +7,15 @@ import { staff } from "../db/tables/studios";
 
 export const staffColumns = { id: staff.id, name: staff.name, role: staff.role };
 
+/** Needs the values `studioId`, and `staffId` for one person or null for all. */
+export const isPresentStaff = and(
+  eq(staff.studioId, arg("studioId")),
+  isNull(staff.removedAt),
+  eq(staff.id, sql`coalesce(${arg("staffId")}, ${staff.id})`),
+);
+
 const presentStaff = prepared((db) =>
-  db
-    .select(staffColumns)
-    .from(staff)
-    .where(
-      and(
-        eq(staff.studioId, arg("studioId")),
-        isNull(staff.removedAt),
-        eq(staff.id, sql`coalesce(${arg("onlyId")}, ${staff.id})`),
-      ),
-    )
-    .orderBy(staff.seq),
+  db.select(staffColumns).from(staff).where(isPresentStaff).orderBy(staff.seq),
 );
 
 /** The team without those who were removed, or only the one with `onlyId`. */
@@ -26,7 +23,7 @@ export function listStaff(
   { db, studio }: StudioContext,
   onlyId: string | null = null,
 ): Promise<StaffMember[]> {
-  return presentStaff(db).execute({ studioId: studio.id, onlyId });
+  return presentStaff(db).execute({ studioId: studio.id, staffId: onlyId });
 }
 
 export async function findStaffMember(context: StudioContext, staffId: string): Promise<StaffMember> {

@@ -93,12 +93,15 @@ export const monthPay = z.object({
 });
 export type MonthPay = z.infer<typeof monthPay>;
 
+/** What attended visits are worth, unrounded. Zero for someone who has no percentage rate. */
+const visitValue = z.number();
+
 /** A month's work under one rate, or before the first. */
 const rateLine = z.object({
   rate: payRate.nullable(),
   sessions: z.int(),
   minutes: z.int(),
-  visitValue: z.number(),
+  visitValue,
   amount: z.int(),
 });
 export type RateLine = z.infer<typeof rateLine>;
@@ -111,7 +114,7 @@ const workedSession = z.object({
   durationMin: z.int(),
   /** Zero for a past session that is still to be marked, and does not count yet. */
   attended: z.int(),
-  visitValue: z.number(),
+  visitValue,
 });
 export type WorkedSession = z.infer<typeof workedSession>;
 

@@ -1,3 +1,4 @@
+import { dayParts } from "@studiolo/contract/appointments/dayParts";
 import type { WallTime } from "@studiolo/contract/time";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,11 +7,6 @@ import { Column } from "../components/layout";
 import { Text } from "../components/Text";
 import { space } from "../theme";
 
-const partsOfDay = [
-  { title: "Morning", from: "00:00", to: "12:00" },
-  { title: "Afternoon", from: "12:00", to: "17:00" },
-  { title: "Evening", from: "17:00", to: "24:00" },
-];
 const columnCounts = [8, 4, 3, 2];
 const narrowestCell = 76;
 
@@ -26,7 +22,7 @@ export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
   const [columns, setColumns] = useState(4);
   const fitTo = (width: number): void =>
     setColumns(columnCounts.find((count) => width / count >= narrowestCell * fontScale) ?? 1);
-  const parts = partsOfDay
+  const parts = dayParts
     .map(({ title, from, to }) => ({ title, starts: times.filter((time) => from <= time && time < to) }))
     .filter(({ starts }) => starts.length > 0);
   return (

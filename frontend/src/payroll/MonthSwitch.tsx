@@ -3,10 +3,8 @@ import { shiftMonth, toMonth, type Month } from "@studiolo/contract/payroll/mont
 import { month as monthSchema } from "@studiolo/contract/values";
 import { monthText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { IconButton } from "../components/IconButton";
-import { Row } from "../components/layout";
-import { Text } from "../components/Text";
+import { StyleSheet, View } from "react-native";
+import { Pager } from "../components/Pager";
 import { useLayout } from "../components/useLayout";
 import { useParams } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
@@ -24,13 +22,9 @@ export function MonthSwitch(): ReactNode {
   const move = (months: number): void =>
     navigation.dispatch(CommonActions.setParams({ month: shiftMonth(month, months) }));
   return (
-    <Row spread style={!isPhone && styles.compact}>
-      <IconButton icon="chevron-left" spoken="Previous month" onPress={() => move(-1)} />
-      <Text kind="heading" aria-live="polite">
-        {monthText(month)}
-      </Text>
-      <IconButton icon="chevron-right" spoken="Next month" onPress={() => move(1)} />
-    </Row>
+    <View style={!isPhone && styles.compact}>
+      <Pager title={monthText(month)} unit="month" onStep={move} />
+    </View>
   );
 }
 

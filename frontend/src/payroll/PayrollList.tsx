@@ -48,51 +48,50 @@ function PayoutButton({ pay, onPayOut }: { pay: MonthPay } & Pick<PayListProps, 
   );
 }
 
-/** What the figures alone would not explain. */
-function remarkOn({ isRemoved, carried }: MonthPay, money: (amount: number) => string): string | undefined {
-  const remarks = [isRemoved && "Former staff", carried > 0 && `${money(carried)} overpaid earlier`];
-  return remarks.filter(Boolean).join(" · ") || undefined;
+/** The rate, and whatever else the figures alone would not explain. */
+function useTermsText(): (pay: MonthPay) => string {
+  const { money } = useStudio();
+  const rateText = useRateText();
+  return ({ rate, isRemoved, carried }) => {
+    const overpaid = carried > 0 && `${money(carried)} overpaid earlier`;
+    return [rateText(rate), isRemoved && "Former staff", overpaid].filter(Boolean).join(" · ");
+  };
 }
 
 export function PayCards({ items, onOpen, onPayOut }: PayListProps): ReactNode {
-  const { money } = useStudio();
-  const rateText = useRateText();
-  return items.map((pay) => {
-    const details = [countText(pay.shifts, "shift"), rateText(pay.rate), remarkOn(pay, money)];
-    return (
-      <Card key={pay.staffId} testID="pay-row">
-        <RowList>
-          <ListRow
-            title={pay.name}
-            detail={details.filter(Boolean).join(" · ")}
-            leading={<Avatar name={pay.name} />}
-            onPress={() => onOpen(pay.staffId)}
-          />
-        </RowList>
-        <Row wrap spread>
-          {figures.map(({ title, key }) => (
-            <Column key={key} gap="none" style={styles.figure}>
-              <Text kind="caps">{title}</Text>
-              <Figure pay={pay} of={key} />
-            </Column>
-          ))}
-        </Row>
-        <PayoutButton pay={pay} onPayOut={onPayOut} />
-      </Card>
-    );
-  });
+  const termsText = useTermsText();
+  return items.map((pay) => (
+    <Card key={pay.staffId} testID="pay-row">
+      <RowList>
+        <ListRow
+          title={pay.name}
+          detail={`${countText(pay.shifts, "shift")} · ${termsText(pay)}`}
+          leading={<Avatar name={pay.name} />}
+          onPress={() => onOpen(pay.staffId)}
+        />
+      </RowList>
+      <Row wrap spread>
+        {figures.map(({ title, key }) => (
+          <Column key={key} gap="none" style={styles.figure}>
+            <Text kind="caps">{title}</Text>
+            <Figure pay={pay} of={key} />
+          </Column>
+        ))}
+      </Row>
+      <PayoutButton pay={pay} onPayOut={onPayOut} />
+    </Card>
+  ));
 }
 
 export function PayTable({ items, onOpen, onPayOut }: PayListProps): ReactNode {
   const { money } = useStudio();
-  const rateText = useRateText();
+  const termsText = useTermsText();
   const columns: TableColumn<MonthPay>[] = [
     {
-      title: "Name",
+      title: "Name and rate",
       share: 2.4,
-      cell: (pay) => <PersonCell name={pay.name} detail={remarkOn(pay, money)} />,
+      cell: (pay) => <PersonCell name={pay.name} detail={termsText(pay)} />,
     },
-    { title: "Rate", share: 1.5, cell: ({ rate }) => rateText(rate) },
     { title: "Shifts", share: 0.7, align: "right", cell: ({ shifts }) => shifts },
     ...figures.map(({ title, key }): TableColumn<MonthPay> => ({
       title,

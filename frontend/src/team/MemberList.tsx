@@ -21,20 +21,15 @@ function MemberStatus({ member }: { member: TeamMember }): ReactNode {
 }
 
 export function MemberList({ title, members }: { title: string; members: TeamMember[] }): ReactNode {
-  const { studio, words } = useStudio();
+  const { studio } = useStudio();
   const { hasSidebar } = useLayout();
   const roleOf = (member: TeamMember): string => seatName({ ...member, studio });
   const columns: TableColumn<TeamMember>[] = [
     { title: "Name", share: 2.4, cell: ({ name }) => <PersonCell name={name} /> },
-    { title: "E-mail", share: 2.4, cell: ({ email }) => email },
+    { title: "E-mail", share: 2.8, cell: ({ email }) => email },
     { title: "Role", cell: roleOf },
     { title: "Status", cell: (member) => <MemberStatus member={member} /> },
-    {
-      title: `${words.sessions} ahead`,
-      share: 1.4,
-      align: "right",
-      cell: (member) => member.upcomingSessions,
-    },
+    { title: "Upcoming", align: "right", cell: (member) => member.upcomingSessions },
   ];
 
   function row(member: TeamMember): ReactNode {

@@ -6,6 +6,7 @@ import {
   date,
   index,
   integer,
+  json,
   numeric,
   pgTable,
   primaryKey,
@@ -82,7 +83,13 @@ export const payouts = pgTable(
  */
 export const knownEarnings = pgTable(
   "known_earnings",
-  { ...ofStaffMember(), month: text().notNull(), earned: bigint({ mode: "number" }).notNull() },
+  {
+    ...ofStaffMember(),
+    month: text().notNull(),
+    earned: bigint({ mode: "number" }).notNull(),
+    /** The days that it was counted from. */
+    work: json().notNull(),
+  },
   (table) => [
     primaryKey({ name: "known_earnings_month", columns: [table.staffId, table.month] }),
     sameStudioKey("known_earnings_staff", table, table.staffId, staff),
