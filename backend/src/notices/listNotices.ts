@@ -25,14 +25,15 @@ export const noticeColumns = selectList({
 });
 
 /**
- * The caller's notices before a `seq`, newest first. The account is named by a range: told of an equality,
- * the planner expects a client's few rows, and would sort a manager's whole history.
+ * The caller's notices before a `seq`, newest first. The range and the `coalesce` keep the planner from
+ * expecting a client's few rows, on which it would sort a manager's whole history.
  */
 function newestFirst(before: SQL, condition: SQL = sql`true`): SQL {
   const userId = arg("userId");
   return sql`
     select * from ${notices}
-    where user_id >= ${userId} and (user_id, seq) < (${userId}, ${before}) and ${isOpenToCaller} and ${condition}
+    where user_id >= ${userId} and (user_id, seq) < (${userId}, ${before})
+      and coalesce(${isOpenToCaller}, false) and ${condition}
     order by user_id desc, seq desc`;
 }
 
