@@ -28,7 +28,7 @@ export async function releaseCards(tx: StudioTx, actor: ClientActor, cardIds: st
     today: tx.today,
   });
   await tx.db.update(clients).set({ userId: null, relation: null }).where(isOneOf(clients.id, cardIds));
-  await logChanges(
+  logChanges(
     tx,
     actor,
     cardIds.map((id) => ({ about: "client", aboutId: id, clientId: id, summary: "Account deleted" })),

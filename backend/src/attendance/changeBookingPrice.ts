@@ -18,6 +18,6 @@ export async function changeBookingPrice(
   if (price === place.booking.price) return place.booking;
   await tx.db.update(bookings).set({ price }).where(eq(bookings.id, bookingId));
   const [before, after] = [place.booking.price, price].map((amount) => moneyText(amount, tx.studio.currency));
-  await recordBookingChanges(tx, actor, `Price changed from ${before} to ${after} (${reason})`, [place]);
+  recordBookingChanges(tx, actor, `Price changed from ${before} to ${after} (${reason})`, [place]);
   return { ...place.booking, price };
 }

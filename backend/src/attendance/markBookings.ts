@@ -27,7 +27,7 @@ async function settlePasses(tx: StudioTx, actor: StaffActor, markings: Marking[]
     (await deductVisits(tx, bookingIds, wish)).forEach((passId, bookingId) => used.set(bookingId, passId));
   }
   const inSameState = changing.filter(({ booking, mark }) => booking.status === mark.status);
-  await recordBookingChanges(tx, actor, "Pass changed", inSameState);
+  recordBookingChanges(tx, actor, "Pass changed", inSameState);
   return used;
 }
 

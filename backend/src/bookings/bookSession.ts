@@ -42,7 +42,7 @@ export async function announceBooking(
   actor: Actor,
   { booking, session, card }: BookingInSession & { card: { name: string } },
 ): Promise<void> {
-  await recordBookingChanges(tx, actor, "Booked", [{ booking, session }]);
+  recordBookingChanges(tx, actor, "Booked", [{ booking, session }]);
   await notifyStaff(tx, actor, {
     kind: "new_booking",
     title: "New booking",

@@ -42,7 +42,7 @@ async function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession }
   const { entryId, session, card } = waiter;
   await removeEntries(tx, [entryId]);
   const booking = await takePlace(tx, session, card, "confirmed");
-  await recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
+  recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
   tx.emit(
     { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id },
     { clientIds: [card.id], staff: [session.trainerId] },

@@ -10,12 +10,12 @@ export interface BookingInSession {
 }
 
 /** Logs what happened to the bookings, and tells the sockets of their holders and their staff. */
-export async function recordBookingChanges(
+export function recordBookingChanges(
   tx: StudioTx,
   actor: Actor | null,
   happened: string,
   changed: BookingInSession[],
-): Promise<void> {
+): void {
   const changes: Change[] = [];
   for (const { booking, session } of changed) {
     const { id: bookingId, sessionId, clientId } = booking;
@@ -30,5 +30,5 @@ export async function recordBookingChanges(
       summary: `${happened}: ${sessionText(tx, session)}`,
     });
   }
-  await logChanges(tx, actor, changes);
+  logChanges(tx, actor, changes);
 }

@@ -41,7 +41,7 @@ export async function releaseBookings(
   const usedIds = released.filter((row) => row.passId && !visitKept).map((row) => row.id);
   if (usedIds.length > 0) await returnVisits(tx, usedIds);
   const changed = released.map((row) => ({ booking: row, session: row }));
-  await recordBookingChanges(tx, actor, happened, changed);
+  recordBookingChanges(tx, actor, happened, changed);
   return released;
 }
 

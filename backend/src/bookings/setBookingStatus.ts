@@ -32,6 +32,6 @@ export async function setBookingStatuses(
   status: ActiveStatus,
 ): Promise<Booking[]> {
   if (places.length === 0) return [];
-  await recordBookingChanges(tx, actor, logged[status], places);
+  recordBookingChanges(tx, actor, logged[status], places);
   return updateStatuses(tx.db).execute({ bookingIds: places.map(({ booking }) => booking.id), status });
 }

@@ -41,7 +41,7 @@ export async function saveCard(
   );
   const userIds = [card.userId, holderId].filter((userId) => userId !== null);
   if (userIds.length > 0) tx.emit({ type: "membership.changed" }, { userIds });
-  await logChanges(
+  logChanges(
     tx,
     actor,
     summaries.map((summary) => ({ about: "client", aboutId: card.id, clientId: card.id, summary })),

@@ -11,6 +11,7 @@ export function openPool(databaseUrl: string, log: Logger, size: number = poolSi
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     // Prepared statements live on the connection, so an idle one is worth keeping.
     idleTimeoutMillis: 300_000,

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Actor } from "../platform/actor";
-import { arg, preparedSql } from "./prepared";
+import { arg, namedStatement } from "./prepared";
 import type { StudioTx } from "./studioTransaction";
 import { changeLog } from "./tables/changeLog";
 
@@ -12,20 +12,22 @@ export interface Change {
   summary: string;
 }
 
-const insertChanges = preparedSql(sql`
+const insertChanges = namedStatement(sql`
   insert into ${changeLog} (studio_id, at, "by", staff_id, about, about_id, client_id, summary)
   select ${arg("studioId")}, ${arg("now")}, ${arg("by")}, ${arg("staffId")}, about, "aboutId", "clientId", summary
   from json_to_recordset(${arg("changes")}) as change(about text, "aboutId" uuid, "clientId" uuid, summary text)`);
 
 /** Adds to the managers' change log. A null actor is Studiolo itself, as in a promotion. */
-export async function logChanges(tx: StudioTx, actor: Actor | null, changes: Change[]): Promise<void> {
+export function logChanges(tx: StudioTx, actor: Actor | null, changes: Change[]): void {
   if (changes.length === 0) return;
   const person = actor?.staffId ? "staff" : "client";
-  await insertChanges(tx.db, {
-    studioId: tx.studio.id,
-    now: tx.now,
-    by: actor ? person : "system",
-    staffId: actor?.staffId ?? null,
-    changes: JSON.stringify(changes),
-  });
+  tx.atCommit(
+    insertChanges({
+      studioId: tx.studio.id,
+      now: tx.now,
+      by: actor ? person : "system",
+      staffId: actor?.staffId ?? null,
+      changes: JSON.stringify(changes),
+    }),
+  );
 }

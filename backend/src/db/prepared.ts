@@ -36,18 +36,17 @@ export function compile(
   return (values) => ({ text, values: fillPlaceholders(params, values) });
 }
 
-/** A prepared statement written in SQL, for what the query builder cannot say. */
+/** A prepared statement with its values, ready to be sent. */
+export function namedStatement(statement: SQL): (values: Record<string, unknown>) => pg.QueryConfig {
+  const name = `query_${++preparedCount}`;
+  const withValues = compile(statement);
+  return (values) => ({ name, ...withValues(values), types: apiTypes });
+}
+
+/** A prepared query written in SQL, for what the query builder cannot say. */
 export function preparedSql<Row extends object>(
   statement: SQL,
 ): (db: Db, values: Record<string, unknown>) => Promise<Row[]> {
-  const name = `query_${++preparedCount}`;
-  const withValues = compile(statement);
-  return async (db, values) => {
-    const result = await db.$client.query<Row>({
-      name,
-      ...withValues(values),
-      types: apiTypes,
-    });
-    return result.rows;
-  };
+  const withValues = namedStatement(statement);
+  return async (db, values) => (await db.$client.query<Row>(withValues(values))).rows;
 }

@@ -35,7 +35,7 @@ export async function addRelative(
     .update(clients)
     .set({ ...tieTo(card, relative), relation: null, phone: relative.phone ?? card.phone })
     .where(eq(clients.id, id));
-  await logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Added to a family" }]);
+  logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Added to a family" }]);
   tx.emit({ type: "membership.changed" }, { clientIds: [id] });
   return { id, name };
 }

@@ -20,9 +20,7 @@ export async function updateFamilyMember(
   if (name !== before.name) {
     const others = (await heldCards(tx, actor.userId)).filter((card) => card.id !== id);
     checkNameIsFree(name, others);
-    await logChanges(tx, actor, [
-      { about: "client", aboutId: id, clientId: id, summary: "Changed the name" },
-    ]);
+    logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Changed the name" }]);
   }
   if (changes.relation === "own") {
     await tx.db

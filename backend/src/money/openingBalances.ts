@@ -34,6 +34,6 @@ export async function writeOffBalance(
     .set({ price: price - unpaid })
     .where(isThisOne);
   const summary = `Wrote off ${moneyText(unpaid, tx.studio.currency)} of the opening balance: ${reason}`;
-  await logChanges(tx, actor, [{ about: "client", aboutId: clientId, clientId, summary }]);
+  logChanges(tx, actor, [{ about: "client", aboutId: clientId, clientId, summary }]);
   refreshHolders(tx, [clientId]);
 }

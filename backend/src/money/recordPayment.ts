@@ -42,14 +42,14 @@ const insertEntry = preparedSql<Payment>(sql`
     from entry, share
   ), ${postToBooks}`);
 
-export async function announceEntry(
+export function announceEntry(
   tx: StudioTx,
   actor: StaffActor | null,
   happened: string,
   { id, clientId, amount, method, purpose }: Payment,
-): Promise<void> {
+): void {
   const summary = `${happened} ${moneyText(Math.abs(amount), tx.studio.currency)} (${method}): ${purpose}`;
-  await logChanges(tx, actor, [{ about: "payment", aboutId: id, clientId, summary }]);
+  logChanges(tx, actor, [{ about: "payment", aboutId: id, clientId, summary }]);
   refreshHolders(tx, [clientId]);
 }
 
@@ -71,6 +71,6 @@ export async function recordPayment(tx: StudioTx, actor: StaffActor | null, entr
     today: tx.today,
     shares: JSON.stringify(shares),
   });
-  await announceEntry(tx, actor, refundOfId ? "Refunded" : "Took", only(rows));
+  announceEntry(tx, actor, refundOfId ? "Refunded" : "Took", only(rows));
   return only(rows);
 }

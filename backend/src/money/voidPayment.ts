@@ -34,6 +34,6 @@ export async function voidPayment(
   if (obstacle) throw new Refusal(obstacle);
 
   const voided = only(await markVoided(tx.db, { paymentId, reason, staffId: actor.staffId, now: tx.now }));
-  await announceEntry(tx, actor, `Voided a ${payment.refundOfId ? "refund" : "payment"} of`, voided);
+  announceEntry(tx, actor, `Voided a ${payment.refundOfId ? "refund" : "payment"} of`, voided);
   return voided;
 }

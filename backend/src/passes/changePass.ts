@@ -36,14 +36,14 @@ function asNotice({ pass, happened }: PassNews): NoticeDraft & { clientId: strin
   };
 }
 
-export async function logPassNews(tx: StudioTx, actor: Actor | null, news: PassNews[]): Promise<void> {
+export function logPassNews(tx: StudioTx, actor: Actor | null, news: PassNews[]): void {
   const cardIds = news.map(({ pass }) => pass.clientId);
-  await logChanges(tx, actor, news.map(asChange));
+  logChanges(tx, actor, news.map(asChange));
   refreshHolders(tx, cardIds);
 }
 
 export async function announcePass(tx: StudioTx, actor: Actor | null, news: PassNews): Promise<void> {
-  await logPassNews(tx, actor, [news]);
+  logPassNews(tx, actor, [news]);
   await notifyClients(tx, [asNotice(news)]);
 }
 

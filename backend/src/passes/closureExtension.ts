@@ -86,6 +86,6 @@ export async function applyClosureExtension(
     happened: `extended by ${countText(pass.days, "closed day")}`,
   }));
   await writeLedger(tx, lines);
-  await logPassNews(tx, actor, news);
+  logPassNews(tx, actor, news);
   return gained.map(asExtension);
 }

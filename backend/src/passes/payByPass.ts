@@ -44,9 +44,7 @@ export async function payByPass(
   if (visit.passId !== passId) {
     await settleVisits(tx, loaded, passId);
     const summary = `${passId ? "Used a pass for" : "Took the pass off"} the visit of ${dayText(visit.date)}`;
-    await logChanges(tx, actor, [
-      { about: "booking", aboutId: bookingId, clientId: visit.clientId, summary },
-    ]);
+    logChanges(tx, actor, [{ about: "booking", aboutId: bookingId, clientId: visit.clientId, summary }]);
   }
   const bills = await billsOf(tx.db, [bookingId]);
   return only([...bills.values()]);

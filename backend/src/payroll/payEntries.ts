@@ -24,7 +24,7 @@ export async function addPayEntry(
   await findStaffRecord(tx, input.staffId);
   const values = { ...input, studioId: tx.studio.id };
   const entry = only(await tx.db.insert(payEntries).values(values).returning(entryColumns));
-  await logPayChange(tx, actor, input.staffId, `Added ${entryText(tx, entry)}`);
+  logPayChange(tx, actor, input.staffId, `Added ${entryText(tx, entry)}`);
   return entry;
 }
 
@@ -34,5 +34,5 @@ export async function removePayEntry(tx: StudioTx, actor: StaffActor, entryId: s
     .where(and(eq(payEntries.id, entryId), eq(payEntries.studioId, tx.studio.id)))
     .returning();
   const removed = found(row, "entry");
-  await logPayChange(tx, actor, removed.staffId, `Removed ${entryText(tx, removed)}`);
+  logPayChange(tx, actor, removed.staffId, `Removed ${entryText(tx, removed)}`);
 }

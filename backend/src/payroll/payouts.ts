@@ -44,7 +44,7 @@ export async function addPayout(tx: StudioTx, actor: StaffActor, input: NewPayou
 
   const payout = only(await insertPayout(tx.db).execute({ studioId, staffId, month, amount, now: tx.now }));
   await keepEarnings(tx.db, { studioId, staffId, counted: JSON.stringify(counted) });
-  await logPayChange(tx, actor, staffId, `Paid out ${payoutText(tx, payout)}`);
+  logPayChange(tx, actor, staffId, `Paid out ${payoutText(tx, payout)}`);
   return payout;
 }
 
@@ -55,6 +55,6 @@ export async function undoPayout(tx: StudioTx, actor: StaffActor, payoutId: stri
   if (payout.undoneAt) return payout;
 
   await tx.db.update(payouts).set({ undoneAt: tx.now }).where(isThisPayout);
-  await logPayChange(tx, actor, payout.staffId, `Undid the payout of ${payoutText(tx, payout)}`);
+  logPayChange(tx, actor, payout.staffId, `Undid the payout of ${payoutText(tx, payout)}`);
   return { ...payout, undoneAt: tx.now };
 }

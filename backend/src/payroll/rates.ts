@@ -29,7 +29,7 @@ export async function addRate(
       .onConflictDoUpdate({ target: [payRates.staffId, payRates.from], set: { rateType, rate } })
       .returning(rateColumns),
   );
-  await logPayChange(tx, actor, staffId, `Set the rate to ${datedRateText(tx, added)}`);
+  logPayChange(tx, actor, staffId, `Set the rate to ${datedRateText(tx, added)}`);
   return added;
 }
 
@@ -39,5 +39,5 @@ export async function removeRate(tx: StudioTx, actor: StaffActor, rateId: string
     .where(and(eq(payRates.id, rateId), eq(payRates.studioId, tx.studio.id)))
     .returning();
   const removed = found(row, "rate");
-  await logPayChange(tx, actor, removed.staffId, `Removed the rate of ${datedRateText(tx, removed)}`);
+  logPayChange(tx, actor, removed.staffId, `Removed the rate of ${datedRateText(tx, removed)}`);
 }

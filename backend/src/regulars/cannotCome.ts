@@ -22,7 +22,7 @@ async function setFlag(tx: StudioTx, actor: Actor, place: FoundBooking, cannotCo
   if (changed.length === 0) return;
 
   const title = cannotCome ? "Can't come" : "Coming after all";
-  await recordBookingChanges(tx, actor, title, [place]);
+  recordBookingChanges(tx, actor, title, [place]);
   await notifyStaff(tx, actor, {
     kind: "cannot_come",
     title,

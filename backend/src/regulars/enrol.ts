@@ -25,7 +25,7 @@ export async function enrol(tx: StudioTx, actor: Actor, wish: SeriesWish): Promi
     session,
     booking: only(made.filter((booking) => booking.sessionId === session.id)),
   }));
-  await recordBookingChanges(tx, actor, "Enrolled", places);
+  recordBookingChanges(tx, actor, "Enrolled", places);
 
   const body = `${card.name}: ${datesText(tx, first, later)}`;
   const subject = { type: "booking", id: only(places).booking.id } as const;

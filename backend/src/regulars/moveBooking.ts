@@ -56,7 +56,7 @@ export async function moveBooking(
 
   await pointToNewBooking(tx.db).execute({ bookingId, movedToId: booking.id });
   await carryPayment(tx, bookingId, booking.id);
-  await recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
+  recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
   await tellOfMove(tx, actor, old, { booking, session });
   await promoteWaitlist(tx, [old.session.id]);
   return booking;

@@ -49,6 +49,6 @@ export async function reportToStaff<Item extends Session>(
   if (!first) return;
   const more = others.length > 0 ? `, and ${others.length} more` : "";
   const summary = `${report.happened}: ${report.describe(first)}${more}`;
-  await logChanges(tx, actor, [{ about: "session", aboutId: first.id, summary }]);
+  logChanges(tx, actor, [{ about: "session", aboutId: first.id, summary }]);
   await tellTrainers(tx, actor, cause, report);
 }

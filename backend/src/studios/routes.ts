@@ -14,8 +14,8 @@ export const studiosFeature: Feature = {
     handle(studiosRoutes.registerStudio, (call) => {
       const { runtime, caller, input } = call;
       // There is no studio to lock yet, so a retry waits on its owner.
-      return lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db) => {
-        const tx = { db, now: runtime.clock.now() };
+      return lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, atCommit) => {
+        const tx = { db, atCommit, now: runtime.clock.now() };
         const studio = await actOnce(tx, call, () => registerStudio(tx, caller, input));
         return describeStudio(runtime.settings, studio);
       });

@@ -1,10 +1,10 @@
 import { limits } from "@studiolo/contract/limits";
 import { invalidField, Refusal } from "@studiolo/contract/Refusal";
-import { addMinutes, type Instant } from "@studiolo/contract/time";
-import { and, eq, gt } from "drizzle-orm";
+import { addMinutes } from "@studiolo/contract/time";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { Request } from "express";
-import type { Db } from "../../db/connection";
-import { arg, prepared } from "../../db/prepared";
+import { arg, namedStatement, prepared } from "../../db/prepared";
+import type { StudioTx } from "../../db/studioTransaction";
 import { idempotencyKeys as keys } from "../../db/tables/platform";
 import type { Caller } from "../actor";
 import { digest } from "../secrets";
@@ -25,13 +25,11 @@ const earlierAnswer = prepared((db) =>
     ),
 );
 
-const saveAnswer = prepared((db) => {
-  const outcome = { requestHash: arg("requestHash"), answer: arg("answer"), at: arg("now") };
-  return db
-    .insert(keys)
-    .values({ userId: arg("userId"), route: arg("route"), key: arg("key"), ...outcome })
-    .onConflictDoUpdate({ target: [keys.userId, keys.route, keys.key], set: outcome });
-});
+const saveAnswer = namedStatement(sql`
+  insert into ${keys} (user_id, route, key, request_hash, answer, at)
+  values (${arg("userId")}, ${arg("route")}, ${arg("key")}, ${arg("requestHash")}, ${arg("answer")}, ${arg("now")})
+  on conflict (user_id, route, key) do update
+  set request_hash = excluded.request_hash, answer = excluded.answer, at = excluded.at`);
 
 interface KeyedCall {
   request: Request;
@@ -44,7 +42,7 @@ interface KeyedCall {
  * so the key is stored exactly when the write is.
  */
 export async function actOnce<Answer>(
-  { db, now }: { db: Db; now: Instant },
+  { db, now, atCommit }: Pick<StudioTx, "db" | "now" | "atCommit">,
   { request, caller, input }: KeyedCall,
   act: () => Promise<Answer>,
 ): Promise<Answer> {
@@ -63,6 +61,6 @@ export async function actOnce<Answer>(
   if (earlier) return earlier.answer as Answer;
 
   const answer = await act();
-  await saveAnswer(db).execute({ ...identity, requestHash, answer: JSON.stringify(answer), now });
+  atCommit(saveAnswer({ ...identity, requestHash, answer: JSON.stringify(answer), now }));
   return answer;
 }

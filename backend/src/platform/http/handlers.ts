@@ -8,6 +8,7 @@ import type { Actor, Caller, StaffActor } from "../actor";
 import type { Runtime } from "../runtime";
 import { actorFor } from "./access";
 import { actOnce } from "./actOnce";
+import { inReadLane } from "./inReadLane";
 
 /** The answer of a route that declares `download`. */
 export interface Download {
@@ -70,7 +71,7 @@ function commit<R extends Route, Input>(
 
 /** A studio route that changes nothing. */
 export function read<R extends Route>(route: R, perform: UseCase<R, StudioContext>): Handler {
-  return { route, run: (call) => perform(...enterStudio(route, call)) };
+  return { route, run: (call) => inReadLane(call.studio?.id, () => perform(...enterStudio(route, call))) };
 }
 
 /** A studio route that runs in the studio transaction and honours `Idempotency-Key`. */

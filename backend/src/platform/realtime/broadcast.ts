@@ -1,7 +1,8 @@
 import type { SocketEvent } from "@studiolo/contract/events";
 import { sql } from "drizzle-orm";
+import type { QueryConfig } from "pg";
 import type { Db } from "../../db/connection";
-import { arg, prepared } from "../../db/prepared";
+import { arg, namedStatement } from "../../db/prepared";
 
 export const channel = "studiolo";
 
@@ -21,14 +22,15 @@ export interface AddressedEvent {
 
 export type Broadcast = AddressedEvent | { signedOutUserId: string };
 
-const notifyAll = prepared((db) =>
-  db
-    .select({ sent: sql`pg_notify(${channel}, payload)` })
-    .from(sql`unnest(${arg("payloads")}::text[]) as payload`),
+const notifyAll = namedStatement(
+  sql`select pg_notify(${channel}, payload) from unnest(${arg("payloads")}::text[]) as payload`,
 );
+
+export function broadcastStatement(messages: Broadcast[]): QueryConfig {
+  return notifyAll({ payloads: messages.map((message) => JSON.stringify(message)) });
+}
 
 /** Tells every server process. Inside a transaction, PostgreSQL holds it back until the commit. */
 export async function broadcast(db: Db, messages: Broadcast[]): Promise<void> {
-  if (messages.length === 0) return;
-  await notifyAll(db).execute({ payloads: messages.map((message) => JSON.stringify(message)) });
+  if (messages.length > 0) await db.$client.query(broadcastStatement(messages));
 }
