@@ -15,7 +15,7 @@ import { StartupError } from "./platform/StartupError";
 const shutdownGraceMs = 10_000;
 const simultaneousExports = 4;
 
-export interface EntryOptions {
+interface EntryOptions {
   /** Routes of the entry point's own, mounted before all others. */
   routes?: (runtime: Runtime) => Router;
   /** A server that already listens, for an entry that must know its port before it has settings. */

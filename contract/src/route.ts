@@ -13,7 +13,7 @@ export type StaffRole = (typeof staffRoles)[number];
  * Who may call a route: anyone, any sign-in (a bot's too), a sign-in proved by e-mail,
  * or the listed roles of the studio in the path.
  */
-export type Access = "public" | "signedIn" | "account" | readonly Role[];
+type Access = "public" | "signedIn" | "account" | readonly Role[];
 
 export interface Route {
   method: "GET" | "POST" | "PATCH" | "PUT" | "DELETE";
@@ -61,7 +61,7 @@ export function hasBody(declared: Route): boolean {
   return declared.method !== "GET" && declared.method !== "DELETE";
 }
 
-export interface HttpCall {
+interface HttpCall {
   method: Route["method"];
   path: string;
   query: Record<string, unknown>;

@@ -54,9 +54,15 @@ export const scheduleRange = dayRange.refine(({ from, to }) => daysBetween(from,
 
 /** Spread into the input of a paged list. `after` takes the previous page's `next`. */
 export const paging = {
-  after: text(2000).optional(),
+  after: z
+    .string()
+    .regex(/^\d{1,15}$/, "Send the previous page's next")
+    .optional(),
   limit: z.coerce.number<number>().pipe(wholeNumber(1, limits.pageRows)).default(50),
 };
+
+/** The same, for a list whose `next` is its last row's id. */
+export const pagingById = { ...paging, after: id.optional() };
 
 export const done = z.object({});
 

@@ -4,7 +4,7 @@ import type { WallTime } from "@studiolo/contract/time";
 import { wallTimeOf, type ClockDay } from "../availability/ClockDay";
 import { workDay, type Diary } from "../availability/diary";
 
-export type Timing = Pick<Service, "durationMin" | "cleanupMin" | "stepMin">;
+type Timing = Pick<Service, "durationMin" | "cleanupMin" | "stepMin">;
 
 /**
  * The starts of one day, in steps from the person's opening time, that come after the real minute `after`.

@@ -6,7 +6,7 @@ import type { ClockDay } from "./ClockDay";
 import { subtractSpans, type Span } from "./spans";
 
 /** A session and its clean-up. The session itself stops at `cleanupStart`. */
-export interface BusySpan extends Span {
+interface BusySpan extends Span {
   cleanupStart: number;
 }
 
@@ -19,7 +19,7 @@ export interface Diary {
   closures: DayRange[];
 }
 
-export interface WorkDay {
+interface WorkDay {
   opening: WallTime;
   /** The real minute at which the hours end. */
   closing: number;

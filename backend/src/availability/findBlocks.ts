@@ -8,7 +8,7 @@ import { minuteOf, overlapsAny, type Span } from "./spans";
 /** Why someone is not free, the gravest first. A break counts as `off_hours`. */
 export type Block = "session" | "cleanup" | "time_off" | "closed" | "off_hours";
 
-export interface WantedSpan {
+interface WantedSpan {
   date: Day;
   start: Instant;
   endsAt: Instant;

@@ -15,7 +15,7 @@ import { findOpenSession } from "./findOpenSession";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
 import { takePlace } from "./takePlace";
 
-export interface BookingWish extends WhoFor {
+interface BookingWish extends WhoFor {
   sessionId: string;
   addPlace?: boolean;
 }

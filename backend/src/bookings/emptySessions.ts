@@ -6,7 +6,7 @@ import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/booking
 import type { Actor } from "../platform/actor";
 import { releaseBookings } from "./releaseBookings";
 
-export interface LostPlace {
+interface LostPlace {
   sessionId: string;
   clientId: string;
   /** Null for someone who was waiting. */

@@ -2,6 +2,7 @@ import type { MyBooking, MyBookingsPage } from "@studiolo/contract/bookings/myBo
 import { found } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
+import { pageById } from "../db/paging";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -46,14 +47,12 @@ const pages = {
 const heldBooking = bookingsQuery(sql`${isAsked} and ${isHeld}`);
 const studioBooking = bookingsQuery(sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`);
 
-export async function listMyBookings(
+export function listMyBookings(
   { db, clock }: Runtime,
   holder: Holder,
-  { when, after, limit }: MyBookingsPage,
+  { when, ...wish }: MyBookingsPage,
 ): Promise<List<MyBooking>> {
-  const rows = await pages[when](db, { ...holder, now: clock.now(), after: after ?? null, limit: limit + 1 });
-  const items = rows.slice(0, limit);
-  return { items, next: rows.length > limit ? items.at(-1)?.id : undefined };
+  return pageById(wish, (bounds) => pages[when](db, { ...holder, ...bounds, now: clock.now() }));
 }
 
 export async function getMyBooking({ db }: Runtime, holder: Holder, bookingId: string): Promise<MyBooking> {

@@ -4,6 +4,7 @@ import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
 import { coverAdder } from "../attendance/billedBookingColumns";
 import { isCardInScope } from "../cards/cardScope";
+import { pageById, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
@@ -13,7 +14,6 @@ import { coverFacts, type CoverFacts } from "../passes/bills";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
 import { bookingsOfCard, cardBookingsJson } from "./cardBookings";
-import { pageOf } from "./pageOf";
 
 const position = sql`${sessions.start}, ${bookings.seq}`;
 
@@ -30,14 +30,16 @@ const bookingPage = preparedSql<{ bookings: CardBooking[]; facts: CoverFacts }>(
   from ${clients}
   where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")} and ${isCardInScope}`);
 
-export async function listClientBookings(
+export function listClientBookings(
   context: StudioContext,
   actor: StaffActor,
-  { clientId, after, limit }: { clientId: string; after?: string; limit: number },
+  { clientId, ...wish }: PageWish & { clientId: string },
 ): Promise<List<CardBooking>> {
   const { db, now, today, words } = context;
-  const values = { ...sessionScope(context, actor), clientId, now, today, after, limit: limit + 1 };
-  const [row] = await bookingPage(db, values);
-  const page = found(row, words.client);
-  return pageOf(page.bookings.map(coverAdder(page.facts)), limit);
+  const values = { ...sessionScope(context, actor), clientId, now, today };
+  return pageById(wish, async (bounds) => {
+    const [row] = await bookingPage(db, { ...values, ...bounds });
+    const page = found(row, words.client);
+    return page.bookings.map(coverAdder(page.facts));
+  });
 }

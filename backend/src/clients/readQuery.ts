@@ -4,7 +4,7 @@ import { readPhone } from "../platform/phones";
 
 export type QueryKind = "short" | "name" | "phone";
 
-export interface ClientQuery {
+interface ClientQuery {
   kind: QueryKind;
   words: string[];
   /** LIKE patterns, which a name must all match. */

@@ -2,6 +2,7 @@ import type { ClientFilter, ClientSearch, FoundClient } from "@studiolo/contract
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
 import { isCardInScope } from "../cards/cardScope";
+import { pageById } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { clients } from "../db/tables/clients";
@@ -9,7 +10,6 @@ import { debtOf } from "../money/balances";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
 import { cardFilters } from "./cardFilters";
-import { pageOf } from "./pageOf";
 import { readQuery, wordBreak, type QueryKind } from "./readQuery";
 
 interface SearchShape {
@@ -78,25 +78,18 @@ function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape):
 /** Each shape of search has its own statement, and so its own plan. */
 const searches = new Map<string, ReturnType<typeof preparedSql<FoundClient>>>();
 
-export async function searchClients(
+export function searchClients(
   context: StudioContext,
   actor: StaffActor,
-  { query, filter, after, limit }: ClientSearch,
+  { query, filter, ...wish }: ClientSearch,
 ): Promise<List<FoundClient>> {
   const { db, studio, today, now } = context;
   const { kind, ...patterns } = readQuery(query, studio.country);
-  const shape = { kind, filter, isTrainer: actor.role === "trainer", isFirstPage: !after };
+  const shape = { kind, filter, isTrainer: actor.role === "trainer", isFirstPage: !wish.after };
   const key = JSON.stringify(shape);
   const search = searches.get(key) ?? preparedSql<FoundClient>(searchStatement(shape));
   searches.set(key, search);
 
-  const rows = await search(db, {
-    ...sessionScope(context, actor),
-    ...patterns,
-    today,
-    now,
-    after,
-    limit: limit + 1,
-  });
-  return pageOf(rows, limit);
+  const values = { ...sessionScope(context, actor), ...patterns, today, now };
+  return pageById(wish, (bounds) => search(db, { ...values, ...bounds }));
 }

@@ -10,7 +10,7 @@ import { leadingRows, type SheetRow } from "./sheetRow";
 
 type Column = ImportPreview["columns"][number];
 
-export interface ListLayout {
+interface ListLayout {
   columns: Column[];
   knowsTitles: boolean;
   /** The rows of people: no heading, titles, totals or closing remarks. */

@@ -2,9 +2,9 @@ import type { ImportField } from "@studiolo/contract/imports/routes";
 import { fieldOfTitle } from "./knownTitles";
 import { leadingRows, type SheetRow } from "./sheetRow";
 
-export type Matching = (ImportField | null)[];
+type Matching = (ImportField | null)[];
 
-export interface Titles extends SheetRow {
+interface Titles extends SheetRow {
   knownCount: number;
 }
 

@@ -11,7 +11,7 @@ import { PeopleIndex, type Contact } from "./samePerson";
 /** A person with only what importing would add. `cardId` is set where they already have a card. */
 export type PlannedPerson = ListedPerson & { cardId?: string };
 
-export interface ImportPlan {
+interface ImportPlan {
   people: PlannedPerson[];
   problems: RowProblem[];
   totals: ImportTotals;

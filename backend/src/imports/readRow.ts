@@ -6,7 +6,7 @@ import { readDate } from "./readDate";
 /** A row's cleaned text for each field; empty where it has none. */
 export type RowValues = Record<ImportField, string>;
 
-export interface RowRules extends Pick<ImportChoices, "dateOrder" | "expiry"> {
+interface RowRules extends Pick<ImportChoices, "dateOrder" | "expiry"> {
   country: string;
   currency: string;
 }

@@ -19,7 +19,7 @@ const isUnpaid = (table: Chargeable): SQL => sql`${table.paid} + ${table.waived}
 const isOwedVisit = sql`(
   ${bookings.status} = 'attended' and ${bookings.passId} is null and ${isUnpaid(bookings)})`;
 
-export const isOwedPass = sql`(not ${passes.refunded} and ${isUnpaid(passes)})`;
+const isOwedPass = sql`(not ${passes.refunded} and ${isUnpaid(passes)})`;
 
 export const isPayableVisit = sql`(
   (${bookings.status} <> 'cancelled' or ${bookings.visitKept}) and ${bookings.passId} is null)`;
@@ -36,6 +36,8 @@ export const bookingToRefund = sql<number>`greatest(${bookings.paid} - ${mostKep
 export const bookingDue = sql<number>`case
   when ${bookings.status} in ('pending', 'confirmed', 'attended') and ${bookings.passId} is null
   then ${unpaidOf(bookings)} else 0 end`;
+
+export const passDue = sql<number>`case when ${isOwedPass} then ${unpaidOf(passes)} else 0 end`;
 
 export const isUnscoped = sql`${arg("scopeTrainerId")}::uuid is null`;
 

@@ -11,15 +11,15 @@ import { trainerScope, type StaffActor } from "../platform/actor";
 import {
   amountsOf,
   debtsOfCard,
-  isOwedPass,
   isPayableVisit,
   isUnscoped,
   isVisitInScope,
+  passDue,
   unpaidOf,
 } from "./balances";
 import { linesJson } from "./lines";
 
-export interface Dues {
+interface Dues {
   clientName: string;
   lines: BalanceLine[];
 }
@@ -38,7 +38,7 @@ const namedVisit = amountsOf(
 const namedPass = amountsOf(
   "pass",
   passes,
-  sql`case when ${isOwedPass} then ${unpaidOf(passes)} else 0 end`,
+  passDue,
   sql`${passes.id} = ${arg("passId")} and ${passes.clientId} = ${arg("clientId")} and ${isUnscoped}`,
 );
 

@@ -1,6 +1,7 @@
 import type { Debtor } from "@studiolo/contract/money/shapes";
 import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
+import type { PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -22,7 +23,7 @@ const debtorsPage = preparedSql<Debtors>(sql`
 
 export async function listDebtors(
   { db, studio }: StudioContext,
-  { after, limit }: { after?: string; limit: number },
+  { after, limit }: PageWish,
 ): Promise<Debtors> {
   const skipped = Number(after ?? 0);
   const page = only(await debtorsPage(db, { studioId: studio.id, skipped, limit }));

@@ -2,6 +2,7 @@ import type { PaymentFilter } from "@studiolo/contract/money/routes";
 import type { Payment } from "@studiolo/contract/money/shapes";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
+import { pageById, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { payments } from "../db/tables/money";
@@ -18,7 +19,7 @@ const pageWhere = (narrowed: SQL) =>
         and ${payments.date} between ${arg("from")} and least(${arg("to")}, ${ofLastShown(sql`shown.date`)})
         and coalesce((${payments.date}, ${payments.seq}) < ${ofLastShown(sql`shown.date, shown.seq`)}, true)
         and ${payments.method} = coalesce(${arg("method")}, ${payments.method})`,
-      arg("rows"),
+      arg("limit"),
     ),
   );
 
@@ -30,16 +31,15 @@ const ofClient = pageWhere(
   sql`${payments.clientId} = ${arg("clientId")} and (${arg("takenById")}::uuid is null or ${isTakenBy})`,
 );
 
-export async function listPayments(
+export function listPayments(
   { db, studio }: StudioContext,
   actor: StaffActor,
-  { clientId, method, after, limit, ...filter }: PaymentFilter & { after?: string; limit: number },
+  { clientId, method, after, limit, ...filter }: PaymentFilter & PageWish,
 ): Promise<List<Payment>> {
   const scopeTrainerId = trainerScope(actor);
   const { from = "-infinity", to = "infinity", takenById = scopeTrainerId } = filter;
   const wider = takenById ? ofStaffMember : ofStudio;
-  const values = { studioId: studio.id, scopeTrainerId, clientId, takenById, method, from, to, after };
-  const rows = await (clientId ? ofClient : wider)(db, { ...values, rows: limit + 1 });
-  const items = rows.slice(0, limit);
-  return { items, next: rows.length > limit ? items.at(-1)?.id : undefined };
+  const values = { studioId: studio.id, scopeTrainerId, clientId, takenById, method, from, to };
+  const query = clientId ? ofClient : wider;
+  return pageById({ after, limit }, (bounds) => query(db, { ...values, ...bounds }));
 }

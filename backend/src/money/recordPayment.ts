@@ -11,7 +11,7 @@ import { purposeOf } from "./lines";
 import { postToBooks } from "./postToBooks";
 import { refreshHolders } from "./refreshHolders";
 
-export type Share = BalanceLine & { waived?: number };
+type Share = BalanceLine & { waived?: number };
 
 export interface Entry {
   clientId: string;

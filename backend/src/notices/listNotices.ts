@@ -2,6 +2,7 @@ import type { Notice, UnreadNotices } from "@studiolo/contract/notices/routes";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { pageBySeq, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, selectList } from "../db/sqlParts";
 import { notices } from "../db/tables/notices";
@@ -39,7 +40,7 @@ function newestFirst(before: SQL, condition: SQL = sql`true`): SQL {
 
 const selectPage = preparedSql<Notice & { seq: number }>(sql`
   select ${noticeColumns}, ${notices.seq}
-  from (${newestFirst(arg("before"))} limit ${arg("rows")}) as notices
+  from (${newestFirst(arg("before"))} limit ${arg("limit")}) as notices
   join ${studios} on ${studios.id} = ${notices.studioId}
   order by ${notices.seq} desc`);
 
@@ -53,18 +54,8 @@ const selectUnread = preparedSql<Notice & { count: number }>(sql`
   join ${studios} on ${studios.id} = ${notices.studioId}
   order by ${notices.seq} desc`);
 
-export async function listNotices(
-  db: Db,
-  { userId, onlyStudioId }: Caller,
-  { after, limit }: { after?: string; limit: number },
-): Promise<List<Notice>> {
-  const before = after ?? Number.MAX_SAFE_INTEGER;
-  const rows = await selectPage(db, { userId, onlyStudioId, before, rows: limit + 1 });
-  const page = rows.slice(0, limit);
-  return {
-    items: page.map(({ seq, ...notice }) => notice),
-    next: rows.length > limit ? String(page.at(-1)?.seq) : undefined,
-  };
+export function listNotices(db: Db, { userId, onlyStudioId }: Caller, wish: PageWish): Promise<List<Notice>> {
+  return pageBySeq(wish, (bounds) => selectPage(db, { userId, onlyStudioId, ...bounds }));
 }
 
 export async function getUnreadNotices(db: Db, { userId, onlyStudioId }: Caller): Promise<UnreadNotices> {

@@ -8,8 +8,6 @@ import type { Actor } from "../platform/actor";
 import { noticeWriter } from "./noticeWriter";
 import { cardsInReach, cardsToCall, type PersonToCall } from "./peopleToCall";
 
-export type { PersonToCall };
-
 export interface NoticeDraft {
   kind: NoticeKind;
   title: string;

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { arg } from "../db/prepared";
-import { bookings } from "../db/tables/bookings";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { notices } from "../db/tables/notices";
 import { sessions } from "../db/tables/schedule";
 
@@ -8,7 +8,7 @@ import { sessions } from "../db/tables/schedule";
 export const reminderKey = sql`('reminder ' || ${bookings.id} || ' ' || extract(epoch from ${sessions.start}))`;
 
 /** It takes the argument `now`. */
-export const isStillExpected = sql`${bookings.status} in ('pending', 'confirmed')
+export const isStillExpected = sql`${isUnmarkedBooking}
   and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")}`;
 
 /** False for a reminder that waited in the outbox while its booking was cancelled or moved. */

@@ -4,7 +4,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { passes } from "../db/tables/passes";
 import { openingLines } from "./ledger";
 
-export interface ImportedPass {
+interface ImportedPass {
   id: string;
   clientId: string;
   name: string;

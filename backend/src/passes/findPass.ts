@@ -7,7 +7,7 @@ import type { StudioContext } from "../db/studioContext";
 import { passes } from "../db/tables/passes";
 import { freezesJson, passColumns } from "./passColumns";
 
-export type PassWithPauses = Pass & Pick<PassDetail, "freezes" | "closedDays">;
+type PassWithPauses = Pass & Pick<PassDetail, "freezes" | "closedDays">;
 
 export const pauseColumns = { freezes: freezesJson, closedDays: sql`to_json(${passes.closedDays})` };
 

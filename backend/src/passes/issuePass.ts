@@ -13,7 +13,7 @@ import { announcePass } from "./changePass";
 import { openingLines } from "./ledger";
 import { passColumns } from "./passColumns";
 
-export interface Issue extends PassTerms {
+interface Issue extends PassTerms {
   clientId: string;
   typeId: string;
   startsOn: Day;

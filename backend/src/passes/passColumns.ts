@@ -4,7 +4,7 @@ import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import { clients } from "../db/tables/clients";
 import { passes, passFreezes } from "../db/tables/passes";
-import { isOwedPass, isUnscoped, unpaidOf } from "../money/balances";
+import { isUnscoped, passDue } from "../money/balances";
 
 const today = sql`${arg("today")}::date`;
 const ownFreezes = sql`${passFreezes} where ${passFreezes.passId} = ${passes.id}`;
@@ -57,7 +57,7 @@ export const passColumnsOn = (day: SQL): Record<keyof Pass, SQLWrapper> => ({
   frozenTo: sql`(select min("to") from ${ownFreezes} and "to" >= ${day})`,
   shared: passes.shared,
   refunded: passes.refunded,
-  due: sql`case when ${isOwedPass} then ${unpaidOf(passes)} else 0 end`,
+  due: passDue,
 });
 
 export const passColumns = passColumnsOn(today);
@@ -81,7 +81,7 @@ export function liveFirst(day: SQL): SQL {
 }
 
 export function passesJson(clientId: SQLWrapper): SQL<Pass[]> {
-  const due = sql`case when ${isUnscoped} then ${passColumns.due} else 0 end`;
+  const due = sql`case when ${isUnscoped} then ${passDue} else 0 end`;
   return sql`(
     select coalesce(json_agg(held), '[]') from (
       select ${selectList({ ...passColumns, due })} from ${passes}

@@ -1,4 +1,4 @@
-import { shiftMonth, type Month } from "@studiolo/contract/payroll/months";
+import { monthsLater, type Month } from "@studiolo/contract/payroll/months";
 
 export type ByMonth = Partial<Record<Month, number>>;
 
@@ -24,7 +24,7 @@ export function carriedInto(
   while (earlier && earlier < month) {
     const toEarn = carried + (paid[earlier] ?? 0) - (adjustments[earlier] ?? 0);
     carried = toEarn > 0 ? Math.max(0, toEarn - earnedIn(earlier)) : 0;
-    earlier = carried > 0 ? shiftMonth(earlier, 1) : nextSettled(earlier);
+    earlier = carried > 0 ? monthsLater(earlier, 1) : nextSettled(earlier);
   }
   return carried;
 }

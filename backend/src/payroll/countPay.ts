@@ -10,7 +10,7 @@ import { loadLedgers, type Ledger } from "./loadLedgers";
 import { loadWork, needsValue, type WantedMonth } from "./loadWork";
 import { rateLines, sumOf, type Work } from "./rateLines";
 
-export interface CountedPay {
+interface CountedPay {
   pay: MonthPay;
   lines: RateLine[];
   rates: PayRate[];

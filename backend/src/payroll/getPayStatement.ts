@@ -4,7 +4,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { bookings } from "../db/tables/bookings";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { payEntries, payouts } from "../db/tables/payroll";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
@@ -26,7 +26,7 @@ const workedColumns = {
 
 const isStillToMark = sql`${sessions.endsAt} <= ${arg("now")} and (
   select true from ${bookings}
-  where ${bookings.sessionId} = ${sessions.id} and ${bookings.status} in ('pending', 'confirmed') limit 1)`;
+  where ${bookings.sessionId} = ${sessions.id} and ${isUnmarkedBooking} limit 1)`;
 
 const worked = sql`
   select ${selectList(workedColumns)}

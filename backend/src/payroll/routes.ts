@@ -1,4 +1,5 @@
 import { payrollRoutes } from "@studiolo/contract/payroll/routes";
+import { trainerScope } from "../platform/actor";
 import type { Feature } from "../platform/feature";
 import { read, write } from "../platform/http/handlers";
 import { getPayStatement } from "./getPayStatement";
@@ -9,8 +10,8 @@ import { addRate, removeRate } from "./rates";
 
 export const payrollFeature: Feature = {
   handlers: [
-    read(payrollRoutes.listPayroll, async (context, _actor, { month }) => ({
-      items: await listPayroll(context, month),
+    read(payrollRoutes.listPayroll, async (context, actor, { month }) => ({
+      items: await listPayroll(context, month, trainerScope(actor)),
     })),
     read(payrollRoutes.getPayStatement, getPayStatement),
     write(payrollRoutes.addRate, addRate),

@@ -1,8 +1,9 @@
-import { found, invalidField } from "@studiolo/contract/Refusal";
+import { found } from "@studiolo/contract/Refusal";
 import type { RequestFilter } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { pageBySeq } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -37,7 +38,7 @@ const requestColumns = {
 const pageWhere = (condition: SQL) =>
   preparedSql<ChangeRequest & { seq: number }>(sql`
     select ${selectList({ ...requestColumns, seq })} from ${requestsInScope}
-      and ${condition} and ${seq} < ${arg("after")}
+      and ${condition} and ${seq} < ${arg("before")}
     order by ${seq} desc limit ${arg("limit")}`);
 
 const pages = { pending: pageWhere(isPendingRequest), decided: pageWhere(sql`not ${isPendingRequest}`) };
@@ -51,23 +52,13 @@ function scopeOf({ studio }: StudioContext, actor: StaffActor): Record<string, u
   return { studioId: studio.id, scopeTrainerId: trainerScope(actor) };
 }
 
-export async function listRequests(
+export function listRequests(
   context: StudioContext,
   actor: StaffActor,
   filter: RequestFilter,
 ): Promise<List<ChangeRequest>> {
-  const after = Number(filter.after ?? Number.MAX_SAFE_INTEGER);
-  if (!Number.isSafeInteger(after)) throw invalidField("after", "Use the previous page's next");
-  const rows = await pages[filter.status](context.db, {
-    ...scopeOf(context, actor),
-    after,
-    limit: filter.limit + 1,
-  });
-  const page = rows.slice(0, filter.limit);
-  return {
-    items: page.map(({ seq: _seq, ...request }) => request),
-    next: rows.length > page.length ? String(page.at(-1)?.seq) : undefined,
-  };
+  const query = pages[filter.status];
+  return pageBySeq(filter, (bounds) => query(context.db, { ...scopeOf(context, actor), ...bounds }));
 }
 
 export async function findRequest(

@@ -4,7 +4,7 @@ import type { Db } from "../db/connection";
 import type { StudioTx } from "../db/studioTransaction";
 import { reviews } from "../db/tables/reviews";
 
-export type ExportedReview = Pick<Review, "bookingId" | "at" | "rating" | "text" | "status"> & {
+type ExportedReview = Pick<Review, "bookingId" | "at" | "rating" | "text" | "status"> & {
   studioId: string;
 };
 

@@ -1,6 +1,7 @@
 import type { ReviewOfVisit, ReviewStatus } from "@studiolo/contract/reviews/routes";
 import type { List } from "@studiolo/contract/values";
 import { and, count, eq, sql } from "drizzle-orm";
+import { pageBySeq, type PageWish } from "../db/paging";
 import { arg, prepared, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -9,7 +10,6 @@ import { clients } from "../db/tables/clients";
 import { reviews } from "../db/tables/reviews";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
-import { newestFirst, type PageWish } from "../inbox/newestFirst";
 
 /** Selects a `Review`. */
 export const reviewColumns = {
@@ -53,7 +53,7 @@ export function listReviews(
   { db, studio }: StudioContext,
   { status, ...wish }: PageWish & { status: ReviewStatus },
 ): Promise<List<ReviewOfVisit>> {
-  return newestFirst(wish, (bounds) => reviewsOfStatus(db, { studioId: studio.id, status, ...bounds }));
+  return pageBySeq(wish, (bounds) => reviewsOfStatus(db, { studioId: studio.id, status, ...bounds }));
 }
 
 export async function countPendingReviews({ db, studio }: StudioContext): Promise<{ count: number }> {

@@ -38,11 +38,10 @@ export async function listCalls({ db, studio, today }: StudioContext): Promise<L
   return { items: await openCalls(db, { studioId: studio.id, today }) };
 }
 
-export async function finishCall({ db, studio }: StudioTx, clientId: string): Promise<Record<string, never>> {
+export async function finishCall({ db, studio }: StudioTx, clientId: string): Promise<void> {
   const [finished] = await db
     .delete(calls)
     .where(and(eq(calls.studioId, studio.id), eq(calls.clientId, clientId)))
     .returning({ seq: calls.seq });
   found(finished, "call");
-  return {};
 }

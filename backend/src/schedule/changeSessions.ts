@@ -3,7 +3,7 @@ import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions } from "../db/tables/schedule";
-import type { PersonToCall } from "../notices/notify";
+import type { PersonToCall } from "../notices/peopleToCall";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 import { changeNews, changeText, concernsClients, type SessionChange } from "./changeNews";

@@ -1,6 +1,6 @@
 import { groupBy } from "@studiolo/contract/groupBy";
 import type { ChangeEffect } from "@studiolo/contract/schedule/shapes";
-import type { PersonToCall } from "../notices/notify";
+import type { PersonToCall } from "../notices/peopleToCall";
 import type { Place } from "./findPlaces";
 import type { StoredSession } from "./storedSessions";
 

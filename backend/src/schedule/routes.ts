@@ -16,6 +16,9 @@ export const scheduleFeature: Feature = {
       return previewCancellation(context, reached);
     }),
     read(scheduleRoutes.listCalls, listCalls),
-    write(scheduleRoutes.finishCall, (tx, _actor, { clientId }) => finishCall(tx, clientId)),
+    write(scheduleRoutes.finishCall, async (tx, _actor, { clientId }) => {
+      await finishCall(tx, clientId);
+      return {};
+    }),
   ],
 };

@@ -1,7 +1,8 @@
 import { groupBy } from "@studiolo/contract/groupBy";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
-import { notifyClients, type NoticeDraft, type PersonToCall } from "../notices/notify";
+import { notifyClients, type NoticeDraft } from "../notices/notify";
+import type { PersonToCall } from "../notices/peopleToCall";
 import { peopleToCall } from "../notices/peopleToCall";
 import { addCalls } from "./calls";
 import type { PlaceNews } from "./findPlaces";

@@ -4,7 +4,7 @@ import { arg, prepared } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { staff } from "../db/tables/studios";
 
-export type StaffRecord = typeof staff.$inferSelect;
+type StaffRecord = typeof staff.$inferSelect;
 
 const recordById = prepared((db) =>
   db

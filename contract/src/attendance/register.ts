@@ -3,7 +3,7 @@ import { waitingPerson, type BookingStatus } from "../bookings/routes";
 import { billedBooking } from "../clients/card";
 import { session } from "../schedule/shapes";
 
-export const registerRow = billedBooking.extend({
+const registerRow = billedBooking.extend({
   name: z.string(),
   phone: z.string().nullable(),
   note: z.string(),

@@ -4,7 +4,7 @@ import { roles, route } from "../route";
 import { studio } from "../studios/routes";
 import { done, email, id, name, phone, text } from "../values";
 
-export const membership = z.object({
+const membership = z.object({
   studio,
   role: z.enum(roles),
   staffId: id.nullable(),
@@ -12,7 +12,7 @@ export const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
-export const me = z.object({
+const me = z.object({
   id,
   email: z.string(),
   /** Empty until the first sign-in has asked for it. */

@@ -14,7 +14,7 @@ export const newTimeOff = dayRange
   );
 export type NewTimeOff = z.infer<typeof newTimeOff>;
 
-export const timeOff = z.object({
+const timeOff = z.object({
   id,
   staffId: id,
   from: day,

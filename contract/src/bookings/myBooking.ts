@@ -3,7 +3,7 @@ import { bill } from "../money/shapes";
 import { route } from "../route";
 import { session } from "../schedule/shapes";
 import { studioBrief } from "../studios/routes";
-import { id, listOf, paging } from "../values";
+import { id, listOf, pagingById } from "../values";
 import { booking, waitlistEntry } from "./shapes";
 
 const bookedSession = session.omit({ capacity: true, freePlaces: true }).extend({
@@ -12,7 +12,6 @@ const bookedSession = session.omit({ capacity: true, freePlaces: true }).extend(
   trainerName: z.string(),
   revision: z.int(),
 });
-export type BookedSession = z.infer<typeof bookedSession>;
 
 /** All that a screen needs in order to show a place, whichever studio is active. */
 const myPlace = z.object({
@@ -24,7 +23,7 @@ const myPlace = z.object({
 });
 export type MyPlace = z.infer<typeof myPlace>;
 
-export const myBooking = booking.extend({
+const myBooking = booking.extend({
   ...myPlace.shape,
   bill,
   cannotCome: z.boolean(),
@@ -38,8 +37,7 @@ export type MyWaitlistEntry = z.infer<typeof myWaitlistEntry>;
 
 const myBookingsPage = z.object({
   when: z.enum(["upcoming", "past"], "Choose upcoming or past").default("upcoming"),
-  after: id.optional(),
-  limit: paging.limit,
+  ...pagingById,
 });
 export type MyBookingsPage = z.infer<typeof myBookingsPage>;
 

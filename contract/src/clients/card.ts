@@ -10,7 +10,6 @@ export const client = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
 });
-export type Client = z.infer<typeof client>;
 
 export const cardDetails = client.extend({
   note: z.string(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { managers, route, staffRoles } from "../route";
-import { email, id, instant, listOf, longText, name, paging, phone, text } from "../values";
+import { email, id, instant, listOf, longText, name, pagingById, phone, text } from "../values";
 import { cardBooking, cardDetails, client, clientCard } from "./card";
 import { clientSearch, foundClient } from "./search";
 
@@ -57,7 +57,7 @@ export const clientsRoutes = {
     path: "/studios/:studioId/clients/:clientId/bookings",
     summary: "All bookings of a card, latest start first",
     access: staffRoles,
-    input: z.object({ after: id.optional(), limit: paging.limit }),
+    input: z.object(pagingById),
     output: listOf(cardBooking),
     topics: ["schedule", "bookings", "passes", "money"],
   }),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { limits } from "../limits";
-import { day, id, paging, text } from "../values";
+import { day, id, pagingById, text } from "../values";
 
 export const clientFilters = ["debt", "ending", "absent", "archived"] as const;
 export type ClientFilter = (typeof clientFilters)[number];
@@ -11,8 +11,8 @@ export const absenceDays = 30;
 export const clientSearch = z.object({
   query: text(limits.nameLength).default(""),
   filter: z.enum(clientFilters).optional(),
-  after: id.optional(),
-  limit: paging.limit.default(25),
+  ...pagingById,
+  limit: pagingById.limit.default(25),
 });
 export type ClientSearch = z.infer<typeof clientSearch>;
 

@@ -33,7 +33,7 @@ export const importFields = [
 export type ImportField = (typeof importFields)[number];
 
 /** How to read a list. Whatever is left out is worked out from the list itself. */
-export const importChoices = z
+const importChoices = z
   .object({
     /** For each column, what it holds, or null to leave it out. */
     fields: z.array(z.enum(importFields).nullable()).max(limits.importColumns),
@@ -73,7 +73,7 @@ const importTotals = z.object({
 });
 export type ImportTotals = z.infer<typeof importTotals>;
 
-export const importPreview = z.object({
+const importPreview = z.object({
   id,
   fileName: z.string(),
   columns: z.array(
@@ -90,7 +90,7 @@ export const importPreview = z.object({
 });
 export type ImportPreview = z.infer<typeof importPreview>;
 
-export const importBatch = z.object({ id, fileName: z.string(), at: instant, totals: importTotals });
+const importBatch = z.object({ id, fileName: z.string(), at: instant, totals: importTotals });
 export type ImportBatch = z.infer<typeof importBatch>;
 
 const importTopics = ["imports", "clients", "passes", "money"] as const;

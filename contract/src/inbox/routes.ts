@@ -8,7 +8,7 @@ export type ConversationSource = (typeof conversationSources)[number];
 export const senders = ["client", "studio"] as const;
 export type Sender = (typeof senders)[number];
 
-export const message = z.object({
+const message = z.object({
   id,
   conversationId: id,
   sender: z.enum(senders),
@@ -21,7 +21,7 @@ export const message = z.object({
 });
 export type Message = z.infer<typeof message>;
 
-export const conversation = z.object({
+const conversation = z.object({
   id,
   source: z.enum(conversationSources),
   clientId: id.nullable(),

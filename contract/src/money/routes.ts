@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { managers, route, staffRoles } from "../route";
-import { day, done, id, listOf, paging } from "../values";
+import { day, done, id, listOf, paging, pagingById } from "../values";
 import { periods } from "./periods";
 import {
   balanceLine,
@@ -56,7 +56,7 @@ export const moneyRoutes = {
     path: "/studios/:studioId/payments",
     summary: "Payments and refunds, newest first; for a trainer, those that they took",
     access: staffRoles,
-    input: paymentFilter.partial().extend({ ...paging, after: id.optional() }),
+    input: paymentFilter.partial().extend(pagingById),
     output: listOf(payment),
     topics: ["money", "clients"],
   }),
@@ -120,13 +120,7 @@ export const moneyRoutes = {
     path: "/studios/:studioId/debtors",
     summary: "Who owes the studio money, largest debt first",
     access: managers,
-    input: z.object({
-      ...paging,
-      after: z
-        .string()
-        .regex(/^\d{1,9}$/, "Send the previous page's next")
-        .optional(),
-    }),
+    input: z.object(paging),
     output: listOf(debtor).extend({ total: z.int(), count: z.int() }),
     topics: [...moneyTopics, "clients"],
   }),

@@ -3,7 +3,7 @@ import { route } from "../route";
 import { done, id, instant, listOf, paging, text } from "../values";
 import { noticeGroups, noticeKinds, noticeSubject, type NoticeKind } from "./kinds";
 
-export const notice = z.object({
+const notice = z.object({
   id,
   studioId: id,
   studioName: z.string(),
@@ -36,13 +36,7 @@ export const noticesRoutes = {
     path: "/me/notices",
     summary: "The account's notices, newest first",
     access: "signedIn",
-    input: z.object({
-      ...paging,
-      after: z
-        .string()
-        .regex(/^\d{1,15}$/, "Pass the previous page's `next`")
-        .optional(),
-    }),
+    input: z.object(paging),
     output: listOf(notice),
     topics: ["notices"],
   }),

@@ -5,7 +5,7 @@ import { id, listOf, longText } from "../values";
 /** `mismatch` means that the receipt was real, but not for this order and its price. */
 export const orderStatuses = ["open", "pending", "paid", "declined", "mismatch"] as const;
 
-export const order = z.object({
+const order = z.object({
   id,
   clientId: id,
   name: z.string(),

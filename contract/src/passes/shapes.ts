@@ -19,7 +19,7 @@ export type PassTerms = z.infer<typeof passTerms>;
 export const passType = passTerms.extend({ id, archived: z.boolean() });
 export type PassType = z.infer<typeof passType>;
 
-export const passStatuses = ["active", "frozen", "expired", "used"] as const;
+const passStatuses = ["active", "frozen", "expired", "used"] as const;
 export type PassStatus = (typeof passStatuses)[number];
 
 export const pass = z.object({
@@ -61,7 +61,7 @@ export const ledgerKinds = [
 ] as const;
 export type LedgerKind = (typeof ledgerKinds)[number];
 
-export const ledgerLine = z.object({
+const ledgerLine = z.object({
   id,
   kind: z.enum(ledgerKinds),
   visits: z.int(),
@@ -73,7 +73,7 @@ export const ledgerLine = z.object({
 });
 export type LedgerLine = z.infer<typeof ledgerLine>;
 
-export const passFreeze = z.object({ id, from: day, to: day });
+const passFreeze = z.object({ id, from: day, to: day });
 export type PassFreeze = z.infer<typeof passFreeze>;
 
 export const heldPass = pass.extend({ clientName: z.string(), studio: studioBrief });

@@ -7,6 +7,8 @@ export function toMonth(day: Day): Month {
   return day.slice(0, 7);
 }
 
-export function shiftMonth(month: Month, months: number): Month {
+export function monthsLater(month: Month, months: number): Month {
   return toMonth(addMonths(`${month}-01`, months));
 }
+
+export { monthsLater as shiftMonth };

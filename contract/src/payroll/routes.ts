@@ -9,8 +9,8 @@ export const payrollRoutes = {
   listPayroll: route({
     method: "GET",
     path: "/studios/:studioId/payroll",
-    summary: "A month's pay for the team, and for former staff who have any",
-    access: managers,
+    summary: "A month's pay for the team, and for former staff who have any; for a trainer, their own",
+    access: staffRoles,
     input: z.object({ month }),
     output: listOf(monthPay),
     topics: payTopics,

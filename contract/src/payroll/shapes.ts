@@ -3,7 +3,6 @@ import { limits } from "../limits";
 import { amount, day, id, instant, month, text } from "../values";
 
 export const rateTypes = ["session", "hour", "percent"] as const;
-export type RateType = (typeof rateTypes)[number];
 
 export const payEntryKinds = ["desk", "bonus", "deduction"] as const;
 
@@ -30,7 +29,7 @@ export type NewRate = z.infer<typeof newRate>;
 export const payRate = z.object({ id, rateType: z.enum(rateTypes), rate: z.number(), from: day });
 export type PayRate = z.infer<typeof payRate>;
 
-export const newDeskHours = z.object({
+const newDeskHours = z.object({
   kind: z.literal("desk"),
   date: day,
   minutes: z
@@ -39,7 +38,7 @@ export const newDeskHours = z.object({
     .max(24 * 60, hoursProblem),
 });
 
-export const newAdjustment = z.object({
+const newAdjustment = z.object({
   kind: z.enum(["bonus", "deduction"]),
   date: day,
   amount: positiveAmount,

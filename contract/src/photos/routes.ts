@@ -3,7 +3,7 @@ import { limits } from "../limits";
 import { managers, route } from "../route";
 import { done, id, instant, listOf, paging } from "../values";
 
-export const photo = z.object({
+const photo = z.object({
   id,
   /** The largest copy. */
   url: z.string(),

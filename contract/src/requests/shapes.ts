@@ -6,7 +6,7 @@ import { id, instant } from "../values";
 export const requestStatuses = ["pending", "approved", "rejected", "withdrawn"] as const;
 
 /** What a trainer asks for. */
-export const wish = z.discriminatedUnion("kind", [
+const wish = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("create"), draft: newSession }),
   z.object({ kind: z.literal("edit"), sessionId: id, scope, changes: sessionFields.partial(), skipClashes }),
   z.object({ kind: z.literal("cancel"), sessionId: id, scope }),

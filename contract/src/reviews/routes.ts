@@ -8,7 +8,7 @@ export type ReviewStatus = (typeof reviewStatuses)[number];
 export const ratings = [1, 2, 3, 4, 5];
 export const bestRating = ratings.length;
 
-export const review = z.object({
+const review = z.object({
   id,
   bookingId: id,
   rating: z.int(),
@@ -22,7 +22,7 @@ export const review = z.object({
 });
 export type Review = z.infer<typeof review>;
 
-export const reviewOfVisit = review.extend({
+const reviewOfVisit = review.extend({
   clientId: id,
   clientName: z.string(),
   serviceName: z.string(),
@@ -38,7 +38,7 @@ export const newReview = z.object({
 });
 export type NewReview = z.infer<typeof newReview>;
 
-export const verdict = z.object({
+const verdict = z.object({
   status: z.enum(reviewStatuses, "Choose pending, published or hidden"),
   /** The revision that the manager has read. With it, a text edited since is never published unseen. */
   revision: z.int().optional(),

@@ -32,7 +32,7 @@ export const listedSession = session.extend({
 });
 export type ListedSession = z.infer<typeof listedSession>;
 
-export const repeat = z
+const repeat = z
   .object({ rule: z.enum(repeatRules), weekdays: z.array(weekday).max(7).optional(), until: day })
   .refine(({ rule, weekdays }) => rule !== "weekdays" || Boolean(weekdays?.length), {
     path: ["weekdays"],

@@ -17,7 +17,7 @@ const options = z.object({
   archived: z.boolean(),
 });
 
-export const service = z.object({ id, ...essentials.shape, ...options.shape });
+const service = z.object({ id, ...essentials.shape, ...options.shape });
 export type Service = z.infer<typeof service>;
 
 export const newService = essentials.extend(options.partial().shape);

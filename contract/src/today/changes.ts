@@ -23,10 +23,6 @@ export type LoggedChange = z.infer<typeof loggedChange>;
 export const changeFilter = z.object({
   clientId: id.optional(),
   about: z.enum(changeSubjects).optional(),
-  after: z
-    .string()
-    .regex(/^\d{1,15}$/, "Pass on the previous page's next")
-    .optional(),
-  limit: paging.limit,
+  ...paging,
 });
 export type ChangeFilter = z.infer<typeof changeFilter>;

@@ -28,7 +28,7 @@ async function fullStatement(scene) {
 }
 
 export const rows: AccessRows = {
-  listPayroll: { answers: managerOnly(), request: () => ({ month }) },
+  listPayroll: { answers: staffOnly(), request: () => ({ month }) },
   getPayStatement: { answers: staffOnly(), request: fullStatement },
   addRate: { answers: managerOnly(201), request: rate },
   removeRate: {

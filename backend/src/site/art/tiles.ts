@@ -1,7 +1,7 @@
 import type { Field } from "@studiolo/contract/vocabulary";
 
 /** A drawing on a 100-unit square: two filled paths, then lines cut through them in the ground's colour. */
-export interface Drawing {
+interface Drawing {
   main: string;
   accent: string;
   cuts?: string;

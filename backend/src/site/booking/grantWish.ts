@@ -21,7 +21,7 @@ export const bookingChoices = z.object({
   /** Given only by the waitlist's form, so that nobody who asked to book is put on a waitlist. */
   noticeHours: z.coerce.number().pipe(wholeNumber(0, 720)).optional(),
 });
-export type BookingChoices = z.infer<typeof bookingChoices>;
+type BookingChoices = z.infer<typeof bookingChoices>;
 
 export function checkChildIsNamed({ who, childName }: BookingChoices): void {
   if (who === "child" && !childName) throw invalidField("childName", "Enter your child’s name");

@@ -25,7 +25,7 @@ export const previewLength = 6;
 
 const publishedReviews = sql`${reviews} where studio_id = ${arg("studioId")} and status = 'published'`;
 
-export const score = sql<Score>`(
+const score = sql<Score>`(
   select json_build_object('count', count(*), 'average', coalesce(round(avg(rating), 1), 0)) from ${publishedReviews}
 )`;
 
