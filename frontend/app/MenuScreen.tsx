@@ -23,7 +23,7 @@ export function MenuScreen(): ReactNode {
                 key={item.screen}
                 title={item.label}
                 icon={item.icon}
-                trailing={<WaitingBadge item={item} />}
+                trailing={<WaitingBadge items={[item]} />}
                 onPress={() => goTo(item.screen)}
               />
             ))}

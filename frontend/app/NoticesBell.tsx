@@ -3,23 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../src/components/IconButton";
 import { goTo } from "../src/navigation/goTo";
 import { useUnreadNoticeCount } from "../src/notices/api";
-import type { MenuItem } from "./menu";
 import { WaitingBadge } from "./WaitingBadge";
 
-const bell: MenuItem = {
-  screen: "Notices",
-  label: "Notifications",
-  icon: "bell",
-  useWaitingCount: useUnreadNoticeCount,
-};
-
-export function NoticesBell(): ReactNode {
-  const spoken = `${bell.label}, ${useUnreadNoticeCount() || "none"} unread`;
+export function NoticesBell({ onNavy }: { onNavy?: boolean }): ReactNode {
+  const unread = useUnreadNoticeCount();
   return (
     <View>
-      <IconButton icon={bell.icon} spoken={spoken} bare onPress={() => goTo("Notices")} />
+      <IconButton
+        icon="bell"
+        spoken={`Notifications, ${unread || "none"} unread`}
+        ink={onNavy ? "onNavy" : "navy"}
+        bare
+        onPress={() => goTo("Notices")}
+      />
       <View aria-hidden style={styles.count}>
-        <WaitingBadge item={bell} />
+        <WaitingBadge items={[]} counted={unread} />
       </View>
     </View>
   );

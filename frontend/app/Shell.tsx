@@ -11,6 +11,7 @@ import { CopyKeeper } from "../src/offline/CopyKeeper";
 import { OfflineBanner } from "../src/offline/OfflineBanner";
 import { QuickActions } from "../src/shortcuts/QuickActions";
 import { navigationTheme } from "../src/theme";
+import { openScreens } from "./currentMenuItem";
 import { linking } from "./linking";
 import { Navigators } from "./Navigators";
 import { SideMenu } from "./SideMenu";
@@ -34,9 +35,9 @@ const backgroundWork = (
 export function Shell(): ReactNode {
   const { serverUrl } = useAppServices();
   const { hasSidebar } = useLayout();
-  const [currentScreen, setCurrentScreen] = useState<string>();
+  const [trail, setTrail] = useState<string[]>([]);
   const links = useMemo(() => linking(serverUrl), [serverUrl]);
-  const followRoute = (): void => setCurrentScreen(navigationRef.getCurrentRoute()?.name);
+  const followRoute = (): void => setTrail(openScreens());
 
   return (
     <NavigationContainer
@@ -50,10 +51,10 @@ export function Shell(): ReactNode {
       onStateChange={followRoute}
     >
       <SafeAreaView edges={["top", "left", "right"]} style={styles.shell}>
-        {hasSidebar && <SideMenu currentScreen={currentScreen} />}
+        {hasSidebar && <SideMenu trail={trail} />}
         <View style={styles.content}>{content}</View>
       </SafeAreaView>
-      {currentScreen !== undefined && backgroundWork}
+      {trail.length > 0 && backgroundWork}
     </NavigationContainer>
   );
 }

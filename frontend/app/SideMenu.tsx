@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Icon } from "../src/components/Icon";
-import { Column } from "../src/components/layout";
+import { Column, Row } from "../src/components/layout";
 import { Mark } from "../src/components/Mark";
 import { Tappable } from "../src/components/Tappable";
 import { Text } from "../src/components/Text";
-import { goTo } from "../src/navigation/goTo";
+import { startFrom } from "../src/navigation/goTo";
 import { SwitcherButton } from "../src/studios/SwitcherButton";
 import { corner, palette, space } from "../src/theme";
+import { currentMenuItem } from "./currentMenuItem";
 import { useMenu, type MenuItem } from "./menu";
+import { NoticesBell } from "./NoticesBell";
 import { WaitingBadge } from "./WaitingBadge";
 
 function SidebarItem({ item, isChosen }: { item: MenuItem; isChosen: boolean }): ReactNode {
@@ -17,24 +19,31 @@ function SidebarItem({ item, isChosen }: { item: MenuItem; isChosen: boolean }):
     <Tappable
       spoken={item.label}
       isChosen={isChosen}
-      onPress={() => goTo(item.screen)}
+      onPress={() => startFrom(item.screen)}
       style={[styles.item, isChosen && styles.chosen]}
     >
       <Icon name={item.icon} ink={ink} />
       <Text kind="label" ink={ink} style={styles.label}>
         {item.label}
       </Text>
-      <WaitingBadge item={item} />
+      <WaitingBadge items={[item]} />
     </Tappable>
   );
 }
 
-export function SideMenu({ currentScreen }: { currentScreen?: string }): ReactNode {
+export function SideMenu({ trail }: { trail: string[] }): ReactNode {
   const menu = useMenu();
+  const current = currentMenuItem(
+    menu.flatMap(({ items }) => items),
+    trail,
+  );
   return (
     <View role="navigation" style={styles.sidebar}>
       <Column gap="base" style={styles.head}>
-        <Mark onNavy />
+        <Row spread>
+          <Mark onNavy />
+          <NoticesBell onNavy />
+        </Row>
         <SwitcherButton onNavy />
       </Column>
       <ScrollView contentContainerStyle={styles.groups}>
@@ -44,7 +53,7 @@ export function SideMenu({ currentScreen }: { currentScreen?: string }): ReactNo
               {title}
             </Text>
             {items.map((item) => (
-              <SidebarItem key={item.screen} item={item} isChosen={item.screen === currentScreen} />
+              <SidebarItem key={item.screen} item={item} isChosen={item === current} />
             ))}
           </View>
         ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../src/components/Icon";
 import { Tappable } from "../src/components/Tappable";
 import { Text } from "../src/components/Text";
-import { useLayout } from "../src/components/useLayout";
+import { tabBarHeight, useLayout } from "../src/components/useLayout";
 import { useIsKeyboardOpen } from "../src/device/useIsKeyboardOpen";
 import { goTo } from "../src/navigation/goTo";
 import { tabNames } from "../src/navigation/screenEntry";
@@ -15,7 +15,10 @@ import { WaitingBadge } from "./WaitingBadge";
 const menuTab: MenuItem = { screen: "Menu", label: "Menu", icon: "menu" };
 
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
-  const tabs = useMenu().flatMap(({ items }) => items.filter(({ screen }) => tabNames.includes(screen)));
+  const everything = useMenu().flatMap(({ items }) => items);
+  const tabs = everything.filter(({ screen }) => tabNames.includes(screen));
+  // Notifications are counted on the bell.
+  const behindMenu = everything.filter((item) => !tabs.includes(item) && item.screen !== "Notices");
   const isKeyboardOpen = useIsKeyboardOpen();
   if (useLayout().hasSidebar || isKeyboardOpen) return null;
   return (
@@ -36,7 +39,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
               {item.label}
             </Text>
             <View style={styles.badge}>
-              <WaitingBadge item={item} />
+              <WaitingBadge items={item === menuTab ? behindMenu : [item]} />
             </View>
           </Tappable>
         );
@@ -47,6 +50,6 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.white },
-  tab: { flex: 1, height: 69, alignItems: "center", justifyContent: "center", gap: space.hair },
+  tab: { flex: 1, height: tabBarHeight - 1, alignItems: "center", justifyContent: "center", gap: space.hair },
   badge: { position: "absolute", top: space.tight, left: "54%" },
 });

@@ -5,7 +5,7 @@ import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold";
 import { config } from "@gluestack-ui/config";
 import { DefaultTheme, type Theme } from "@react-navigation/native";
 import { palette } from "@studiolo/contract/tokens";
-import { Platform } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 export { corner, minTarget, palette, serviceColour, space } from "@studiolo/contract/tokens";
 
@@ -20,6 +20,21 @@ export const font = {
   semibold: family("Figtree_600SemiBold"),
   bold: family("Figtree_700Bold"),
   heavy: family("Figtree_800ExtraBold"),
+};
+
+/**
+ * A face with its weight. A browser needs the weight for the fallback font, or a Cyrillic title comes out thin,
+ * and must be told not to thicken Figtree a second time.
+ */
+function faceOf(fontFamily: string, fontWeight: TextStyle["fontWeight"]): TextStyle {
+  return { fontFamily, ...(Platform.OS === "web" && { fontWeight, fontSynthesis: "none" }) };
+}
+
+export const face = {
+  regular: faceOf(font.regular, "400"),
+  semibold: faceOf(font.semibold, "600"),
+  bold: faceOf(font.bold, "700"),
+  heavy: faceOf(font.heavy, "800"),
 };
 
 /** Text on its tint, for pills, banners and tiles. */

@@ -17,12 +17,15 @@ export const sheet = (page: Page) => page.getByTestId("sheet").last();
 export const agree = (page: Page, label: string | RegExp) => tap(page.getByTestId("confirm-dialog"), label);
 export const openFromMenu = (page: Page, label: string) => tap(page.getByRole("navigation"), label);
 
-export async function expectAccessible(page: Page) {
+/** What axe finds against WCAG AA. */
+export async function accessibilityFlaws(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21aa", "wcag22aa"])
     .setLegacyMode()
     .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessibilityFlaws(page)).toEqual([]);
 }

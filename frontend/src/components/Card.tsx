@@ -1,23 +1,31 @@
 import { Card as GluestackCard } from "@gluestack-ui/themed";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { corner, palette, space } from "../theme";
 import { Row } from "./layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { weekWidth } from "./WeekWide";
 
 interface CardProps {
   title?: string;
   link?: { label: string; spoken?: string; onPress(): unknown };
   /** The dark feature card. Its content uses the `white` and `onNavy` inks. */
   dark?: boolean;
+  /** It has a `WeekWide` in it, so it runs from edge to edge on the smallest phones. */
+  holdsWeek?: boolean;
   children: ReactNode;
   testID?: string;
 }
 
-export function Card({ title, link, dark, children, testID }: CardProps): ReactNode {
+export function Card({ title, link, dark, holdsWeek, children, testID }: CardProps): ReactNode {
+  const isCramped = useWindowDimensions().width < weekWidth + 2 * space.loose;
   return (
-    <GluestackCard variant="outline" style={[styles.card, dark && styles.dark]} testID={testID}>
+    <GluestackCard
+      variant="outline"
+      style={[styles.card, dark && styles.dark, holdsWeek && isCramped && styles.edgeToEdge]}
+      testID={testID}
+    >
       {title !== undefined && (
         <Row spread>
           <Text kind="caps" level={2} ink={dark ? "onNavyFaint" : "navy"}>
@@ -51,6 +59,7 @@ const styles = StyleSheet.create({
     borderColor: palette.navyDeep,
     backgroundColor: palette.navyDeep,
   },
+  edgeToEdge: { marginHorizontal: -space.base, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   // The link keeps its full target without making the title line taller.
   link: { marginVertical: -14, alignItems: "flex-end", justifyContent: "center" },
 });

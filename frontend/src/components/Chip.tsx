@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { corner, palette, space } from "../theme";
+import { minTarget, palette, space } from "../theme";
 import { Row } from "./layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: 14,
     paddingVertical: space.hair,
-    borderRadius: corner.full,
+    borderRadius: minTarget / 2,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.white,

@@ -1,12 +1,13 @@
 import { addDays, calendarDay, daysBetween, eachDay, type Day } from "@studiolo/contract/time";
 import { longDayText, rangeText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { corner, palette, space } from "../theme";
 import { Column } from "./layout";
 import { Pager } from "./Pager";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { WeekWide } from "./WeekWide";
 
 /** The seven days that a strip beginning at `first` shows while `day` is chosen. */
 export function stripWeek(first: Day, day: Day): { from: Day; to: Day } {
@@ -25,6 +26,7 @@ interface DayStripProps {
 
 export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): ReactNode {
   const week = stripWeek(first, value);
+
   return (
     <Column gap="tight">
       <Pager
@@ -33,13 +35,7 @@ export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): R
         isFirst={week.from <= first}
         onStep={(steps) => onChange(addDays(week.from, steps * 7))}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        role="radiogroup"
-        aria-label="Day"
-        contentContainerStyle={styles.days}
-      >
+      <WeekWide role="radiogroup" aria-label="Day" style={styles.days}>
         {eachDay(week).map((day) => {
           const isChosen = day === value;
           return (
@@ -51,7 +47,7 @@ export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): R
               onPress={() => onChange(day)}
               style={[styles.day, isChosen && styles.chosen]}
             >
-              <Text kind="tiny" ink={isChosen ? "onNavy" : "faint"}>
+              <Text kind="tiny" ink={isChosen ? "onNavy" : "second"}>
                 {calendarDay(day).format("ddd")}
               </Text>
               <Text kind="heading" ink={isChosen ? "white" : "text"}>
@@ -61,23 +57,15 @@ export function DayStrip({ first, value, onChange, isMarked }: DayStripProps): R
             </Tappable>
           );
         })}
-      </ScrollView>
+      </WeekWide>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { flexGrow: 1, gap: 2 },
-  day: {
-    flex: 1,
-    alignItems: "center",
-    paddingVertical: space.tight,
-    borderRadius: corner.control,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.white,
-  },
-  chosen: { borderColor: palette.navy, backgroundColor: palette.navy },
+  days: { flexDirection: "row", borderRadius: corner.control, backgroundColor: palette.navyWash },
+  day: { flex: 1, alignItems: "center", paddingVertical: space.tight, borderRadius: corner.control },
+  chosen: { backgroundColor: palette.navy },
   dot: { width: 6, height: 6, borderRadius: corner.full },
   marked: { backgroundColor: palette.cyan },
 });

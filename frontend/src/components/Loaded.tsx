@@ -2,6 +2,7 @@ import { Spinner } from "@gluestack-ui/themed";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Reading } from "../api/defineRead";
+import { goBack } from "../navigation/goTo";
 import { palette } from "../theme";
 import { Banner } from "./Banner";
 import { Blank } from "./Blank";
@@ -40,6 +41,10 @@ export function Loaded<Data>({
     );
   }
   if (!failure) return <Waiting />;
+  if (failure.status === 404) {
+    const leave = { label: "Go back", kind: "secondary", onPress: goBack } as const;
+    return <Blank icon="help-circle" title="This is not here" text={failure.message} actions={[leave]} />;
+  }
   const isOffline = failure.kind === "offline";
   return (
     <Blank

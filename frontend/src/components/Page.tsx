@@ -1,10 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useLayoutEffect, type ReactNode } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { tabNames, type ScreenName } from "../navigation/screenEntry";
 import { palette, space } from "../theme";
+import { PageFooter } from "./PageFooter";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
+import { RevealingScrollView } from "./RevealingScrollView";
 import { useAction } from "./useAction";
 import { useLayout } from "./useLayout";
 
@@ -43,17 +45,16 @@ export function Page({ children, footer, narrow, fixed, onRefresh, ...header }: 
       {fixed ? (
         content
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <RevealingScrollView
           refreshControl={onRefresh && <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} />}
         >
           {content}
-        </ScrollView>
+        </RevealingScrollView>
       )}
       {Boolean(footer) && (
-        <View style={styles.footer}>
+        <PageFooter hasTabBar={hasTabBar}>
           <View style={frame}>{footer}</View>
-        </View>
+        </PageFooter>
       )}
     </View>
   );
@@ -64,10 +65,4 @@ const styles = StyleSheet.create({
   frame: { width: "100%", alignSelf: "center", gap: space.tight },
   content: { gap: space.base, paddingBottom: space.wide },
   fixed: { flex: 1, paddingBottom: 0 },
-  footer: {
-    paddingVertical: space.snug,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.white,
-  },
 });

@@ -1,13 +1,19 @@
-import { useRoute } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { goBack } from "../navigation/goTo";
-import { tabNames, type ScreenName } from "../navigation/screenEntry";
 import { Button, type ButtonProps } from "./Button";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./layout";
 import { Text } from "./Text";
 import { useLayout } from "./useLayout";
+
+/** A top-level page has nowhere to go back to. */
+export const IsTopLevel = createContext(false);
+
+const backWidth = 56;
+const letterWidth = 13;
+const fewestLetters = 9;
+const longTitle = 32;
 
 export interface PageHeaderProps {
   /** The small capitals above the title. */
@@ -19,19 +25,27 @@ export interface PageHeaderProps {
   action?: ButtonProps;
 }
 
+function titleKind(title: string, isPhone: boolean): "display" | "title" | "heading" {
+  if (title.length > longTitle) return isPhone ? "heading" : "title";
+  return isPhone ? "title" : "display";
+}
+
 export function PageHeader({ area, title, lead, action }: PageHeaderProps): ReactNode {
   const { isPhone } = useLayout();
-  const isTab = tabNames.includes(useRoute().name as ScreenName);
+  const isTopLevel = useContext(IsTopLevel);
+  // The action drops to a line of its own before a word of the title would break.
+  const letters = Math.max(fewestLetters, ...title.split(" ").map((word) => word.length));
+  const flexBasis = letters * letterWidth + (isTopLevel ? 0 : backWidth);
   return (
     <Column gap="tight">
       <Row gap="snug" wrap>
-        <Row gap="snug" style={styles.titles}>
-          {!isTab && <IconButton icon="arrow-left" spoken="Back" onPress={goBack} />}
+        <Row gap="snug" style={[styles.titles, { flexBasis }]}>
+          {!isTopLevel && <IconButton icon="arrow-left" spoken="Back" onPress={goBack} />}
           <Column grow gap="none">
             <Text kind="caps" ink="action">
               {area}
             </Text>
-            <Text kind={isPhone ? "title" : "display"} level={1}>
+            <Text kind={titleKind(title, isPhone)} ink="navy" level={1}>
               {title}
             </Text>
           </Column>
@@ -44,5 +58,5 @@ export function PageHeader({ area, title, lead, action }: PageHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -31,7 +31,7 @@ export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedL
         items.length === 0 ? (
           <Card>{blank}</Card>
         ) : (
-          <View style={styles.card}>
+          <View style={styles.frame}>
             {Boolean(head) && <View style={styles.head}>{head}</View>}
             <FlashList
               data={items}
@@ -47,7 +47,7 @@ export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedL
               onRefresh={refresh.run}
               maintainVisibleContentPosition={{ disabled: true }}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.rows}
+              contentContainerStyle={head ? styles.rows : styles.wholeCard}
             />
           </View>
         )
@@ -56,19 +56,21 @@ export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedL
   );
 }
 
+// The rows carry the card's surface, so that it ends where a short list does.
+const surface = {
+  paddingHorizontal: space.base,
+  borderWidth: 1,
+  borderColor: palette.line,
+  backgroundColor: palette.white,
+};
+const roundTop = { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card };
+const roundFoot = { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card };
+
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    overflow: "hidden",
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: palette.line,
-    backgroundColor: palette.white,
-  },
-  head: { paddingHorizontal: space.base, paddingTop: space.base },
-  rows: { paddingHorizontal: space.base, paddingVertical: space.hair },
+  frame: { ...roundTop, flex: 1, overflow: "hidden" },
+  head: { ...surface, ...roundTop, paddingTop: space.base, borderBottomWidth: 0 },
+  rows: { ...surface, ...roundFoot, paddingVertical: space.hair, borderTopWidth: 0 },
+  wholeCard: { ...surface, paddingVertical: space.hair, borderRadius: corner.card },
   foot: { paddingVertical: space.tight },
   divider: { height: 1, backgroundColor: palette.line },
 });

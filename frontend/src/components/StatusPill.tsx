@@ -1,7 +1,7 @@
 import { Badge } from "@gluestack-ui/themed";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { corner, font, space, tones, type Tone } from "../theme";
+import { corner, face, space, tones, type Tone } from "../theme";
 import { Text } from "./Text";
 
 export function StatusPill({ label, tone = "neutral" }: { label: string; tone?: Tone }): ReactNode {
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: space.tight,
     paddingVertical: space.hair,
-    borderRadius: corner.full,
+    borderRadius: corner.control,
   },
-  label: { fontFamily: font.bold, fontSize: 12 },
+  label: { ...face.bold, fontSize: 12 },
 });

@@ -1,7 +1,16 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { minTarget } from "../theme";
 import { useAction } from "./useAction";
+
+type KeyDownEvent = NativeSyntheticEvent<{ key: string; repeat: boolean }>;
 
 export interface TappableProps {
   /** What a screen reader says. */
@@ -27,10 +36,19 @@ export function Tappable({
   const { run } = useAction(onPress);
   const isChoice = role !== "button" && role !== "link";
   const state = isChoice ? { "aria-checked": Boolean(isChosen) } : isChosen && { "aria-current": true };
+
+  // A browser presses only buttons with Space, and only its own anchors with Enter.
+  function pressByKey(event: KeyDownEvent): void {
+    if (event.nativeEvent.key !== (isChoice ? " " : "Enter") || rest.disabled) return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat) run();
+  }
+
   return (
     <Pressable
       {...rest}
       {...state}
+      {...(Platform.OS === "web" && role !== "button" && { onKeyDown: pressByKey })}
       role={role}
       aria-label={spoken}
       onPress={run}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
-import { font, palette } from "../theme";
+import { face, palette } from "../theme";
 
 export const inks = {
   text: palette.text,
@@ -41,10 +41,10 @@ export function Text({ kind = "body", ink, align, level, style, ...rest }: TextP
 const base = { flexShrink: 1, minWidth: 0, color: palette.text };
 
 const kinds = StyleSheet.create({
-  hero: { ...base, fontFamily: font.heavy, fontSize: 56, lineHeight: 62, letterSpacing: -2 },
+  hero: { ...base, ...face.heavy, fontSize: 56, lineHeight: 62, letterSpacing: -2 },
   display: {
     ...base,
-    fontFamily: font.heavy,
+    ...face.heavy,
     fontSize: 28,
     lineHeight: 34,
     letterSpacing: -0.5,
@@ -52,21 +52,21 @@ const kinds = StyleSheet.create({
   },
   title: {
     ...base,
-    fontFamily: font.heavy,
+    ...face.heavy,
     fontSize: 22,
     lineHeight: 28,
     letterSpacing: -0.4,
     color: palette.navy,
   },
-  heading: { ...base, fontFamily: font.heavy, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
-  strong: { ...base, fontFamily: font.bold, fontSize: 15, lineHeight: 21 },
-  body: { ...base, fontFamily: font.regular, fontSize: 15, lineHeight: 22 },
-  label: { ...base, fontFamily: font.semibold, fontSize: 13, lineHeight: 18, color: palette.textSecond },
-  detail: { ...base, fontFamily: font.regular, fontSize: 13, lineHeight: 18, color: palette.textSecond },
-  tiny: { ...base, fontFamily: font.semibold, fontSize: 11, lineHeight: 14, color: palette.textSecond },
+  heading: { ...base, ...face.heavy, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
+  strong: { ...base, ...face.bold, fontSize: 15, lineHeight: 21 },
+  body: { ...base, ...face.regular, fontSize: 15, lineHeight: 22 },
+  label: { ...base, ...face.semibold, fontSize: 13, lineHeight: 18, color: palette.textSecond },
+  detail: { ...base, ...face.regular, fontSize: 13, lineHeight: 18, color: palette.textSecond },
+  tiny: { ...base, ...face.semibold, fontSize: 11, lineHeight: 14, color: palette.textSecond },
   caps: {
     ...base,
-    fontFamily: font.heavy,
+    ...face.heavy,
     fontSize: 11,
     lineHeight: 15,
     letterSpacing: 1.1,

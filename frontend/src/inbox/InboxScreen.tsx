@@ -35,7 +35,7 @@ export function InboxScreen(): ReactNode {
   const [source, setSource] = useState<ConversationSource>();
   const threads = useConversationPages({ source, limit: 30 });
   return (
-    <Page area="Messages" title="Inbox" narrow onRefresh={threads.refetch}>
+    <Page area="Every day" title="Inbox" narrow onRefresh={threads.refetch}>
       <Chips spoken="Show" options={filters} value={source} onChange={setSource} />
       <Loaded reading={threads}>
         {(items) => (

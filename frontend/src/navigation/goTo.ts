@@ -22,6 +22,15 @@ export function goTo<Name extends ScreenName>(name: Name, ...[params]: ParamsArg
   );
 }
 
+/** Opens a screen and closes every other page, as a menu that is always in view does. */
+export function startFrom(name: ScreenName): void {
+  const stack = navigationRef.getRootState();
+  if (!stack || tabNames.includes(name)) return goTo(name);
+  const page = stack.routes.find((route) => route.name === name && !route.params) ?? { name };
+  const routes = [...stack.routes.slice(0, 1), page];
+  navigationRef.dispatch({ type: "RESET", payload: { routes }, target: stack.key });
+}
+
 /** Opens a page in place of the present one, so that Back skips it. */
 export function replaceWith<Name extends ScreenName>(name: Name, ...[params]: ParamsArgument<Name>): void {
   navigationRef.dispatch(StackActions.replace(name, params as object | undefined));

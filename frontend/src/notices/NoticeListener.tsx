@@ -1,3 +1,4 @@
+import type { Notice } from "@studiolo/contract/notices/routes";
 import type { PushPayload } from "@studiolo/contract/push";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ignoreFailure } from "../api/failure";
@@ -28,6 +29,13 @@ function isChatOnScreen(
   return forStaff ? "conversationId" in params && params.conversationId === subject.id : name === "Chat";
 }
 
+/** Oldest first. The list holds only the newest few, so reading one brings an old notice into it, which is no news. */
+function arrivals(before: Notice[], now: Notice[]): Notice[] {
+  const isOld = ({ id, at }: Notice): boolean => before.some((known) => known.id === id || known.at > at);
+  const firstOld = now.findIndex(isOld);
+  return now.slice(0, firstOld < 0 ? undefined : firstOld).reverse();
+}
+
 /** Raises one banner for each new notice, whether the socket or a push brings it first, and opens tapped ones. */
 export function NoticeListener(): ReactNode {
   const { push } = useAppServices();
@@ -37,7 +45,7 @@ export function NoticeListener(): ReactNode {
   const activeStudioId = useMembership()?.studio.id;
   const unread = useUnreadNotices({}).data?.items;
   const [announced] = useState(() => new Set<string>());
-  const hasCaughtUp = useRef(false);
+  const listed = useRef<Notice[]>(undefined);
   usePushRegistration();
   useDismissAtSignOut();
 
@@ -63,12 +71,10 @@ export function NoticeListener(): ReactNode {
 
   useEffect(() => {
     if (!unread) return;
-    for (const notice of [...unread].reverse()) {
-      // What waited at the start shows as the count on the bell.
-      if (hasCaughtUp.current) void announce(payloadOf(notice));
-      else announced.add(notice.id);
-    }
-    hasCaughtUp.current = true;
+    // What waited at the start shows as the count on the bell.
+    if (!listed.current) unread.forEach(({ id }) => announced.add(id));
+    else arrivals(listed.current, unread).forEach((notice) => void announce(payloadOf(notice)));
+    listed.current = unread;
   }, [unread, announced]);
 
   useEffect(() => push?.onReceive((notice) => void announce(notice)), [push]);

@@ -1,4 +1,4 @@
-import { shiftMonth } from "@studiolo/contract/payroll/months";
+import { monthsLater } from "@studiolo/contract/payroll/months";
 import type { PayStatement } from "@studiolo/contract/payroll/shapes";
 import { countText, durationText, monthText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
@@ -22,7 +22,7 @@ export function BalanceCard({ statement }: { statement: PayStatement }): ReactNo
           {money(Math.abs(balance))}
         </Text>
         <Text ink="onNavy">{shifts > 0 ? work.join(" · ") : "No shifts this month"}</Text>
-        {balance < 0 && <Text ink="onNavy">It is carried into {monthText(shiftMonth(month, 1))}.</Text>}
+        {balance < 0 && <Text ink="onNavy">It is carried into {monthText(monthsLater(month, 1))}.</Text>}
       </Column>
     </Card>
   );

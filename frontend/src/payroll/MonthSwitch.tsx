@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { shiftMonth, toMonth, type Month } from "@studiolo/contract/payroll/months";
+import { monthsLater, toMonth, type Month } from "@studiolo/contract/payroll/months";
 import { month as monthSchema } from "@studiolo/contract/values";
 import { monthText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
@@ -20,7 +20,7 @@ export function MonthSwitch(): ReactNode {
   const navigation = useNavigation();
   const { isPhone } = useLayout();
   const move = (months: number): void =>
-    navigation.dispatch(CommonActions.setParams({ month: shiftMonth(month, months) }));
+    navigation.dispatch(CommonActions.setParams({ month: monthsLater(month, months) }));
   return (
     <View style={!isPhone && styles.compact}>
       <Pager title={monthText(month)} unit="month" onStep={move} />

@@ -25,7 +25,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
         >
           <Image
             source={serverUrl + photoPath(photo.id, "small")}
-            alt={`Photo ${index + 1}`}
+            accessibilityLabel={`Photo ${index + 1}`}
             style={styles.picture}
           />
           {photo.isCover && (

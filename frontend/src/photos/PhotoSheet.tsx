@@ -48,7 +48,7 @@ export function PhotoSheet({ photo, onClose }: { photo: Photo; onClose(): void }
     >
       <Image
         source={serverUrl + photoPath(photo.id, "medium")}
-        alt="The chosen photo"
+        accessibilityLabel="The chosen photo"
         contentFit="contain"
         style={[styles.picture, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
       />

@@ -29,7 +29,9 @@ export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
     <Card>
       {uploads.items.map((upload) => (
         <Row key={upload.id} gap="snug">
-          {upload.picture.width > 0 && <Image source={upload.picture.uri} alt="" style={styles.preview} />}
+          {upload.picture.width > 0 && (
+            <Image source={upload.picture.uri} accessibilityLabel="" style={styles.preview} />
+          )}
           <Column grow gap="tight">
             <UploadState upload={upload} uploads={uploads} />
           </Column>

@@ -10,24 +10,26 @@ import { useAskBeforeLeaving } from "../components/forms/useAskBeforeLeaving";
 import { useEntryForm } from "../components/forms/useEntryForm";
 import { Page } from "../components/Page";
 import { goTo } from "../navigation/goTo";
+import { useMembership } from "../store/hooks";
 import { useRegisterStudio } from "./api";
 import { StudioFields } from "./StudioFields";
 import { useSwitchTo } from "./useSwitchTo";
 
-function suggestedByDevice(): NewStudio {
+function suggestedByDevice(field: NewStudio["field"] = "sport"): NewStudio {
   const timeZone = moment.tz.guess();
   const [locale] = getLocales();
   // A browser names no currency, and its language says little about where it is.
   const country = (locale.currencyCode && locale.regionCode) || countryOfZone(timeZone);
   const currency = locale.currencyCode ?? (currencyOfCountry as Record<string, string>)[country] ?? "EUR";
-  return { name: "", slug: "", field: "sport", timeZone, country, currency };
+  return { name: "", slug: "", field, timeZone, country, currency };
 }
 
 export function RegisterStudioScreen(): ReactNode {
   const registerStudio = useRegisterStudio();
   const refreshAccount = useRefreshAccount();
   const switchTo = useSwitchTo();
-  const [defaults] = useState(suggestedByDevice);
+  const presentField = useMembership()?.studio.field;
+  const [defaults] = useState(() => suggestedByDevice(presentField));
   // Kept, so that a retry after a lost connection only finishes the switch.
   const [registeredId, setRegisteredId] = useState<string>();
 

@@ -1,3 +1,4 @@
+import { byDayPart } from "@studiolo/contract/appointments/dayParts";
 import { isOfferedBy } from "@studiolo/contract/appointments/isOfferedBy";
 import { timesOn } from "@studiolo/contract/appointments/timesOn";
 import { found } from "@studiolo/contract/Refusal";
@@ -32,13 +33,16 @@ function TimeButtons({ times, date, search }: { times: WallTime[]; date: Day; se
   return (
     <div className="stack tight">
       <DayHeading day={date} />
-      <div className="times">
-        {times.map((time) => (
-          <a key={time} className="button secondary" href={`${path}&time=${time}`}>
-            {time}
-          </a>
-        ))}
-      </div>
+      {byDayPart(times).map(({ title, starts }) => (
+        <div key={title} className="times">
+          <h4>{title}</h4>
+          {starts.map((time) => (
+            <a key={time} className="button secondary" href={`${path}&time=${time}`}>
+              {time}
+            </a>
+          ))}
+        </div>
+      ))}
       <small>{zoneSentence(studio.timeZone)}</small>
     </div>
   );

@@ -26,6 +26,7 @@ export const bookingStyles = `
   .slot em.caution { color: var(--caution); }
 
   .times { display: grid; gap: var(--tight); grid-template-columns: repeat(auto-fill, minmax(64px, 1fr)); }
+  .times h4 { grid-column: 1 / -1; margin: var(--hair) 0 0; font-size: 0.875rem; font-weight: 600; color: var(--textSecond); }
   .times .button { padding: 0; font-variant-numeric: tabular-nums; }
   .empty { justify-items: center; padding-block: var(--wide); text-align: center; }
   .empty p { max-width: 26em; }

@@ -1,19 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, palette, space } from "../../theme";
 import { InBottomSheet } from "../forms/TextBox";
 import { IconButton } from "../IconButton";
 import { Column, Row } from "../layout";
+import { RevealingScrollView } from "../RevealingScrollView";
 import { Text } from "../Text";
 import { useLayout } from "../useLayout";
 import { AppModal } from "./AppModal";
@@ -65,9 +59,7 @@ function RisingPanel({ onClose, isEdited, children }: Omit<SheetProps, "title">)
 function CentredPanel({ children }: Pick<SheetProps, "children">): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.centre}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.centred}>
-        {children}
-      </ScrollView>
+      <RevealingScrollView style={styles.centred}>{children}</RevealingScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -6,15 +6,21 @@ import { corner, palette, space } from "../../theme";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
-import { useLayout } from "../useLayout";
-import { hideToast, type ToastMessage } from "./overlayState";
+import { tabBarHeight, useLayout } from "../useLayout";
+import { hideToast, useOverlayState, type ToastMessage } from "./overlayState";
 
 const icons = { good: "check-circle", danger: "alert-circle", neutral: "bell" } as const;
-// Clear of the tab bar and of a form's footer.
-const phoneLift = 84;
+
+/** Above the tab bar and a page's footer. Over a sheet, its Undo could be hit in place of what lies beneath. */
+function useToastPlace(): { top: number } | { bottom: number } {
+  const { footHeight, hosts } = useOverlayState();
+  const { top, bottom } = useSafeAreaInsets();
+  if (hosts.length > 0) return { top: top + space.tight };
+  return { bottom: bottom + Math.max(footHeight, tabBarHeight) + space.snug };
+}
 
 export function ToastView({ text, tone = "good", action }: ToastMessage): ReactNode {
-  const bottom = useSafeAreaInsets().bottom + phoneLift;
+  const place = useToastPlace();
   const { gutter } = useLayout();
 
   function act(): unknown {
@@ -23,7 +29,7 @@ export function ToastView({ text, tone = "good", action }: ToastMessage): ReactN
   }
 
   return (
-    <View style={[styles.place, { bottom, left: gutter, right: gutter }]}>
+    <View style={[styles.place, place, { left: gutter, right: gutter }]}>
       <Box
         role="alert"
         testID="toast"

@@ -21,12 +21,14 @@ interface OverlayState {
   question: (Question & { answer(isYes: boolean): void }) | null;
   /** The app and each open sheet. Only the last can draw above everything. */
   hosts: string[];
+  /** How much of the screen's foot a page needs to stay uncovered. */
+  footHeight: number;
 }
 
 const toastMs = 4000;
 const longToastMs = 8000;
 const watchers = new Set<() => void>();
-let state: OverlayState = { toast: null, question: null, hosts: [] };
+let state: OverlayState = { toast: null, question: null, hosts: [], footHeight: 0 };
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
 
 function change(changes: Partial<OverlayState>): void {
@@ -46,6 +48,11 @@ export function useOverlayState(): OverlayState {
 export function addOverlayHost(id: string): () => void {
   change({ hosts: [...state.hosts, id] });
   return () => change({ hosts: state.hosts.filter((host) => host !== id) });
+}
+
+export function keepToastsAbove(footHeight: number): () => void {
+  change({ footHeight });
+  return () => change({ footHeight: 0 });
 }
 
 export function hideToast(): void {

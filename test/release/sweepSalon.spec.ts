@@ -1,0 +1,3 @@
+import { sweepFullStudio } from "./sweep/sweepFullStudio";
+
+sweepFullStudio("beauty", { axeAt: 1280 });

@@ -1,0 +1,3 @@
+import { sweepFullStudio } from "./sweep/sweepFullStudio";
+
+sweepFullStudio("education", { axeAt: 320 });
