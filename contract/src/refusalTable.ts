@@ -1,14 +1,11 @@
 import { accountRefusals } from "./account/refusals";
 import { appointmentsRefusals } from "./appointments/refusals";
-import { attendanceRefusals } from "./attendance/refusals";
 import { authRefusals } from "./auth/refusals";
-import { availabilityRefusals } from "./availability/refusals";
 import { bookingsRefusals } from "./bookings/refusals";
 import { botsRefusals } from "./bots/refusals";
 import { clientsRefusals } from "./clients/refusals";
 import { closuresRefusals } from "./closures/refusals";
 import { commonRefusals } from "./commonRefusals";
-import { exportsRefusals } from "./exports/refusals";
 import { familiesRefusals } from "./families/refusals";
 import { importsRefusals } from "./imports/refusals";
 import { inboxRefusals } from "./inbox/refusals";
@@ -27,7 +24,6 @@ import { siteRefusals } from "./site/refusals";
 import { staffRefusals } from "./staff/refusals";
 import { studiosRefusals } from "./studios/refusals";
 import { teamRefusals } from "./team/refusals";
-import { todayRefusals } from "./today/refusals";
 
 /** Every refusal, by its stable code. */
 export const refusalTable = {
@@ -38,7 +34,6 @@ export const refusalTable = {
   ...servicesRefusals,
   ...staffRefusals,
   ...teamRefusals,
-  ...availabilityRefusals,
   ...appointmentsRefusals,
   ...scheduleRefusals,
   ...requestsRefusals,
@@ -46,9 +41,7 @@ export const refusalTable = {
   ...bookingsRefusals,
   ...regularsRefusals,
   ...familiesRefusals,
-  ...attendanceRefusals,
   ...clientsRefusals,
-  ...todayRefusals,
   ...passesRefusals,
   ...ordersRefusals,
   ...moneyRefusals,
@@ -60,5 +53,4 @@ export const refusalTable = {
   ...noticesRefusals,
   ...botsRefusals,
   ...importsRefusals,
-  ...exportsRefusals,
 };

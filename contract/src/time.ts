@@ -15,8 +15,11 @@ export interface DayRange {
 const dayFormat = "YYYY-MM-DD";
 const minuteMs = 60_000;
 
+// These have summer time, but PostgreSQL reads the names as fixed offsets.
+const ambiguousZones = ["CET", "EET", "MET", "WET"];
+
 export function isTimeZone(name: string): boolean {
-  return moment.tz.zone(name)?.name === name;
+  return moment.tz.zone(name)?.name === name && !ambiguousZones.includes(name);
 }
 
 /** A skipped wall time moves forward by the gap; a repeated one takes its first occurrence. */

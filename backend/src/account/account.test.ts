@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { openSocket } from "../../../test/support/openSocket";
+import { siteVisitor } from "../../../test/support/siteVisitor";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -67,6 +68,47 @@ describe("deleting an account", () => {
     expect((await waiter.listMyBookings()).items).toMatchObject([
       { sessionId: full.id, status: "confirmed" },
     ]);
+  });
+
+  test("leaves no earlier name, enquiry or mail of the person, and keeps the notices about others", async () => {
+    const studio = await server.openStudio();
+    const { manager } = studio;
+    const { id: sessionId } = await studio.addSession();
+    const ida = await server.signIn(`Ida ${randomUUID().slice(0, 8)}`, { studioId: studio.id });
+    const { name, email } = ida;
+    const browser = siteVisitor(server, studio);
+    await browser.postWithCode(`/book/${sessionId}`, { name, email });
+    await browser.post("/enquiry", { name, email, text: "Is there a lift?" });
+    const [enquiry] = (await manager.listConversations()).items;
+    const { clientId } = await manager.makeClientOfEnquiry({ conversationId: enquiry.id });
+    await ida.updateFamilyMember({ clientId, name: "Ann" });
+    await (await studio.addClient("Anna Adler")).bookSession({ sessionId });
+
+    await ida.deleteAccount();
+
+    expect(await tablesHolding(name)).toEqual([]);
+    expect(await tablesHolding(email)).toEqual([]);
+    expect((await manager.listNotices()).items).toMatchObject([
+      { body: expect.stringContaining("Anna Adler") },
+    ]);
+  });
+
+  test("does not undo a visit that was marked before its start", async () => {
+    const studio = await server.openStudio();
+    const ida = await server.signIn("Ida Falk", { studioId: studio.id });
+    const { id: bookingId, clientId } = await ida.bookSession({ sessionId: (await studio.addSession()).id });
+    await studio.manager.updateBooking({ bookingId, status: "attended" });
+    await ida.deleteAccount();
+    expect(await studio.manager.getClient({ clientId })).toMatchObject({ name: "Ida Falk", debt: 800 });
+  });
+
+  test("leaves no quote of a review in a studio that has since unlinked the card", async () => {
+    const studio = await server.openStudio();
+    const ida = await visitor(studio);
+    await ida.writeReview({ bookingId: ida.bookingId, rating: 2, text: "Draughty changing room" });
+    await studio.manager.unlinkClient({ clientId: ida.clientId });
+    await ida.deleteAccount();
+    expect(await tablesHolding("Draughty changing room")).toEqual([]);
   });
 
   test("keeps a card that has debt", async () => {

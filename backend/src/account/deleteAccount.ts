@@ -1,5 +1,5 @@
 import { Refusal } from "@studiolo/contract/Refusal";
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { endSignIns } from "../auth/signOut";
 import type { Db } from "../db/connection";
 import { lockedTransaction } from "../db/lockedTransaction";
@@ -7,6 +7,8 @@ import { studioTransaction } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
 import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
+import { deliveries } from "../db/tables/notices";
+import { reviews } from "../db/tables/reviews";
 import { signInCodes, signIns } from "../db/tables/signIn";
 import { staff, studios } from "../db/tables/studios";
 import { clientActor, type Caller } from "../platform/actor";
@@ -19,17 +21,12 @@ const topics = ["clients", "bookings", "schedule", "staff", "money", "passes", "
 async function studiosToLeave(db: Db, userId: string): Promise<{ studioId: string }[]> {
   const owned = await db.select({ name: studios.name }).from(studios).where(eq(studios.ownerId, userId));
   if (owned.length > 0) throw new Refusal("account_owns_studio", { names: owned.map(({ name }) => name) });
-  return db
-    .select({ studioId: clients.studioId })
-    .from(clients)
-    .where(eq(clients.userId, userId))
-    .union(db.select({ studioId: staff.studioId }).from(staff).where(eq(staff.userId, userId)))
-    .union(
-      db
-        .select({ studioId: conversations.studioId })
-        .from(conversations)
-        .where(eq(conversations.userId, userId)),
-    );
+  const studiosWith = (table: typeof clients | typeof staff | typeof conversations | typeof reviews) =>
+    db.select({ studioId: table.studioId }).from(table).where(eq(table.userId, userId));
+  return studiosWith(clients)
+    .union(studiosWith(staff))
+    .union(studiosWith(conversations))
+    .union(studiosWith(reviews));
 }
 
 /** Deletes the account if no studio has anything of it; otherwise returns those that do. */
@@ -41,6 +38,8 @@ function removeIfFree(runtime: Runtime, { userId, email }: Caller): Promise<{ st
     if (remaining.length > 0) return remaining;
     await endSignIns(db, eq(signIns.userId, userId));
     await db.delete(signInCodes).where(eq(signInCodes.subject, email));
+    // Mail that counts against a studio's limit went to an address that the studio typed, and is its own record.
+    await db.delete(deliveries).where(and(eq(deliveries.address, email), isNull(deliveries.countsOn)));
     await db.delete(users).where(eq(users.id, userId));
     return [];
   });

@@ -4,7 +4,7 @@ import { cancelBookings } from "../bookings/cancelBookings";
 import { removeEntries } from "../bookings/removeEntries";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
-import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
+import { bookings, isUnmarkedBooking, waitlistEntries } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { staff } from "../db/tables/studios";
@@ -26,7 +26,7 @@ async function giveUpPlaces(tx: StudioTx, actor: ClientActor, cardIds: string[])
     .select({ id: bookings.id })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
-    .where(and(isOneOf(bookings.clientId, cardIds), isActiveBooking, gt(sessions.start, tx.now)));
+    .where(and(isOneOf(bookings.clientId, cardIds), isUnmarkedBooking, gt(sessions.start, tx.now)));
   await cancelBookings(tx, actor, idsOf(future));
 }
 

@@ -5,17 +5,30 @@ import { searchKey } from "../db/searchKey";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
-import { passes } from "../db/tables/passes";
+import { conversations } from "../db/tables/inbox";
+import { notices } from "../db/tables/notices";
+import { orders, passes } from "../db/tables/passes";
 import { allDebts } from "../money/balances";
 import { isLivePass } from "../passes/passColumns";
 import type { ClientActor } from "../platform/actor";
 
+// A pass whose payment is still being checked counts as live.
+const isSettled = sql`not exists (select from ${allDebts} as debt where debt.client_id = ${clients.id})
+  and not exists (select from ${passes} where ${passes.clientId} = ${clients.id} and ${isLivePass})
+  and not exists (select from ${orders} where ${orders.clientId} = ${clients.id} and ${orders.status} = 'pending')`;
+
+// An enquiry that staff linked to the card would still say whose it was.
 const blankSettledCards = preparedSql(sql`
-  update ${clients}
-  set name = ${arg("name")}, search_key = ${arg("searchKey")}, phone = null, email = null, note = '', archived = true
-  where ${isOneOf(clients.id, arg("cardIds"))} and not ${clients.madeByStaff}
-    and not exists (select from ${allDebts} as debt where debt.client_id = ${clients.id})
-    and not exists (select from ${passes} where ${passes.clientId} = ${clients.id} and ${isLivePass})`);
+  with blanked as (
+    update ${clients}
+    set name = ${arg("name")}, search_key = ${arg("searchKey")}, phone = null, email = null, note = '', archived = true
+    where ${isOneOf(clients.id, arg("cardIds"))} and not ${clients.madeByStaff} and ${isSettled}
+    returning id
+  ), enquiries as (
+    delete from ${conversations} where source = 'website' and client_id in (select id from blanked) returning id
+  )
+  delete from ${notices} using enquiries
+  where studio_id = ${arg("studioId")} and subject ->> 'id' = enquiries.id::text`);
 
 /** A card that staff made, or that has debt or a live pass, stays as the studio's record. The others lose their person. */
 export async function releaseCards(tx: StudioTx, actor: ClientActor, cardIds: string[]): Promise<void> {

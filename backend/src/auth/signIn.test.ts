@@ -3,6 +3,7 @@ import { uniqueEmail } from "../../../test/support/driver";
 import { openSocket } from "../../../test/support/openSocket";
 import { testServer } from "../../../test/support/testServer";
 import { standardQuotas } from "../platform/quotas";
+import { issueCode } from "./codes";
 import { issueToken } from "./issueToken";
 
 const server = testServer({ quotas: standardQuotas });
@@ -20,6 +21,31 @@ test("an address is trimmed and compared without case, and a code works once", a
   const { user } = await server.visitor.verifyCode({ email: ` ${email.toUpperCase()} `, code });
   expect(user).toMatchObject({ email, name: "", memberships: [] });
   expect((await verify(email, code)).status).toBe(401);
+});
+
+test("the replies are the same with and without an account", async () => {
+  const { email: known } = await server.signIn("Clara Brandt");
+  const repliesFor = async (email) => {
+    const sent = await server.visitor.sendCode({ email });
+    const code = wrong(await server.codeFor(email));
+    return [
+      sent,
+      await server.visitor.verifyCode({ email, code }).catch((error) => [error.status, error.message]),
+    ];
+  };
+  expect(await repliesFor(known)).toEqual(await repliesFor(uniqueEmail()));
+});
+
+test("a code keeps its leading zero, and is not stored as it was sent", async () => {
+  const email = uniqueEmail();
+  let code = "";
+  while (!(code && Number(code) < 100_000)) {
+    await issueCode(server.runtime, email, async (issued) => void (code = issued));
+  }
+  const { rows } = await server.runtime.pool.query("select * from sign_in_codes where subject = $1", [email]);
+  expect(rows.flatMap(Object.values)).not.toContain(code);
+  expect(code).toMatch(/^0\d{5}$/);
+  expect((await verify(email, code)).status).toBe(200);
 });
 
 test("the two newest codes work, and success ends both", async () => {
@@ -82,4 +108,12 @@ test("the API refuses a website's cookie", async () => {
   const person = await server.signIn("Clara Brandt");
   const token = await issueToken(server.runtime, person.userId, { kind: "site" });
   await expect(person.with({ token }).getMe()).rejects.toMatchObject({ status: 401 });
+});
+
+test("a frame past 256 KB closes the socket, and leaves the sign-in alone", async () => {
+  const person = await server.signIn("Clara Brandt");
+  const { socket, closed } = await openSocket(person);
+  socket.send("x".repeat(256 * 1024 + 1));
+  expect(await closed).toBe(1009);
+  expect((await person.getMe()).id).toBe(person.userId);
 });

@@ -1,6 +1,7 @@
 import type { TimeOff } from "@studiolo/contract/availability/routes";
 import { minutesPerDay } from "@studiolo/contract/availability/wallRange";
 import type { WorkingDay } from "@studiolo/contract/availability/workingWeek";
+import { holdsDay } from "@studiolo/contract/passes/terms";
 import type { Day, DayRange, WallTime } from "@studiolo/contract/time";
 import type { ClockDay } from "./ClockDay";
 import { subtractSpans, type Span } from "./spans";
@@ -28,7 +29,7 @@ interface WorkDay {
 }
 
 export function isClosedOn({ closures }: Diary, date: Day): boolean {
-  return closures.some(({ from, to }) => from <= date && date <= to);
+  return closures.some((closure) => holdsDay(closure, date));
 }
 
 /** Null on a day off, and while the studio is closed. */

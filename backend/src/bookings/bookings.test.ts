@@ -118,3 +118,14 @@ describe("cancelling", () => {
     expect((await ben.bookAppointment(wish)).clientId).toBe(ben.clientId);
   });
 });
+
+test("staff who act as clients of their own studio are under a client's rules", async () => {
+  const studio = await server.openStudio();
+  const asClient = studio.manager.with({ as: "client" });
+  const { id: bookingId, status } = await asClient.bookSession({ sessionId: (await studio.addSession()).id });
+  expect(status).toBe("pending");
+  await server.setNow("2027-03-03 07:00");
+  await expect(asClient.updateBooking({ bookingId, status: "cancelled" })).rejects.toMatchObject({
+    code: "cancel_too_late",
+  });
+});

@@ -1,6 +1,7 @@
 import { isUnmarked, type Booking } from "@studiolo/contract/bookings/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { and, eq } from "drizzle-orm";
+import { isWithinReach } from "../cards/isWithinReach";
 import { arg, prepared } from "../db/prepared";
 import { isOneOf, only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -41,12 +42,6 @@ const bookingsById = prepared((db) =>
     .innerJoin(clients, eq(clients.id, bookings.clientId))
     .where(and(isOneOf(bookings.id, arg("bookingIds")), eq(bookings.studioId, arg("studioId")))),
 );
-
-/** A client's own cards, a trainer's own sessions, or anything for a manager. */
-export function isWithinReach(actor: Actor, holderId: string | null, trainerId: string): boolean {
-  if (actor.role === "client") return holderId === actor.userId;
-  return actor.role === "manager" || trainerId === actor.staffId;
-}
 
 /** Each booking once, in the order asked. One that is out of the actor's reach is not found. */
 async function findBookings(

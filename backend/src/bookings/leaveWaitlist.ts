@@ -1,12 +1,12 @@
 import { found } from "@studiolo/contract/Refusal";
 import { and, eq } from "drizzle-orm";
+import { isWithinReach } from "../cards/isWithinReach";
 import { arg, prepared } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { waitlistEntries } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import type { Actor } from "../platform/actor";
-import { isWithinReach } from "./findBooking";
 import { removeEntries } from "./removeEntries";
 
 const peopleOfEntry = prepared((db) =>

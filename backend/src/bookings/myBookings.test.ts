@@ -22,9 +22,9 @@ test("bookings of all studios are paged: upcoming until they end, then past with
     repeat: { rule: "daily", until: "2027-03-09" },
   });
   const { items } = await annaThere.enrol({ sessionId: first.id });
-  await annaThere.updateBooking({ bookingId: items.at(-1).id, status: "cancelled" });
 
   await server.setNow("2027-03-05 19:59");
+  await annaThere.updateBooking({ bookingId: items.at(-1).id, status: "cancelled" });
   expect(await datesByPage(anna, "upcoming")).toEqual([
     ["03-05", "03-06"],
     ["03-07", "03-08"],

@@ -39,10 +39,13 @@ const isUpcoming = sql`(${isActiveBooking} and ${sessions.endsAt} > ${arg("now")
 const isHistory = sql`(not ${isUpcoming} and ${bookings.movedToId} is null)`;
 const isAsked = sql`${bookings.id} = ${arg("bookingId")}`;
 
+// One that was cancelled ahead stands where it was booked, so that a term given up does not bury the real visits.
+const timeInHistory = sql`case when ${bookings.cancelledAt} < ${sessions.start}
+  then ${bookings.createdAt} else ${sessions.start} end`;
+
 const pages = {
   upcoming: bookingsQuery(pageOf(isUpcoming, sql`${sessions.start}`, "asc")),
-  // A cancelled booking enters the history when it is cancelled, however far off its session is.
-  past: bookingsQuery(pageOf(isHistory, sql`least(${sessions.start}, ${bookings.cancelledAt})`, "desc")),
+  past: bookingsQuery(pageOf(isHistory, timeInHistory, "desc")),
 };
 const heldBooking = bookingsQuery(sql`${isAsked} and ${isHeld}`);
 const studioBooking = bookingsQuery(sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`);

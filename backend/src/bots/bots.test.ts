@@ -40,6 +40,16 @@ describe.each(botPlatforms)("%s", (platform) => {
     expect((await chatWith(server.url, bot).read()).webhooks).toEqual([]);
   });
 
+  test("deleting the studio releases the webhook, and a refused deletion does not", async () => {
+    const { studio, manager, chat } = await botScene(server, platform);
+    await expect(manager.deleteStudio({ name: "Another" })).rejects.toMatchObject({
+      code: "studio_name_differs",
+    });
+    expect((await chat.read()).webhooks).toHaveLength(1);
+    await manager.deleteStudio({ name: studio.name });
+    expect((await chat.read()).webhooks).toEqual([]);
+  });
+
   test("the webhook refuses a call without its secret", async () => {
     const { chat } = await botScene(server, platform);
     const [{ url, secret }] = (await chat.read()).webhooks;

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { uniqueEmail } from "../../../test/support/driver";
 import { invitationSecret, sellPass } from "../../../test/support/frontDesk";
+import { outboxOf } from "../../../test/support/outbox";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -99,4 +100,17 @@ test("an invitation lasts 7 days", async () => {
   await server.setNow("2027-03-08 09:00:00");
   await expect(clara.acceptInvitation({ secret })).rejects.toMatchObject(spent);
   await expect(clara.acceptInvitation({ secret: "mistyped" })).rejects.toMatchObject(spent);
+});
+
+test("news of an unlinked card goes on the call list, and not to the address that lost it", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const { clientId } = await studio.addClient("Clara Brandt");
+  const { id: sessionId } = await studio.addSession();
+  await manager.bookSession({ sessionId, clientId });
+  await manager.unlinkClient({ clientId });
+
+  const { callList } = await manager.updateSessions({ sessionId, scope: "one", time: "20:00" });
+  expect(await outboxOf(server, studio)).toEqual([]);
+  expect(callList).toMatchObject([{ id: clientId }]);
 });

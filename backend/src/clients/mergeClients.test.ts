@@ -131,3 +131,17 @@ test("cards of two accounts are not merged, and neither is a card with itself", 
   });
   expect((await studio.manager.searchClients({})).items).toHaveLength(2);
 });
+
+test("a walk-in who was a no-show on her other card ends with one visit off the pass, and no debt", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const { id: clientId } = await manager.createClient({ name: "Clara" });
+  const { clientId: duplicateId } = await studio.addClient("Clara Brandt");
+  await sellPass(studio, duplicateId);
+  const { sessionId } = await attend(studio, clientId);
+  const missed = await manager.bookSession({ sessionId, clientId: duplicateId });
+  await manager.updateBooking({ bookingId: missed.id, status: "noshow" });
+
+  await manager.mergeClients({ clientId, duplicateId });
+  expect(await manager.getClient({ clientId })).toMatchObject({ debt: 0, passes: [{ visitsLeft: 7 }] });
+});

@@ -5,6 +5,7 @@ import { eq } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
+import { carryPass } from "../passes/carryPass";
 import type { StaffActor } from "../platform/actor";
 import { saveCard } from "./cardDetails";
 import { moveCardRecords } from "./moveCardRecords";
@@ -58,8 +59,13 @@ export async function mergeClients(
     );
   }
 
-  await settleDoubles(tx, actor, [clientId, duplicateId]);
+  const passesToCarry = await settleDoubles(tx, actor, [clientId, duplicateId]);
   await moveCardRecords(tx, duplicateId, clientId);
   await tx.db.delete(clients).where(eq(clients.id, duplicateId));
-  return saveCard(tx, actor, kept, { values, summaries: ["A duplicate was merged into this card"] });
+  const merged = await saveCard(tx, actor, kept, {
+    values,
+    summaries: ["A duplicate was merged into this card"],
+  });
+  for (const carried of passesToCarry) await carryPass(tx, carried);
+  return merged;
 }

@@ -4,7 +4,15 @@ import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
 import { carryPayment } from "../money/carryPayment";
+import type { PassToCarry } from "../passes/carryPass";
 import type { StaffActor } from "../platform/actor";
+
+interface DoubledBooking {
+  ids: [kept: string, dropped: string];
+  paid: number;
+  /** Set where just one of the two has used a pass. */
+  passId: string | null;
+}
 
 const eitherCard = sql`any(${arg("cardIds")}::uuid[])`;
 
@@ -16,25 +24,34 @@ const closeDoubledEntries = preparedSql(sql`
   )`);
 
 /** Of two bookings in one session, the one that has come further stays, and then the one that is paid for. */
-const doubledBookings = preparedSql<{ ids: [kept: string, dropped: string]; paid: number }>(sql`
-  select sum(paid) as paid, array_agg(id order by
-    array_position(array['attended', 'noshow', 'confirmed', 'pending'], status), pass_id is null, paid desc, seq
+const doubledBookings = preparedSql<DoubledBooking>(sql`
+  select sum(paid) as paid, case count(pass_id) when 1 then max(pass_id::text) end as "passId",
+  array_agg(id order by
+    array_position(array['attended', 'noshow', 'confirmed', 'pending'], status), pass_id is null, paid desc, waived desc, seq
   ) as ids
   from ${bookings}
   where client_id = ${eitherCard} and ${isActiveBooking}
   group by session_id
   having count(*) > 1`);
 
-/** Leaves two cards with at most one booking or waitlist entry between them in each session. */
-export async function settleDoubles(tx: StudioTx, actor: StaffActor, cardIds: string[]): Promise<void> {
+/**
+ * Leaves two cards with at most one booking or waitlist entry between them in each session.
+ * Returns the bookings that are to take over a pass, which they can once the cards are one.
+ */
+export async function settleDoubles(
+  tx: StudioTx,
+  actor: StaffActor,
+  cardIds: string[],
+): Promise<PassToCarry[]> {
   await closeDoubledEntries(tx.db, { cardIds });
-  const doubles = await doubledBookings(tx.db, { cardIds });
-  if (doubles.length === 0) return;
-  const droppedIds = [];
-  for (const { ids, paid } of doubles) {
+  const droppedIds: string[] = [];
+  const passesToCarry: PassToCarry[] = [];
+  for (const { ids, paid, passId } of await doubledBookings(tx.db, { cardIds })) {
     const [keptId, droppedId] = ids;
     if (paid > 0) await carryPayment(tx, droppedId, keptId);
+    else if (passId) passesToCarry.push({ bookingId: keptId, passId });
     droppedIds.push(droppedId);
   }
   await cancelBookings(tx, actor, droppedIds);
+  return passesToCarry;
 }

@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import { cardInvitations } from "../db/tables/clients";
+import { returnLapsedVisits } from "../passes/returnLapsedVisits";
 import type { StaffActor } from "../platform/actor";
 import { saveCard } from "./cardDetails";
 
@@ -14,8 +15,10 @@ export async function unlinkClient(
 ): Promise<CardDetails> {
   const card = await findCard(tx, actor, clientId);
   await tx.db.delete(cardInvitations).where(eq(cardInvitations.clientId, clientId));
-  return saveCard(tx, actor, card, {
+  const unlinked = await saveCard(tx, actor, card, {
     values: { userId: null, relation: null, claimable: false },
     summaries: card.userId ? ["Card unlinked from its account"] : [],
   });
+  await returnLapsedVisits(tx, { clientId });
+  return unlinked;
 }

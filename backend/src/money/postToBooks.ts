@@ -11,7 +11,7 @@ const settle = (table: PgTable): SQL => sql`
 
 /**
  * Ends a statement that has defined `entry`, a payment's row, and `share (id, amount, waived)`, with one row
- * for each line. Every stored total moves here, in the same statement as the entry, and nowhere else.
+ * for each line. Every stored total moves here, in the same statement as the entry.
  */
 export const postToBooks = sql`
   visits as (${settle(bookings)}),

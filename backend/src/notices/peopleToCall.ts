@@ -13,6 +13,9 @@ export interface PersonToCall {
   phone: string | null;
 }
 
+/** The address on a card that nobody holds. One that has been unlinked from it may be a stranger's. */
+export const mailableEmail = sql`case when ${clients.claimable} then ${clients.email} end`;
+
 /**
  * The cards of `draft ("clientId", "byMail")`, each with the address that may be mailed.
  * The day's allowance goes to the oldest cards first, so a preview and its write agree.
@@ -28,7 +31,8 @@ export const cardsInReach = sql`
     end as email
   from (select "clientId", count(*) filter (where "byMail") as mails from draft group by 1) as wanted,
     lateral (
-      select * from ${clients} where id = wanted."clientId" and studio_id = ${arg("studioId")} limit 1
+      select id, seq, name, phone, user_id, search_key, ${mailableEmail} as email
+    from ${clients} where id = wanted."clientId" and studio_id = ${arg("studioId")} limit 1
     ) as card`;
 
 /** The call list, from `cardsInReach` under the name `reach`. */

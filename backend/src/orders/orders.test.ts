@@ -111,3 +111,11 @@ test("nothing can be ordered that is free or archived, or with online payment of
   await manager.removePassType({ typeId });
   expect(await refusal()).toBe("pass_type_archived");
 });
+
+test("a buyer who deletes the account during a slow payment stays on the card that gets the pass", async () => {
+  const { manager, buyer, charge, submit } = await shop();
+  expect(await submit(await charge({ outcome: "slow" }))).toBe("pending");
+  const [{ clientId }] = (await buyer.listOrders()).items;
+  await buyer.deleteAccount();
+  expect(await manager.getClient({ clientId })).toMatchObject({ name: buyer.name, email: buyer.email });
+});

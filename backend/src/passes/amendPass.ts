@@ -8,6 +8,7 @@ import { passes } from "../db/tables/passes";
 import type { StaffActor } from "../platform/actor";
 import { changePass } from "./changePass";
 import { findPass, findPassWithVisits, findUnrefundedPass } from "./findPass";
+import { returnLapsedVisits } from "./returnLapsedVisits";
 
 /** Adds to the current expiry, which can revive an expired pass. */
 export async function extendPass(
@@ -40,6 +41,7 @@ export async function sharePass(
   const pass = await findPass(tx, passId);
   if (pass.shared === shared) return pass;
   await tx.db.update(passes).set({ shared }).where(eq(passes.id, passId));
+  if (!shared) await returnLapsedVisits(tx, { clientId: pass.clientId });
   return shared
     ? changePass(tx, actor, "shared with the family", { passId, kind: "shared" })
     : changePass(tx, actor, "no longer shared", { passId, kind: "unshared" });

@@ -47,10 +47,20 @@ export async function announcePass(tx: StudioTx, actor: Actor | null, news: Pass
   await notifyClients(tx, [asNotice(news)]);
 }
 
-/** Writes one ledger line, and tells the change log and the holder. */
-export async function changePass(tx: StudioTx, actor: Actor, happened: string, line: NewLine): Promise<Pass> {
-  await writeLedger(tx, [line]);
-  const pass = await findPass(tx, line.passId);
+/** Reads the pass as a change has left it, and tells the change log and the holder. */
+export async function announceChange(
+  tx: StudioTx,
+  actor: Actor,
+  happened: string,
+  passId: string,
+): Promise<Pass> {
+  const pass = await findPass(tx, passId);
   await announcePass(tx, actor, { pass, happened });
   return pass;
+}
+
+/** A change that is one ledger line. */
+export async function changePass(tx: StudioTx, actor: Actor, happened: string, line: NewLine): Promise<Pass> {
+  await writeLedger(tx, [line]);
+  return announceChange(tx, actor, happened, line.passId);
 }

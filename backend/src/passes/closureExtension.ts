@@ -5,9 +5,12 @@ import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
+import { bookings } from "../db/tables/bookings";
 import { passes, passFreezes } from "../db/tables/passes";
+import { sessions } from "../db/tables/schedule";
 import type { Actor } from "../platform/actor";
 import { logPassNews, type PassNews } from "./changePass";
+import { bookingsWithSessions } from "./coverSql";
 import { writeLedger, type NewLine } from "./ledger";
 import { hasVisits } from "./passColumns";
 
@@ -22,7 +25,13 @@ export interface PassExtension {
 
 type Gain = PassNews["pass"] & { days: number };
 
-const isAffected = sql`${passes.studioId} = ${arg("studioId")} and ${hasVisits}
+const getsVisitBack = sql`not ${passes.refunded} and (
+  select true from ${bookingsWithSessions}
+  where ${bookings.passId} = ${passes.id} and ${sessions.date} between ${arg("from")} and ${arg("to")}
+    and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")}
+  limit 1)`;
+
+const isAffected = sql`${passes.studioId} = ${arg("studioId")} and (${hasVisits} or ${getsVisitBack})
   and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}`;
 
 const newlyClosedDays = sql`
@@ -59,10 +68,10 @@ function asExtension(gain: Gain): PassExtension {
 }
 
 export async function previewClosureExtension(
-  { db, studio }: StudioContext,
+  { db, studio, now }: StudioContext,
   { from, to }: DayRange,
 ): Promise<PassExtension[]> {
-  const gained = await gains(db, { studioId: studio.id, from, to });
+  const gained = await gains(db, { studioId: studio.id, from, to, now });
   return gained.map(asExtension);
 }
 
@@ -75,7 +84,7 @@ export async function applyClosureExtension(
   actor: Actor,
   { from, to }: DayRange,
 ): Promise<PassExtension[]> {
-  const closure = { studioId: tx.studio.id, from, to };
+  const closure = { studioId: tx.studio.id, from, to, now: tx.now };
   const gained = await gains(tx.db, closure);
   await rememberClosedDays(tx.db, closure);
 

@@ -21,13 +21,17 @@ export interface Visit {
   date: Day;
 }
 
-/** Why staff cannot apply the pass to the visit. They may apply it before the pass's start. */
-export function obstacleTo(pass: CoverPass, visit: Visit): PassObstacle | null {
-  if (pass.refunded || pass.visitsLeft === 0) return "used";
+/** Why the visit's day or service is outside the pass's terms. Staff may apply a pass before its start. */
+export function obstacleInTerms(pass: CoverPass, visit: Visit): PassObstacle | null {
   if (pass.expiresAt < visit.date) return "expired";
   if (pass.freezes.some((freeze) => holdsDay(freeze, visit.date))) return "frozen";
   if (pass.serviceIds.length > 0 && !pass.serviceIds.includes(visit.serviceId)) return "service";
   return null;
+}
+
+/** Why staff cannot apply the pass to the visit. */
+export function obstacleTo(pass: CoverPass, visit: Visit): PassObstacle | null {
+  return pass.refunded || pass.visitsLeft === 0 ? "used" : obstacleInTerms(pass, visit);
 }
 
 /** Counts visits off passes in memory, so that marking and the forecast of cover follow one rule. */
@@ -46,6 +50,10 @@ export class Wallet {
 
   heldBy(clientId: string): CoverPass[] {
     return this.byCard.get(clientId) ?? [];
+  }
+
+  find(clientId: string, passId: string): CoverPass | undefined {
+    return this.heldBy(clientId).find(({ id }) => id === passId);
   }
 
   firstUsable(visit: Visit): CoverPass | undefined {

@@ -7,8 +7,10 @@ import { eq } from "drizzle-orm";
 import type { StudioTx } from "../db/studioTransaction";
 import { passFreezes } from "../db/tables/passes";
 import type { StaffActor } from "../platform/actor";
-import { changePass } from "./changePass";
+import { announceChange, changePass } from "./changePass";
 import { findPassWithVisits, findUnrefundedPass } from "./findPass";
+import { writeLedger } from "./ledger";
+import { returnLapsedVisits } from "./returnLapsedVisits";
 
 /** The pass is frozen on these days, returns by itself, and expires that many days later. */
 export async function freezePass(
@@ -23,6 +25,7 @@ export async function freezePass(
   if (overlapped) throw new Refusal("freeze_overlaps", overlapped);
 
   await tx.db.insert(passFreezes).values({ studioId: tx.studio.id, passId, from, to });
+  await returnLapsedVisits(tx, { clientId: pass.clientId });
   const days = frozenDayCount({ from, to }, pass.closedDays);
   const note = rangeText({ from, to });
   return changePass(tx, actor, `frozen ${note}`, { passId, kind: "frozen", days, note });
@@ -51,5 +54,7 @@ export async function endFreeze(
   else await tx.db.update(passFreezes).set({ to: lastFrozenDay }).where(isThisOne);
 
   const note = neverBegan ? `Cancelled: ${rangeText(freeze)}` : `Back on ${dateText(backOn)}`;
-  return changePass(tx, actor, "freeze ended early", { passId, kind: "unfrozen", days, note });
+  await writeLedger(tx, [{ passId, kind: "unfrozen", days, note }]);
+  await returnLapsedVisits(tx, { clientId: pass.clientId });
+  return announceChange(tx, actor, "freeze ended early", passId);
 }

@@ -3,6 +3,7 @@ import type { PassChoice } from "@studiolo/contract/passes/shapes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { dayText } from "@studiolo/contract/wording";
+import { isWithinReach } from "../cards/isWithinReach";
 import { logChanges } from "../db/logChanges";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -14,7 +15,7 @@ import { loadVisits, type BookedVisit } from "./loadVisits";
 import { settleVisits } from "./visits";
 
 function ownVisit(actor: StaffActor, visits: BookedVisit[]): BookedVisit {
-  const visit = visits.find(({ trainerId }) => actor.role === "manager" || trainerId === actor.staffId);
+  const visit = visits.find(({ trainerId }) => isWithinReach(actor, null, trainerId));
   return found(visit, "booking");
 }
 

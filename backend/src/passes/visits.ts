@@ -15,7 +15,7 @@ function passFor(wallet: Wallet, visit: BookedVisit, wish: PassWish): CoverPass 
   if (wish === null) return undefined;
   if (wish === undefined) return visit.hasPayment ? undefined : wallet.firstUsable(visit);
 
-  const wished = wallet.heldBy(visit.clientId).find(({ id }) => id === wish);
+  const wished = wallet.find(visit.clientId, wish);
   const obstacle = obstacleTo(found(wished, "pass"), visit);
   if (obstacle) throw new Refusal("pass_unusable", { obstacle });
   return wished;

@@ -127,3 +127,17 @@ test("two payouts at once, over two processes, cannot pass the balance", async (
     expect(await payFor(month)).toMatchObject({ paid: 6000, balance: 4000 });
   }
 });
+
+test("cancelling a session that was paid out carries its pay forward, as its trainer sees too", async () => {
+  const { manager, trainer, staffId, teach, setRate, payOut } = await payrollScene(server);
+  await setRate("session", 1500);
+  const { sessionId } = await teach("2027-02-26");
+  await payOut("2027-02", 1500);
+  await teach("2027-03-02");
+  await teach("2027-03-03");
+
+  await manager.updateSessions({ sessionId, scope: "one", status: "cancelled" });
+  expect((await trainer.listPayroll({ month: "2027-03" })).items).toMatchObject([
+    { staffId, total: 3000, carried: 1500, balance: 1500 },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { annaHoldsTheOnlyPlace, noticesOf, upcomingOf } from "../../../test/support/bookingScene";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -93,4 +94,37 @@ test("another service brings its own price, and each trainer hears only of their
   expect(await noticesOf(uma, "new_booking")).toMatchObject([
     { body: "Anna Adler: now Barre, Wed 3 Mar, 19:00" },
   ]);
+});
+
+test("a pass that staff applied follows a move, as far as it covers the new day", async () => {
+  const { studio, manager, anna, bookingId } = await annaHoldsTheOnlyPlace(server);
+  const { id: passId } = await sellPass(studio, anna.clientId, 1, { startsOn: "2027-03-10" });
+  await manager.payByPass({ bookingId, passId });
+
+  const thursday = await studio.addSession({ date: "2027-03-04" });
+  const moved = await anna.moveBooking({ bookingId, sessionId: thursday.id });
+  expect(await upcomingOf(anna)).toMatchObject([{ passId, bill: { due: 0 } }]);
+  expect(moved.passId).toBe(passId);
+
+  const afterExpiry = await studio.addSession({ date: "2027-05-04" });
+  await anna.moveBooking({ bookingId: moved.id, sessionId: afterExpiry.id });
+  expect(await upcomingOf(anna)).toMatchObject([{ passId: null, bill: { due: 800 } }]);
+  expect((await manager.getPass({ passId })).visitsLeft).toBe(1);
+});
+
+test("a refund that was forgiven on one visit does not make the next one free", async () => {
+  const { studio, manager, anna, bookingId } = await annaHoldsTheOnlyPlace(server);
+  await manager.takePayment({ clientId: anna.clientId, bookingId, amount: 800, method: "cash" });
+  await manager.updateBooking({ bookingId, status: "attended" });
+  const { items: refunds } = await manager.refundVisit({
+    bookingId,
+    amount: 800,
+    reason: "She was not here",
+  });
+  await manager.updateBooking({ bookingId, status: "confirmed" });
+
+  await manager.moveBooking({ bookingId, sessionId: (await studio.addSession({ date: "2027-03-04" })).id });
+  expect(await upcomingOf(anna)).toMatchObject([{ bill: { paid: 0, due: 800 } }]);
+  await manager.voidPayment({ paymentId: refunds[0].id, reason: "She left the money with us" });
+  expect(await upcomingOf(anna)).toMatchObject([{ bill: { paid: 800, due: 0 } }]);
 });

@@ -16,6 +16,7 @@ import { arg, prepared } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { carryPayment } from "../money/carryPayment";
+import { carryPass } from "../passes/carryPass";
 import type { Actor } from "../platform/actor";
 import type { PricedSession } from "../sessions/findSession";
 import { tellOfMove } from "./tellOfMove";
@@ -56,8 +57,10 @@ export async function moveBooking(
 
   await pointToNewBooking(tx.db).execute({ bookingId, movedToId: booking.id });
   await carryPayment(tx, bookingId, booking.id);
+  const oldPassId = old.booking.passId;
+  const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
   await tellOfMove(tx, actor, old, { booking, session });
   await promoteWaitlist(tx, [old.session.id]);
-  return booking;
+  return { ...booking, passId };
 }

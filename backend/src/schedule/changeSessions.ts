@@ -4,6 +4,7 @@ import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions } from "../db/tables/schedule";
 import type { PersonToCall } from "../notices/peopleToCall";
+import { returnLapsedVisits } from "../passes/returnLapsedVisits";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 import { changeNews, changeText, concernsClients, type SessionChange } from "./changeNews";
@@ -65,6 +66,13 @@ async function tellStaff(tx: StudioTx, actor: Actor, changes: SessionChange[], c
   });
 }
 
+async function judgePassesAgain(tx: StudioTx, changes: SessionChange[]): Promise<void> {
+  const sessionIds = changes
+    .filter(({ before, after }) => before.date !== after.date || before.serviceId !== after.serviceId)
+    .map(({ after }) => after.id);
+  if (sessionIds.length > 0) await returnLapsedVisits(tx, { sessionIds });
+}
+
 /** Saves changes that have been checked, tells everyone and offers new places. Returns the call list. */
 export async function changeSessions(
   tx: StudioTx,
@@ -78,6 +86,7 @@ export async function changeSessions(
   if (changes.length === 0) return [];
   const saved = changes.map((change) => ({ ...change.after, isRevised: concernsClients(change) }));
   await saveSessions(tx.db, { saved: JSON.stringify(saved) });
+  await judgePassesAgain(tx, changes);
 
   const callList = await tellClients(tx, changes.filter(concernsClients), cause);
   await tellStaff(tx, actor, changes, cause);

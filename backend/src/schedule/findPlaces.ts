@@ -5,6 +5,7 @@ import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
+import { mailableEmail } from "../notices/peopleToCall";
 
 export interface CardOfPerson {
   clientId: string;
@@ -30,7 +31,7 @@ export interface PlaceNews extends Place {
 /** Selects a `CardOfPerson`. */
 export const cardOfPerson = sql`
   ${clients.id} as "clientId", ${clients.name},
-  coalesce(${clients.userId}::text, ${clients.email}, ${clients.id}::text) as person,
+  coalesce(${clients.userId}::text, ${mailableEmail}, ${clients.id}::text) as person,
   ${clients.relation} is not distinct from 'family' as "isForFamily"`;
 
 const placesInSessions = preparedSql<Place>(sql`

@@ -1,5 +1,7 @@
 import { countryOfZone } from "@studiolo/contract/studios/regions";
+import { isTimeZone } from "@studiolo/contract/time";
 import { expect, test } from "vitest";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -77,4 +79,56 @@ test("a used service is archived and an unused one deleted", async () => {
   expect((await manager.listServices()).items).toMatchObject([{ id: service.id, archived: true }]);
   expect((await manager.with({ as: "client" }).listServices()).items).toEqual([]);
   await expect(addSession({ time: "10:00" })).rejects.toMatchObject({ code: "service_archived" });
+});
+
+test("a zone whose clock change would make two sessions overlap is refused, with the day", async () => {
+  const { manager, addSession } = await server.openStudio({ timeZone: "Asia/Tokyo" });
+  await addSession({ date: "2027-03-28", time: "01:30" });
+  await addSession({ date: "2027-03-28", time: "03:00" });
+  await expect(manager.updateStudio({ timeZone: "Europe/Berlin" })).rejects.toMatchObject({
+    status: 409,
+    fields: { timeZone: expect.stringContaining("28 Mar") },
+  });
+  expect((await manager.getStudio()).timeZone).toBe("Asia/Tokyo");
+});
+
+test("in a corrected zone a repeated hour takes its first run, as when it is typed", async () => {
+  const { manager, addSession } = await server.openStudio({ timeZone: "Asia/Tokyo" });
+  const { id: sessionId } = await addSession({ date: "2027-10-31", time: "02:30" });
+  await manager.updateStudio({ timeZone: "Europe/Berlin" });
+  expect((await manager.getSession({ sessionId })).start).toBe("2027-10-31T00:30:00.000Z");
+});
+
+test("correcting the zone moves each payment to its day there, in every total", async () => {
+  const studio = await server.openStudio({ timeZone: "UTC" });
+  const { manager } = studio;
+  const { id: clientId } = await manager.createClient({ name: "Clara Brandt" });
+  await server.setNow("2027-03-31T12:00:00Z");
+  await sellPass(studio, clientId, 8, { payment: { method: "card", amount: 1000 } });
+  await server.setNow("2027-03-31T22:30:00Z");
+  await manager.takePayment({ clientId, amount: 2000, method: "cash" });
+  const mistake = await manager.takePayment({ clientId, amount: 500, method: "cash" });
+  await manager.voidPayment({ paymentId: mistake.id, reason: "Typed twice" });
+
+  await manager.updateStudio({ timeZone: "Europe/Berlin" });
+  expect(await manager.getRevenue({ date: "2027-03-31" })).toMatchObject({ day: 1000, month: 1000 });
+  expect(await manager.getRevenue()).toMatchObject({
+    date: "2027-04-01",
+    day: 2000,
+    byMethod: [{ method: "cash", amount: 2000 }],
+    byStaff: [{ amount: 2000 }],
+  });
+});
+
+// PostgreSQL reads these names as fixed offsets, so it would be an hour off all summer.
+test.each(["CET", "EET", "MET", "WET"])("%s is no zone for a studio", (name) => {
+  expect(isTimeZone(name)).toBe(false);
+});
+
+test("the currency locks at the first payment", async () => {
+  const studio = await server.openStudio();
+  await sellPass(studio, (await studio.manager.createClient({ name: "Clara Brandt" })).id);
+  await expect(studio.manager.updateStudio({ currency: "USD" })).rejects.toMatchObject({
+    code: "currency_locked",
+  });
 });

@@ -1,6 +1,6 @@
 import { moneyText } from "../currency";
 import type { StudioBrief } from "../studios/routes";
-import type { Instant } from "../time";
+import { minutesBetween, type Instant } from "../time";
 import { countText, durationText, momentText } from "../wording";
 import { cancelDeadline, defaultNoticeHours, isBeforeCancelDeadline } from "./deadlines";
 import type { MyBooking } from "./myBooking";
@@ -44,9 +44,18 @@ export function placesLeftText(freePlaces: number): string {
 
 const usualNotices = [0, 2, 6, 12, 24];
 
-/** The hours of notice that someone joining a waitlist can choose from. */
-export function noticeOptions(cancelHours: number): { value: number; label: string }[] {
-  return [...new Set([...usualNotices, defaultNoticeHours(cancelHours)])]
+interface NoticeChoice {
+  options: { value: number; label: string }[];
+  suggested: number;
+}
+
+/** The hours of notice that someone joining a waitlist can still be given. */
+export function noticeChoice(start: Instant, cancelHours: number, now: Instant): NoticeChoice {
+  const usual = defaultNoticeHours(cancelHours);
+  const fits = (hours: number): boolean => hours === 0 || hours * 60 < minutesBetween(now, start);
+  const options = [...new Set([...usualNotices, usual])]
+    .filter(fits)
     .sort((one, other) => one - other)
     .map((hours) => ({ value: hours, label: hours === 0 ? "None" : durationText(hours * 60) }));
+  return { options, suggested: fits(usual) ? usual : 0 };
 }

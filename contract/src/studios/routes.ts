@@ -102,6 +102,6 @@ export const studiosRoutes = {
     access: managers,
     input: studioChanges,
     output: studio,
-    topics: ["studio", "schedule", "bookings"],
+    topics: ["studio", "schedule", "bookings", "passes", "money", "payroll"],
   }),
 };

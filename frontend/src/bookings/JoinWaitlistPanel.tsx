@@ -1,6 +1,5 @@
-import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
 import { bookingsRoutes } from "@studiolo/contract/bookings/routes";
-import { noticeOptions } from "@studiolo/contract/bookings/wording";
+import { noticeChoice } from "@studiolo/contract/bookings/wording";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import type { ReactNode } from "react";
 import { ChoiceField } from "../components/forms/ChoiceField";
@@ -8,7 +7,7 @@ import { SubmitButton } from "../components/forms/SubmitButton";
 import { useEntryForm } from "../components/forms/useEntryForm";
 import { showToast } from "../components/overlays/overlayState";
 import { DeadlineNote } from "../myBookings/DeadlineNote";
-import { useStudio } from "../store/hooks";
+import { useNow, useStudio } from "../store/hooks";
 import { useJoinWaitlist } from "./api";
 import { positionText } from "./WaitingPanel";
 
@@ -21,10 +20,10 @@ interface JoinWaitlistPanelProps {
 export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistPanelProps): ReactNode {
   const { studio } = useStudio();
   const joinWaitlist = useJoinWaitlist();
-  const noticeHours = defaultNoticeHours(studio.cancelHours);
+  const { options, suggested } = noticeChoice(session.start, studio.cancelHours, useNow());
   const form = useEntryForm({
     schema: bookingsRoutes.joinWaitlist.input,
-    defaults: { noticeHours },
+    defaults: { noticeHours: suggested },
     async onSubmit(values) {
       const entry = await joinWaitlist({ ...values, sessionId: session.id, clientId });
       onJoined();
@@ -39,7 +38,7 @@ export function JoinWaitlistPanel({ session, clientId, onJoined }: JoinWaitlistP
         name="noticeHours"
         label="How much notice do you need?"
         hint="A place that comes free in time is booked for you, and you get a message."
-        options={noticeOptions(studio.cancelHours)}
+        options={options}
       />
       <DeadlineNote start={session.start} studio={studio} />
       <SubmitButton form={form} label="Join waitlist" />

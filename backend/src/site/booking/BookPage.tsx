@@ -1,5 +1,4 @@
-import { defaultNoticeHours } from "@studiolo/contract/bookings/deadlines";
-import { deadlineText, noticeOptions, placesLeftText } from "@studiolo/contract/bookings/wording";
+import { deadlineText, noticeChoice, placesLeftText } from "@studiolo/contract/bookings/wording";
 import type { FamilyMember } from "@studiolo/contract/families/routes";
 import type { ReactNode } from "react";
 import { priceText } from "../offer/wording";
@@ -24,14 +23,15 @@ interface BookPageProps {
 const isFull = ({ session }: Wish): boolean => session !== undefined && session.freePlaces <= 0;
 const finalAction = (joinsWaitlist: boolean): string => (joinsWaitlist ? "Join waitlist" : "Confirm booking");
 
-function NoticeField({ form }: { form: FormState }): ReactNode {
-  const { cancelHours } = useSite().studio;
-  const chosen = form.values.noticeHours ?? defaultNoticeHours(cancelHours);
+function NoticeField({ wish, form }: Pick<BookPageProps, "wish" | "form">): ReactNode {
+  const { studio, now } = useSite();
+  const { options, suggested } = noticeChoice(wish.start, studio.cancelHours, now);
+  const chosen = form.values.noticeHours ?? suggested;
   return (
     <div className="field">
       <label htmlFor="noticeHours">How much notice do you need?</label>
       <select id="noticeHours" name="noticeHours" defaultValue={chosen}>
-        {noticeOptions(cancelHours).map(({ value, label }) => (
+        {options.map(({ value, label }) => (
           <option key={value} value={value}>
             {label}
           </option>
@@ -60,7 +60,7 @@ function BookingStep({ wish, family, form }: BookPageProps): ReactNode {
       {!visitor?.name && <NameField form={form} />}
       {!visitor && <EmailField form={form} hint="We send a code to it. There is no password." required />}
       <WhoField form={form} family={family} />
-      {isFull(wish) && <NoticeField form={form} />}
+      {isFull(wish) && <NoticeField wish={wish} form={form} />}
       <button className="button">{visitor ? finalAction(isFull(wish)) : "Send me a code"}</button>
     </form>
   );

@@ -1,6 +1,6 @@
 import { isBeforeCancelDeadline } from "@studiolo/contract/bookings/deadlines";
 import type { MyBooking } from "@studiolo/contract/bookings/myBooking";
-import type { BookingStatus } from "@studiolo/contract/bookings/routes";
+import { isUnmarked, type BookingStatus } from "@studiolo/contract/bookings/routes";
 import { bookingStatusText, coverText, deadlineText } from "@studiolo/contract/bookings/wording";
 import type { ReactNode } from "react";
 import { Icon } from "../parts/Icon";
@@ -59,7 +59,7 @@ interface ManagePageProps {
 export function ManagePage({ booking, path, isNew, problem }: ManagePageProps): ReactNode {
   const site = useSite();
   const { status, session } = booking;
-  const isAhead = (status === "pending" || status === "confirmed") && session.start > site.now;
+  const isAhead = isUnmarked(status) && session.start > site.now;
   const back = site.visitor ? { label: "My bookings", href: `${site.home}/bookings` } : undefined;
   return (
     <InnerPage title={bookingHeadlines[status]} lead={`For ${booking.clientName}`} back={back} narrow>
