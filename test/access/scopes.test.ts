@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { issueToken } from "../../backend/src/auth/issueToken";
 import { openSocket } from "../support/openSocket";
 import { testServer } from "../support/testServer";
 import { routes } from "@studiolo/contract/routeTable";
@@ -123,4 +124,41 @@ test("nothing that a trainer receives, by request or socket, holds a colleague's
     secrets.filter((secret) => !managerSees.includes(secret)),
     "secrets that no route shows",
   ).toEqual([]);
+});
+
+test("nothing that a client receives holds another client, and a bot's sign-in gets nothing beyond its studio", async () => {
+  await server.setNow("2027-03-03 09:00");
+  const [studio, elsewhere] = await Promise.all([
+    server.openStudio(),
+    server.openStudio({ name: "Nord Pilates" }),
+  ]);
+  // She is a manager too, which a bot's code must not open.
+  const client = await studio.addStaff("Dora Falk", "manager");
+  const token = await issueToken(server.runtime, client.userId, { kind: "bot", studioId: studio.id });
+  const [byBot, stranger] = [client.with({ token }), await studio.addClient("Emil Roth")];
+  const sockets = await Promise.all([byBot, stranger].map(openSocket));
+  const { ids } = await addWorkload(studio, await studio.addStaff("Ida Berg"), "Quist");
+  const away = await client
+    .with({ studioId: elsewhere.id })
+    .bookSession({ sessionId: (await elsewhere.addSession()).id });
+  const secrets = [
+    "Quist",
+    ids.clientId,
+    ids.bookingId,
+    ids.paymentId,
+    away.id,
+    away.clientId,
+    away.sessionId,
+  ];
+
+  for (const [position, person] of [byBot, stranger].entries()) {
+    const { events } = sockets[position];
+    await person.joinWaitlist({ sessionId: ids.sessionId });
+    await person.sendChatMessage({ text: "Hello" });
+    await expect.poll(() => events.map(({ type }) => type)).toContain("message.new");
+    const received = await readEverything(person, [{}, ids, { bookingId: away.id }]);
+    received.push({ name: "the socket", text: JSON.stringify(events) });
+    expect(received.filter(({ text }) => secrets.some((secret) => text.includes(secret)))).toEqual([]);
+    expect(received).toContainEqual(expect.objectContaining({ name: "getSession", isOk: true }));
+  }
 });
