@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
+import { fileURLToPath } from "node:url";
 import type { MessengerRoots } from "../backend/src/platform/settings";
 import { listenOn } from "../backend/src/startServer";
 import { localSecretKey } from "./startWithStandIns";
@@ -28,7 +29,6 @@ export async function startProductionServer(
   const url = `http://127.0.0.1:${port}`;
   const env = {
     ...process.env,
-    NODE_ENV: "production",
     DATABASE_URL: databaseUrl,
     PORT: String(port),
     PUBLIC_URL: url,
@@ -41,7 +41,10 @@ export async function startProductionServer(
   };
   const child = fork(new URL("../backend/dist/main.mjs", import.meta.url), {
     env,
-    execArgv,
+    execArgv: [
+      `--env-file=${fileURLToPath(new URL("../backend/production.env", import.meta.url))}`,
+      ...execArgv,
+    ],
     stdio: ["ignore", "pipe", "inherit", "ipc"],
   });
   const exit = once(child, "exit");

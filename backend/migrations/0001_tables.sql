@@ -38,6 +38,7 @@ CREATE TABLE "bookings" (
 	"paid" integer DEFAULT 0 NOT NULL,
 	"waived" integer DEFAULT 0 NOT NULL,
 	"pass_id" uuid,
+	"pass_share" numeric,
 	"cannot_come_at" timestamp with time zone,
 	"cancelled_at" timestamp with time zone,
 	"moved_to_id" uuid,
@@ -530,6 +531,9 @@ CREATE TABLE "sessions" (
 	"capacity" integer NOT NULL,
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"is_appointment" boolean DEFAULT false NOT NULL,
+	"taken_count" integer DEFAULT 0 NOT NULL,
+	"unmarked_count" integer DEFAULT 0 NOT NULL,
+	"attended_count" integer DEFAULT 0 NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"moved_from" date,
 	"cancelled_by_closure" boolean DEFAULT false NOT NULL,
@@ -735,8 +739,7 @@ CREATE INDEX "bookings_by_client" ON "bookings" USING btree ("client_id");--> st
 CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE pass_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_studio" ON "bookings" USING btree ("studio_id","seq");--> statement-breakpoint
 CREATE INDEX "bookings_pending" ON "bookings" USING btree ("studio_id") WHERE status = 'pending';--> statement-breakpoint
-CREATE INDEX "bookings_unmarked" ON "bookings" USING btree ("session_id") WHERE status in ('pending', 'confirmed');--> statement-breakpoint
-CREATE INDEX "bookings_attended" ON "bookings" USING btree ("session_id","pass_id","price") WHERE status = 'attended';--> statement-breakpoint
+CREATE INDEX "bookings_attended" ON "bookings" USING btree ("session_id","pass_share","price") WHERE status = 'attended';--> statement-breakpoint
 CREATE INDEX "bookings_cannot_come" ON "bookings" USING btree ("studio_id") WHERE cannot_come_at is not null and status in ('pending', 'confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_owed" ON "bookings" USING btree ("studio_id","client_id","price","paid","waived","session_id") WHERE status = 'attended' and pass_id is null and paid + waived < price;--> statement-breakpoint
 CREATE INDEX "bookings_to_refund" ON "bookings" USING btree ("studio_id","client_id") WHERE paid > case when (status = 'cancelled' and not visit_kept) or pass_id is not null then 0 else price end;--> statement-breakpoint

@@ -72,7 +72,7 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
   const httpServer = entry.httpServer ?? (await listenOn(settings.port, settings.host));
   httpServer.on("request", app);
   const stopRealtime = await startRealtime(runtime, httpServer);
-  const jobs = await startJobs(runtime, [
+  const stopJobs = await startJobs(runtime, [
     removeExpiredRows,
     ...features.flatMap((feature) => feature.jobs ?? []),
   ]);
@@ -80,7 +80,7 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
   return {
     runtime,
     async stop() {
-      await Promise.all([stopRealtime(), drain(httpServer), jobs.stop()]);
+      await Promise.all([stopRealtime(), drain(httpServer), stopJobs()]);
       await Promise.all([pool.end(), exportPool.end()]);
     },
   };

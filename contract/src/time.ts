@@ -27,12 +27,18 @@ export function toInstant(day: Day, time: WallTime, zone: string): Instant {
   return moment.tz(`${day}T${time}`, zone).toISOString();
 }
 
+/** Every request needs this, and building a moment for it costs many times as much. */
+function onWallClock(instant: Instant, zone: string): string {
+  const ms = Date.parse(instant);
+  return new Date(ms - (moment.tz.zone(zone)?.utcOffset(ms) ?? 0) * minuteMs).toISOString();
+}
+
 export function dayOf(instant: Instant, zone: string): Day {
-  return moment.tz(Date.parse(instant), zone).format(dayFormat);
+  return onWallClock(instant, zone).slice(0, 10);
 }
 
 export function timeOf(instant: Instant, zone: string): WallTime {
-  return moment.tz(Date.parse(instant), zone).format("HH:mm");
+  return onWallClock(instant, zone).slice(11, 16);
 }
 
 export function addMinutes(instant: Instant, minutes: number): Instant {

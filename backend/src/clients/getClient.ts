@@ -7,7 +7,7 @@ import { isCardInScope } from "../cards/cardScope";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { bookings } from "../db/tables/bookings";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { debtLinesJson, refundLinesJson } from "../money/balances";
@@ -20,7 +20,7 @@ import { cardDetailColumns } from "./cardDetails";
 
 const shownAhead = 5;
 const shownBehind = 10;
-const isAhead = sql`${sessions.start} > ${arg("now")} and ${bookings.status} in ('pending', 'confirmed')`;
+const isAhead = sql`${sessions.start} > ${arg("now")} and ${isUnmarkedBooking}`;
 
 const history = sql`(
   select count(*) as "bookingCount",

@@ -1,3 +1,4 @@
+import { isOfferedBy } from "@studiolo/contract/appointments/isOfferedBy";
 import type { CoverFilter, SessionToCover, Substitute } from "@studiolo/contract/closures/routes";
 import { limits } from "@studiolo/contract/limits";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
@@ -29,7 +30,7 @@ const queries = {
 
 function asSubstitute(id: string, block: Block | null | undefined, service?: Service): Substitute[] {
   if (block && block !== "off_hours") return [];
-  const offersIt = !service?.staffIds.length || service.staffIds.includes(id);
+  const offersIt = !service || isOfferedBy(service, id);
   return [{ id, caveat: offersIt ? (block ?? null) : "other_services" }];
 }
 

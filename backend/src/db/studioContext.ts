@@ -2,10 +2,11 @@ import { found } from "@studiolo/contract/Refusal";
 import type { StaffRole } from "@studiolo/contract/route";
 import { dayOf, type Day, type Instant } from "@studiolo/contract/time";
 import { vocabulary, type Words } from "@studiolo/contract/vocabulary";
-import { and, eq, isNull } from "drizzle-orm";
+import { getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Runtime } from "../platform/runtime";
 import type { Db } from "./connection";
-import { arg, prepared } from "./prepared";
+import { arg, preparedSql } from "./prepared";
+import { isoText, jsonObject } from "./sqlParts";
 import { staff, studios, type StudioRow } from "./tables/studios";
 
 /** What a use case needs in order to read one studio. */
@@ -28,15 +29,20 @@ export function studioContext(runtime: Runtime, studio: StudioRow, db: Db = runt
   return { db, studio, words: vocabulary[studio.field], now, today: dayOf(now, studio.timeZone), runtime };
 }
 
-const studioWithSeat = prepared((db) =>
-  db
-    .select({ studio: studios, seat: { id: staff.id, role: staff.role } })
-    .from(studios)
-    .leftJoin(
-      staff,
-      and(eq(staff.studioId, studios.id), eq(staff.userId, arg("userId")), isNull(staff.removedAt)),
-    )
-    .where(eq(studios.id, arg("studioId"))),
+const studioJson = jsonObject({ ...getTableColumns(studios), createdAt: isoText(studios.createdAt) });
+
+/** Selects the `studio` of the value `studioId`, and the account's `seat` in it. */
+export function studioWithSeatOf(userId: SQLWrapper): SQL {
+  return sql`
+    select ${studioJson} as studio, (
+      select ${jsonObject({ id: staff.id, role: staff.role })} from ${staff}
+      where ${staff.studioId} = ${studios.id} and ${staff.userId} = ${userId} and ${staff.removedAt} is null
+    ) as seat
+    from ${studios} where ${studios.id} = ${arg("studioId")}`;
+}
+
+const studioWithSeat = preparedSql<{ studio: StudioRow; seat: StaffSeat | null }>(
+  studioWithSeatOf(arg("userId")),
 );
 
 export async function loadStudio(
@@ -44,6 +50,6 @@ export async function loadStudio(
   studioId: string,
   userId: string | null = null,
 ): Promise<{ studio: StudioRow; seat: StaffSeat | null }> {
-  const [row] = await studioWithSeat(db).execute({ studioId, userId });
+  const [row] = await studioWithSeat(db, { studioId, userId });
   return found(row, "studio");
 }

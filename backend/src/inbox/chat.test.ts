@@ -85,5 +85,9 @@ test("a chat stays with its account when the card passes to another", async () =
 
   expect([textsOf(await heir.listChatMessages()), (await heir.listNotices()).items]).toEqual([[], []]);
   expect(textsOf(await clara.listChatMessages())).toEqual(["Also private", "Private"]);
+  expect(await manager.getConversation({ conversationId })).toMatchObject({
+    name: "Former holder of Clara Brandt",
+    email: null,
+  });
   await expect(manager.removeEnquiry({ conversationId })).rejects.toMatchObject({ status: 404 });
 });

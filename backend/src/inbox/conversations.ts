@@ -2,20 +2,26 @@ import type { Conversation, ConversationSource } from "@studiolo/contract/inbox/
 import { found } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { and, eq, sql, type SQL } from "drizzle-orm";
+import { pageBySeq, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
-import { newestFirst, type PageWish } from "./newestFirst";
+
+// A chat stays with its account, so after an unlinking it must not pass for the card's person.
+const hasLostCard = sql`(${conversations.source} = 'chat' and ${clients.userId} is distinct from ${conversations.userId})`;
+const cardName = sql`case when ${hasLostCard} then 'Former holder of ' else '' end || ${clients.name}`;
+const cardEmail = sql`case when not ${hasLostCard} then ${clients.email} end`;
+const cardPhone = sql`case when not ${hasLostCard} then ${clients.phone} end`;
 
 const conversationColumns = selectList({
   id: conversations.id,
   source: conversations.source,
   clientId: conversations.clientId,
-  name: sql`coalesce(${conversations.name}, ${clients.name})`,
-  email: sql`case ${conversations.source} when 'chat' then ${clients.email} else ${conversations.email} end`,
-  phone: sql`coalesce(${conversations.phone}, ${clients.phone})`,
+  name: sql`coalesce(${conversations.name}, ${cardName})`,
+  email: sql`case ${conversations.source} when 'chat' then ${cardEmail} else ${conversations.email} end`,
+  phone: sql`coalesce(${conversations.phone}, ${cardPhone})`,
   unread: conversations.unreadByStudio,
   lastAt: conversations.lastAt,
   lastSender: conversations.lastSender,
@@ -45,7 +51,7 @@ export function listConversations(
   { db, studio }: StudioContext,
   { source, ...wish }: PageWish & { source?: ConversationSource },
 ): Promise<List<Conversation>> {
-  return newestFirst(wish, (bounds) =>
+  return pageBySeq(wish, (bounds) =>
     latestThreads(db, { studioId: studio.id, source: source ?? null, ...bounds }),
   );
 }

@@ -1,6 +1,7 @@
 import type { Message, Sender } from "@studiolo/contract/inbox/routes";
 import type { List } from "@studiolo/contract/values";
 import { eq, sql, type SQL } from "drizzle-orm";
+import { pageBySeq, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -8,7 +9,6 @@ import { conversations, messages } from "../db/tables/inbox";
 import { staff } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
 import { getConversation } from "./conversations";
-import { newestFirst, type PageWish } from "./newestFirst";
 
 /** Selects a `Message` from messages joined with conversations and staff. */
 export const messageColumns = {
@@ -43,7 +43,7 @@ export async function listThreadMessages(
   { conversationId, ...wish }: PageWish & { conversationId: string },
 ): Promise<List<Message>> {
   const { db, studio } = context;
-  const page = await newestFirst(wish, (bounds) =>
+  const page = await pageBySeq(wish, (bounds) =>
     threadMessages(db, { studioId: studio.id, conversationId, ...bounds }),
   );
   // Every thread has a message, so an empty page may mean that there is no such thread.
@@ -56,5 +56,5 @@ export function listChatMessages(
   { userId }: Actor,
   wish: PageWish,
 ): Promise<List<Message>> {
-  return newestFirst(wish, (bounds) => chatMessages(db, { studioId: studio.id, userId, ...bounds }));
+  return pageBySeq(wish, (bounds) => chatMessages(db, { studioId: studio.id, userId, ...bounds }));
 }

@@ -27,7 +27,10 @@ const postLines = preparedSql(sql`
     where ${passes.id} = total.pass_id and ${passes.id} = any(array(select pass_id from line))
   ), covered as (
     update ${bookings}
-    set pass_id = (select pass_id from line where booking_id = ${bookings.id} and kind = 'visit')
+    set (pass_id, pass_share) = (
+      select pass_id, (select price::numeric / visits from ${passes} where id = line.pass_id and type_id is not null)
+      from line where booking_id = ${bookings.id} and kind = 'visit'
+    )
     where ${bookings.id} = any(array(select booking_id from line))
   )
   insert into ${passLedger} (studio_id, at, pass_id, kind, visits, days, booking_id, note)

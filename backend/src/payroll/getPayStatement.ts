@@ -4,7 +4,6 @@ import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { payEntries, payouts } from "../db/tables/payroll";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
@@ -24,9 +23,7 @@ const workedColumns = {
   visitValue: sql`case when ${arg("needsValue")} then ${valueOfVisits} else 0 end`,
 };
 
-const isStillToMark = sql`${sessions.endsAt} <= ${arg("now")} and (
-  select true from ${bookings}
-  where ${bookings.sessionId} = ${sessions.id} and ${isUnmarkedBooking} limit 1)`;
+const isStillToMark = sql`${sessions.endsAt} <= ${arg("now")} and ${sessions.unmarkedCount} > 0`;
 
 const worked = sql`
   select ${selectList(workedColumns)}

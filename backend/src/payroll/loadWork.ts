@@ -44,7 +44,7 @@ const selectWork = preparedSql<MonthOfWork>(sql`
         sum(case when "needsValue" then ${valueOfVisits} else 0 end) as "visitValue"
       from ${sessions}
       where ${sessions.trainerId} = "staffId" and ${isInMonth(sessions.date, sql`month`)}
-        and ${sessions.status} <> 'cancelled' and (select true ${attendedVisits} limit 1)
+        and ${sessions.status} <> 'cancelled' and ${sessions.attendedCount} > 0
       group by 1
       union all
       select date, 0, minutes, 0 from ${payEntries}

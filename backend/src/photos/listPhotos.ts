@@ -2,11 +2,11 @@ import { photoPath } from "@studiolo/contract/photos/copies";
 import type { Photo } from "@studiolo/contract/photos/routes";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { pageBySeq, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { photos } from "../db/tables/photos";
-import { newestFirst, type PageWish } from "../inbox/newestFirst";
 
 /** The chosen photo, or else the newest. */
 export function coverPhotoId(studioId: SQLWrapper): SQL<string | null> {
@@ -25,7 +25,7 @@ export async function listPhotos(
   { db, studio, runtime }: StudioContext,
   wish: PageWish,
 ): Promise<List<Photo>> {
-  const { items, next } = await newestFirst(wish, (bounds) =>
+  const { items, next } = await pageBySeq(wish, (bounds) =>
     studioPhotos(db, { studioId: studio.id, ...bounds }),
   );
   const urlOf = (photoId: string): string => runtime.settings.publicUrl + photoPath(photoId, "large");

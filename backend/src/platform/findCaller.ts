@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
-import { arg, prepared } from "../db/prepared";
-import type { StaffSeat } from "../db/studioContext";
+import { arg, preparedSql } from "../db/prepared";
+import { jsonObject } from "../db/sqlParts";
+import { studioWithSeatOf, type StaffSeat } from "../db/studioContext";
 import { users } from "../db/tables/accounts";
 import { signIns } from "../db/tables/signIn";
-import { staff, studios, type StudioRow } from "../db/tables/studios";
+import type { StudioRow } from "../db/tables/studios";
 import type { Caller } from "./actor";
 import { digest } from "./secrets";
 
@@ -14,26 +15,21 @@ export interface CallerInStudio {
   seat: StaffSeat | null;
 }
 
-const callerByToken = prepared((db) =>
-  db
-    .select({
-      caller: {
-        signInId: signIns.id,
-        userId: users.id,
-        name: users.name,
-        email: users.email,
-        phone: users.phone,
-        onlyStudioId: signIns.studioId,
-      },
-      studio: studios,
-      seat: { id: staff.id, role: staff.role },
-    })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .leftJoin(studios, eq(studios.id, arg("studioId")))
-    .leftJoin(staff, and(eq(staff.studioId, studios.id), eq(staff.userId, users.id), isNull(staff.removedAt)))
-    .where(and(eq(signIns.tokenHash, arg("tokenHash")), sql`${signIns.kind} <> 'site'`)),
-);
+const caller = jsonObject({
+  signInId: signIns.id,
+  userId: users.id,
+  name: users.name,
+  email: users.email,
+  phone: users.phone,
+  onlyStudioId: signIns.studioId,
+});
+
+const callerByToken = preparedSql<CallerInStudio>(sql`
+  select ${caller} as caller, place.*
+  from ${signIns}
+  join ${users} on ${users.id} = ${signIns.userId}
+  left join lateral (${studioWithSeatOf(users.id)}) as place on true
+  where ${signIns.tokenHash} = ${arg("tokenHash")} and ${signIns.kind} <> 'site'`);
 
 /** Who holds an API token and, in the same query, their place in a studio. A website's cookie is no API token. */
 export async function findCaller(
@@ -41,6 +37,6 @@ export async function findCaller(
   token: string,
   studioId?: string,
 ): Promise<CallerInStudio | undefined> {
-  const [row] = await callerByToken(db).execute({ tokenHash: digest(token), studioId: studioId ?? null });
+  const [row] = await callerByToken(db, { tokenHash: digest(token), studioId: studioId ?? null });
   return row;
 }

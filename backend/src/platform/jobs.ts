@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import { Logger, parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type { Db } from "../db/connection";
@@ -20,6 +21,7 @@ export interface Job<Payload> extends JobDefinition<Payload> {
 // About two days of retries.
 const maxAttempts = 16;
 const concurrency = 8;
+const restartDelayMs = 2000;
 
 /** The worker's own log prints error messages, which can hold personal data. */
 export const silentWorkerLogger = new Logger(() => () => undefined);
@@ -54,14 +56,41 @@ function asTask(runtime: Runtime, job: JobDefinition<never>): Task {
   };
 }
 
-export function startJobs(runtime: Runtime, jobs: JobDefinition<never>[]): Promise<Runner> {
+function startRunner(runtime: Runtime, jobs: JobDefinition<never>[]): Promise<Runner> {
   const periodic = jobs.flatMap(({ name, every }) => (every ? [{ task: name, match: every }] : []));
   return run({
     pgPool: runtime.pool,
     concurrency,
     noHandleSignals: true,
+    // Without batching, the worker records a job's end unawaited, and a database fault there ends the process.
+    preset: { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } },
     logger: silentWorkerLogger,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, asTask(runtime, job)])),
     parsedCronItems: parseCronItems(periodic),
   });
+}
+
+/** Resolves to the function that stops the jobs. A runner that gives up in a long outage is started again. */
+export async function startJobs(
+  runtime: Runtime,
+  jobs: JobDefinition<never>[],
+): Promise<() => Promise<void>> {
+  let runner = await startRunner(runtime, jobs);
+  let isStopped = false;
+
+  async function keepRunning(): Promise<void> {
+    for (;;) {
+      await runner.promise.catch((error: unknown) => runtime.log.error({ err: error }, "jobs have stopped"));
+      await sleep(restartDelayMs, undefined, { ref: false });
+      if (isStopped) return;
+      runner = await startRunner(runtime, jobs).catch(() => runner);
+    }
+  }
+
+  void keepRunning();
+  return async () => {
+    isStopped = true;
+    // It rejects only when the runner has already given up.
+    await runner.stop().catch(() => undefined);
+  };
 }

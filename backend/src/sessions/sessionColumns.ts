@@ -1,11 +1,8 @@
-import { and, eq, sql } from "drizzle-orm";
-import { bookings, isActiveBooking } from "../db/tables/bookings";
+import { sql } from "drizzle-orm";
 import { sessions } from "../db/tables/schedule";
 
-/** Capacity minus bookings that are not cancelled. This is the only place that counts them. */
-export const freePlaces = sql<number>`(${sessions.capacity} - (
-  select count(*)::int from ${bookings} where ${and(eq(bookings.sessionId, sessions.id), isActiveBooking)}
-))`;
+/** Capacity minus bookings that are not cancelled. */
+export const freePlaces = sql<number>`(${sessions.capacity} - ${sessions.takenCount})`;
 
 /** Selects a `Session`. */
 export const sessionColumns = {

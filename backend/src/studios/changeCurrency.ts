@@ -38,6 +38,10 @@ export async function changeCurrency(tx: StudioTx, currency: string): Promise<vo
       .where(eq(table.studioId, studio.id));
   }
   await db
+    .update(bookings)
+    .set({ passShare: sql`${bookings.passShare} * ${factor}` })
+    .where(eq(bookings.studioId, studio.id));
+  await db
     .update(payRates)
     .set({ rate: rescaled(payRates.rate) })
     .where(and(eq(payRates.studioId, studio.id), ne(payRates.rateType, "percent")));

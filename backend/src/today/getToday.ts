@@ -3,7 +3,6 @@ import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import type { StaffActor } from "../platform/actor";
 import { pendingRequestCount } from "../requests/pendingRequestCount";
@@ -19,36 +18,46 @@ type Overview = Omit<StudioDay, "date" | "sessions"> & { unmarkedBySession: Reco
 const shownLines = 3;
 
 const unmarkedBySession = sql`(
-  select json_object_agg(id, (select count(*) from ${bookings} where session_id = ${sessions.id} and ${isUnmarkedBooking}))
+  select json_object_agg(id, unmarked_count)
   from ${sessions} where ${isSessionInScope} and date = ${arg("today")}
 )`;
 
 const forManagers = (count: SQL): SQL =>
   sql`case when ${arg("scopeTrainerId")}::uuid is null then ${count} else 0 end`;
 
-const overviewColumns = selectList({
-  ...waitingQueues,
-  unmarkedBySession,
-  pendingRequests: pendingRequestCount,
-  uncoveredSessions: forManagers(uncoveredSessionCount),
-  peopleToCall: forManagers(openCallCount),
-  setup: setupProgress,
-});
-const overview = preparedSql<Overview>(sql`select ${overviewColumns}`);
+const { unconfirmed, unmarked, unpaid, refunds, ending } = waitingQueues;
+
+/** In parts of about equal cost, which run side by side. */
+const overviewColumns: Record<string, SQL>[] = [
+  { ending },
+  { unconfirmed, unpaid, refunds },
+  {
+    unmarked,
+    unmarkedBySession,
+    pendingRequests: pendingRequestCount,
+    uncoveredSessions: forManagers(uncoveredSessionCount),
+    peopleToCall: forManagers(openCallCount),
+    setup: setupProgress,
+  },
+];
+const overviewParts = overviewColumns.map((columns) =>
+  preparedSql<Partial<Overview>>(sql`select ${selectList(columns)}`),
+);
 
 export async function getToday(context: StudioContext, actor: StaffActor): Promise<StudioDay> {
   const { db, now, today, studio } = context;
-  const [schedule, rows] = await Promise.all([
+  const values = {
+    ...sessionScope(context, actor),
+    now,
+    today,
+    registeredAt: studio.createdAt,
+    lines: shownLines,
+  };
+  const [parts, schedule] = await Promise.all([
+    Promise.all(overviewParts.map((part) => part(db, values))),
     listSessions(context, actor, { from: today, to: today }),
-    overview(db, {
-      ...sessionScope(context, actor),
-      now,
-      today,
-      registeredAt: studio.createdAt,
-      lines: shownLines,
-    }),
   ]);
-  const { unmarkedBySession: counts, ...waiting } = only(rows);
+  const { unmarkedBySession: counts, ...waiting }: Overview = Object.assign({}, ...parts.map(only));
   return {
     ...waiting,
     date: today,

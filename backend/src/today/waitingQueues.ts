@@ -4,7 +4,7 @@ import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
 import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
-import { bookings, isFlaggedBooking, isPendingBooking, isUnmarkedBooking } from "../db/tables/bookings";
+import { bookings, isFlaggedBooking, isPendingBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
@@ -53,14 +53,9 @@ export const waitingQueues: Record<WaitingKind, SQL> = {
   }),
   unmarked: queueJson({
     lines: sql`
-      select * from (
-        select id as session_id, service_id, trainer_id, start,
-          (select count(*) from ${bookings} where session_id = ${sessions.id} and ${isUnmarkedBooking}) as unmarked
-        from ${sessions}
-        where ${isSessionInScope} and ends_at <= ${arg("now")}
-          and date between ${arg("today")}::date - ${unmarkedDays}::int and ${arg("today")}
-        offset 0
-      ) as ended where unmarked > 0`,
+      select id as session_id, service_id, trainer_id, start, unmarked_count as unmarked from ${sessions}
+      where ${isSessionInScope} and unmarked_count > 0 and ends_at <= ${arg("now")}
+        and date between ${arg("today")}::date - ${unmarkedDays}::int and ${arg("today")}`,
     order: sql`start desc, session_id`,
     shown: sql`${inSession}, unmarked as bookings, (select name from ${staff} where id = line.trainer_id) as "trainerName"`,
   }),

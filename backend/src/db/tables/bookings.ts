@@ -5,6 +5,7 @@ import {
   check,
   index,
   integer,
+  numeric,
   pgTable,
   text,
   unique,
@@ -39,6 +40,8 @@ export const bookings = pgTable(
     waived: integer().notNull().default(0),
     /** The pass that this booking has used a visit of. */
     passId: uuid(),
+    /** That pass's price over its visits, unrounded. Null for an unlimited or imported pass. */
+    passShare: numeric(),
     /** When the client said, after the deadline, that they cannot come. */
     cannotComeAt: instant(),
     cancelledAt: instant(),
@@ -68,11 +71,8 @@ export const bookings = pgTable(
     index("bookings_pending")
       .on(table.studioId)
       .where(sql`status = 'pending'`),
-    index("bookings_unmarked")
-      .on(table.sessionId)
-      .where(sql`status in ('pending', 'confirmed')`),
     index("bookings_attended")
-      .on(table.sessionId, table.passId, table.price)
+      .on(table.sessionId, table.passShare, table.price)
       .where(sql`status = 'attended'`),
     index("bookings_cannot_come")
       .on(table.studioId)

@@ -39,6 +39,10 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     status: text({ enum: sessionStatuses }).notNull().default("scheduled"),
     isAppointment: boolean().notNull().default(false),
+    /** Kept by triggers on bookings (the migration `count_bookings`), and written by nothing else. */
+    takenCount: integer().notNull().default(0),
+    unmarkedCount: integer().notNull().default(0),
+    attendedCount: integer().notNull().default(0),
     /** Rises whenever anything but the capacity changes; calendars need it. */
     revision: integer().notNull().default(0),
     /** Its day in the series, once it has been moved away from that on its own. */

@@ -30,14 +30,26 @@ function serve(runtime: Runtime, handler: Handler): RequestHandler {
   };
 }
 
-/** Binds each declared route to its handler. */
-export function apiRouter(runtime: Runtime, handlers: Handler[]): Router {
-  const router = Router();
+/** "/studios/:studioId/sessions/:sessionId" belongs to "sessions", and "/me/notices" to "me". */
+function resourceOf(path: string): string {
+  const [, first = "", , third] = path.split("/");
+  return (first === "studios" && third) || first;
+}
+
+/** Binds each declared route to its handler. Express tries routes one by one, so each resource has its own router. */
+export function apiRouter(runtime: Runtime, handlers: Handler[]): RequestHandler {
+  const routers = new Map<string, Router>();
   for (const [name, route] of Object.entries<Route>(routes)) {
     const handler = handlers.find((candidate) => candidate.route === route);
     if (!handler) throw new Error(`The route ${name} has no handler`);
+    const router = routers.get(resourceOf(route.path)) ?? Router();
     router[route.method.toLowerCase() as Lowercase<Route["method"]>](route.path, serve(runtime, handler));
+    routers.set(resourceOf(route.path), router);
   }
   if (handlers.length !== Object.keys(routes).length) throw new Error("Two routes share a name or a handler");
-  return router;
+
+  return (request, response, next) => {
+    const router = routers.get(resourceOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

@@ -2,8 +2,8 @@ import { limits } from "@studiolo/contract/limits";
 import { paging } from "@studiolo/contract/values";
 import type { Request } from "express";
 import { z } from "zod";
+import { pageBySeq } from "../../db/paging";
 import { arg } from "../../db/prepared";
-import { newestFirst } from "../../inbox/newestFirst";
 import { pageQuery } from "../offer/offerSql";
 import { InnerPage } from "../parts/InnerPage";
 import { Vacancy } from "../parts/Vacancy";
@@ -31,7 +31,7 @@ export async function showGallery(site: Site): Promise<Reply> {
 export async function showReviews(site: Site, request: Request): Promise<Reply> {
   const path = `${site.home}/reviews`;
   const wish = readAddress(reviewsAddress, request);
-  const { items, next } = await newestFirst(wish, async (bounds) => (await loadQuotes(site, bounds)).rows);
+  const { items, next } = await pageBySeq(wish, async (bounds) => (await loadQuotes(site, bounds)).rows);
   const page = (
     <InnerPage title="Reviews" lead="Written after a visit, and chosen by the studio." publicPath={path}>
       {items.length > 0 ? <Quotes quotes={items} /> : <Vacancy icon="info" title="No reviews yet" />}
