@@ -172,3 +172,18 @@ test("cancelling an empty session returns the visit that was kept from a late ca
   await manager.updateSessions({ sessionId, status: "cancelled" });
   expect((await manager.getPass({ passId })).visitsLeft).toBe(2);
 });
+
+test("another service gives an appointment its price, and leaves a class's bookings at theirs", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const anna = await studio.addClient("Anna Adler");
+  const terms = { kind: "appointment", durationMin: 60, capacity: 1 };
+  const cut = await manager.createService({ ...terms, name: "Cut", price: 3000 });
+  const colour = await manager.createService({ ...terms, name: "Colour", price: 8000 });
+  const visit = await anna.bookAppointment({ serviceId: cut.id, date: "2027-03-02", time: "10:00" });
+  const place = await anna.bookSession({ sessionId: (await studio.addSession()).id });
+
+  for (const { sessionId } of [visit, place])
+    await manager.updateSessions({ sessionId, serviceId: colour.id });
+  expect((await anna.listMyBookings()).items).toMatchObject([{ price: 8000 }, { price: 800 }]);
+});

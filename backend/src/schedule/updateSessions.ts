@@ -1,13 +1,14 @@
 import type { UpdatedSessions } from "@studiolo/contract/schedule/routes";
 import type { StudioTx } from "../db/studioTransaction";
-import type { Actor } from "../platform/actor";
+import type { StaffActor } from "../platform/actor";
 import { cancelSessions } from "./cancelSessions";
 import { changeSessions } from "./changeSessions";
 import { planEdit, type Edit } from "./planEdit";
+import { repriceAppointments } from "./repriceAppointments";
 import { readAgain, selectSessions } from "./storedSessions";
 
 /** Edits or cancels one session, or it and those following. */
-export async function updateSessions(tx: StudioTx, actor: Actor, edit: Edit): Promise<UpdatedSessions> {
+export async function updateSessions(tx: StudioTx, actor: StaffActor, edit: Edit): Promise<UpdatedSessions> {
   if (edit.status === "cancelled") {
     const { reached } = await selectSessions(tx, edit);
     const { callList } = await cancelSessions(tx, actor, reached, edit);
@@ -15,6 +16,7 @@ export async function updateSessions(tx: StudioTx, actor: Actor, edit: Edit): Pr
   }
   const changes = await planEdit(tx, edit);
   const callList = await changeSessions(tx, actor, changes, edit);
+  await repriceAppointments(tx, actor, changes);
   return {
     items: await readAgain(
       tx,
