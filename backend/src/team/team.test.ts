@@ -65,7 +65,7 @@ test.each([
   const { events } = await openSocket(deputy);
 
   await change(studio, deputy.staffId);
-  await expect(deputy.listPayroll({ month: "2027-03" })).rejects.toMatchObject({ status: 403 });
+  await expect(deputy.getRevenue()).rejects.toMatchObject({ status: 403 });
   await expect.poll(() => events).toContainEqual({ type: "membership.changed", studioId: studio.id });
 
   await studio.manager.bookSession({ sessionId });

@@ -10,5 +10,3 @@ export function toMonth(day: Day): Month {
 export function monthsLater(month: Month, months: number): Month {
   return toMonth(addMonths(`${month}-01`, months));
 }
-
-export { monthsLater as shiftMonth };
