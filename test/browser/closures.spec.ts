@@ -61,7 +61,7 @@ test("someone is ill: a substitute takes what they are free for, and the rest is
   await tap(page, "See what changes");
   await see(page, "2 classes to hand over");
   await tap(page, "Confirm and tell everyone");
-  await see(page, "Cover arranged");
+  await see(page, "Schedule changed");
   await expect(button(page, /^Someone is ill/)).toBeVisible();
 
   expect(await Promise.all(sessions.map(({ id }) => manager.getSession({ sessionId: id })))).toMatchObject([

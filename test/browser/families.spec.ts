@@ -52,3 +52,15 @@ test("a manager adds a card to a family and takes it out again", async ({ server
   await see(page, "Add a child or sibling");
   expect((await parent.listFamily()).items).toHaveLength(1);
 });
+
+test("at a school, a parent with a card of their own is first offered the child", async ({
+  server,
+  open,
+}) => {
+  const school = await server.openStudio({ field: "education" });
+  const [parent] = await Promise.all([school.addClient("Jana Weber"), school.addSession()]);
+  await parent.addChild({ name: "Mia Weber" });
+  const page = await open(parent, "/app/book");
+  await tap(page, /^Yoga, 19:00/);
+  await expect(button(page, "Book for Mia Weber")).toBeVisible();
+});

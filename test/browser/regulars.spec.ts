@@ -80,10 +80,10 @@ test("from the register, staff enrol a client and move her booking to an appoint
     price: 5000,
   });
   const page = await open(manager, `/app/sessions/${sessionId}`);
-  await tap(page, "More for Anna Adler");
-  await tap(page, /^Enrol/);
+  await tap(page, /^Anna Adler/);
+  await tap(page, /^Rest of the series/);
   await tap(page, "Book 2 classes");
-  await tap(page, "More for Anna Adler");
+  await tap(page, /^Anna Adler/);
   await tap(page, "Move to another time");
   await tap(page, "Service, Yoga");
   await choose(page, "Massage");

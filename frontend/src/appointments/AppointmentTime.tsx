@@ -24,7 +24,7 @@ export function AppointmentTime({ form, service, onChoose }: AppointmentTimeProp
   const toggle = { label: isTyped ? "Show free times" : "Type a time", onPress: () => setIsTyped(!isTyped) };
 
   return (
-    <Card title="When" link={toggle}>
+    <Card title="When" link={toggle} holdsWeek>
       {isTyped ? (
         <>
           <MasterChoice

@@ -1,5 +1,4 @@
 import { freeTimeText } from "@studiolo/contract/appointments/freeTimeText";
-import { isOfferedBy } from "@studiolo/contract/appointments/isOfferedBy";
 import type { Service } from "@studiolo/contract/services/routes";
 import { durationText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
@@ -11,12 +10,12 @@ import { useAskBeforeLeaving } from "../components/forms/useAskBeforeLeaving";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { goTo } from "../navigation/goTo";
-import { useServices } from "../services/api";
 import { useStudio } from "../store/hooks";
 import { AppointmentClient } from "./AppointmentClient";
 import { AppointmentTime } from "./AppointmentTime";
 import { NearestTimes } from "./NearestTimes";
 import { useAppointmentForm } from "./useAppointmentForm";
+import { useAppointmentServices } from "./useAppointmentServices";
 
 const heading = { area: "Schedule", title: "Book one-to-one", narrow: true };
 
@@ -66,13 +65,8 @@ function NothingToBook(): ReactNode {
 }
 
 export function NewAppointmentScreen(): ReactNode {
-  const { role, staffId } = useStudio();
-  const services = useServices({});
-  const mayBook = (service: Service): boolean => role === "manager" || isOfferedBy(service, staffId ?? "");
-  const bookable = services.data?.items.filter(
-    (service) => service.kind === "appointment" && !service.archived && mayBook(service),
-  );
-  if (bookable?.length) return <AppointmentForm services={bookable} />;
+  const services = useAppointmentServices();
+  if (services.data?.length) return <AppointmentForm services={services.data} />;
   return (
     <Page {...heading}>
       <Loaded reading={services}>{() => <NothingToBook />}</Loaded>

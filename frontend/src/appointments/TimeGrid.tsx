@@ -1,4 +1,4 @@
-import { dayParts } from "@studiolo/contract/appointments/dayParts";
+import { byDayPart } from "@studiolo/contract/appointments/dayParts";
 import type { WallTime } from "@studiolo/contract/time";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -22,16 +22,13 @@ export function TimeGrid({ times, value, onChange }: TimeGridProps): ReactNode {
   const [columns, setColumns] = useState(4);
   const fitTo = (width: number): void =>
     setColumns(columnCounts.find((count) => width / count >= narrowestCell * fontScale) ?? 1);
-  const parts = dayParts
-    .map(({ title, from, to }) => ({ title, starts: times.filter((time) => from <= time && time < to) }))
-    .filter(({ starts }) => starts.length > 0);
   return (
     <Column
       role="radiogroup"
       aria-label="Time"
       onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout.width)}
     >
-      {parts.map(({ title, starts }) => (
+      {byDayPart(times).map(({ title, starts }) => (
         <Column key={title} gap="hair">
           <Text kind="caps">{title}</Text>
           <View style={styles.grid}>

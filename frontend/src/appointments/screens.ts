@@ -4,7 +4,8 @@ import { NewAppointmentScreen } from "./NewAppointmentScreen";
 
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
-    NewAppointment: { date?: string; time?: string; trainerId?: string; clientId?: string } | undefined;
+    NewAppointment:
+      { date?: string; time?: string; trainerId?: string; serviceId?: string; clientId?: string } | undefined;
   }
 }
 

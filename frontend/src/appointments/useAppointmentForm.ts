@@ -28,13 +28,14 @@ interface AppointmentForm {
   chooseTime(choice: TimeChoice): void;
 }
 
-/** Starts from the free slot or the card that the screen was opened from. */
+/** Starts from the free slot, card or earlier visit that the screen was opened from. */
 export function useAppointmentForm(services: Service[]): AppointmentForm {
   const { today } = useStudio();
-  const { trainerId, clientId = "", ...slot } = useParams<"NewAppointment">();
+  const { trainerId, serviceId, clientId = "", ...slot } = useParams<"NewAppointment">();
   const bookAppointment = useBookAppointment();
   const [refused, setRefused] = useState<{ wish: AppointmentValues; nearest: FreeTime[] }>();
-  const service = services.find((one) => !trainerId || isOfferedBy(one, trainerId)) ?? services[0];
+  const offered = services.filter((one) => !trainerId || isOfferedBy(one, trainerId));
+  const service = services.find(({ id }) => id === serviceId) ?? offered[0] ?? services[0];
 
   async function book(values: AppointmentValues): Promise<void> {
     const { sessionId } = await bookAppointment({ ...values, anyStart: true });

@@ -104,7 +104,12 @@ export function BookingMenuSheet({ session, row, mark, openTask, onClose }: Book
           />
         )}
         {session.seriesId !== null && (
-          <ListRow icon="repeat" title="Enrol in the series" onPress={() => openTask(bookingId, "enrol")} />
+          <ListRow
+            icon="repeat"
+            title="Rest of the series"
+            detail="Enrol or leave"
+            onPress={() => openTask(bookingId, "enrol")}
+          />
         )}
       </RowList>
       <Button label="Cancel booking" kind="danger" onPress={cancel} />

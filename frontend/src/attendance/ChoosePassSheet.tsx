@@ -1,6 +1,4 @@
 import type { RegisterRow } from "@studiolo/contract/attendance/register";
-import { visitsLeftText } from "@studiolo/contract/passes/wording";
-import { dateText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { ListRow, RowList } from "../components/ListRow";
@@ -9,6 +7,7 @@ import { showToast } from "../components/overlays/overlayState";
 import { Sheet } from "../components/overlays/Sheet";
 import { StatusPill } from "../components/StatusPill";
 import { usePassChoices, usePayByPass } from "../money/api";
+import { passChoiceText } from "../money/labels";
 import { useStudio } from "../store/hooks";
 
 export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose(): void }): ReactNode {
@@ -24,7 +23,7 @@ export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose():
   }
 
   return (
-    <Sheet title="Choose the pass" lead={`${row.name}, this booking only`} onClose={onClose}>
+    <Sheet title="Pay this visit by pass" lead={row.name} onClose={onClose}>
       <Loaded reading={choices}>
         {({ items }) => (
           <RowList>
@@ -42,7 +41,7 @@ export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose():
                   key={pass.id}
                   icon="credit-card"
                   title={pass.name}
-                  detail={`${visitsLeftText(pass)} · until ${dateText(pass.expiresAt)}`}
+                  detail={passChoiceText(pass)}
                   onPress={() => choose(pass.id)}
                 />
               ))}

@@ -1,4 +1,4 @@
-import type { RegisterRow } from "@studiolo/contract/attendance/register";
+import type { Register, RegisterRow } from "@studiolo/contract/attendance/register";
 import type { BookingStatus } from "@studiolo/contract/bookings/routes";
 import type { ReactNode } from "react";
 import { Blank } from "../components/Blank";
@@ -12,13 +12,16 @@ import type { Mark } from "./useMarking";
 
 interface RegisterCardProps {
   rows: RegisterRow[];
-  capacity: number;
+  session: Pick<Register, "capacity" | "isAppointment">;
   mark: Mark;
   openTask: OpenTask;
 }
 
-export function RegisterCard({ rows, capacity, mark, openTask }: RegisterCardProps): ReactNode {
-  const { money } = useStudio();
+export function RegisterCard({ rows, session, mark, openTask }: RegisterCardProps): ReactNode {
+  const { money, words } = useStudio();
+  const lines = rows.map((row) => <RegisterLine key={row.id} row={row} mark={mark} openTask={openTask} />);
+  if (session.isAppointment) return <Card title={words.Client}>{lines}</Card>;
+
   const thatAre = (status: BookingStatus): RegisterRow[] => rows.filter((row) => row.status === status);
   const pending = thatAre("pending");
   const due = rows.reduce((sum, { bill }) => sum + bill.due, 0);
@@ -28,7 +31,7 @@ export function RegisterCard({ rows, capacity, mark, openTask }: RegisterCardPro
     <Card title="Register" link={pending.length > 1 ? confirmAll : undefined}>
       <CountStrip
         counts={[
-          { label: "Booked", value: `${rows.length} of ${capacity}` },
+          { label: "Booked", value: `${rows.length} of ${session.capacity}` },
           { label: "Attended", value: thatAre("attended").length },
           { label: "No-show", value: thatAre("noshow").length },
           { label: "Due", value: money(due), ink: due > 0 ? "danger" : "navy" },
@@ -41,11 +44,7 @@ export function RegisterCard({ rows, capacity, mark, openTask }: RegisterCardPro
           text="Book a caller or a walk-in. Online bookings appear here by themselves."
         />
       )}
-      <RowList>
-        {rows.map((row) => (
-          <RegisterLine key={row.id} row={row} mark={mark} openTask={openTask} />
-        ))}
-      </RowList>
+      <RowList>{lines}</RowList>
     </Card>
   );
 }

@@ -28,7 +28,7 @@ function Person({ row, openTask }: Omit<RegisterLineProps, "mark">): ReactNode {
   const { studio, money } = useStudio();
   const flags: { label: string; tone: Tone; isShown: boolean }[] = [
     { label: "First visit", tone: "action", isShown: row.isNew },
-    { label: "Can’t come", tone: "danger", isShown: row.cannotCome && isUnmarked(row.status) },
+    { label: "Can't come", tone: "danger", isShown: row.cannotCome && isUnmarked(row.status) },
     { label: `Owes ${money(row.otherDebt)}`, tone: "danger", isShown: row.otherDebt > 0 },
   ];
   const shown = flags.filter(({ isShown }) => isShown);

@@ -2,6 +2,7 @@ import type { Register } from "@studiolo/contract/attendance/register";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { dayText } from "@studiolo/contract/wording";
 import { useCallback, useState, type ReactNode } from "react";
+import { NextVisitButton } from "../appointments/NextVisitButton";
 import { Banner } from "../components/Banner";
 import { Button } from "../components/Button";
 import { Loaded } from "../components/Loaded";
@@ -9,9 +10,9 @@ import { Page } from "../components/Page";
 import { ZoneNote } from "../components/ZoneNote";
 import { useParams } from "../navigation/goTo";
 import { SessionActions } from "../schedule/SessionActions";
+import { useRegister } from "../sessions/api";
 import { hoursText } from "../sessions/sessionWording";
 import { useStudio } from "../store/hooks";
-import { useRegister } from "./api";
 import type { BookingTask, OpenTask } from "./bookingTask";
 import { BookingTaskSheet } from "./BookingTaskSheet";
 import { BookSomeoneSheet } from "./BookSomeoneSheet";
@@ -26,7 +27,7 @@ function whenAndWho(session: Register, zone: string): string {
 
 export function SessionDetailScreen(): ReactNode {
   const { sessionId } = useParams<"SessionDetail">();
-  const { words, studio } = useStudio();
+  const { words, studio, today } = useStudio();
   const register = useRegister({ sessionId });
   const { rows, mark } = useMarking(sessionId, register.data?.bookings ?? []);
   const [opened, setOpened] = useState<{ bookingId: string; task: BookingTask }>();
@@ -37,6 +38,7 @@ export function SessionDetailScreen(): ReactNode {
   const booked = rows.filter(({ status }) => status !== "cancelled");
   const expected = booked.filter(({ status, cannotCome }) => isUnmarked(status) && !cannotCome);
   const markAll = `Mark ${expected.length === booked.length ? "all" : "the other"} ${expected.length} attended`;
+  const isOnLaterDay = register.data !== undefined && register.data.date > today;
   const isBookable = register.data?.status === "scheduled" && !register.data.isAppointment;
   const book = {
     label: "Book",
@@ -53,7 +55,12 @@ export function SessionDetailScreen(): ReactNode {
       action={isBookable ? book : undefined}
       footer={
         expected.length > 1 && (
-          <Button label={markAll} icon="check" onPress={() => mark(expected, "attended")} />
+          <Button
+            label={markAll}
+            kind={isOnLaterDay ? "secondary" : "primary"}
+            icon="check"
+            onPress={() => mark(expected, "attended")}
+          />
         )
       }
       onRefresh={register.refetch}
@@ -65,13 +72,16 @@ export function SessionDetailScreen(): ReactNode {
             {session.status === "cancelled" ? (
               <Banner tone="caution" text={`This ${words.session} was cancelled.`} />
             ) : (
-              <RegisterCard rows={booked} capacity={session.capacity} mark={mark} openTask={openTask} />
+              <RegisterCard rows={booked} session={session} mark={mark} openTask={openTask} />
             )}
             <WaitlistCard session={session} />
             <CancelledBookingsCard
               rows={rows.filter(({ status }) => status === "cancelled")}
               openTask={openTask}
             />
+            {session.isAppointment && booked[0] && (
+              <NextVisitButton visit={session} clientId={booked[0].clientId} />
+            )}
             <SessionActions session={session} />
             {isBooking && (
               <BookSomeoneSheet

@@ -4,7 +4,8 @@ import type { Booking } from "@studiolo/contract/bookings/routes";
 import { useCallback, useRef, useState } from "react";
 import { showToast } from "../components/overlays/overlayState";
 import { lightTap } from "../device/haptics";
-import { useMarkBookings, useRegister } from "./api";
+import { useRegister } from "../sessions/api";
+import { useMarkBookings } from "./api";
 
 type MarkStatus = AttendanceMark["status"];
 export type Mark = (rows: RegisterRow[], status: MarkStatus) => Promise<void>;

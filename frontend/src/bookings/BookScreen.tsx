@@ -54,7 +54,7 @@ function Offers({ services }: { services: Service[] }): ReactNode {
     }
     if (hasTimetable || services.length === 0) {
       return (
-        <Card>
+        <Card holdsWeek>
           <SessionsByDay serviceId={service?.id} date={date} onDateChange={setDate}>
             {(sessions) => <BookableSessions sessions={sessions} />}
           </SessionsByDay>

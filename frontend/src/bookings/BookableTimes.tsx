@@ -29,7 +29,7 @@ export function BookableTimes({ service, date, onDateChange }: BookableTimesProp
 
   return (
     <>
-      <Card>
+      <Card holdsWeek>
         <TimePicker service={service} value={{ trainerId, date, time }} onChange={choose} />
       </Card>
       {scheduled.length > 0 && (

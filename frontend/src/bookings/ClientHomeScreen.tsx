@@ -59,7 +59,7 @@ function UpcomingCard({ reading }: { reading: PagedReading<MyBooking> }): ReactN
 function PastCard({ reading }: { reading: PagedReading<MyBooking> }): ReactNode {
   if (reading.data?.length === 0) return null;
   return (
-    <Card title="Past" testID="past-bookings">
+    <Card title="Past and cancelled" testID="past-bookings">
       <Loaded reading={reading}>
         {(bookings) => (
           <MyBookingList bookings={bookings} firstRows={3} spoken="past bookings" pages={reading} />

@@ -1,25 +1,24 @@
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import type { ClientCard } from "@studiolo/contract/clients/card";
 import type { ReactNode } from "react";
+import { useAppointmentServices } from "../appointments/useAppointmentServices";
 import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { RowList } from "../components/ListRow";
 import { Text } from "../components/Text";
 import { ZoneNote } from "../components/ZoneNote";
 import { goTo } from "../navigation/goTo";
-import { useServices } from "../services/api";
 import { useNow, useStudio } from "../store/hooks";
 import { CardBookingRow } from "./CardBookingRow";
 
 export function CardHistory({ card }: { card: ClientCard }): ReactNode {
   const { studio } = useStudio();
   const now = useNow();
-  const services = useServices({}).data?.items ?? [];
+  const appointmentServices = useAppointmentServices().data ?? [];
   const { id: clientId, bookings, bookingCount } = card;
   const ahead = bookings.filter(({ start, status }) => start > now && isUnmarked(status)).reverse();
   const behind = bookings.filter((booking) => !ahead.includes(booking));
-  const canBookTime =
-    !card.archived && services.some(({ kind, archived }) => kind === "appointment" && !archived);
+  const canBookTime = !card.archived && appointmentServices.length > 0;
   const seeAll = { label: `See all ${bookingCount}`, onPress: () => goTo("ClientBookings", { clientId }) };
 
   return (

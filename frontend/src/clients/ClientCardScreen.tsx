@@ -35,7 +35,7 @@ function CardSections({ card }: { card: ClientCard }): ReactNode {
         <Column gap="base">
           <ContactCard card={card} />
           <BalanceSection clientId={clientId} debtLines={card.debtLines} refundLines={card.refundLines} />
-          <PassesSection clientId={clientId} passes={card.passes} />
+          <PassesSection clientId={clientId} clientName={card.name} passes={card.passes} />
         </Column>
         <Column gap="base">
           <CardHistory card={card} />

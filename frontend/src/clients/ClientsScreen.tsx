@@ -46,7 +46,7 @@ export function ClientsScreen(): ReactNode {
 
   return (
     <Page
-      area="Front desk"
+      area="Every day"
       title={words.Clients}
       action={{ label: isPhone ? "Add" : addLabel, spoken: addLabel, icon: "plus", onPress: add }}
       fixed
@@ -56,7 +56,7 @@ export function ClientsScreen(): ReactNode {
           <Column grow>
             <ClientSearchBox onSettled={setQuery} />
           </Column>
-          {!isPhone && <ExportButton kind="clients" />}
+          <ExportButton kind="clients" iconOnly={isPhone} />
         </Row>
         <Chips
           spoken="Filter"
@@ -72,7 +72,7 @@ export function ClientsScreen(): ReactNode {
         keyOf={({ id }) => id}
         head={hasSidebar && <ClientTableHead />}
         row={(client) => (hasSidebar ? <ClientTableRow client={client} /> : <ClientRow client={client} />)}
-        foot={isPhone && !query && !filter && <ExportButton kind="clients" />}
+
         blank={<NoClients isSearching={query !== ""} filter={filter} onAdd={add} />}
       />
       {isAdding && <AddClientSheet query={query} onClose={() => setIsAdding(false)} />}

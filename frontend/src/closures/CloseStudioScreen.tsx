@@ -34,7 +34,7 @@ export function CloseStudioScreen(): ReactNode {
       narrow
       footer={footer}
     >
-      <Card>
+      <Card holdsWeek>
         <MonthPicker chosen={range} onPick={(day) => setRange(withTap(range, day))} />
       </Card>
       {range && isReviewing && <ClosureSheet range={range} onClose={() => setIsReviewing(false)} />}

@@ -8,6 +8,7 @@ import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { ZoneNote } from "../components/ZoneNote";
 import { useParams } from "../navigation/goTo";
+import type { ScreenParams } from "../navigation/screenEntry";
 import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
 import { AbsenceCard } from "./AbsenceCard";
@@ -16,14 +17,13 @@ import { CoverList } from "./CoverList";
 import { CoverSheet } from "./CoverSheet";
 import type { CoverChoices } from "./SubstituteSheet";
 
-/** With a person in its address, the absence is on record already: they have left, or have time off. */
-export function CoverScreen(): ReactNode {
+/** Asks who is away and when, unless `known` says which sessions to show. */
+function CoverPlanner({ known }: { known?: ScreenParams["Cover"] }): ReactNode {
   const { studio, words, today } = useStudio();
-  const known = useParams<"Cover">();
   const team = useStaff({});
   const [entered, setEntered] = useState<Absence>({ staffId: "", from: today, to: today });
   const { data: absence, error } = absenceShape.safeParse(entered);
-  const toCover = useSessionsToCover(absence ? { ...absence, sessions: "all" } : known);
+  const toCover = useSessionsToCover(absence ? { ...absence, sessions: "all" } : (known ?? {}));
   const sessions = toCover.data?.items ?? [];
 
   const [chosen, setChosen] = useState<CoverChoices>({});
@@ -43,7 +43,7 @@ export function CoverScreen(): ReactNode {
   return (
     <Page
       area="Schedule"
-      title={known.staffId ? "Arrange cover" : "Someone is ill"}
+      title={known ? "Arrange cover" : "Someone is ill"}
       lead={`Hand each ${words.session} to a free ${words.trainer}, or cancel it.`}
       narrow
       footer={
@@ -53,7 +53,7 @@ export function CoverScreen(): ReactNode {
       <Loaded reading={team}>
         {({ items: members }) => (
           <>
-            {!known.staffId && (
+            {!known && (
               <AbsenceCard
                 team={members}
                 value={entered}
@@ -66,7 +66,7 @@ export function CoverScreen(): ReactNode {
                 sessions.length > 0 ? (
                   <CoverList sessions={sessions} team={members} choices={chosen} onChange={setChosen} />
                 ) : (
-                  Boolean(absence ?? known.staffId) && (
+                  Boolean(absence ?? known) && (
                     <Blank icon="check-circle" title={`No ${words.sessions} to cover`} />
                   )
                 )
@@ -86,4 +86,13 @@ export function CoverScreen(): ReactNode {
       )}
     </Page>
   );
+}
+
+export function AbsenceScreen(): ReactNode {
+  return <CoverPlanner />;
+}
+
+/** For absences that are on record already: people who have left, or have time off. */
+export function CoverScreen(): ReactNode {
+  return <CoverPlanner known={useParams<"Cover">()} />;
 }

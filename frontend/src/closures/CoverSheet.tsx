@@ -31,7 +31,7 @@ export function CoverSheet({ plan, undecided, onSaved, onClose }: CoverSheetProp
     async onSubmit(confirmed) {
       const effect = await arrangeCover(confirmed);
       onSaved();
-      showToast(plan.choices.length > 0 ? "Cover arranged" : "Time off saved");
+      showToast(plan.choices.length > 0 ? "Schedule changed" : "Time off saved");
       leaveAfterChange(effect);
     },
   });

@@ -13,8 +13,6 @@ interface PagedListProps<Item> {
   row(item: Item): ReactElement;
   /** Stays above the rows, as a table's head does. */
   head?: ReactNode;
-  /** Follows the last row. */
-  foot?: ReactNode;
   blank: ReactNode;
 }
 
@@ -23,7 +21,7 @@ function Divider(): ReactNode {
 }
 
 /** A virtualised list in a card, which fills a `fixed` page and loads more as it is scrolled. */
-export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({ pages, keyOf, row, head, blank }: PagedListProps<Item>): ReactNode {
   const refresh = useAction(pages.refetch);
   return (
     <Loaded reading={pages}>
@@ -39,7 +37,7 @@ export function PagedList<Item>({ pages, keyOf, row, head, foot, blank }: PagedL
               renderItem={({ item }) => row(item)}
               ItemSeparatorComponent={Divider}
               ListFooterComponent={
-                pages.hasMore && !pages.failure ? <Waiting /> : <View style={styles.foot}>{foot}</View>
+                pages.hasMore && !pages.failure ? <Waiting /> : <View style={styles.foot} />
               }
               onEndReached={pages.loadMore}
               onEndReachedThreshold={1}

@@ -1,11 +1,12 @@
 import type { FamilyMember, NamedCard } from "@studiolo/contract/families/routes";
+import type { Field } from "@studiolo/contract/vocabulary";
 import { Fragment, useState, type ReactNode } from "react";
 import { Button } from "../components/Button";
 import { Chip } from "../components/Chip";
 import { FieldFrame } from "../components/forms/FieldFrame";
 import { Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
-import { useMe } from "../store/hooks";
+import { useMe, useStudio } from "../store/hooks";
 import { useFamily } from "./api";
 import { ChildNameForm, useChildNameForm } from "./ChildNameForm";
 import { IsThisYou } from "./IsThisYou";
@@ -21,6 +22,12 @@ function withHolder(members: FamilyMember[], holderName: string): Attendee[] {
   return members.some((member) => member.isOwn) ? members : [...members, { name: holderName, isOwn: true }];
 }
 
+/** A parent gets a card of their own by writing to a school, but books there for a child. */
+function likeliest(people: Attendee[], field: Field): Attendee | undefined {
+  const child = people.find((person) => !person.isOwn);
+  return field === "education" && child ? child : people[0];
+}
+
 function NewChild({ onDone }: { onDone(child?: NamedCard): unknown }): ReactNode {
   return (
     <>
@@ -33,6 +40,7 @@ function NewChild({ onDone }: { onDone(child?: NamedCard): unknown }): ReactNode
 /** Asks whom in the family a booking is for, and then shows `children` for that person. */
 export function WhoIsItFor({ children }: { children(attendee: Attendee): ReactNode }): ReactNode {
   const me = useMe();
+  const { studio } = useStudio();
   const family = useFamily({});
   const [chosenKey, setChosenKey] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
@@ -53,7 +61,9 @@ export function WhoIsItFor({ children }: { children(attendee: Attendee): ReactNo
         const unsure = items.find((member) => member.isUnsure);
         if (unsure) return <IsThisYou card={unsure} />;
         const people = withHolder(items, me.name);
-        const chosen = chosenKey ? people.find((person) => keyOf(person) === chosenKey) : people[0];
+        const chosen = chosenKey
+          ? people.find((person) => keyOf(person) === chosenKey)
+          : likeliest(people, studio.field);
         return (
           <>
             <FieldFrame label="Who is it for?">

@@ -93,7 +93,7 @@ export function MoneyScreen(): ReactNode {
                 label="Owed to you"
                 value={money(debts.total)}
                 detail={countText(debts.count, words.client, words.clients)}
-                tone={debts.count > 0 ? "caution" : "good"}
+                tone={debts.count > 0 ? "danger" : "good"}
                 onPress={() => goTo("Debtors")}
               />
             </StatTiles>
@@ -109,8 +109,9 @@ export function MoneyScreen(): ReactNode {
               <LargestDebts debtors={debts.items} />
               <RecentPayments payments={revenue.recent} />
             </SideBySide>
-            <Row>
+            <Row wrap>
               <ExportButton kind="payments" />
+              <ExportButton kind="bookings" />
             </Row>
           </>
         )}

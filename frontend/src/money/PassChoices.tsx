@@ -1,12 +1,11 @@
 import type { PassChoice } from "@studiolo/contract/passes/shapes";
-import { visitsLeftText } from "@studiolo/contract/passes/wording";
-import { dateText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { ListRow, RowList } from "../components/ListRow";
 import { showToast } from "../components/overlays/overlayState";
 import { usePayByPass } from "./api";
+import { passChoiceText } from "./labels";
 
 interface PassChoicesProps {
   bookingId: string;
@@ -17,10 +16,14 @@ interface PassChoicesProps {
 export function PassChoices({ bookingId, choices, onUsed }: PassChoicesProps): ReactNode {
   const payByPass = usePayByPass();
 
+  async function undo(): Promise<void> {
+    await payByPass({ bookingId, passId: null });
+    showToast("The visit is back on the pass");
+  }
+
   async function payWith(pass: PassChoice): Promise<void> {
     await payByPass({ bookingId, passId: pass.id });
-    const undo = { label: "Undo", onPress: () => payByPass({ bookingId, passId: null }) };
-    showToast(`Paid by pass: ${pass.name}`, { action: undo });
+    showToast(`Paid by pass: ${pass.name}`, { action: { label: "Undo", onPress: undo } });
     onUsed();
   }
 
@@ -32,7 +35,7 @@ export function PassChoices({ bookingId, choices, onUsed }: PassChoicesProps): R
           <ListRow
             key={pass.id}
             title={pass.name}
-            detail={`${visitsLeftText(pass)} · until ${dateText(pass.expiresAt)}`}
+            detail={passChoiceText(pass)}
             action={
               <Button
                 label="Use pass"

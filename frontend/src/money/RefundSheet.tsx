@@ -22,6 +22,7 @@ interface RefundSheetProps {
   suggested: number;
   /** The button's label at an amount of zero. Without it, zero is refused. */
   zeroLabel?: string;
+  suggestedReason?: string;
   reasonHint?: string;
   mayBeOnline?: boolean;
   children?: ReactNode;
@@ -32,6 +33,7 @@ interface RefundSheetProps {
 export function RefundSheet({
   suggested,
   zeroLabel,
+  suggestedReason = "",
   reasonHint,
   mayBeOnline,
   children,
@@ -41,7 +43,7 @@ export function RefundSheet({
   const { money } = useStudio();
   const form = useEntryForm({
     schema: (zeroLabel ? passRefund : refundRequest).extend(methodChoice),
-    defaults: { amount: suggested, method: "asPaid", reason: "" },
+    defaults: { amount: suggested, method: "asPaid", reason: suggestedReason },
     async onSubmit({ method, ...request }) {
       await onRefund({ ...request, method: method === "asPaid" ? undefined : method });
       showToast(request.amount > 0 ? `Refunded ${money(request.amount)}` : "Ended with no refund");

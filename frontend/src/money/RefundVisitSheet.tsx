@@ -6,7 +6,7 @@ interface RefundVisitSheetProps {
   bookingId: string;
   amount: number;
   /** Whose visit it is, or which. */
-  lead?: string;
+  lead: string;
   onClose(): void;
 }
 
@@ -17,6 +17,7 @@ export function RefundVisitSheet({ bookingId, amount, ...sheet }: RefundVisitShe
       {...sheet}
       title="Refund a booking"
       suggested={amount}
+      suggestedReason="No longer due"
       onRefund={(request) => refundVisit({ ...request, bookingId })}
     />
   );

@@ -58,7 +58,7 @@ export function RevenueCard({
     return { period, date: shifted > today ? today : shifted };
   };
   return (
-    <Card testID="revenue">
+    <Card holdsWeek testID="revenue">
       <SideBySide>
         <Segments
           spoken="Period"

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
+import { WeekWide } from "../components/WeekWide";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { palette, space } from "../theme";
@@ -35,7 +36,7 @@ export function RevenueChart({ revenue }: { revenue: Revenue }): ReactNode {
   const amounts = groups.flatMap(({ bars }) => bars.flatMap(({ amount, earlier }) => [amount, earlier]));
   const highest = Math.max(0, ...amounts);
   return (
-    <View>
+    <WeekWide>
       <Text kind="tiny" ink="faint" style={styles.scale}>
         {money(highest)}
       </Text>
@@ -58,14 +59,14 @@ export function RevenueChart({ revenue }: { revenue: Revenue }): ReactNode {
           </Tappable>
         ))}
       </View>
-    </View>
+    </WeekWide>
   );
 }
 
 const styles = StyleSheet.create({
   scale: { paddingBottom: 2 },
   groups: { flexDirection: "row", borderTopWidth: 1, borderColor: palette.line },
-  group: { minWidth: 36, gap: space.hair },
+  group: { gap: space.hair },
   plot: {
     flexDirection: "row",
     height: plotHeight + 1,

@@ -1,5 +1,5 @@
 import { tender, type DueTarget } from "@studiolo/contract/money/routes";
-import { totalOf, type BalanceLine } from "@studiolo/contract/money/shapes";
+import { totalOf, type BalanceLine, type Payment } from "@studiolo/contract/money/shapes";
 import { useEffect, type ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { Card } from "../components/Card";
@@ -48,13 +48,18 @@ export function TakePaymentSheet({ onClose, ...target }: DueTarget & { onClose()
   const voidPayment = useVoidPayment();
   const due = totalOf(dues.data?.lines ?? []);
 
+  async function undo({ id: paymentId, amount, clientName }: Payment): Promise<void> {
+    await voidPayment({ paymentId, reason: "Taken by mistake" });
+    showToast(`Voided the ${money(amount)} from ${clientName}`);
+  }
+
   const form = useEntryForm({
     schema: tender,
     defaults: { amount: due },
     async onSubmit(values) {
-      const { id: paymentId, clientName } = await takePayment({ ...target, ...values });
-      const undo = { label: "Undo", onPress: () => voidPayment({ paymentId, reason: "Taken by mistake" }) };
-      showToast(`Took ${money(values.amount)} from ${clientName}`, { action: undo });
+      const payment = await takePayment({ ...target, ...values });
+      const action = { label: "Undo", onPress: () => undo(payment) };
+      showToast(`Took ${money(payment.amount)} from ${payment.clientName}`, { action });
       onClose();
     },
   });

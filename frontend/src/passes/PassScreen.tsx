@@ -62,7 +62,7 @@ export function PassScreen(): ReactNode {
   const reading = usePass({ passId, studioId });
   const isManaged = role === "manager" && studioId === studio.id;
   return (
-    <Page area="Pass" title={reading.data?.name ?? "Pass"} onRefresh={reading.refetch}>
+    <Page area={isManaged ? "Passes" : "My passes"} title="Pass details" onRefresh={reading.refetch}>
       <Loaded reading={reading}>{(pass) => <PassRecord pass={pass} isManaged={isManaged} />}</Loaded>
     </Page>
   );

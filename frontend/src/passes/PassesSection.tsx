@@ -8,8 +8,14 @@ import { isLive } from "./labels";
 import { PassRows } from "./PassRows";
 import { SellPassSheet } from "./SellPassSheet";
 
+interface PassesSectionProps {
+  clientId: string;
+  clientName: string;
+  passes: Pass[];
+}
+
 /** The passes on a client's card. A trainer sees what is left on them, and no more. */
-export function PassesSection({ clientId, passes }: { clientId: string; passes: Pass[] }): ReactNode {
+export function PassesSection({ clientId, clientName, passes }: PassesSectionProps): ReactNode {
   const isManager = useStudio().role === "manager";
   const [isSelling, setIsSelling] = useState(false);
   const sell = { label: "Sell pass", onPress: () => setIsSelling(true) };
@@ -24,7 +30,9 @@ export function PassesSection({ clientId, passes }: { clientId: string; passes: 
           onOpen={isManager ? ({ id }) => goTo("PassDetail", { passId: id }) : undefined}
         />
       )}
-      {isSelling && <SellPassSheet clientId={clientId} onClose={() => setIsSelling(false)} />}
+      {isSelling && (
+        <SellPassSheet clientId={clientId} clientName={clientName} onClose={() => setIsSelling(false)} />
+      )}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { PassType } from "@studiolo/contract/passes/shapes";
 import { lastValidDay } from "@studiolo/contract/passes/terms";
 import { amount, day } from "@studiolo/contract/values";
 import { dateText } from "@studiolo/contract/wording";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { z } from "zod";
 import { Blank } from "../components/Blank";
 import { DateField } from "../components/forms/DateField";
@@ -73,7 +73,14 @@ function SaleFields({ form, type }: { form: SaleForm; type: PassType }): ReactNo
   );
 }
 
-export function SellPassSheet({ clientId, onClose }: { clientId: string; onClose(): void }): ReactNode {
+interface SellPassSheetProps {
+  clientId: string;
+  clientName: string;
+  onClose(): void;
+  onSold?(): void;
+}
+
+export function SellPassSheet({ clientId, clientName, onClose, onSold }: SellPassSheetProps): ReactNode {
   const { today } = useStudio();
   const types = usePassTypes({});
   const sellPass = useSellPass();
@@ -85,6 +92,7 @@ export function SellPassSheet({ clientId, onClose }: { clientId: string; onClose
       const pass = await sellPass({ ...sale, clientId, payment });
       showToast(`Sold: ${pass.name}`);
       onClose();
+      onSold?.();
     },
   });
   const onSale = types.data?.items.filter(({ archived }) => !archived) ?? [];
@@ -96,13 +104,17 @@ export function SellPassSheet({ clientId, onClose }: { clientId: string; onClose
     form.setValue("price", price);
   }
 
+  const onlyType = onSale.length === 1 ? onSale[0] : undefined;
+  const chooseOnlyType = useEffectEvent(() => onlyType && !chosen && choose(onlyType));
+  useEffect(() => void chooseOnlyType(), [onlyType?.id]);
+
   function setUpPasses(): void {
     onClose();
     goTo("PassTypes");
   }
 
   return (
-    <Sheet title="Sell a pass" isEdited={form.isEdited} onClose={onClose}>
+    <Sheet title="Sell a pass" lead={clientName} isEdited={form.isEdited} onClose={onClose}>
       <Loaded reading={types}>
         {() =>
           onSale.length === 0 ? (

@@ -45,7 +45,7 @@ export function RequestsScreen(): ReactNode {
 
   return (
     <Page
-      area="Schedule"
+      area="Every day"
       title="Requests"
       action={role === "trainer" ? askForTimeOff : undefined}
       onRefresh={all.refetch}

@@ -47,7 +47,7 @@ export function CallListScreen(): ReactNode {
     <Page
       area="Schedule"
       title="People to call"
-      lead="No message could reach them, so they stay on Today until they are told."
+      lead="Whoever no message can reach stays here until they are told."
       onRefresh={calls.refetch}
       narrow
     >

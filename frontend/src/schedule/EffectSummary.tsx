@@ -42,7 +42,7 @@ interface EffectSummaryProps {
 
 /** What a change to the schedule will do, before it is confirmed. */
 export function EffectSummary({
-  effect: { people, callList },
+  effect: { sessions, people, callList },
   outcome,
   children,
 }: EffectSummaryProps): ReactNode {
@@ -51,15 +51,19 @@ export function EffectSummary({
   return (
     <RowList>
       {children}
-      <EffectRow
-        icon="users"
-        title={
-          hasPeople ? `${countText(people.length, words.client, words.clients)} affected` : "Nobody is booked"
-        }
-        detail={hasPeople ? outcome : undefined}
-        items={people}
-        lineOf={({ name }) => name}
-      />
+      {sessions.length > 0 && (
+        <EffectRow
+          icon="users"
+          title={
+            hasPeople
+              ? `${countText(people.length, words.client, words.clients)} affected`
+              : "Nobody is booked"
+          }
+          detail={hasPeople ? outcome : undefined}
+          items={people}
+          lineOf={({ name }) => name}
+        />
+      )}
       {callList.length > 0 && (
         <EffectRow
           icon="phone"

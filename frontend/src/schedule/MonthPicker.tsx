@@ -8,6 +8,7 @@ import { IconButton } from "../components/IconButton";
 import { Column, Row } from "../components/layout";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
+import { WeekWide } from "../components/WeekWide";
 import { useStudio } from "../store/hooks";
 import { corner, palette } from "../theme";
 
@@ -69,15 +70,17 @@ export function MonthPicker(props: MonthPickerProps): ReactNode {
   const { today } = useStudio();
   return (
     <Picking value={{ ...props, today }}>
-      <Calendar
-        current={props.chosen?.from ?? today}
-        firstDay={1}
-        hideExtraDays
-        customHeader={MonthHead}
-        dayComponent={MonthDay}
-        theme={theme}
-        style={styles.month}
-      />
+      <WeekWide>
+        <Calendar
+          current={props.chosen?.from ?? today}
+          firstDay={1}
+          hideExtraDays
+          customHeader={MonthHead}
+          dayComponent={MonthDay}
+          theme={theme}
+          style={styles.month}
+        />
+      </WeekWide>
     </Picking>
   );
 }
@@ -89,8 +92,6 @@ const styles = StyleSheet.create({
   weekday: { flex: 1, paddingBottom: 4 },
   day: {
     alignSelf: "stretch",
-    minWidth: 0,
-    marginHorizontal: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.control,

@@ -1,10 +1,12 @@
+import { usualHours, usualWeek, type WorkingDay } from "@studiolo/contract/availability/workingWeek";
 import type { SetupProgress } from "@studiolo/contract/today/routes";
-import type { Words } from "@studiolo/contract/vocabulary";
 import type { ReactNode } from "react";
+import { useWorkingHours } from "../availability/api";
 import { Card } from "../components/Card";
 import { Icon } from "../components/Icon";
 import { ListRow, RowList } from "../components/ListRow";
 import { goTo } from "../navigation/goTo";
+import { useServices } from "../services/api";
 import { useStudio } from "../store/hooks";
 
 interface Step {
@@ -14,7 +16,25 @@ interface Step {
   open(): void;
 }
 
-function stepsOf(setup: SetupProgress, words: Words): Step[] {
+function isUsualWeek(week: WorkingDay[]): boolean {
+  const isUsualDay = ({ from, to, breaks }: WorkingDay): boolean =>
+    from === usualHours.from && to === usualHours.to && breaks.length === 0;
+  return week.length === usualWeek.length && week.every(isUsualDay);
+}
+
+function useSteps(setup: SetupProgress): Step[] {
+  const { words, staffId } = useStudio();
+  const services = useServices({}).data?.items ?? [];
+  const ownHours = useWorkingHours(setup.takesAppointments && staffId ? { staffId } : null).data;
+  const needsTimetable =
+    !setup.takesAppointments || services.some(({ kind, archived }) => kind === "group" && !archived);
+
+  const hours: Step = {
+    title: "Set your working hours",
+    detail: `Until then you can be booked daily, ${usualHours.from}–${usualHours.to}`,
+    isDone: !isUsualWeek(ownHours?.week ?? usualWeek),
+    open: () => goTo("WorkingHours"),
+  };
   const scheduling: Step = {
     title: `Schedule ${words.aSession}`,
     detail: "It can be booked online at once",
@@ -28,7 +48,8 @@ function stepsOf(setup: SetupProgress, words: Words): Step[] {
       isDone: setup.hasOwnServices || setup.hasSessions,
       open: () => goTo("Services"),
     },
-    ...(setup.takesAppointments ? [] : [scheduling]),
+    ...(setup.takesAppointments ? [hours] : []),
+    ...(needsTimetable ? [scheduling] : []),
     {
       title: "Get your first booking",
       detail: setup.takesAppointments ? "Share your website: it offers your free time" : "Share your website",
@@ -51,7 +72,7 @@ function stepsOf(setup: SetupProgress, words: Words): Step[] {
 }
 
 export function SetupChecklist({ setup }: { setup: SetupProgress }): ReactNode {
-  const steps = stepsOf(setup, useStudio().words);
+  const steps = useSteps(setup);
   const done = steps.filter(({ isDone }) => isDone).length;
   if (done === steps.length) return null;
   return (

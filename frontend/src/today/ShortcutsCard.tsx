@@ -14,7 +14,7 @@ export function ShortcutsCard(): ReactNode {
             icon="thermometer"
             title="Someone is ill"
             detail="Find a substitute, or cancel"
-            onPress={() => goTo("Cover")}
+            onPress={() => goTo("Absence")}
           />
           <ListRow
             icon="moon"

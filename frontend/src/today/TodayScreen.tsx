@@ -1,10 +1,12 @@
 import { longDayText } from "@studiolo/contract/wording";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useAppointmentServices } from "../appointments/useAppointmentServices";
 import { Column, SideBySide } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { useLayout } from "../components/useLayout";
 import { ZoneNote } from "../components/ZoneNote";
+import { goTo } from "../navigation/goTo";
 import { CannotComeCard } from "../regulars/CannotComeCard";
 import { useNow, useStudio } from "../store/hooks";
 import { useToday } from "./api";
@@ -25,13 +27,25 @@ function useRefreshAsTimePasses(refetch: () => unknown): void {
 }
 
 export function TodayScreen(): ReactNode {
-  const { studio, today } = useStudio();
+  const { studio, today, words } = useStudio();
   const { isPhone } = useLayout();
   const reading = useToday({});
   useRefreshAsTimePasses(reading.refetch);
+  const takesAppointments = Boolean(useAppointmentServices().data?.length);
+  const book = {
+    label: "Book",
+    spoken: `Book a ${words.client}`,
+    icon: "user-plus",
+    onPress: () => goTo("NewAppointment"),
+  } as const;
 
   return (
-    <Page area={longDayText(reading.data?.date ?? today)} title="Today" onRefresh={reading.refetch}>
+    <Page
+      area={longDayText(reading.data?.date ?? today)}
+      title="Today"
+      action={takesAppointments ? book : undefined}
+      onRefresh={reading.refetch}
+    >
       <Loaded reading={reading}>
         {(day) => (
           <>

@@ -29,8 +29,9 @@ export function useDeskActions(): DeskActions {
       showToast(`${countText(lines.length, "booking")} confirmed`);
     },
     takePayment: ({ clientId }) => setSheet(<TakePaymentSheet clientId={clientId} onClose={close} />),
-    refund: ({ bookingId, amount }) =>
-      setSheet(<RefundVisitSheet bookingId={bookingId} amount={amount} onClose={close} />),
-    sellPass: ({ clientId }) => setSheet(<SellPassSheet clientId={clientId} onClose={close} />),
+    refund: ({ bookingId, amount, name }) =>
+      setSheet(<RefundVisitSheet bookingId={bookingId} amount={amount} lead={name} onClose={close} />),
+    sellPass: ({ clientId, name }) =>
+      setSheet(<SellPassSheet clientId={clientId} clientName={name} onClose={close} />),
   };
 }

@@ -1,11 +1,9 @@
-import { attendanceRoutes } from "@studiolo/contract/attendance/routes";
 import { changedFields, fieldsOf } from "@studiolo/contract/schedule/changedFields";
 import type { Scope, Session } from "@studiolo/contract/schedule/shapes";
 import type { Service } from "@studiolo/contract/services/routes";
 import type { StaffMember } from "@studiolo/contract/staff/routes";
 import { countText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
-import { defineRead } from "../../api/defineRead";
 import { Card } from "../../components/Card";
 import { SubmitButton } from "../../components/forms/SubmitButton";
 import { allOf, Loaded } from "../../components/Loaded";
@@ -14,6 +12,7 @@ import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { goBack, useParams } from "../../navigation/goTo";
 import { useServices } from "../../services/api";
+import { useRegister } from "../../sessions/api";
 import { sessionCountText } from "../../sessions/sessionWording";
 import { useStaff } from "../../staff/api";
 import { useStudio } from "../../store/hooks";
@@ -25,8 +24,6 @@ import { ScopeChoice } from "../ScopeChoice";
 import { ClashSheet } from "./ClashSheet";
 import { SessionCards } from "./SessionCards";
 import { useSessionForm } from "./useSessionForm";
-
-const useSession = defineRead(attendanceRoutes.getSession);
 
 interface EditSessionFormProps {
   session: Session & { trainerName: string };
@@ -92,7 +89,7 @@ export function EditSessionScreen(): ReactNode {
   const { words } = useStudio();
   const { sessionId } = useParams<"EditSession">();
   const reading = allOf({
-    session: useSession({ sessionId }),
+    session: useRegister({ sessionId }),
     services: useServices({}),
     team: useStaff({}),
   });

@@ -1,5 +1,6 @@
 import type { Service } from "@studiolo/contract/services/routes";
 import type { StaffMember } from "@studiolo/contract/staff/routes";
+import { addDays, timeOf } from "@studiolo/contract/time";
 import { day, wallTime } from "@studiolo/contract/values";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -16,7 +17,7 @@ import { useServices } from "../../services/api";
 import { useClosures } from "../../sessions/api";
 import { sessionCountText } from "../../sessions/sessionWording";
 import { useStaff } from "../../staff/api";
-import { useStudio } from "../../store/hooks";
+import { useNow, useStudio } from "../../store/hooks";
 import { announceRequest } from "../announceRequest";
 import { useCreateSessions } from "../api";
 import { NoteField } from "../NoteField";
@@ -52,14 +53,18 @@ interface NewSessionFormProps {
 }
 
 function NewSessionForm({ suggested, services, team }: NewSessionFormProps): ReactNode {
-  const { words, role, staffId, today } = useStudio();
+  const { studio, words, role, staffId, today } = useStudio();
   const slot = useParams<"NewSession">();
   const createSessions = useCreateSessions();
+  const shownDay = day.safeParse(slot.date).data ?? today;
+  // Nobody could book a session that is made, unnoticed, for an hour already past.
+  const isUsualStartOver =
+    timeOf(useNow(), studio.timeZone) >= usualStart && shownDay === today && !slot.time;
   const form = useSessionForm(
     {
       serviceId: suggested.id,
       trainerId: team.find(({ id }) => id === slot.trainerId)?.id ?? staffId ?? "",
-      date: day.safeParse(slot.date).data ?? today,
+      date: isUsualStartOver ? addDays(today, 1) : shownDay,
       time: wallTime.safeParse(slot.time).data ?? usualStart,
       durationMin: suggested.durationMin,
       capacity: suggested.capacity,

@@ -49,5 +49,5 @@ export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode 
 const styles = StyleSheet.create({
   week: { paddingVertical: space.hair },
   band: { flexDirection: "row" },
-  cell: { flex: 1, minWidth: 0, gap: 2, padding: 1 },
+  cell: { flex: 1, minWidth: 0, gap: 2, paddingVertical: 1, paddingHorizontal: 0.75 },
 });

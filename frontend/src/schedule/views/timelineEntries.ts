@@ -7,6 +7,8 @@ export interface Hours {
 }
 
 const usualHours: Hours = { first: 8, last: 22 };
+/** Drawn to scale, a shorter gap is too low for a thumb. */
+const shortestFreeMinutes = 30;
 
 /** The hours that hold everything, and one before, as the timeline's first hour has no label. */
 export function hoursAround(plans: DayPlan[]): Hours {
@@ -52,5 +54,5 @@ export function timelineEntries(
   const drawn = clustersOf(sessions).flatMap((cluster) =>
     cluster.laneEnds.length > lanes ? foldByHour(cluster.sessions) : cluster.sessions,
   );
-  return [...drawn, ...free];
+  return [...drawn, ...free.filter(({ from, to }) => to - from >= shortestFreeMinutes)];
 }
