@@ -14,11 +14,12 @@ export const studiosFeature: Feature = {
     handle(studiosRoutes.registerStudio, (call) => {
       const { runtime, caller, input } = call;
       // There is no studio to lock yet, so a retry waits on its owner.
-      return lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, atCommit) => {
-        const tx = { db, atCommit, now: runtime.clock.now() };
-        const studio = await actOnce(tx, call, () => registerStudio(tx, caller, input));
-        return describeStudio(runtime.settings, studio);
-      });
+      return actOnce(call, (remember) =>
+        lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, atCommit) => {
+          const studio = await registerStudio({ db, now: runtime.clock.now() }, caller, input);
+          return remember(atCommit, describeStudio(runtime.settings, studio));
+        }),
+      );
     }),
     handle(studiosRoutes.checkSlug, ({ runtime, input }) => checkSlug(runtime.db, input.wanted)),
     handle(studiosRoutes.findStudios, ({ runtime, input }) => findStudios(runtime, input.query)),

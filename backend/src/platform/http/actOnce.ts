@@ -1,66 +1,74 @@
 import { limits } from "@studiolo/contract/limits";
 import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import { addMinutes } from "@studiolo/contract/time";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Request } from "express";
-import { arg, namedStatement, prepared } from "../../db/prepared";
-import type { StudioTx } from "../../db/studioTransaction";
+import type { AtCommit } from "../../db/lockedTransaction";
+import { arg, namedStatement, preparedSql } from "../../db/prepared";
 import { idempotencyKeys as keys } from "../../db/tables/platform";
 import type { Caller } from "../actor";
+import type { Runtime } from "../runtime";
 import { digest } from "../secrets";
 
 export const keyLifetimeMin = 24 * 60;
 
-const earlierAnswer = prepared((db) =>
-  db
-    .select({ requestHash: keys.requestHash, answer: keys.answer })
-    .from(keys)
-    .where(
-      and(
-        eq(keys.userId, arg("userId")),
-        eq(keys.route, arg("route")),
-        eq(keys.key, arg("key")),
-        gt(keys.at, arg("since")),
-      ),
-    ),
-);
+const earlierAnswer = preparedSql<{ requestHash: string; answer: unknown }>(sql`
+  select request_hash as "requestHash", answer from ${keys}
+  where user_id = ${arg("userId")} and route = ${arg("route")} and key = ${arg("key")} and at > ${arg("since")}`);
 
+// An expired key is taken over. A live one gets a null, which the table refuses, and that undoes the write.
 const saveAnswer = namedStatement(sql`
   insert into ${keys} (user_id, route, key, request_hash, answer, at)
   values (${arg("userId")}, ${arg("route")}, ${arg("key")}, ${arg("requestHash")}, ${arg("answer")}, ${arg("now")})
   on conflict (user_id, route, key) do update
-  set request_hash = excluded.request_hash, answer = excluded.answer, at = excluded.at`);
+  set request_hash = excluded.request_hash, answer = excluded.answer,
+    at = case when ${keys.at} <= ${arg("since")} then excluded.at end`);
 
 interface KeyedCall {
+  runtime: Runtime;
   request: Request;
   caller: Caller;
   input: unknown;
 }
 
+/** The write passes its answer through this inside its transaction, so the key is stored exactly when the write is. */
+export type Remember = <Answer>(atCommit: AtCommit, answer: Answer) => Answer;
+
 /**
- * Gives a repeated `Idempotency-Key` its first answer. It runs inside the write's locked transaction,
- * so the key is stored exactly when the write is.
+ * Gives a repeated `Idempotency-Key` its first answer. A repeat always fails, on a rule or on the stored key,
+ * so only a failure has to look for an earlier answer.
  */
 export async function actOnce<Answer>(
-  { db, now, atCommit }: Pick<StudioTx, "db" | "now" | "atCommit">,
-  { request, caller, input }: KeyedCall,
-  act: () => Promise<Answer>,
+  { runtime, request, caller, input }: KeyedCall,
+  act: (remember: Remember) => Promise<Answer>,
 ): Promise<Answer> {
   const key = request.get("Idempotency-Key");
-  if (!key) return act();
+  if (!key) return act((_atCommit, answer) => answer);
   if (key.length > limits.nameLength) {
     throw invalidField("Idempotency-Key", `Use at most ${limits.nameLength} characters`);
   }
-  const identity = { userId: caller.userId, route: `${request.method} ${request.path}`, key };
+  const now = runtime.clock.now();
   const requestHash = digest(
     JSON.stringify([input, request.query.as, request.file && digest(request.file.buffer)]),
   );
+  const stored = {
+    userId: caller.userId,
+    route: `${request.method} ${request.path}`,
+    key,
+    requestHash,
+    now,
+    since: addMinutes(now, -keyLifetimeMin),
+  };
 
-  const [earlier] = await earlierAnswer(db).execute({ ...identity, since: addMinutes(now, -keyLifetimeMin) });
-  if (earlier && earlier.requestHash !== requestHash) throw new Refusal("key_reused");
-  if (earlier) return earlier.answer as Answer;
-
-  const answer = await act();
-  atCommit(saveAnswer({ ...identity, requestHash, answer: JSON.stringify(answer), now }));
-  return answer;
+  try {
+    return await act((atCommit, answer) => {
+      atCommit(saveAnswer({ ...stored, answer: JSON.stringify(answer) }));
+      return answer;
+    });
+  } catch (error) {
+    const [earlier] = await earlierAnswer(runtime.db, stored);
+    if (!earlier) throw error;
+    if (earlier.requestHash !== requestHash) throw new Refusal("key_reused");
+    return earlier.answer as Answer;
+  }
 }

@@ -56,17 +56,20 @@ function commit<R extends Route, Input>(
   route: R,
   call: Call<Route>,
   perform: UseCase<R, StudioTx, Input>,
-  input: Input,
+  prepare: () => Promise<Input>,
 ): Promise<Answer<R>> {
-  const studioId = found(call.studio, "studio").id;
-  return studioTransaction(
-    call.runtime,
-    { studioId, topics: route.topics, userId: call.caller.userId },
-    (tx, seat) => {
+  const studioWrite = {
+    studioId: found(call.studio, "studio").id,
+    topics: route.topics,
+    userId: call.caller.userId,
+  };
+  return actOnce(call, async (remember) => {
+    const input = await prepare();
+    return studioTransaction(call.runtime, studioWrite, async (tx, seat) => {
       const actor = actorFor(route, call.request, call.caller, seat) as ActorOf<R>;
-      return actOnce(tx, call, () => perform(tx, actor, input));
-    },
-  );
+      return remember(tx.atCommit, await perform(tx, actor, input));
+    });
+  });
 }
 
 /** A studio route that changes nothing. */
@@ -76,7 +79,7 @@ export function read<R extends Route>(route: R, perform: UseCase<R, StudioContex
 
 /** A studio route that runs in the studio transaction and honours `Idempotency-Key`. */
 export function write<R extends Route>(route: R, perform: UseCase<R, StudioTx>): Handler {
-  return { route, run: (call) => commit(route, call, perform, call.input as InputOf<R>) };
+  return { route, run: (call) => commit(route, call, perform, async () => call.input as InputOf<R>) };
 }
 
 /** A write whose slow part, such as a file or an outside call, is done before the studio is locked. */
@@ -92,7 +95,6 @@ export function prepareThenWrite<R extends Route, Prepared>(
 ): Handler {
   return {
     route,
-    run: async (call) =>
-      commit(route, call, perform, await prepare(...enterStudio(route, call), call.request)),
+    run: (call) => commit(route, call, perform, () => prepare(...enterStudio(route, call), call.request)),
   };
 }
