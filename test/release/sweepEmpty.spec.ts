@@ -14,17 +14,21 @@ const newcomers = {
   client: (studio) => studio.addClient("Clara Brandt"),
 };
 
+// The usual test address is a UUID, which would be taken for a raw id.
+let salons = 0;
+const openSalon = (server) => server.openStudio({ field: checks.field, slug: `salon-${++salons}` });
+
 test.describe.configure({ timeout: tourTimeout });
 
 for (const [role, join] of Object.entries(newcomers)) {
   test(`every screen of a ${role} in a new studio`, async ({ server, open }) => {
-    const page = await open(await join(await server.openStudio({ field: checks.field })));
+    const page = await open(await join(await openSalon(server)));
     await tourApp(new Inspector(page, { ...checks, label: role }), screensWithoutRecords(role));
   });
 }
 
 test("the website of a new studio", async ({ server, open }) => {
-  const { slug } = await server.openStudio({ field: checks.field });
+  const { slug } = await openSalon(server);
   const page = await open(null, `/s/${slug}`);
   await tourPublicPages(new Inspector(page, { ...checks, label: "website", axeAt: 320 }), slug);
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { IsOnSurface } from "../components/Card";
 import { Icon, type IconName } from "../components/Icon";
 import { Column, Row } from "../components/layout";
 import { Mark } from "../components/Mark";
@@ -79,7 +80,7 @@ export function WelcomeFrame({ title, lead, children, footer }: WelcomeFrameProp
               </Text>
               <Text ink="second">{lead}</Text>
             </Column>
-            {children}
+            <IsOnSurface value>{children}</IsOnSurface>
           </Column>
           {footer}
         </Column>

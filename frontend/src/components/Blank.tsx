@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { corner, palette, space } from "../theme";
 import { Button, type ButtonProps } from "./Button";
+import { Card, IsOnSurface } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./layout";
 import { Text } from "./Text";
@@ -14,9 +15,9 @@ interface BlankProps {
   actions?: ButtonProps[];
 }
 
-/** What stands where there is nothing to show. */
+/** What stands where there is nothing to show. On a bare page it brings its own card. */
 export function Blank({ icon, title, text, actions = [] }: BlankProps): ReactNode {
-  return (
+  const content = (
     <View style={styles.blank}>
       <View style={styles.disc}>
         <Icon name={icon} size={26} ink="navy" />
@@ -29,13 +30,16 @@ export function Blank({ icon, title, text, actions = [] }: BlankProps): ReactNod
           {text}
         </Text>
       )}
-      <Row wrap style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button key={action.label} kind={index === 0 ? "primary" : "secondary"} {...action} />
-        ))}
-      </Row>
+      {actions.length > 0 && (
+        <Row wrap style={styles.actions}>
+          {actions.map((action, index) => (
+            <Button key={action.label} kind={index === 0 ? "primary" : "secondary"} {...action} />
+          ))}
+        </Row>
+      )}
     </View>
   );
+  return useContext(IsOnSurface) ? content : <Card>{content}</Card>;
 }
 
 const styles = StyleSheet.create({

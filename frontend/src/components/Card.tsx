@@ -1,11 +1,14 @@
 import { Card as GluestackCard } from "@gluestack-ui/themed";
-import type { ReactNode } from "react";
+import { createContext, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { corner, palette, space } from "../theme";
 import { Row } from "./layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { weekWidth } from "./WeekWide";
+
+/** True inside a card or a sheet, where a further card would be a box in a box. */
+export const IsOnSurface = createContext(false);
 
 interface CardProps {
   title?: string;
@@ -40,7 +43,7 @@ export function Card({ title, link, dark, holdsWeek, children, testID }: CardPro
           )}
         </Row>
       )}
-      {children}
+      <IsOnSurface value>{children}</IsOnSurface>
     </GluestackCard>
   );
 }

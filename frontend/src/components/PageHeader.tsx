@@ -25,9 +25,10 @@ export interface PageHeaderProps {
   action?: ButtonProps;
 }
 
-function titleKind(title: string, isPhone: boolean): "display" | "title" | "heading" {
-  if (title.length > longTitle) return isPhone ? "heading" : "title";
-  return isPhone ? "title" : "display";
+/** A long name is set one size smaller. */
+export function titleKind(title: string, isNarrow: boolean): "display" | "title" | "heading" {
+  if (title.length > longTitle) return isNarrow ? "heading" : "title";
+  return isNarrow ? "title" : "display";
 }
 
 export function PageHeader({ area, title, lead, action }: PageHeaderProps): ReactNode {
@@ -50,7 +51,7 @@ export function PageHeader({ area, title, lead, action }: PageHeaderProps): Reac
             </Text>
           </Column>
         </Row>
-        {action && <Button small={isPhone} {...action} />}
+        {action && <Button small={isPhone} grow {...action} />}
       </Row>
       {lead !== undefined && <Text ink="second">{lead}</Text>}
     </Column>
@@ -58,5 +59,6 @@ export function PageHeader({ area, title, lead, action }: PageHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // The titles take all the spare room, so the action grows only on a line of its own.
+  titles: { flexGrow: 1000, flexShrink: 1 },
 });

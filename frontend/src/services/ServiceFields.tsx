@@ -6,6 +6,7 @@ import { MoneyField, NumberField } from "../components/forms/NumberField";
 import { TextField } from "../components/forms/TextField";
 import type { EntryForm } from "../components/forms/useEntryForm";
 import { SideBySide } from "../components/layout";
+import { Loaded } from "../components/Loaded";
 import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
 
@@ -16,7 +17,7 @@ const kindOptions = [
 
 export function ServiceFields({ form }: { form: EntryForm<NewService> }): ReactNode {
   const { words } = useStudio();
-  const team = useStaff({}).data?.items ?? [];
+  const team = useStaff({});
   const isGroup = form.watch("kind") === "group";
   return (
     <>
@@ -59,15 +60,19 @@ export function ServiceFields({ form }: { form: EntryForm<NewService> }): ReactN
           />
           {!isGroup && <NumberField form={form} name="stepMin" label="Offer a start every" unit="min" />}
         </SideBySide>
-        {team.length > 1 && (
-          <ChoicesField
-            form={form}
-            name="staffIds"
-            label="Who offers it"
-            hint="With nobody chosen, everyone does."
-            options={team.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )}
+        <Loaded reading={team}>
+          {({ items }) =>
+            items.length > 1 && (
+              <ChoicesField
+                form={form}
+                name="staffIds"
+                label="Who offers it"
+                hint="With nobody chosen, everyone does."
+                options={items.map(({ id, name }) => ({ value: id, label: name }))}
+              />
+            )
+          }
+        </Loaded>
       </Card>
     </>
   );

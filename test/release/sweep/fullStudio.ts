@@ -57,7 +57,7 @@ export async function liveThrough(server, plan, days: number) {
 /** A value for each parameter in the screens' paths, which every role that has the screen may open. */
 async function recordsToOpen({ people: { manager, trainer, client }, staffIds }) {
   const first = async (list) => (await list).items[0];
-  const { items: registers } = await trainer.listRegisters({ from: today, to: today });
+  const { items: registers } = await trainer.listRegisters({ from: today, to: addDays(today, 1) });
   const register = registers.findLast(({ bookings }) => bookings?.length > 0);
   const { id: bookingId, clientId, price } = register.bookings.at(-1);
   await manager.updateClient({ clientId, name: longNames.client });

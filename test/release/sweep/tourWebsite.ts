@@ -64,6 +64,7 @@ export async function tourWebsite(inspector: Inspector, server, { slug, people: 
   const visited = [];
   page.on("framenavigated", () => visited.push(new URL(page.url()).pathname.slice(home.length) || "/"));
 
+  await tourEnquiry(inspector, server, home, manager);
   await tourPublicPages(inspector, slug);
   const appointment = (await manager.listServices()).items.find(({ kind }) => kind === "appointment");
   if (appointment) {
@@ -71,7 +72,6 @@ export async function tourWebsite(inspector: Inspector, server, { slug, people: 
     await inspector.inspect("times");
   }
   await tourBooking(inspector, server, home);
-  await tourEnquiry(inspector, server, home, manager);
 
   const isVisited = (path) => visited.some((seen) => seen.match(`^${path.replaceAll(/:\w+/g, "[^/]+")}$`));
   expect(

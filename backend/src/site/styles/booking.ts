@@ -25,7 +25,7 @@ export const bookingStyles = `
   .slot em { font-size: 0.875rem; font-style: normal; font-weight: 600; color: var(--good); }
   .slot em.caution { color: var(--caution); }
 
-  .times { display: grid; gap: var(--tight); grid-template-columns: repeat(auto-fill, minmax(64px, 1fr)); }
+  .times { display: grid; gap: var(--tight); grid-template-columns: repeat(4, 1fr); }
   .times h4 { grid-column: 1 / -1; margin: var(--hair) 0 0; font-size: 0.875rem; font-weight: 600; color: var(--textSecond); }
   .times .button { padding: 0; font-variant-numeric: tabular-nums; }
   .empty { justify-items: center; padding-block: var(--wide); text-align: center; }
@@ -52,6 +52,7 @@ export const bookingStyles = `
     .slot { grid-template-columns: auto 1fr 96px; gap: 20px; padding-inline: 20px; }
     .slot > div { display: grid; grid-template-columns: 1fr auto; column-gap: var(--base); align-items: center; }
     .slot em { grid-area: 1 / 2 / span 2; }
+    .times { grid-template-columns: repeat(8, 1fr); }
     .split { grid-template-columns: 2fr 3fr; gap: var(--loose); }
   }
 `;

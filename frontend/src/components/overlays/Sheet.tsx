@@ -4,9 +4,11 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View 
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, palette, space } from "../../theme";
+import { IsOnSurface } from "../Card";
 import { InBottomSheet } from "../forms/TextBox";
 import { IconButton } from "../IconButton";
 import { Column, Row } from "../layout";
+import { titleKind } from "../PageHeader";
 import { RevealingScrollView } from "../RevealingScrollView";
 import { Text } from "../Text";
 import { useLayout } from "../useLayout";
@@ -80,14 +82,14 @@ export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps):
           <Column gap="base" style={styles.content} testID="sheet">
             <Row>
               <Column grow gap="none">
-                <Text kind="title" level={2}>
+                <Text kind={titleKind(title, true)} ink="navy" level={2}>
                   {title}
                 </Text>
                 {lead !== undefined && <Text kind="detail">{lead}</Text>}
               </Column>
               <IconButton icon="x" spoken="Close" bare onPress={close} />
             </Row>
-            {children}
+            <IsOnSurface value>{children}</IsOnSurface>
           </Column>
         </Panel>
         <OverlayHost />
