@@ -41,7 +41,13 @@ export function PaymentsScreen(): ReactNode {
         pages={payments}
         keyOf={({ id }) => id}
         row={(payment) => <PaymentRow payment={payment} withoutName={clientId !== undefined} />}
-        blank={<Blank icon="inbox" title="No payments here" text="Try another method or period." />}
+        blank={
+          <Blank
+            icon="inbox"
+            title="No payments here"
+            text={filter.method || from ? "Try another method or period." : "They appear as they are taken."}
+          />
+        }
       />
     </Page>
   );

@@ -25,7 +25,7 @@ function NothingOnSale(): ReactNode {
   return (
     <Blank
       icon="credit-card"
-      title="No passes are sold here"
+      title="No passes are sold online"
       text="You can buy one at the studio."
       actions={[ask]}
     />

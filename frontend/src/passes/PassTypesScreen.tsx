@@ -84,9 +84,11 @@ export function PassTypesScreen(): ReactNode {
           )
         }
       </Loaded>
-      <Row>
-        <ExportButton kind="passes" />
-      </Row>
+      {Boolean(types.data?.items.length) && (
+        <Row>
+          <ExportButton kind="passes" />
+        </Row>
+      )}
       {edited && (
         <PassTypeSheet type={edited === "new" ? undefined : edited} onClose={() => setEdited(undefined)} />
       )}

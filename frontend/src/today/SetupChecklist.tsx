@@ -31,7 +31,7 @@ function useSteps(setup: SetupProgress): Step[] {
 
   const hours: Step = {
     title: "Set your working hours",
-    detail: `Until then you can be booked daily, ${usualHours.from}–${usualHours.to}`,
+    detail: `Now ${usualHours.from}–${usualHours.to}, every day`,
     isDone: !isUsualWeek(ownHours?.week ?? usualWeek),
     open: () => goTo("WorkingHours"),
   };

@@ -5,6 +5,7 @@ import { longDayText } from "@studiolo/contract/wording";
 import { memo, useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Reading } from "../../api/defineRead";
+import { IsOnSurface } from "../../components/Card";
 import { RowList } from "../../components/ListRow";
 import { Loaded } from "../../components/Loaded";
 import { Sheet } from "../../components/overlays/Sheet";
@@ -64,15 +65,17 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
             <DayHeads week={week} inset={hourLabelWidth} />
           )}
         </View>
-        <Loaded reading={reading}>
-          {() =>
-            isPhone && !day ? (
-              <SteadyWeek {...shown} />
-            ) : (
-              width > 0 && <SteadyTimeline {...shown} width={width} />
-            )
-          }
-        </Loaded>
+        <IsOnSurface value>
+          <Loaded reading={reading}>
+            {() =>
+              isPhone && !day ? (
+                <SteadyWeek {...shown} />
+              ) : (
+                width > 0 && <SteadyTimeline {...shown} width={width} />
+              )
+            }
+          </Loaded>
+        </IsOnSurface>
       </View>
       {crowd && (
         <Sheet
