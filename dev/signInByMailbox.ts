@@ -4,8 +4,8 @@ import type { Me } from "@studiolo/contract/auth/routes";
 
 /** What the stand-in mailbox holds for an address, newest first. */
 export async function mailTo(url: string, email: string): Promise<Mail[]> {
-  const mails = (await (await fetch(`${url}/dev/mailbox.json`)).json()) as Mail[];
-  return mails.filter((mail) => mail.to === email);
+  const response = await fetch(`${url}/dev/mailbox.json?to=${encodeURIComponent(email)}`);
+  return (await response.json()) as Mail[];
 }
 
 export async function newestCode(url: string, email: string): Promise<string> {

@@ -1,8 +1,8 @@
-import { Router } from "express";
 import type { ReactNode } from "react";
 import type { Mail } from "../../backend/src/platform/mail";
 import { renderDevPage } from "./DevPage";
 import type { StandIn } from "./StandIn";
+import { Router } from "express";
 
 const shownMails = 50;
 
@@ -38,8 +38,8 @@ export function mailboxStandIn(onMail?: (mail: Mail) => void): StandIn<"mailer">
     onMail?.(mail);
   };
   const router = Router()
-    .get("/mailbox.json", (_request, response) => {
-      response.json(mails);
+    .get("/mailbox.json", ({ query }, response) => {
+      response.json(mails.filter(({ to }) => to === (query.to ?? to)));
     })
     .get("/mailbox", (_request, response) => {
       const letters = mails.slice(0, shownMails).map((mail, index) => <Letter key={index} mail={mail} />);

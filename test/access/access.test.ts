@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { testServer } from "../support/testServer";
 import { rows } from "./allRows";
 import { buildScene } from "./scene";
@@ -7,6 +7,11 @@ import { routes } from "@studiolo/contract/routeTable";
 const server = testServer();
 const holdsAnId = (request) => /"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"/.test(JSON.stringify(request));
 
+let sharedNeighbour;
+beforeAll(async () => {
+  sharedNeighbour = await server.openStudio();
+});
+
 test("every route has a row, and every row a route", () => {
   expect(Object.keys(rows).sort()).toEqual(Object.keys(routes).sort());
 });
@@ -14,7 +19,8 @@ test("every route has a row, and every row a route", () => {
 test.each(Object.keys(rows))("%s", async (name) => {
   const { answers, request: makeRequest = () => ({}) } = rows[name];
   const setUp = async () => {
-    const scene = await buildScene(server);
+    // Only routes outside a studio can change the outsider's own account or studio.
+    const scene = await buildScene(server, Array.isArray(routes[name].access) ? sharedNeighbour : undefined);
     return { ...scene, request: await makeRequest(scene) };
   };
   let stage = await setUp();

@@ -1,8 +1,8 @@
 import { issueToken } from "../../backend/src/auth/issueToken";
 
 /** A studio in which the client is booked into the trainer's session, and a second studio. */
-export async function buildScene(server) {
-  const [studio, otherStudio] = await Promise.all([server.openStudio(), server.openStudio()]);
+export async function buildScene(server, neighbour = server.openStudio()) {
+  const [studio, otherStudio] = await Promise.all([server.openStudio(), neighbour]);
   const [trainer, client] = await Promise.all([
     studio.addStaff("Tomas Novak"),
     studio.addClient("Clara Brandt"),

@@ -12,7 +12,7 @@ const everyRecord = exportedTables
   .filter((table) => table !== "orders")
   .map((table) => `select record::text from ${table} as record where studio_id = $1`)
   .join(" union all ");
-let foreignIds;
+let neighbour, foreignIds;
 
 async function recordsOf(studio) {
   const text = `select string_agg(record, '' order by record) as text from (${everyRecord}) as records`;
@@ -30,6 +30,7 @@ beforeAll(async () => {
   } = await buildScene(server);
   const { id: typeId } = await manager.createPassType({ name: "Ten", visits: 10, validDays: 30, price: 100 });
   const { id: passId } = await manager.sellPass({ clientId, typeId });
+  neighbour = studio;
   const serviceId = studio.service.id;
   foreignIds = {
     clientId,
@@ -54,7 +55,7 @@ test.each(Object.keys(routes).filter(takesInput))(
   "%s answers bad input without a 500, and a refusal changes nothing",
   async (name) => {
     const { answers, request = () => ({}) } = rows[name];
-    const scene = await buildScene(server);
+    const scene = await buildScene(server, neighbour);
     const caller =
       scene.callers[["manager", "client", "trainer"].find((role) => answers[role] < 300) ?? "client"];
     const valid = await request(scene);

@@ -83,3 +83,13 @@ test("a removed trainer's coming sessions need cover until someone takes them", 
   await manager.arrangeCover({ choices: [{ sessionId: sessions[1].id, substituteId: colleague.staffId }] });
   expect((await manager.listCover({ staffId: ill.staffId })).items).toMatchObject([{ id: sessions[2].id }]);
 });
+
+test("a session under way needs cover only until someone is marked present", async () => {
+  const { manager, ill, sessions } = await illTrainer();
+  const { id: bookingId } = await manager.bookSession({ sessionId: sessions[0].id });
+  await server.setNow("2027-03-03 19:50");
+  await manager.removeTeamMember({ staffId: ill.staffId });
+  expect((await manager.listCover()).items).toHaveLength(3);
+  await manager.updateBooking({ bookingId, status: "attended" });
+  expect((await manager.listCover()).items).toHaveLength(2);
+});

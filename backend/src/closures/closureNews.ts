@@ -11,7 +11,7 @@ import type { PassExtension } from "../passes/closureExtension";
 import { cardOfPerson, type CardOfPerson } from "../schedule/findPlaces";
 import { messageBody } from "../schedule/messageBody";
 
-export interface HeldExtension {
+interface HeldExtension {
   card: CardOfPerson;
   extension: PassExtension;
 }

@@ -10,7 +10,7 @@ export interface StudioTx extends StudioContext {
   emit(event: StudioEvent, audience: Audience): void;
 }
 
-export interface StudioWrite {
+interface StudioWrite {
   studioId: string;
   /** The staff's apps refetch these afterwards. */
   topics: readonly Topic[];

@@ -4,7 +4,7 @@ import type { Db } from "../db/connection";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations, messages } from "../db/tables/inbox";
 
-export interface ExportedMessage {
+interface ExportedMessage {
   studioId: string;
   at: Instant;
   from: "you" | "studio";

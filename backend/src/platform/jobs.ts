@@ -13,7 +13,7 @@ export interface JobDefinition<Payload> {
   run(runtime: Runtime, payload: Payload): Promise<void>;
 }
 
-export interface Job<Payload> extends JobDefinition<Payload> {
+interface Job<Payload> extends JobDefinition<Payload> {
   /** With a transaction's handle, the jobs exist only if it commits. */
   enqueue(db: Db, payloads: Payload[]): Promise<void>;
 }

@@ -8,7 +8,7 @@ import type { PaymentVerifier } from "./payments";
 import type { Quotas } from "./quotas";
 import type { MessengerRoots, Settings } from "./settings";
 
-export interface Clock {
+interface Clock {
   now(): Instant;
 }
 

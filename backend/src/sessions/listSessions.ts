@@ -14,7 +14,7 @@ import { needsCover } from "./needsCover";
 import { sessionColumns } from "./sessionColumns";
 import { isSessionInScope, sessionScope } from "./sessionScope";
 
-export interface SessionFilter extends DayRange {
+interface SessionFilter extends DayRange {
   trainerId?: string;
   serviceId?: string;
 }

@@ -4,8 +4,10 @@ import { isInTimeOff, timeOff } from "../db/tables/availability";
 import { sessions } from "../db/tables/schedule";
 import { staff } from "../db/tables/studios";
 
-/** Needs the value `now`. */
-export const isStillToCome = sql<boolean>`(${sessions.status} = 'scheduled' and ${sessions.endsAt} > ${arg("now")})`;
+/** A session under way with someone marked present is being taught, and its pay is earned. Needs the value `now`. */
+export const isStillToCome = sql<boolean>`(
+  ${sessions.status} = 'scheduled' and ${sessions.endsAt} > ${arg("now")}
+  and (${sessions.start} > ${arg("now")} or ${sessions.attendedCount} = 0))`;
 
 /** For sessions joined with their trainers. Needs the value `now`. */
 export const needsCover = sql<boolean>`(${isStillToCome} and (${staff.removedAt} is not null or ${isInTimeOff}))`;

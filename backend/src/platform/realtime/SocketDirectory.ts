@@ -1,6 +1,6 @@
 import type { WebSocket } from "ws";
 
-export interface SignedInSocket {
+interface SignedInSocket {
   socket: WebSocket;
   token: string;
   /** Set for a sign-in by bot, which hears only what this studio tells it as a client. */
