@@ -50,3 +50,17 @@ test("reading a notice does not announce an older one", async ({ server, open })
   await see(page.getByTestId("register-row"), "G Meyer");
   expect(await page.getByTestId("toast").count()).toBe(0);
 });
+
+test("a toast stands clear of the chat's reply box", async ({ server, open }) => {
+  const studio = await server.openStudio();
+  const client = await studio.addClient("Clara Brandt");
+  const { id: bookingId } = await client.bookSession({ sessionId: (await studio.addSession()).id });
+  await studio.manager.updateBooking({ bookingId, status: "confirmed" });
+  const page = await open(client, "/app/chat");
+  await expect(button(page, /^Notifications, \d unread/)).toBeVisible();
+  const replyBox = await field(page, "Message").boundingBox();
+
+  await studio.manager.updateBooking({ bookingId, status: "cancelled" });
+  const toast = await page.getByTestId("toast").boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(replyBox.y);
+});
