@@ -1,12 +1,12 @@
 import concurrently from "concurrently";
 import cors from "cors";
+import { Router } from "express";
 import { exitOnStartupError, StartupError } from "../backend/src/platform/StartupError";
 import { listenOn } from "../backend/src/startServer";
 import { createDatabase, databaseUrlOf, dropDatabase, hasDatabase, scratchDatabase } from "./databases";
 import { addDemoStudios } from "./demo/addDemoStudios";
 import { demoLogins } from "./demo/logins";
 import { startWithStandIns } from "./startWithStandIns";
-import { Router } from "express";
 
 const databaseName = "studiolo_dev";
 const port = Number(process.env.PORT || 4000);
@@ -15,7 +15,7 @@ const publicUrl = new URL(process.env.PUBLIC_URL || `http://localhost:${port}`).
 const bundlerUrl = `http://${new URL(publicUrl).hostname}:${bundlerPort}`;
 
 const welcome = `
-Studiolo is running. The app's first load takes about half a minute.
+Studiolo is running. The app's first load can take a minute or two.
 
   App       ${bundlerUrl}/app
   Website   ${publicUrl}/s/lotus-yoga
@@ -75,7 +75,9 @@ async function start(): Promise<void> {
     ],
     { prefix: "none" },
   );
-  console.log(welcome);
+  bundler.commands[0]?.stdout.subscribe((output) => {
+    if (String(output).includes("Waiting on")) console.log(welcome);
+  });
 
   // Ctrl-C reaches the bundler through concurrently, and the server follows it.
   const exitCode = await bundler.result.then(

@@ -5,7 +5,7 @@ import { fillDiary } from "./fillDiary";
 import { openDemoStudio, type DemoStudio } from "./openDemoStudio";
 import { plans } from "./plans";
 import { workADay } from "./workADay";
-import { addDays, dayOf, eachDay, toInstant } from "@studiolo/contract/time";
+import { addDays, addMinutes, dayOf, eachDay, toInstant } from "@studiolo/contract/time";
 
 const zone = "Europe/Berlin";
 
@@ -21,7 +21,11 @@ export async function addDemoStudios(databaseUrl: string): Promise<void> {
 
   try {
     const studios: DemoStudio[] = [];
-    for (const plan of plans) studios.push(await openDemoStudio(server.url, plan, range));
+    for (const plan of plans) {
+      // The app opens on the oldest studio.
+      now = addMinutes(now, 1);
+      studios.push(await openDemoStudio(server.url, plan, range));
+    }
     await Promise.all(studios.map((studio) => fillDiary(studio, { ...range, to: addDays(today, 9) })));
     for (const day of eachDay({ ...range, to: addDays(today, -1) })) {
       now = toInstant(day, "20:45", zone);

@@ -1,8 +1,8 @@
+import { Router } from "express";
 import type { ReactNode } from "react";
 import type { Mail } from "../../backend/src/platform/mail";
 import { renderDevPage } from "./DevPage";
 import type { StandIn } from "./StandIn";
-import { Router } from "express";
 
 const shownMails = 50;
 

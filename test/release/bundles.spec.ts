@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { cp, readdir, readFile, writeFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import express from "express";
 import { webAppRouter } from "../../backend/src/platform/http/webAppRouter";
 import { demoLogins } from "../../dev/demo/logins";
 import { startLocalSmtp } from "../../dev/localSmtp";
@@ -9,7 +10,6 @@ import { startProductionServer } from "../../dev/productionServer";
 import { expectSaved } from "../support/browserStorage";
 import { test as browserTest, expect } from "../support/browserTest";
 import { button, see, tap } from "../support/screen";
-import express from "express";
 
 const test = browserTest.extend({
   /** The production build, on the test server's database. */

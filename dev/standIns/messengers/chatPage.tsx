@@ -1,3 +1,4 @@
+import express, { Router } from "express";
 import { z } from "zod";
 import { parseOrRefuse } from "../../../backend/src/platform/http/readInput";
 import { renderDevPage } from "../DevPage";
@@ -6,7 +7,6 @@ import type { LocalBot, LocalChat } from "./LocalBot";
 import type { LocalBots } from "./LocalBots";
 import { chatActions, personActs } from "./personActs";
 import { botPlatforms, platformNames } from "@studiolo/contract/bots/platforms";
-import express, { Router } from "express";
 
 const chatPath = "/:platform/:username/:chatId";
 const chatAddress = z.object({
