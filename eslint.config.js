@@ -24,6 +24,9 @@ const missingInHermes = [
   "Segmenter",
   "supportedValuesOf",
 ];
+const appOnlyRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => /^(expo|react-hooks)\//.test(rule));
 
 export default defineConfig([
   { ignores: ["**/dist/", "**/.expo/", ".cache/", "test-results/"] },
@@ -43,7 +46,10 @@ export default defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
-  { ignores: ["frontend/**", "dev/app/**"], rules: { "expo/no-env-var-destructuring": "off" } },
+  {
+    ignores: ["frontend/**", "dev/app/**"],
+    rules: Object.fromEntries(appOnlyRules.map((rule) => [rule, "off"])),
+  },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],

@@ -2,6 +2,23 @@ import { defineConfig } from "@playwright/test";
 import { exitOnStartupError } from "./backend/src/platform/StartupError";
 import { chromiumPath } from "./dev/chromiumPath";
 
+// Chromium draws two pages of its own for each window's address bar, which slows every test.
+// The flag replaces Playwright's list, so the rest repeat what we need of that.
+const disabledFeatures = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "PaintHolding",
+  "OptimizationHints",
+  "NetworkTimeServiceQuerying",
+  "AimEnabled",
+  "PreconnectToSearch",
+  "LensOverlay",
+];
+
 export default defineConfig({
   globalSetup: "./test/support/templateDatabase.ts",
   workers: 2,
@@ -17,7 +34,7 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: await chromiumPath().catch(exitOnStartupError),
-      args: ["--use-fake-device-for-media-stream", "--disable-gpu"],
+      args: ["--use-fake-device-for-media-stream", "--disable-gpu", `--disable-features=${disabledFeatures}`],
     },
   },
   projects: [
