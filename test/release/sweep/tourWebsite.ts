@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
-import { demoLogins } from "../../../dev/demo/logins";
+
 import { uniqueEmail } from "../../support/driver";
 import { field, see, tap } from "../../support/screen";
 import { linkIn } from "../../support/siteVisitor";
@@ -11,10 +11,10 @@ const declaredPages = [...router.matchAll(/\.get\("([^".]+)"/g)].map(([, path]) 
 
 async function tourBooking(inspector: Inspector, server, home: string) {
   const { page } = inspector;
-  const { email, name } = demoLogins.client;
+  const email = uniqueEmail();
   await page.goto(await page.locator(`a[href^="${home}/book/"]`).last().getAttribute("href"));
   await inspector.inspect("booking form");
-  await field(page, "Your name").fill(name);
+  await field(page, "Your name").fill("Пелагея Северова");
   await field(page, "E-mail").fill(email);
   await tap(page, "Send me a code");
   await see(page, "Check your e-mail");
