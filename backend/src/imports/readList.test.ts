@@ -156,6 +156,10 @@ test.each([
   ["import_unreadable", zipSync({ "word/document.xml": new Uint8Array(10) })],
   ["import_open_quote", 'Name,Note\nAda,"tall\nBen,short'],
   ["import_too_many_rows", `Name\n${"Ada\n".repeat(50_001)}`],
+  [
+    "import_too_many_rows",
+    zipSync({ "xl/worksheets/sheet1.xml": Buffer.from("<row><c></c></row>".repeat(60_000)) }),
+  ],
   ["import_too_wide", "Name,".repeat(300)],
   ["import_unpacks_too_large", workbookClaiming(101 * 1024 ** 2)],
 ])("refuses with %s", async (code, content) => {

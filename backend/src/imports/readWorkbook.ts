@@ -6,7 +6,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import AsyncLock from "async-lock";
 import { unzipSync } from "fflate";
 import { findTitles } from "./matchColumns";
-import { checkSheetSize, type SheetRow } from "./sheetRow";
+import { checkSheetSize, leadingRows, type SheetRow } from "./sheetRow";
 
 const workerFile = createRequire(import.meta.url).resolve("#workers/readWorkbook.js");
 const workerHeapMb = 256;
@@ -27,12 +27,13 @@ function unpackedSize(bytes: Buffer): number {
 async function readSheets(bytes: Buffer): Promise<SheetRow[][]> {
   if (unpackedSize(bytes) > limits.importUnpackedBytes) throw new Refusal("import_unpacks_too_large");
   const worker = new Worker(workerFile, {
-    workerData: bytes,
+    workerData: { bytes, mostRows: limits.importRows + leadingRows },
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: workerHeapMb },
   });
   try {
     const [sheets] = await once(worker, "message", { signal: AbortSignal.timeout(workerTimeoutMs) });
+    if (!sheets) throw new Refusal("import_too_many_rows");
     return sheets;
   } finally {
     await worker.terminate();
