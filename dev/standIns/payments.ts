@@ -27,6 +27,7 @@ function readReceipt(receipt: string): Charge | null {
 /** A payment provider that moves no money. A slow charge goes through after 20 seconds of the server's clock. */
 export function paymentsStandIn(): StandIn<"payments"> {
   let clock = systemClock;
+  const receiptsByOrder = new Map<string, string>();
 
   async function checkReceipt(studioId: string, receipt: string): Promise<ReceiptCheck> {
     const charge = readReceipt(receipt);
@@ -35,14 +36,20 @@ export function paymentsStandIn(): StandIn<"payments"> {
     return isUnderWay ? { status: "pending" } : { ...charge, status: "paid" };
   }
 
+  async function findReceipt(studioId: string, orderId: string): Promise<string | null> {
+    return receiptsByOrder.get(`${studioId} ${orderId}`) ?? null;
+  }
+
   return {
-    providers: { payments: { checkReceipt } },
+    providers: { payments: { checkReceipt, findReceipt } },
     routes(runtime) {
       clock = runtime.clock;
       return Router().post("/charges", express.json(), (request, response) => {
-        response.json({
-          receipt: writeReceipt({ ...request.body, chargeId: randomUUID(), at: clock.now() }),
-        });
+        const charge: Charge = { ...request.body, chargeId: randomUUID(), at: clock.now() };
+        const receipt = writeReceipt(charge);
+        if (charge.outcome !== "declined")
+          receiptsByOrder.set(`${charge.studioId} ${charge.orderId}`, receipt);
+        response.json({ receipt });
       });
     },
   };

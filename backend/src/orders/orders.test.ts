@@ -3,6 +3,7 @@ import { makeTestCharge } from "../../../dev/standIns/paymentsClient";
 import { startWithStandIns } from "../../../dev/startWithStandIns";
 import { testServer } from "../../../test/support/testServer";
 import { checkPendingOrders } from "./checkOrder";
+import { findOlderReceipts, findRecentReceipts } from "./findLostReceipts";
 
 const server = testServer();
 
@@ -99,6 +100,28 @@ test("an order waits while the provider is down", async () => {
   provider.mockRestore();
   await checkPendingOrders.run(server.runtime);
   expect(await issued()).toMatchObject(onePass);
+});
+
+test("a buyer whose app closed before it handed in the receipt still gets the pass, once", async () => {
+  const { charge, submit, issued } = await shop();
+  await charge({ outcome: "declined" });
+  await findRecentReceipts.run(server.runtime);
+  expect(await issued()).toEqual(nothing);
+
+  const receipt = await charge();
+  await findRecentReceipts.run(server.runtime);
+  await expect.poll(issued).toMatchObject(onePass);
+  expect(await submit(receipt)).toBe("paid");
+  expect(await issued()).toMatchObject(onePass);
+});
+
+test("a charge is still found after an outage of two days", async () => {
+  await server.setNow("2027-03-01 09:00");
+  const { charge, issued } = await shop();
+  await server.setNow("2027-03-03 09:00");
+  await charge();
+  await findOlderReceipts.run(server.runtime);
+  await expect.poll(issued).toMatchObject(onePass);
 });
 
 test("nothing can be ordered that is free or archived, or with online payment off", async () => {

@@ -9,4 +9,6 @@ export type ReceiptCheck =
 export interface PaymentVerifier {
   /** Rejects when the provider does not answer in time. The order then stays pending. */
   checkReceipt(studioId: string, receipt: string): Promise<ReceiptCheck>;
+  /** The receipt of a charge that names the order and has not failed, or null. */
+  findReceipt(studioId: string, orderId: string): Promise<string | null>;
 }

@@ -31,7 +31,7 @@ function messageOf(stage: Exclude<Stage, "confirming">, startOver: () => void): 
       return {
         icon: "wifi-off",
         title: "Waiting for a connection",
-        text: "Do not pay again. Your receipt is saved on this device, and is sent when this page is open and you are online.",
+        text: "Do not pay again. Your pass is issued once the payment is confirmed, even if you close the app.",
       };
     case "declined":
       return {

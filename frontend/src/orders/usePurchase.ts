@@ -2,9 +2,8 @@ import type { Order } from "@studiolo/contract/orders/routes";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isFailure } from "../api/failure";
 import type { PaymentSheet } from "../device/paymentSheet";
-import { useMe, useStudio } from "../store/hooks";
+import { useStudio } from "../store/hooks";
 import { useOrders, usePlaceOrder, useSubmitReceipt } from "./api";
-import { keptReceipt, type PaidOrder } from "./keptReceipt";
 
 /** `unsent` means that the receipt has not reached the server yet. */
 export type Stage = "confirming" | "slow" | "unsent" | "paid" | "declined" | "mismatch";
@@ -12,6 +11,12 @@ export type Stage = "confirming" | "slow" | "unsent" | "paid" | "declined" | "mi
 interface Wish {
   typeId: string;
   clientId?: string;
+}
+
+interface PaidOrder {
+  studioId: string;
+  orderId: string;
+  receipt: string;
 }
 
 export interface Purchase {
@@ -29,7 +34,6 @@ function verdictOf(order: Order | undefined): Stage | null {
 }
 
 export function usePurchase(paymentSheet: PaymentSheet): Purchase {
-  const userId = useMe().id;
   const studioId = useStudio().studio.id;
   const placeOrder = usePlaceOrder();
   const submitReceipt = useSubmitReceipt();
@@ -42,14 +46,12 @@ export function usePurchase(paymentSheet: PaymentSheet): Purchase {
   const deliver = useEffectEvent(async (receipt: PaidOrder, afterwards: Stage) => {
     try {
       await submitReceipt(receipt);
-      await keptReceipt(userId, studioId).forget();
       await orders.refetch();
       setProgress((present) => present && afterwards);
     } catch (error) {
       if (!isFailure(error)) throw error;
       if (error.code === "invalid" || error.code === "not_found") {
-        // The server will never take it, and keeping it would block every later purchase.
-        await keptReceipt(userId, studioId).forget();
+        // The server will never take it, so asking again is of no use.
         setPaid(null);
         setProgress("mismatch");
         return;
@@ -62,8 +64,6 @@ export function usePurchase(paymentSheet: PaymentSheet): Purchase {
     setPaid(receipt);
     setProgress(receipt && "confirming");
   }
-
-  useEffect(() => void keptReceipt(userId, studioId).read().then(follow), [userId, studioId]);
 
   // Handing the receipt in again has the server ask the provider again.
   useEffect(() => {
@@ -80,11 +80,7 @@ export function usePurchase(paymentSheet: PaymentSheet): Purchase {
     const { id: orderId, name: title, price: amount, currency } = await placeOrder(wish);
     const outcome = await paymentSheet.present({ studioId, orderId, title, amount, currency });
     if (outcome.status === "declined") setProgress("declined");
-    if (outcome.status !== "submitted") return;
-
-    const receipt = { studioId, orderId, receipt: outcome.receipt };
-    follow(receipt);
-    await keptReceipt(userId, studioId).keep(receipt);
+    if (outcome.status === "submitted") follow({ studioId, orderId, receipt: outcome.receipt });
   }
 
   return { stage: verdict ?? progress, order, buy, startOver: () => follow(null) };

@@ -112,6 +112,9 @@ export const orders = pgTable(
     index("orders_pending")
       .on(table.studioId)
       .where(sql`status = 'pending'`),
+    index("orders_open")
+      .on(table.createdAt)
+      .where(sql`status = 'open'`),
     check("orders_paid", sql`(status = 'paid') = (pass_id is not null and charge_id is not null)`),
   ],
 );
