@@ -49,3 +49,24 @@ test("two browsers chat across a server restart, with nothing lost or doubled", 
     .toEqual([{ count: 0 }, { count: 0 }]);
   await expectAccessible(phone);
 });
+
+test("a failed message and half-typed text are still there after the app was closed", async ({
+  server,
+  open,
+}) => {
+  const studio = await server.openStudio();
+  const page = await open(await studio.addClient("Clara Brandt"), "/app/chat");
+  await page.route("**/studios/*/chat?*", (route) =>
+    route.request().method() === "POST" ? route.abort() : route.fallback(),
+  );
+  await say(page, "Do you lend mats?");
+  await see(page, "Not sent");
+  await field(page, "Message").fill("And tow");
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("persist:outbox"))).toContain("And tow");
+
+  await page.unrouteAll({ behavior: "wait" });
+  await page.reload();
+  await expect(field(page, "Message")).toHaveValue("And tow");
+  await tap(page.getByRole("log"), "Retry");
+  await expect(page.getByTestId("message")).toHaveText([/^Do you lend mats\?.*09:00$/]);
+});

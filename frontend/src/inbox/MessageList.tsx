@@ -8,16 +8,16 @@ import { Column, Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Text } from "../components/Text";
 import { useStudio } from "../store/hooks";
+import type { UnsentMessage } from "../store/outbox";
 import { space } from "../theme";
 import { Bubble } from "./Bubble";
-import type { UnsentMessage } from "./outboxStore";
 import { recentDayText } from "./recentDayText";
 import type { Outbox } from "./useOutbox";
 
 function Unsent({ message, outbox }: { message: UnsentMessage; outbox: Outbox }): ReactNode {
-  const { text, failure } = message;
-  if (!failure) return <Bubble text={text} note="Sending…" isOwn />;
-  const note = failure.kind === "refused" ? `Not sent. ${failure.message}` : "Not sent";
+  const { text, refusal } = message;
+  if (outbox.isOnItsWay(message)) return <Bubble text={text} note="Sending…" isOwn />;
+  const note = refusal ? `Not sent. ${refusal}` : "Not sent";
   return (
     <Column gap="hair" role="alert">
       <Bubble text={text} note={note} isOwn hasFailed />

@@ -1,11 +1,15 @@
 import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
-import { useEffect, useSyncExternalStore } from "react";
-import { toFailure, type Failure } from "../api/failure";
+import { useEffect } from "react";
+import { toFailure } from "../api/failure";
 import { newId } from "../device/newId";
-import { useAppSelector } from "../store/hooks";
-import { outboxStore, type OutboxState, type UnsentMessage } from "./outboxStore";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { oneAtATime } from "../store/oneAtATime";
+import { draftsDropped, sendingBegan, sendingFailed, textTyped, type UnsentMessage } from "../store/outbox";
 
-export interface Outbox extends OutboxState {
+export interface Outbox {
+  typed: string;
+  unsent: UnsentMessage[];
+  isOnItsWay(message: UnsentMessage): boolean;
   type(text: string): void;
   send(): void;
   retry(message: UnsentMessage): void;
@@ -15,49 +19,55 @@ export interface Outbox extends OutboxState {
 
 type Post = (message: NewMessage, options: { idempotencyKey: string }) => Promise<unknown>;
 
-function notYetListed(unsent: UnsentMessage[], listed: Message[] = []): UnsentMessage[] {
-  return unsent.filter(({ draftId }) => !listed.some((message) => message.draftId === draftId));
+// Messages must arrive in the order in which they were written.
+const inTurn = oneAtATime();
+
+function isListed({ draftId }: UnsentMessage, listed: Message[] = []): boolean {
+  return listed.some((message) => message.draftId === draftId);
 }
 
 /** A message stays in the outbox until the thread lists it. Its id is its idempotency key, so a retry never doubles it. */
 export function useOutbox(threadKey: string, listed: Message[] | undefined, post: Post): Outbox {
-  const token = useAppSelector((state) => state.account.token);
-  const store = outboxStore(token, threadKey);
-  const { typed, unsent } = useSyncExternalStore(store.watch, store.read);
+  const dispatch = useAppDispatch();
+  const { typedByThread, unsent, onTheirWay } = useAppSelector((state) => state.outbox);
+  const typed = typedByThread[threadKey] ?? "";
+  const type = (text: string): void => void dispatch(textTyped({ threadKey, text }));
 
-  useEffect(() => store.change({ unsent: notYetListed(store.read().unsent, listed) }), [store, listed]);
+  useEffect(() => {
+    const arrived = unsent.filter((message) => isListed(message, listed));
+    if (arrived.length > 0) dispatch(draftsDropped(arrived.map(({ draftId }) => draftId)));
+  }, [dispatch, unsent, listed]);
 
-  function setFailure(draftId: string, failure: Failure | undefined): void {
-    const marked = store.read().unsent.map((one) => (one.draftId === draftId ? { ...one, failure } : one));
-    store.change({ unsent: marked });
-  }
-
-  function deliver({ draftId, text }: UnsentMessage): void {
-    setFailure(draftId, undefined);
-    store.inTurn(async () => {
-      try {
-        await post({ draftId, text }, { idempotencyKey: draftId });
-      } catch (error) {
-        setFailure(draftId, toFailure(error));
-      }
+  function deliver(message: UnsentMessage): void {
+    const { draftId, text } = message;
+    dispatch(sendingBegan(message));
+    inTurn(() => post({ draftId, text }, { idempotencyKey: draftId })).catch((error: unknown) => {
+      const failure = toFailure(error);
+      dispatch(
+        sendingFailed({ ...message, refusal: failure.kind === "refused" ? failure.message : undefined }),
+      );
     });
   }
 
   function send(): void {
-    const present = store.read();
-    const message = { draftId: newId(), text: present.typed.trim() };
-    if (message.text === "") return;
-    store.change({ typed: "", unsent: [...present.unsent, message] });
-    deliver(message);
+    const text = typed.trim();
+    if (text === "") return;
+    type("");
+    deliver({ threadKey, draftId: newId(), text });
   }
 
   function edit({ draftId, text }: UnsentMessage): void {
-    store.change({
-      typed: `${text}\n${typed}`.trim(),
-      unsent: unsent.filter((one) => one.draftId !== draftId),
-    });
+    type(`${text}\n${typed}`.trim());
+    dispatch(draftsDropped([draftId]));
   }
 
-  const type = (text: string): void => store.change({ typed: text });
-  return { typed, unsent: notYetListed(unsent, listed), type, send, retry: deliver, edit };
+  return {
+    typed,
+    unsent: unsent.filter((message) => message.threadKey === threadKey && !isListed(message, listed)),
+    isOnItsWay: ({ draftId }) => onTheirWay.includes(draftId),
+    type,
+    send,
+    retry: deliver,
+    edit,
+  };
 }

@@ -15,6 +15,7 @@ import { calendarSlice } from "./calendarEvents";
 import { connectionSlice } from "./connection";
 import { copyStorage } from "./copyStorage";
 import { lockSlice } from "./lock";
+import { outboxSlice } from "./outbox";
 import { allCopiesDropped, copiesReducer } from "./savedCopies";
 import type { AppSlices } from "./thunk";
 
@@ -41,6 +42,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
       account: persistReducer({ ...persisted, key: "account", blacklist: ["token"] }, accountSlice.reducer),
       calendar: persistReducer({ ...persisted, key: "calendar" }, calendarSlice.reducer),
       copies: persistReducer({ ...persisted, ...inParts, key: "copies" }, copiesReducer),
+      outbox: persistReducer({ ...persisted, key: "outbox", blacklist: ["onTheirWay"] }, outboxSlice.reducer),
       connection: connectionSlice.reducer,
       lock: lockSlice.reducer,
       [serverApi.reducerPath]: serverApi.reducer,

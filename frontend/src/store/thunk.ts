@@ -4,6 +4,7 @@ import type { AccountState } from "./account";
 import type { CalendarState } from "./calendarEvents";
 import type { ConnectionState } from "./connection";
 import type { LockState } from "./lock";
+import type { OutboxState } from "./outbox";
 import type { CopiesState } from "./savedCopies";
 
 /** The app's own slices. The whole state cannot be named here, since RTK Query's part is built on these thunks. */
@@ -13,6 +14,7 @@ export interface AppSlices {
   connection: ConnectionState;
   copies: CopiesState;
   lock: LockState;
+  outbox: OutboxState;
 }
 
 export type SliceDispatch = ThunkDispatch<AppSlices, AppServices, UnknownAction>;
