@@ -40,13 +40,13 @@ export function layoutFlaws(): string[] {
     return null;
   }
 
-  /** Addresses and very long words have to break somewhere. */
+  /** Addresses and very long words have to break somewhere. Other scripts are as wide as the machine's fonts. */
   function brokenWordOf(node: Text) {
     if (/[/@]/.test(node.data) || rangeOf(node).getClientRects().length < 2) return null;
     const isBroken = ({ 0: word, index }) =>
       word.length <= 14 &&
       new Set([...rangeOf(node, index, index + word.length).getClientRects()].map(({ top }) => top)).size > 1;
-    const words = [...node.data.matchAll(/[\p{Script=Latin}\p{Script=Cyrillic}\d€.,:]+/gu)];
+    const words = [...node.data.matchAll(/[\p{Script=Latin}\d€.,:]+/gu)];
     return words.some(isBroken) ? "breaks inside a word" : null;
   }
 
