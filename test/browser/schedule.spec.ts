@@ -64,6 +64,9 @@ test("a series from a free slot skips its clash, then moves and is cancelled fro
   await see(page, "3 classes cancelled");
   await tap(page, "Back");
   await expect(button(page, "Free, Tue 9 Mar, 08:00 to 22:00")).toBeVisible();
+  await tap(page, "1 cancelled class");
+  await tap(sheet(page), /^Yoga, Tue 9 Mar, 10:00/);
+  await see(page, "This class was cancelled.");
 });
 
 test("next week is there before it is asked for, by trainer and by day, even without its free slots", async ({

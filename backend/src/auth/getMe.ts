@@ -12,11 +12,11 @@ import { describeStudio } from "../studios/describeStudio";
 
 const accountWithSeats = prepared((db) => {
   const seats = sql`(
-    select studio_id, role, id as staff_id from ${staff} where user_id = ${arg("userId")} and removed_at is null
+    select studio_id, role, id as staff_id, name from ${staff} where user_id = ${arg("userId")} and removed_at is null
     union
-    select studio_id, 'client', null from ${clients} where user_id = ${arg("userId")}
+    select studio_id, 'client', null, null from ${clients} where user_id = ${arg("userId")}
     union
-    select ${arg("onlyStudioId")}::uuid, 'client', null
+    select ${arg("onlyStudioId")}::uuid, 'client', null, null
   ) as seat`;
   return db
     .select({
@@ -24,6 +24,7 @@ const accountWithSeats = prepared((db) => {
       studio: studios,
       role: sql<Role>`seat.role`,
       staffId: sql<string | null>`seat.staff_id`,
+      staffName: sql<string | null>`seat.name`,
     })
     .from(users)
     .leftJoin(seats, sql`true`)
@@ -44,5 +45,7 @@ export async function getMe(
     const isOwner = role === "manager" && studio.ownerId === id;
     return [{ studio: describeStudio(settings, studio), role, staffId, isOwner }];
   });
-  return { id, email, name, phone, lockEnabled, onlyStudioId, memberships };
+  const invitedAs = rows.find(({ staffName }) => staffName)?.staffName ?? undefined;
+  const suggestedName = name === "" && onlyStudioId === null ? invitedAs : undefined;
+  return { id, email, name, suggestedName, phone, lockEnabled, onlyStudioId, memberships };
 }

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { signInByMailbox } from "../../../dev/signInByMailbox";
 import { uniqueEmail } from "../../../test/support/driver";
 import { openSocket } from "../../../test/support/openSocket";
 import { testServer } from "../../../test/support/testServer";
@@ -17,6 +18,10 @@ test("an invited person can be timetabled at once, gets a mail, and joins by sig
     .poll(() => server.mailTo(email))
     .toMatchObject([{ text: expect.stringContaining("as a teacher") }]);
 
+  expect((await signInByMailbox(server.url, email)).user).toMatchObject({
+    name: "",
+    suggestedName: "Ida Berg",
+  });
   const ida = await server.signIn("Ida", { email, studioId });
   expect((await ida.getMe()).memberships).toMatchObject([{ role: "trainer", staffId }]);
   expect((await manager.listTeam()).items[1]).toMatchObject({ name: "Ida Berg", hasJoined: true });

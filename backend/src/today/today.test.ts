@@ -71,7 +71,9 @@ test("the day turns at the studio's midnight", async () => {
 test("Today shows the first lines of a kind and counts them all", async () => {
   const studio = await server.openStudio();
   const clara = await studio.addClient("Clara Brandt");
-  const sessions = await studio.addSessions({ repeat: { rule: "daily", until: "2027-03-07" } });
+  const sessions = await Promise.all(
+    [3, 4, 5, 6, 7].map((day) => studio.addSession({ date: `2027-03-0${day}` })),
+  );
   for (const { id } of sessions.toReversed()) await clara.bookSession({ sessionId: id });
   const soonestFirst = sessions.map(({ id }) => ({ sessionId: id }));
 
@@ -82,6 +84,17 @@ test("Today shows the first lines of a kind and counts them all", async () => {
   expect((await studio.manager.listWaiting({ kind: "unconfirmed" })).unconfirmed.items).toMatchObject(
     soonestFirst,
   );
+});
+
+test("an enrolment waits as one line, which starts at its first date", async () => {
+  const studio = await server.openStudio();
+  const clara = await studio.addClient("Clara Brandt");
+  const [first] = await studio.addSessions({ repeat: { rule: "daily", until: "2027-03-07" } });
+  const { items: booked } = await clara.enrol({ sessionId: first.id });
+
+  const { count, items } = (await studio.manager.getToday()).unconfirmed;
+  expect({ count, items }).toMatchObject({ count: 1, items: [{ sessionId: first.id, start: first.start }] });
+  expect(items[0].bookingIds.sort()).toEqual(booked.map(({ id }) => id).sort());
 });
 
 test("the set-up checklist follows a new studio's progress, and goes after two weeks", async () => {

@@ -37,19 +37,25 @@ function queueJson({ lines, order, shown, totals = sql.empty() }: Queue): SQL {
 const person = sql`client_id as "clientId", (select name from ${clients} where id = line.client_id) as name`;
 const inSession = sql`session_id as "sessionId", ${isoText(sql`start`)} as start,
   (select name from ${services} where id = line.service_id) as "serviceName"`;
-const personInSession = sql`id as "bookingId", ${person}, ${inSession}`;
 
 const bookingsWhere = (condition: SQL, amount: SQL = sql`0`): SQL => sql`
-  select ${bookings.id}, seq, client_id, session_id, service_id, start, ${amount} as amount
+  select ${bookings.id}, seq, client_id, session_id, series_id, service_id, start, ${amount} as amount
   from ${bookingsThenSessions}
   where ${bookings.studioId} = ${arg("studioId")} and ${isSessionInScope} and ${condition}`;
+
+const pending = bookingsWhere(
+  sql`${isPendingBooking} and not (${isFlaggedBooking}) and ends_at > ${arg("now")}`,
+);
 
 /** Each kind as one JSON value. They take `sessionScope`'s values, `now`, `today`, and how many `lines` to show. */
 export const waitingQueues: Record<WaitingKind, SQL> = {
   unconfirmed: queueJson({
-    lines: bookingsWhere(sql`${isPendingBooking} and not (${isFlaggedBooking}) and ends_at > ${arg("now")}`),
+    lines: sql`
+      select client_id, array_agg(id) as ids, min(seq) as seq, min(start) as start,
+        (array_agg(session_id order by start))[1] as session_id, (array_agg(service_id order by start))[1] as service_id
+      from (${pending}) as pending group by client_id, coalesce(series_id, session_id)`,
     order: sql`start, seq`,
-    shown: personInSession,
+    shown: sql`ids as "bookingIds", ${person}, ${inSession}`,
   }),
   unmarked: queueJson({
     lines: sql`
@@ -69,7 +75,7 @@ export const waitingQueues: Record<WaitingKind, SQL> = {
   refunds: queueJson({
     lines: bookingsWhere(sql`${isToRefund} and ${arg("scopeTrainerId")}::uuid is null`, bookingToRefund),
     order: sql`start, seq`,
-    shown: sql`${personInSession}, amount`,
+    shown: sql`id as "bookingId", ${person}, ${inSession}, amount`,
   }),
   ending: queueJson({
     lines: sql`

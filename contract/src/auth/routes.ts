@@ -17,6 +17,8 @@ const me = z.object({
   email: z.string(),
   /** Empty until the first sign-in has asked for it. */
   name: z.string(),
+  /** Until then, the name under which a studio invited the account to its team. */
+  suggestedName: z.string().optional(),
   phone: z.string().nullable(),
   lockEnabled: z.boolean(),
   /** Set for a sign-in by bot, which opens the client role in this studio alone. */

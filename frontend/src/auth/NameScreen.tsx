@@ -5,7 +5,7 @@ import { SubmitButton } from "../components/forms/SubmitButton";
 import { TextField } from "../components/forms/TextField";
 import { useEntryForm } from "../components/forms/useEntryForm";
 import { meLoaded } from "../store/account";
-import { useAppDispatch } from "../store/hooks";
+import { useAppDispatch, useMe } from "../store/hooks";
 import { useUpdateMe } from "./api";
 import { WelcomeFrame } from "./WelcomeFrame";
 
@@ -13,10 +13,11 @@ const nameEntry = z.object({ name });
 
 export function NameScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const { suggestedName = "" } = useMe();
   const updateMe = useUpdateMe();
   const form = useEntryForm({
     schema: nameEntry,
-    defaults: { name: "" },
+    defaults: { name: suggestedName },
     onSubmit: async (values) => dispatch(meLoaded(await updateMe(values))),
   });
   return (

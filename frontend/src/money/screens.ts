@@ -17,7 +17,7 @@ declare module "../navigation/screenEntry" {
 
 export const moneyScreens: ScreenEntry[] = [
   { name: "Money", path: "money", component: MoneyScreen, roles: managers },
-  { name: "Debtors", path: "debts", component: DebtorsScreen, roles: managers },
-  { name: "Payments", path: "payments", component: PaymentsScreen, roles: staffRoles },
-  { name: "Payment", path: "payments/:paymentId", component: PaymentScreen, roles: staffRoles },
+  { name: "Debtors", path: "money/debts", component: DebtorsScreen, roles: managers },
+  { name: "Payments", path: "money/payments", component: PaymentsScreen, roles: staffRoles },
+  { name: "Payment", path: "money/payments/:paymentId", component: PaymentScreen, roles: staffRoles },
 ];

@@ -1,5 +1,5 @@
 import type { Waiting, WaitingKind, WaitingLine } from "@studiolo/contract/today/waiting";
-import { momentText } from "@studiolo/contract/wording";
+import { countText, momentText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { endingPassText } from "../clients/listWording";
 import { Button } from "../components/Button";
@@ -16,10 +16,12 @@ interface RowProps<Kind extends WaitingKind> {
 
 function UnconfirmedRow({ line, actions }: RowProps<"unconfirmed">): ReactNode {
   const { studio } = useStudio();
+  const laterDates = line.bookingIds.length - 1;
+  const more = laterDates > 0 ? `, and ${countText(laterDates, "more date")}` : "";
   return (
     <ListRow
       title={line.name}
-      detail={`${line.serviceName}, ${momentText(line.start, studio.timeZone)}`}
+      detail={`${line.serviceName}, ${momentText(line.start, studio.timeZone)}${more}`}
       onPress={() => goTo("SessionDetail", { sessionId: line.sessionId })}
       action={
         <Button
@@ -27,7 +29,7 @@ function UnconfirmedRow({ line, actions }: RowProps<"unconfirmed">): ReactNode {
           spoken={`Confirm ${line.name}`}
           kind="secondary"
           small
-          onPress={() => actions.confirm([line])}
+          onPress={() => actions.confirm(line.bookingIds)}
         />
       }
     />
@@ -120,7 +122,7 @@ export function WaitingRows({
   return (
     <RowList>
       {unconfirmed?.items.map((line) => (
-        <UnconfirmedRow key={line.bookingId} line={line} actions={actions} />
+        <UnconfirmedRow key={line.bookingIds[0]} line={line} actions={actions} />
       ))}
       {unmarked?.items.map((line) => (
         <UnmarkedRow key={line.sessionId} line={line} />

@@ -1,3 +1,4 @@
+import { limits } from "@studiolo/contract/limits";
 import { waitingKind } from "@studiolo/contract/today/waiting";
 import type { ReactNode } from "react";
 import { Blank } from "../components/Blank";
@@ -17,7 +18,9 @@ export function WaitingScreen(): ReactNode {
   const actions = useDeskActions();
   const { title, lead, none } = waitingWording[kind];
   const { count = 0, items = [] } = reading.data?.[kind] ?? {};
-  const unconfirmed = reading.data?.unconfirmed?.items ?? [];
+  const pendingIds = reading.data?.unconfirmed?.items.flatMap(({ bookingIds }) => bookingIds) ?? [];
+  // One request takes as many marks as a session can have bookings.
+  const unconfirmed = pendingIds.slice(0, limits.capacity);
 
   return (
     <Page

@@ -8,7 +8,7 @@ import { TakePaymentSheet } from "../money/TakePaymentSheet";
 import { SellPassSheet } from "../passes/SellPassSheet";
 
 export interface DeskActions {
-  confirm(lines: WaitingLine<"unconfirmed">[]): Promise<void>;
+  confirm(bookingIds: string[]): Promise<void>;
   takePayment(line: WaitingLine<"unpaid">): void;
   refund(line: WaitingLine<"refunds">): void;
   sellPass(line: WaitingLine<"ending">): void;
@@ -22,11 +22,11 @@ export function useDeskActions(): DeskActions {
   const close = (): void => setSheet(null);
   return {
     sheet,
-    async confirm(lines) {
+    async confirm(bookingIds) {
       await markBookings({
-        marks: lines.map(({ bookingId }) => ({ bookingId, status: "confirmed", onlyFrom: ["pending"] })),
+        marks: bookingIds.map((bookingId) => ({ bookingId, status: "confirmed", onlyFrom: ["pending"] })),
       });
-      showToast(`${countText(lines.length, "booking")} confirmed`);
+      showToast(`${countText(bookingIds.length, "booking")} confirmed`);
     },
     takePayment: ({ clientId }) => setSheet(<TakePaymentSheet clientId={clientId} onClose={close} />),
     refund: ({ bookingId, amount, name }) =>

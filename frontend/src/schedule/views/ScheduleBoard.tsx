@@ -14,6 +14,7 @@ import { goTo } from "../../navigation/goTo";
 import { SessionRow } from "../../sessions/SessionRow";
 import { useStudio } from "../../store/hooks";
 import { corner, palette, space } from "../../theme";
+import { CancelledSessions } from "../CancelledSessions";
 import type { SchedulePosition } from "../useSchedulePosition";
 import { DayHeads } from "./DayHeads";
 import { DaysTimeline, hourLabelWidth } from "./DaysTimeline";
@@ -76,6 +77,7 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
             }
           </Loaded>
         </IsOnSurface>
+        <CancelledSessions sessions={shown.plans.flatMap(({ cancelled }) => cancelled)} />
       </View>
       {crowd && (
         <Sheet

@@ -22,6 +22,7 @@ export interface DayPlan {
   date: Day;
   sessions: SessionEntry[];
   free: FreeEntry[];
+  cancelled: ListedSession[];
   shut: "Closed" | "Time off" | null;
 }
 
@@ -93,12 +94,17 @@ export function planDays(days: Day[], sources: Sources): DayPlan[] {
     !sources.trainerId || item.trainerId === sources.trainerId;
   const scheduled = sources.sessions.filter((session) => session.status === "scheduled" && isShown(session));
   const sessionsOn = groupBy(scheduled, ({ date }) => date);
+  // A cancelled appointment is only free time again.
+  const calledOff = sources.sessions.filter(
+    (session) => session.status === "cancelled" && !session.isAppointment && isShown(session),
+  );
   const peopleFreeOn = groupBy(sources.freeTime?.items.filter(isShown) ?? [], ({ date }) => date);
 
   return days.map((date) => {
     const sessions = sessionsOn.get(date)?.map((session) => sessionEntry(session, sources.zone)) ?? [];
     const taken = [...sessions, { from: 0, to: minutesGone(date, sources) }];
     const free = freeEntries(date, peopleFreeOn.get(date) ?? [], taken);
-    return { date, sessions, free, shut: shutReason(date, sources) };
+    const cancelled = calledOff.filter((session) => session.date === date);
+    return { date, sessions, free, cancelled, shut: shutReason(date, sources) };
   });
 }
