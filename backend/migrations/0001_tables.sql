@@ -128,7 +128,7 @@ CREATE TABLE "clients" (
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "clients_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"search_key" text NOT NULL,
+	"search_key" text COLLATE "C" NOT NULL,
 	"phone" text,
 	"email" text,
 	"note" text DEFAULT '' NOT NULL,
@@ -300,7 +300,7 @@ CREATE TABLE "push_tokens" (
 );
 --> statement-breakpoint
 CREATE TABLE "pass_ledger" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pass_ledger_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"studio_id" uuid NOT NULL,
 	"pass_id" uuid NOT NULL,
@@ -309,7 +309,8 @@ CREATE TABLE "pass_ledger" (
 	"days" integer DEFAULT 0 NOT NULL,
 	"booking_id" uuid,
 	"note" text DEFAULT '' NOT NULL,
-	"at" timestamp with time zone NOT NULL
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pass_ledger_pass_id_seq_pk" PRIMARY KEY("pass_id","seq")
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -534,6 +535,7 @@ CREATE TABLE "sessions" (
 	"taken_count" integer DEFAULT 0 NOT NULL,
 	"unmarked_count" integer DEFAULT 0 NOT NULL,
 	"attended_count" integer DEFAULT 0 NOT NULL,
+	"booked_client_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"moved_from" date,
 	"cancelled_by_closure" boolean DEFAULT false NOT NULL,
@@ -750,7 +752,7 @@ CREATE INDEX "card_invitations_by_client" ON "card_invitations" USING btree ("cl
 CREATE INDEX "card_invitations_by_expiry" ON "card_invitations" USING btree ("studio_id","expires_at");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("studio_id","search_key","id","archived");--> statement-breakpoint
 CREATE INDEX "clients_by_phone" ON "clients" USING btree ("studio_id","phone");--> statement-breakpoint
-CREATE INDEX "clients_search" ON "clients" USING gin ("studio_id","search_key" gin_trgm_ops,"phone" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin ((studio_id::text),"search_key" gin_trgm_ops,"phone" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint
@@ -782,12 +784,12 @@ CREATE INDEX "notices_by_studio" ON "notices" USING btree ("studio_id");--> stat
 CREATE UNIQUE INDEX "notices_once" ON "notices" USING btree ("once_key") WHERE once_key is not null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
-CREATE INDEX "pass_ledger_by_pass" ON "pass_ledger" USING btree ("pass_id","seq");--> statement-breakpoint
-CREATE INDEX "pass_ledger_by_booking" ON "pass_ledger" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "pass_ledger_by_booking" ON "pass_ledger" USING btree ("booking_id") WHERE booking_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "orders_by_type" ON "orders" USING btree ("type_id");--> statement-breakpoint
 CREATE INDEX "orders_by_pass" ON "orders" USING btree ("pass_id");--> statement-breakpoint
 CREATE INDEX "orders_pending" ON "orders" USING btree ("studio_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("created_at") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "pass_freezes_by_pass" ON "pass_freezes" USING btree ("pass_id");--> statement-breakpoint
 CREATE INDEX "pass_types_studio" ON "pass_types" USING btree ("studio_id");--> statement-breakpoint
 CREATE INDEX "passes_by_client" ON "passes" USING btree ("client_id");--> statement-breakpoint

@@ -1,10 +1,11 @@
--- A session's counts follow its bookings, whichever code changes them.
+-- A session's counts and cards follow its bookings, whichever code changes them.
 CREATE FUNCTION recount_bookings(session_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE sessions SET (taken_count, unmarked_count, attended_count) = (
+  UPDATE sessions SET (taken_count, unmarked_count, attended_count, booked_client_ids) = (
     SELECT count(*),
       count(*) FILTER (WHERE status IN ('pending', 'confirmed')),
-      count(*) FILTER (WHERE status = 'attended')
+      count(*) FILTER (WHERE status = 'attended'),
+      coalesce(array_agg(client_id), '{}')
     FROM bookings WHERE session_id = sessions.id AND status <> 'cancelled'
   )
   WHERE id = ANY (session_ids);
@@ -18,12 +19,15 @@ END $$;
 --> statement-breakpoint
 CREATE FUNCTION count_edited_bookings() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- A booking whose session and status are unchanged stands in both tables, and so drops out.
+  -- A booking whose session, card and status are unchanged stands in both tables, and so drops out.
   PERFORM recount_bookings(array_agg(DISTINCT session_id))
   FROM (
     SELECT session_id
-    FROM (SELECT id, session_id, status FROM was UNION ALL SELECT id, session_id, status FROM changed) AS versions
-    GROUP BY id, session_id, status HAVING count(*) = 1
+    FROM (
+      SELECT id, session_id, client_id, status FROM was
+      UNION ALL SELECT id, session_id, client_id, status FROM changed
+    ) AS versions
+    GROUP BY id, session_id, client_id, status HAVING count(*) = 1
   ) AS edited
   HAVING count(*) > 0;
   RETURN NULL;

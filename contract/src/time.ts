@@ -55,7 +55,7 @@ export function calendarDay(day: Day): moment.Moment {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return calendarDay(day).add(days, "days").format(dayFormat);
+  return addMinutes(day, days * 24 * 60).slice(0, 10);
 }
 
 /** Takes a short month's last day where the day of the month does not exist. */

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { studioTransaction } from "../../backend/src/db/studioTransaction";
 import { deliveries } from "../../backend/src/db/tables/notices";
-import { notifyClients } from "../../backend/src/notices/notify";
+import { notifyAndListUnreached } from "../../backend/src/notices/notify";
 
 export function inStudio({ runtime }, studio, work) {
   return studioTransaction(runtime, { studioId: studio.id, topics: [] }, work);
@@ -11,7 +11,7 @@ export function inStudio({ runtime }, studio, work) {
 export function tellClients(server, studio, clientIds: string[], details = {}) {
   const news = { kind: "session_cancelled", title: "Class cancelled", body: "Yoga", ...details } as const;
   const drafts = clientIds.map((clientId) => ({ ...news, clientId }));
-  return inStudio(server, studio, (tx) => notifyClients(tx, drafts));
+  return inStudio(server, studio, (tx) => notifyAndListUnreached(tx, drafts));
 }
 
 /** The studio's rows of the outbox, oldest first. */

@@ -48,6 +48,6 @@ export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppoi
   }
   const session = await reserveTime(tx, actor, wish);
   const booking = await takePlace(tx, session, card, startingStatus(tx, actor));
-  await announceBooking(tx, actor, { booking, session, card });
+  announceBooking(tx, actor, { booking, session, card });
   return booking;
 }

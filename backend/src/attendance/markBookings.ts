@@ -31,14 +31,14 @@ async function settlePasses(tx: StudioTx, actor: StaffActor, markings: Marking[]
   return used;
 }
 
-async function settleStatuses(tx: StudioTx, actor: StaffActor, markings: Marking[]): Promise<void> {
+function settleStatuses(tx: StudioTx, actor: StaffActor, markings: Marking[]): void {
   const changing = markings.filter(({ booking, mark }) => booking.status !== mark.status);
   const isConfirming = ({ booking, mark }: Marking): boolean =>
     booking.status === "pending" && mark.status === "confirmed";
-  await confirmBookings(tx, actor, changing.filter(isConfirming));
+  confirmBookings(tx, actor, changing.filter(isConfirming));
   const others = changing.filter((marking) => !isConfirming(marking));
   for (const [status, places] of groupBy(others, ({ mark }) => mark.status)) {
-    await setBookingStatuses(tx, actor, places, status);
+    setBookingStatuses(tx, actor, places, status);
   }
 }
 
@@ -57,7 +57,7 @@ export async function markBookings(
   const applies = ({ booking, mark }: Marking): boolean => mark.onlyFrom?.includes(booking.status) ?? true;
 
   const used = await settlePasses(tx, actor, all.filter(applies));
-  await settleStatuses(tx, actor, all.filter(applies));
+  settleStatuses(tx, actor, all.filter(applies));
   return all.map((marking) => {
     const { booking, mark } = marking;
     return applies(marking)

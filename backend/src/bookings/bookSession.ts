@@ -37,13 +37,13 @@ export async function cardToBook(
   return createCard(tx, newClient);
 }
 
-export async function announceBooking(
+export function announceBooking(
   tx: StudioTx,
   actor: Actor,
   { booking, session, card }: BookingInSession & { card: { name: string } },
-): Promise<void> {
+): void {
   recordBookingChanges(tx, actor, "Booked", [{ booking, session }]);
-  await notifyStaff(tx, actor, {
+  notifyStaff(tx, actor, {
     kind: "new_booking",
     title: "New booking",
     body: `${card.name}: ${sessionText(tx, session)}`,
@@ -70,6 +70,6 @@ export async function bookSession(tx: StudioTx, actor: Actor, wish: BookingWish)
     if (!wish.addPlace) throw new Refusal("session_full");
     await addPlace(tx, actor, session);
   }
-  await announceBooking(tx, actor, { booking, session, card });
+  announceBooking(tx, actor, { booking, session, card });
   return booking;
 }

@@ -22,15 +22,15 @@ export function checkCancelDeadline(tx: StudioTx, actor: Actor, start: Instant):
 }
 
 /** Tells the side that did not act. */
-export async function tellOfCancellation(
+export function tellOfCancellation(
   tx: StudioTx,
   actor: Actor,
   { booking, session }: BookingInSession,
   news: { title: string; body: string },
-): Promise<void> {
+): void {
   if (actor.role === "client") {
     const subject = { type: "session", id: booking.sessionId } as const;
-    await notifyStaff(tx, actor, {
+    notifyStaff(tx, actor, {
       ...news,
       kind: "client_cancelled",
       subject,
@@ -38,7 +38,7 @@ export async function tellOfCancellation(
     });
   } else {
     const subject = { type: "booking", id: booking.id } as const;
-    await notifyClients(tx, [{ ...news, kind: "booking_cancelled", subject, clientId: booking.clientId }]);
+    notifyClients(tx, [{ ...news, kind: "booking_cancelled", subject, clientId: booking.clientId }]);
   }
 }
 
@@ -48,7 +48,7 @@ export async function cancelBooking(tx: StudioTx, actor: Actor, bookingId: strin
   const place = await find(tx, actor, bookingId);
   checkCancelDeadline(tx, actor, place.session.start);
   const body = `${place.card.name}: ${sessionText(tx, place.session)}`;
-  await tellOfCancellation(tx, actor, place, { title: "Booking cancelled", body });
+  tellOfCancellation(tx, actor, place, { title: "Booking cancelled", body });
   await cancelBookings(tx, actor, [bookingId]);
   return { ...place.booking, status: "cancelled", passId: null };
 }

@@ -1,9 +1,7 @@
-import type { Booking } from "@studiolo/contract/bookings/routes";
 import { groupBy } from "@studiolo/contract/groupBy";
-import { Refusal } from "@studiolo/contract/Refusal";
 import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
-import type { Actor } from "../platform/actor";
+import type { StaffActor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 import type { FoundBooking } from "./findBooking";
 import { setBookingStatuses } from "./setBookingStatus";
@@ -24,14 +22,7 @@ function confirmations(tx: StudioTx, places: FoundBooking[]): ClientNoticeDraft[
   });
 }
 
-/** Confirms those of the bookings that are pending, and returns them. */
-export async function confirmBookings(
-  tx: StudioTx,
-  actor: Actor,
-  places: FoundBooking[],
-): Promise<Booking[]> {
-  if (actor.role === "client") throw new Refusal("forbidden");
-  const pending = places.filter(({ booking }) => booking.status === "pending");
-  await notifyClients(tx, confirmations(tx, pending));
-  return setBookingStatuses(tx, actor, pending, "confirmed");
+export function confirmBookings(tx: StudioTx, actor: StaffActor, pending: FoundBooking[]): void {
+  notifyClients(tx, confirmations(tx, pending));
+  setBookingStatuses(tx, actor, pending, "confirmed");
 }

@@ -47,7 +47,7 @@ async function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession }
     { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id },
     { clientIds: [card.id], staff: [session.trainerId] },
   );
-  await notifyClients(tx, [
+  notifyClients(tx, [
     {
       clientId: card.id,
       kind: "waitlist_promoted",
@@ -63,9 +63,11 @@ async function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession }
  * Each turn reads afresh, as one promotion can make the same card's next entry stale.
  */
 export async function promoteWaitlist(tx: StudioTx, sessionIds: string[]): Promise<void> {
-  for (;;) {
-    const [waiter] = await firstWaiterWithAPlace(tx.db).execute({ sessionIds, now: tx.now });
+  const notFull = new Set(sessionIds);
+  while (notFull.size > 0) {
+    const [waiter] = await firstWaiterWithAPlace(tx.db).execute({ sessionIds: [...notFull], now: tx.now });
     if (!waiter) return;
     await (waiter.skipReason ? skipWaiters(tx, [waiter], waiter.skipReason) : promote(tx, waiter));
+    if (!waiter.skipReason && waiter.session.freePlaces === 1) notFull.delete(waiter.session.id);
   }
 }

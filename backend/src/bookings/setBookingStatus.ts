@@ -1,10 +1,10 @@
-import type { Booking, BookingStatus } from "@studiolo/contract/bookings/routes";
-import { arg, prepared } from "../db/prepared";
+import type { BookingStatus } from "@studiolo/contract/bookings/routes";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import type { Actor } from "../platform/actor";
-import { bookingColumns } from "./findBooking";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
 
 /** Cancelling does more than set a status: see `releaseBookings`. */
@@ -17,21 +17,16 @@ const logged: Record<ActiveStatus, string> = {
   noshow: "Marked no-show",
 };
 
-const updateStatuses = prepared((db) =>
-  db
-    .update(bookings)
-    .set({ status: arg("status") })
-    .where(isOneOf(bookings.id, arg("bookingIds")))
-    .returning(bookingColumns),
-);
+const updateStatuses = namedStatement(sql`
+  update ${bookings} set status = ${arg("status")} where ${isOneOf(bookings.id, arg("bookingIds"))}`);
 
-export async function setBookingStatuses(
+export function setBookingStatuses(
   tx: StudioTx,
   actor: Actor,
   places: BookingInSession[],
   status: ActiveStatus,
-): Promise<Booking[]> {
-  if (places.length === 0) return [];
+): void {
+  if (places.length === 0) return;
+  tx.send(updateStatuses({ bookingIds: places.map(({ booking }) => booking.id), status }));
   recordBookingChanges(tx, actor, logged[status], places);
-  return updateStatuses(tx.db).execute({ bookingIds: places.map(({ booking }) => booking.id), status });
 }

@@ -20,7 +20,7 @@ const explanations: Record<SkipReason, string> = {
 export async function skipWaiters(tx: StudioTx, waiters: Waiter[], reason: SkipReason): Promise<void> {
   const entryIds = waiters.map((waiter) => waiter.entryId);
   await removeEntries(tx, entryIds);
-  await notifyClients(
+  notifyClients(
     tx,
     waiters.map(({ card, session }) => ({
       clientId: card.id,

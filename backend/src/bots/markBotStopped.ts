@@ -12,7 +12,7 @@ export function markBotStopped(runtime: Runtime, bot: BotRow, problem: BotProble
     const isUnchanged = and(eq(bots.id, bot.id), eq(bots.sealedToken, bot.sealedToken), isNull(bots.problem));
     const stopped = await tx.db.update(bots).set({ problem }).where(isUnchanged).returning({ id: bots.id });
     if (stopped.length === 0) return;
-    await notifyStaff(tx, null, {
+    notifyStaff(tx, null, {
       kind: "bot_stopped",
       title: `Your ${platformNames[bot.platform]} bot has stopped`,
       body: botProblemText(bot.platform, problem),

@@ -14,20 +14,25 @@ export const bookingsOfCard = sql`${bookingsThenSessions}
   where ${bookings.clientId} = ${clients.id}
     and (${arg("scopeTrainerId")}::uuid is null or ${sessions.trainerId} = ${arg("scopeTrainerId")})`;
 
+/** Selects the same bookings as `cardBookingsJson` takes them. Add conditions with `and`. */
+export const selectCardBookings = sql`
+  select ${bookings}.*, ${sessions.start}, ${sessions.date}, ${sessions.serviceId}, ${sessions.trainerId}
+  from ${bookingsOfCard}`;
+
 const cardBookingColumns = selectList({
   ...billedBookingColumns,
-  start: isoText(sessions.start),
-  serviceName: sql`(select name from ${services} where id = ${sessions.serviceId})`,
-  colour: sql`(select colour from ${services} where id = ${sessions.serviceId})`,
-  trainerName: sql`(select name from ${staff} where id = ${sessions.trainerId})`,
+  start: isoText(sql`start`),
+  serviceName: services.name,
+  colour: services.colour,
+  trainerName: sql`(select name from ${staff} where id = trainer_id)`,
 });
 
-/** The bookings with these ids, latest start first. */
-export function cardBookingsJson(ids: SQL): SQL<CardBooking[]> {
+/** Latest start first. */
+export function cardBookingsJson(selected: SQL): SQL<CardBooking[]> {
   return sql`(select coalesce(json_agg(line), '[]') from (
     select ${cardBookingColumns}
-    from ${bookingsThenSessions}
-    where ${bookings.id} = any(${ids})
-    order by ${sessions.start} desc, ${bookings.seq} desc
+    from (${selected}) as ${bookings},
+      lateral (select name, colour from ${services} where id = service_id offset 0) as ${services}
+    order by ${bookings}.start desc, ${bookings.seq} desc
   ) as line)`;
 }

@@ -5,42 +5,46 @@ import { sql } from "drizzle-orm";
 import { coverAdder } from "../attendance/billedBookingColumns";
 import { isCardInScope } from "../cards/cardScope";
 import { arg, preparedSql } from "../db/prepared";
-import { selectList } from "../db/sqlParts";
+import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
-import { sessions } from "../db/tables/schedule";
 import { debtLinesJson, refundLinesJson } from "../money/balances";
 import { coverFacts, type CoverFacts } from "../passes/bills";
 import { passesJson } from "../passes/passColumns";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { bookingsOfCard, cardBookingsJson } from "./cardBookings";
+import { cardBookingsJson, selectCardBookings } from "./cardBookings";
 import { cardDetailColumns } from "./cardDetails";
 
 const shownAhead = 5;
 const shownBehind = 10;
-const isAhead = sql`${sessions.start} > ${arg("now")} and ${isUnmarkedBooking}`;
+const isAhead = sql`(start > ${arg("now")} and ${isUnmarkedBooking})`;
+const theCard = sql`${clients} where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")}`;
 
-const history = sql`(
+type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVisit" | "bookings">;
+type Standing = Omit<ClientCard, keyof History | "debt"> & { facts: CoverFacts };
+
+const shownBookings = sql`
+  (select * from own as ${bookings} where ${isAhead} order by start limit ${shownAhead})
+  union all (select * from own as ${bookings} where not ${isAhead} order by start desc limit ${shownBehind})`;
+
+const historyOfCard = preparedSql<History>(sql`
+  with own as (select booked.* from (select id from ${theCard}) as ${clients}, lateral (${selectCardBookings}) as booked)
   select count(*) as "bookingCount",
-    count(*) filter (where ${bookings.status} = 'attended') as visits,
-    count(*) filter (where ${bookings.status} = 'noshow') as "noShows",
-    max(${sessions.date}) filter (where ${bookings.status} = 'attended') as "lastVisit",
-    array_agg(${bookings.id} order by ${sessions.start}) filter (where ${isAhead}) as ahead,
-    array_agg(${bookings.id} order by ${sessions.start} desc) filter (where not (${isAhead})) as behind
-  from ${bookingsOfCard}
-)`;
+    count(*) filter (where status = 'attended') as visits,
+    count(*) filter (where status = 'noshow') as "noShows",
+    max(date) filter (where status = 'attended') as "lastVisit",
+    ${cardBookingsJson(shownBookings)} as bookings
+  from own`);
 
-const cardById = preparedSql<Omit<ClientCard, "debt"> & { facts: CoverFacts }>(sql`
-  select ${selectList(cardDetailColumns)}, "bookingCount", visits, "noShows", "lastVisit",
+const standingOfCard = preparedSql<Standing>(sql`
+  select ${selectList(cardDetailColumns)},
     ${debtLinesJson(clients.id)} as "debtLines",
     ${refundLinesJson(clients.id)} as "refundLines",
     ${passesJson(clients.id)} as passes,
-    ${cardBookingsJson(sql`history.ahead[:${shownAhead}] || history.behind[:${shownBehind}]`)} as bookings,
     ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
-  from ${clients}, lateral ${history} as history
-  where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")} and ${isCardInScope}`);
+  from ${theCard} and ${isCardInScope}`);
 
 export async function getClient(
   context: StudioContext,
@@ -48,11 +52,14 @@ export async function getClient(
   { clientId }: { clientId: string },
 ): Promise<ClientCard> {
   const { db, now, today, words } = context;
-  const [row] = await cardById(db, { ...sessionScope(context, actor), clientId, now, today });
-  const { facts, ...card } = found(row, words.client);
+  const values = { ...sessionScope(context, actor), clientId, now, today };
+  const [histories, [standing]] = await Promise.all([historyOfCard(db, values), standingOfCard(db, values)]);
+  const { facts, ...card } = found(standing, words.client);
+  const history = only(histories);
   return {
     ...card,
+    ...history,
     debt: totalOf(card.debtLines),
-    bookings: card.bookings.map(coverAdder(facts)),
+    bookings: history.bookings.map(coverAdder(facts)),
   };
 }

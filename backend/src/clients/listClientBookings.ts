@@ -13,20 +13,19 @@ import { sessions } from "../db/tables/schedule";
 import { coverFacts, type CoverFacts } from "../passes/bills";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { bookingsOfCard, cardBookingsJson } from "./cardBookings";
+import { bookingsOfCard, cardBookingsJson, selectCardBookings } from "./cardBookings";
 
 const position = sql`${sessions.start}, ${bookings.seq}`;
 
-const pageIds = sql`array(
-  select ${bookings.id} from ${bookingsOfCard}
+const selectPage = sql`
+  ${selectCardBookings}
     and (${arg("after")}::uuid is null
       or (${position}) < (select ${position} from ${bookingsOfCard} and ${bookings.id} = ${arg("after")}))
   order by ${sessions.start} desc, ${bookings.seq} desc
-  limit ${arg("limit")}
-)`;
+  limit ${arg("limit")}`;
 
 const bookingPage = preparedSql<{ bookings: CardBooking[]; facts: CoverFacts }>(sql`
-  select ${cardBookingsJson(pageIds)} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
+  select ${cardBookingsJson(selectPage)} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
   from ${clients}
   where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")} and ${isCardInScope}`);
 

@@ -30,7 +30,19 @@ test("every column that holds a card's id has the foreign key by which a merge f
   expect(followed).toEqual(
     expect.arrayContaining(["bookings.client_id", "passes.client_id", "payments.client_id"]),
   );
-  expect(holdingCards.filter((column) => !followed.includes(column))).toEqual(["change_log.client_id"]);
+  expect(holdingCards.filter((column) => !followed.includes(column))).toEqual([
+    "change_log.client_id",
+    "sessions.booked_client_ids",
+  ]);
+});
+
+test("the duplicate's trainer can open the kept card after a merge", async () => {
+  const { studio, clientId, duplicateId, merge } = await twoCards();
+  const trainer = await studio.addStaff("Tomas Novak");
+  await attend(studio, duplicateId, { trainerId: trainer.staffId });
+  await expect(trainer.getClient({ clientId })).rejects.toMatchObject({ status: 404 });
+  await merge();
+  expect(await trainer.getClient({ clientId })).toMatchObject({ name: "Clara Brandt", visits: 1 });
 });
 
 test("every unique key over a card's id is one that settleDoubles makes room in", async () => {

@@ -2,10 +2,11 @@ import { AsYouType, isSupportedCountry } from "libphonenumber-js/max";
 import { containing, searchKey } from "../db/searchKey";
 import { readPhone } from "../platform/phones";
 
-export type QueryKind = "short" | "name" | "phone";
+export type QueryKind = "empty" | "short" | "name" | "phone";
 
 interface ClientQuery {
   kind: QueryKind;
+  key: string;
   words: string[];
   /** LIKE patterns, which a name must all match. */
   wordPatterns: string[];
@@ -34,7 +35,13 @@ export function readQuery(typed: string, country: string): ClientQuery {
     .filter(Boolean)
     .sort((one, other) => other.length - one.length);
   const words = [longestWord, ...otherWords];
-  const byName = { words, wordPatterns: words.map(containing), longestWordPattern: containing(longestWord) };
+  const byName = {
+    key,
+    words,
+    wordPatterns: words.map(containing),
+    longestWordPattern: containing(longestWord),
+  };
+  if (key === "") return { ...byName, kind: "empty", wholePhone: null };
 
   const digits = key.replace(/\D/g, "");
   if (digits.length >= fewestDigits && /^[\d ()+./-]+$/.test(key)) {

@@ -60,6 +60,16 @@ test("a phone is read by the studio's country", async () => {
   expect(await namesFound(manager, { query: "8 916 12" })).toEqual(["Алёна"]);
 });
 
+test.each(["ma", "martin"])("names that begin with %j come first, across pages", async (query) => {
+  const { manager } = await server.openStudio();
+  const names = ["Martin Adler", "Martina Zorn", "Anna Martin", "Zoe Martini"];
+  await Promise.all(names.map((name) => manager.createClient({ name })));
+  const { items, next } = await manager.searchClients({ query, limit: 3 });
+  expect(items.map(({ name }) => name)).toEqual(names.slice(0, 3));
+  expect(await namesFound(manager, { query, after: next })).toEqual(names.slice(3));
+  expect(await namesFound(manager, { query, after: items[0].id })).toEqual(names.slice(1));
+});
+
 test.each(["", "m", "meyer"])("the pages of %j hold each card once, namesakes too", async (query) => {
   const { manager } = await server.openStudio();
   const cards = await Promise.all(

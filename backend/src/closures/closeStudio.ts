@@ -58,7 +58,7 @@ export async function closeStudio(
   });
 
   const otherHolders = [...passesOf].filter(([person]) => !told.has(person));
-  await notifyClients(
+  notifyClients(
     tx,
     otherHolders.map(([, own]) => ({ ...closureNotice(input, own), clientId: own[0].card.clientId })),
   );

@@ -30,7 +30,7 @@ async function restoreSessions(tx: StudioTx, actor: StaffActor, range: DayRange)
         restored.map(({ id }) => id),
       ),
     );
-  await reportToStaff(
+  reportToStaff(
     tx,
     actor,
     {},

@@ -14,6 +14,9 @@ export const instant = customType<{ data: Instant; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
+/** A name from `searchKey`. It sorts by its bytes, so all keys with one beginning stand together in an index. */
+export const searchKeyText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+
 export const primaryId = () => uuid().primaryKey().defaultRandom();
 
 /** The order in which rows were made. Timestamps tie within one write. */

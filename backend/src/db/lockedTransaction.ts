@@ -1,31 +1,35 @@
 import AsyncLock from "async-lock";
 import pg from "pg";
+import { awaitedLater } from "../platform/awaitedLater";
 import { dbOn, type Db } from "./connection";
 
 const queue = new AsyncLock({ maxPending: Infinity });
 
-/** Takes a statement whose answer nobody needs. It travels with the commit, and its failure fails the commit. */
-export type AtCommit = (statement: pg.QueryConfig) => void;
+/** Sends a statement without waiting for it. Later statements see its effect, and its failure fails the write. */
+export type Send = (statement: pg.QueryConfig) => void;
 
-type Work<Result> = (db: Db, atCommit: AtCommit) => Promise<Result>;
+type Work<Result> = (db: Db, send: Send) => Promise<Result>;
 
 async function transact<Result>(
   client: pg.PoolClient,
   lockName: string,
   work: Work<Result>,
 ): Promise<Result> {
+  const sent: Promise<unknown>[] = [];
+  const send: Send = (statement) => sent.push(awaitedLater(client.query(statement)));
   // The lock is a statement of its own: what follows must see everything committed while it waited.
-  const begun = client.query(
-    `begin isolation level read committed;
-     select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(lockName)}, 0))`,
-  );
-  // A connection runs its statements in order, so the work's first one can be sent right behind the lock.
-  const closing: pg.QueryConfig[] = [];
-  const working = work(dbOn(client), (statement) => closing.push(statement));
-  await Promise.allSettled([begun, working]);
-  const [, result] = await Promise.all([begun, working]);
-  await Promise.all([...closing, { text: "commit" }].map((statement) => client.query(statement)));
-  return result;
+  send({
+    text: `begin isolation level read committed;
+      select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(lockName)}, 0))`,
+  });
+  try {
+    const result = await work(dbOn(client), send);
+    send({ text: "commit" });
+    return result;
+  } finally {
+    // A sent statement that failed is the cause of whatever the work met after it.
+    await Promise.all(sent);
+  }
 }
 
 /**

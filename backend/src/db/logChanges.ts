@@ -21,7 +21,7 @@ const insertChanges = namedStatement(sql`
 export function logChanges(tx: StudioTx, actor: Actor | null, changes: Change[]): void {
   if (changes.length === 0) return;
   const person = actor?.staffId ? "staff" : "client";
-  tx.atCommit(
+  tx.send(
     insertChanges({
       studioId: tx.studio.id,
       now: tx.now,

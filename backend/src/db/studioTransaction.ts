@@ -1,11 +1,11 @@
 import type { StudioEvent, Topic } from "@studiolo/contract/events";
 import { broadcastStatement, type Audience, type Broadcast } from "../platform/realtime/broadcast";
 import type { Runtime } from "../platform/runtime";
-import { lockedTransaction, type AtCommit } from "./lockedTransaction";
+import { lockedTransaction, type Send } from "./lockedTransaction";
 import { loadStudio, studioContext, type StaffSeat, type StudioContext } from "./studioContext";
 
 export interface StudioTx extends StudioContext {
-  atCommit: AtCommit;
+  send: Send;
   /** Reaches the audience's sockets once the write has committed. */
   emit(event: StudioEvent, audience: Audience): void;
 }
@@ -27,15 +27,15 @@ export function studioTransaction<Result>(
   { studioId, topics, userId }: StudioWrite,
   work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
 ): Promise<Result> {
-  return lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, async (db, atCommit) => {
+  return lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, async (db, send) => {
     const { studio, seat } = await loadStudio(db, studioId, userId);
     const outgoing: Broadcast[] = [];
     const emit: StudioTx["emit"] = (event, audience) => {
       outgoing.push({ event: { ...event, studioId: studio.id }, audience });
     };
-    const result = await work({ ...studioContext(runtime, studio, db), emit, atCommit }, seat);
+    const result = await work({ ...studioContext(runtime, studio, db), emit, send }, seat);
     if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
-    if (outgoing.length > 0) atCommit(broadcastStatement(outgoing));
+    if (outgoing.length > 0) send(broadcastStatement(outgoing));
     return result;
   });
 }

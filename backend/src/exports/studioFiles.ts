@@ -54,8 +54,9 @@ async function* recordLines({ db, studio }: StudioContext, table: string): Async
 
 async function* photoFiles({ db, studio }: StudioContext): AsyncIterable<Download> {
   const largestCopies = sql`
-    select id, (select jpeg from photo_copies where photo_id = photos.id order by length(jpeg) desc limit 1)
-    from photos where studio_id = ${studio.id}`;
+    select id, jpeg from photos,
+      lateral (select jpeg from photo_copies where photo_id = photos.id order by length(jpeg) desc limit 1) as largest
+    where studio_id = ${studio.id}`;
   for await (const photos of pagesOf<{ id: string; jpeg: Buffer }>(db, largestCopies, {}, 5)) {
     yield* photos.map(({ id, jpeg }) => ({ fileName: `photos/${id}.jpg`, body: [jpeg] }));
   }

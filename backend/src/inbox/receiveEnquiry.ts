@@ -18,7 +18,7 @@ export async function continueEnquiry(
   const [latest] = (await listThreadMessages(tx, { conversationId: id, limit: 1 })).items;
   if (latest?.sender === "client" && latest.text === text) return;
   await addToThread(tx, { conversationId: id, text });
-  await notifyStaff(tx, null, {
+  notifyStaff(tx, null, {
     kind: "new_enquiry",
     title: `Enquiry from ${name}`,
     body: excerpt(text),

@@ -28,7 +28,7 @@ async function replyInChat(tx: StudioTx, draft: Reply): Promise<Message> {
     body: excerpt(reply.text),
     subject: { type: "conversation", id: reply.conversationId },
   };
-  if (card) await notifyClients(tx, [{ ...notice, clientId: card.id }]);
+  if (card) notifyClients(tx, [{ ...notice, clientId: card.id }]);
   return reply;
 }
 

@@ -23,7 +23,7 @@ async function openChatWith(tx: StudioTx, actor: Actor, draft: NewMessage): Prom
 export async function sendChatMessage(tx: StudioTx, actor: Actor, draft: NewMessage): Promise<Message> {
   const added = await addToChat(tx, { ...draft, userId: actor.userId });
   const { message, card } = added ?? (await openChatWith(tx, actor, draft));
-  await notifyStaff(tx, actor, {
+  notifyStaff(tx, actor, {
     kind: "new_message",
     title: `Message from ${(card ?? actor).name}`,
     body: excerpt(message.text),

@@ -41,8 +41,8 @@ export const passDue = sql<number>`case when ${isOwedPass} then ${unpaidOf(passe
 
 export const isUnscoped = sql`${arg("scopeTrainerId")}::uuid is null`;
 
-export const isVisitInScope = sql`(${isUnscoped} or ${arg("scopeTrainerId")} = (
-  select own.trainer_id from ${sessions} as own where own.id = ${bookings.sessionId}))`;
+export const isVisitInScope = sql`(${isUnscoped} or ${bookings.sessionId} in (
+  select own.id from ${sessions} as own where own.trainer_id = ${arg("scopeTrainerId")}))`;
 
 /** Rows of `(kind, id, client_id, amount)` in the studio. */
 export function amountsOf(kind: BalanceLine["kind"], table: Chargeable, amount: SQL, where: SQL): SQL {

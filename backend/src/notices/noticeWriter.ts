@@ -1,16 +1,12 @@
 import { sql, type SQL } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
-import { only } from "../db/sqlParts";
+import type { QueryConfig } from "pg";
+import { arg, namedStatement } from "../db/prepared";
+import { jsonObject } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { botLinks, bots } from "../db/tables/bots";
 import { deliveries, mutedNotices, notices, pushTokens } from "../db/tables/notices";
+import { channel, type AddressedEvent } from "../platform/realtime/broadcast";
 import { wakeQueuedChannels } from "./outbox/wakeChannels";
-import type { PersonToCall } from "./peopleToCall";
-
-interface Written {
-  told: { noticeId: string; userId: string; clientId: string | null }[];
-  toCall: PersonToCall[];
-}
 
 // A notice that is switched off is stored as read, so it is listed but raises nothing.
 const storeNotices = sql`
@@ -39,36 +35,34 @@ const queueDeliveries = sql`
   order by stored.seq
   returning channel`;
 
-const accountsTold = sql`(
-  select coalesce(json_agg(json_build_object('noticeId', id, 'userId', user_id, 'clientId', "clientId")), '[]')
-  from addressed where user_id is not null
+const noticeBroadcast = jsonObject({
+  event: jsonObject({ type: sql`'notice.new'`, studioId: sql`${arg("studioId")}::uuid`, noticeId: sql`id` }),
+  audience: sql`case when "clientId" is null then ${jsonObject({ userIds: sql`array[user_id]` })}
+    else ${jsonObject({ clientIds: sql`array["clientId"]` })} end`,
+} satisfies Record<keyof AddressedEvent, SQL>);
+
+const tellSockets = sql`(
+  select count(pg_notify(${channel}, ${noticeBroadcast}::text)) from addressed where user_id is not null
 )`;
 
 /**
- * One statement that stores notices, fills the outbox and wakes the channels concerned.
+ * One statement that stores notices, fills the outbox, wakes the channels concerned and tells the sockets.
  * `addressing` holds the common table expressions that lead from `draft` to `addressed`, which adds
  * `id`, `user_id`, `staff_id`, `needs_manager` and `mail_to` for each recipient.
  */
 export function noticeWriter(
   addressing: SQL,
-  toCall: SQL = sql`'[]'::json`,
-): (tx: StudioTx, values: Record<string, unknown>) => Promise<PersonToCall[]> {
-  const statement = preparedSql<Written>(sql`
+  toCall: SQL = sql`null`,
+): (tx: StudioTx, values: Record<string, unknown>) => QueryConfig {
+  const statement = namedStatement(sql`
     with draft as (
       select * from json_to_recordset(${arg("drafts")}) as draft (
         position int, "clientId" uuid, "staffId" uuid, kind text, "group" text, "byMail" boolean,
         title text, body text, subject jsonb, "onceKey" text
       )
     ), ${addressing}, stored as (${storeNotices}), queued as (${queueDeliveries})
-    select ${accountsTold} as told, ${toCall} as "toCall", ${wakeQueuedChannels}`);
+    select ${toCall} as "toCall", ${tellSockets}, ${wakeQueuedChannels}`);
 
-  return async (tx, values) => {
-    const { studio, now, today, runtime } = tx;
-    const shared = { studioId: studio.id, now, today, hasPush: runtime.push !== undefined };
-    const written = only(await statement(tx.db, { ...shared, ...values }));
-    for (const { noticeId, userId, clientId } of written.told) {
-      tx.emit({ type: "notice.new", noticeId }, clientId ? { clientIds: [clientId] } : { userIds: [userId] });
-    }
-    return written.toCall;
-  };
+  return ({ studio, now, today, runtime }, values) =>
+    statement({ studioId: studio.id, now, today, hasPush: runtime.push !== undefined, ...values });
 }

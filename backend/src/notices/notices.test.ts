@@ -39,9 +39,7 @@ test("a rolled-back write stores and sends nothing", async () => {
   const studio = await server.openStudio();
   const client = await studio.addClient("Clara Brandt");
   const write = inStudio(server, studio, async (tx) => {
-    await notifyClients(tx, [
-      { clientId: client.clientId, kind: "session_cancelled", title: "No", body: "No" },
-    ]);
+    notifyClients(tx, [{ clientId: client.clientId, kind: "session_cancelled", title: "No", body: "No" }]);
     throw new Error("Changed my mind");
   });
   await expect(write).rejects.toThrow("Changed my mind");

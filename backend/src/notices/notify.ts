@@ -1,6 +1,7 @@
 import { noticeKinds, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
 import { sql } from "drizzle-orm";
 import { arg } from "../db/prepared";
+import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
 import { staff } from "../db/tables/studios";
@@ -21,15 +22,15 @@ export interface ClientNoticeDraft extends NoticeDraft {
   onceKey?: string;
 }
 
-const writeToClients = noticeWriter(
-  sql`reach as (${cardsInReach}), addressed as (
-    select draft.*, gen_random_uuid() as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
-      case when "byMail" then reach.email end as mail_to
-    from draft join reach on reach.id = draft."clientId"
-    where reach.user_id is not null or ("byMail" and reach.email is not null)
-  )`,
-  cardsToCall,
-);
+const toClients = sql`reach as (${cardsInReach}), addressed as (
+  select draft.*, gen_random_uuid() as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
+    case when "byMail" then reach.email end as mail_to
+  from draft join reach on reach.id = draft."clientId"
+  where reach.user_id is not null or ("byMail" and reach.email is not null)
+)`;
+
+const writeToClients = noticeWriter(toClients);
+const writeAndListUnreached = noticeWriter(toClients, cardsToCall);
 
 const writeToStaff = noticeWriter(sql`addressed as (
   select draft.*, gen_random_uuid() as id, seat.user_id, seat.id as staff_id,
@@ -46,27 +47,37 @@ function asJson(drafts: NoticeDraft[]): string {
   );
 }
 
-/** Tells each card's holder, or mails a card that has none. Returns those who cannot be reached. */
-export async function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): Promise<PersonToCall[]> {
-  return drafts.length === 0 ? [] : writeToClients(tx, { drafts: asJson(drafts) });
+/** Tells each card's holder, or mails a card that has none. */
+export function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): void {
+  if (drafts.length > 0) tx.send(writeToClients(tx, { drafts: asJson(drafts) }));
+}
+
+/** As `notifyClients`, and returns those who cannot be reached. */
+export async function notifyAndListUnreached(
+  tx: StudioTx,
+  drafts: ClientNoticeDraft[],
+): Promise<PersonToCall[]> {
+  if (drafts.length === 0) return [];
+  const statement = writeAndListUnreached(tx, { drafts: asJson(drafts) });
+  return only((await tx.db.$client.query<{ toCall: PersonToCall[] }>(statement)).rows).toCall;
 }
 
 /** Tells the managers and the trainer concerned, but never the person who acted. */
-export async function notifyStaff(
+export function notifyStaff(
   tx: StudioTx,
   actor: Actor | null,
   { trainerId, ...draft }: NoticeDraft & { trainerId?: string },
-): Promise<void> {
+): void {
   const toTrainer = { ...draft, staffId: trainerId };
-  await writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) });
+  tx.send(writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) }));
 }
 
 /** Tells single members of staff, but never the person who acted. */
-export async function notifyStaffMembers(
+export function notifyStaffMembers(
   tx: StudioTx,
   actor: Actor | null,
   drafts: (NoticeDraft & { staffId: string })[],
-): Promise<void> {
+): void {
   if (drafts.length === 0) return;
-  await writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
+  tx.send(writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) }));
 }

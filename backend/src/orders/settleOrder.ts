@@ -26,7 +26,7 @@ async function fulfil(tx: StudioTx, order: OrderRow, buyerName: string, { charge
     .update(orders)
     .set({ status: "paid", chargeId, passId: pass.id })
     .where(eq(orders.id, order.id));
-  await notifyStaff(tx, null, {
+  notifyStaff(tx, null, {
     kind: "pass_bought",
     title: "Pass bought online",
     body: `${buyerName}: ${order.name}, ${moneyText(order.price, order.currency)}`,
@@ -39,7 +39,7 @@ async function turnDown(tx: StudioTx, order: OrderRow, status: "declined" | "mis
   await tx.db.update(orders).set({ status }).where(eq(orders.id, id));
   const cause = status === "declined" ? "was declined" : "did not match the order";
   const body = `${name}: the payment ${cause}, so no pass was issued.`;
-  await notifyClients(tx, [{ kind: "pass_changed", clientId, title: "Pass not bought", body }]);
+  notifyClients(tx, [{ kind: "pass_changed", clientId, title: "Pass not bought", body }]);
   refreshHolders(tx, [clientId]);
 }
 

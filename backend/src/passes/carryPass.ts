@@ -15,6 +15,6 @@ export async function carryPass(tx: StudioTx, { bookingId, passId }: PassToCarry
   const visit = only(loaded.visits);
   const pass = loaded.wallet.find(visit.clientId, passId);
   if (!pass || obstacleTo(pass, visit)) return null;
-  await settleVisits(tx, loaded, passId);
+  settleVisits(tx, loaded, passId);
   return passId;
 }

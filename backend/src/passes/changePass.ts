@@ -42,9 +42,9 @@ export function logPassNews(tx: StudioTx, actor: Actor | null, news: PassNews[])
   refreshHolders(tx, cardIds);
 }
 
-export async function announcePass(tx: StudioTx, actor: Actor | null, news: PassNews): Promise<void> {
+export function announcePass(tx: StudioTx, actor: Actor | null, news: PassNews): void {
   logPassNews(tx, actor, [news]);
-  await notifyClients(tx, [asNotice(news)]);
+  notifyClients(tx, [asNotice(news)]);
 }
 
 /** Reads the pass as a change has left it, and tells the change log and the holder. */
@@ -55,12 +55,12 @@ export async function announceChange(
   passId: string,
 ): Promise<Pass> {
   const pass = await findPass(tx, passId);
-  await announcePass(tx, actor, { pass, happened });
+  announcePass(tx, actor, { pass, happened });
   return pass;
 }
 
 /** A change that is one ledger line. */
 export async function changePass(tx: StudioTx, actor: Actor, happened: string, line: NewLine): Promise<Pass> {
-  await writeLedger(tx, [line]);
+  writeLedger(tx, [line]);
   return announceChange(tx, actor, happened, line.passId);
 }

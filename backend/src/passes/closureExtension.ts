@@ -1,17 +1,20 @@
-import type { Day, DayRange } from "@studiolo/contract/time";
+import type { PassDetail } from "@studiolo/contract/passes/shapes";
+import { holdsDay } from "@studiolo/contract/passes/terms";
+import { addDays, eachDay, type Day, type DayRange } from "@studiolo/contract/time";
 import { countText, rangeText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
-import { passes, passFreezes } from "../db/tables/passes";
+import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import type { Actor } from "../platform/actor";
 import { logPassNews, type PassNews } from "./changePass";
 import { bookingsWithSessions } from "./coverSql";
-import { writeLedger, type NewLine } from "./ledger";
+import { pauseColumns } from "./findPass";
+import { writeLedger } from "./ledger";
 import { hasVisits } from "./passColumns";
 
 export interface PassExtension {
@@ -23,39 +26,42 @@ export interface PassExtension {
   expiresAt: Day;
 }
 
-type Gain = PassNews["pass"] & { days: number };
+type AffectedPass = PassNews["pass"] & Pick<PassDetail, "startsOn" | "closedDays" | "freezes">;
 
-const getsVisitBack = sql`not ${passes.refunded} and (
-  select true from ${bookingsWithSessions}
-  where ${bookings.passId} = ${passes.id} and ${sessions.date} between ${arg("from")} and ${arg("to")}
-    and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")}
-  limit 1)`;
+/** The pass with its new expiry. `closedDays` are the new ones, and `days` counts those that are not frozen. */
+type Gain = PassNews["pass"] & { closedDays: Day[]; days: number };
 
-const isAffected = sql`${passes.studioId} = ${arg("studioId")} and (${hasVisits} or ${getsVisitBack})
-  and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}`;
+const getsVisitBack = sql`not ${passes.refunded} and ${passes.id} = any(array(
+  select ${bookings.passId} from ${bookingsWithSessions}
+  where ${sessions.studioId} = ${arg("studioId")} and ${sessions.date} between ${arg("from")} and ${arg("to")}
+    and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")} and ${bookings.passId} is not null))`;
 
-const newlyClosedDays = sql`
-  select day::date from generate_series(
-    greatest(${passes.startsOn}, ${arg("from")})::timestamp, least(${passes.expiresAt}, ${arg("to")}), '1 day'
-  ) as day
-  where day::date <> all(${passes.closedDays})`;
+const { id, clientId, name, visitsLeft, refunded, startsOn, expiresAt } = passes;
 
-const { id, clientId, name, visitsLeft, refunded } = passes;
-
-const gains = preparedSql<Gain>(sql`
-  select ${selectList({ id, clientId, name, visitsLeft, refunded })}, gain.days,
-    ${passes.expiresAt} + gain.days as "expiresAt"
-  from ${passes} cross join lateral (
-    select count(*)::int as days from (${newlyClosedDays}) as closed
-    where not exists (
-      select from ${passFreezes} where ${passFreezes.passId} = ${passes.id} and closed.day between "from" and "to")
-  ) as gain
-  where ${isAffected} and gain.days > 0
+const affectedPasses = preparedSql<AffectedPass>(sql`
+  select ${selectList({ id, clientId, name, visitsLeft, refunded, startsOn, expiresAt, ...pauseColumns })}
+  from ${passes}
+  where ${passes.studioId} = ${arg("studioId")} and (${hasVisits} or ${getsVisitBack})
+    and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}
   order by ${passes.seq}`);
 
-// Frozen days are remembered too: ending the freeze early must not take a closed day away.
-const rememberClosedDays = preparedSql(sql`
-  update ${passes} set closed_days = closed_days || array(${newlyClosedDays}) where ${isAffected}`);
+const rememberClosedDays = namedStatement(sql`
+  update ${passes} set closed_days = closed_days || gain."closedDays"
+  from json_to_recordset(${arg("gains")}) as gain(id uuid, "closedDays" date[])
+  where ${passes.id} = gain.id and ${passes.studioId} = ${arg("studioId")}`);
+
+function gainOf(pass: AffectedPass, closure: Day[]): Gain {
+  const validity = { from: pass.startsOn, to: pass.expiresAt };
+  const closedDays = closure.filter((day) => holdsDay(validity, day) && !pass.closedDays.includes(day));
+  const days = closedDays.filter((day) => !pass.freezes.some((freeze) => holdsDay(freeze, day))).length;
+  return { ...pass, closedDays, days, expiresAt: addDays(pass.expiresAt, days) };
+}
+
+async function findGains({ db, studio, now }: StudioContext, { from, to }: DayRange): Promise<Gain[]> {
+  const closure = eachDay({ from, to });
+  const affected = await affectedPasses(db, { studioId: studio.id, from, to, now });
+  return affected.map((pass) => gainOf(pass, closure)).filter(({ closedDays }) => closedDays.length > 0);
+}
 
 function asExtension(gain: Gain): PassExtension {
   return {
@@ -68,11 +74,10 @@ function asExtension(gain: Gain): PassExtension {
 }
 
 export async function previewClosureExtension(
-  { db, studio, now }: StudioContext,
-  { from, to }: DayRange,
+  context: StudioContext,
+  range: DayRange,
 ): Promise<PassExtension[]> {
-  const gained = await gains(db, { studioId: studio.id, from, to, now });
-  return gained.map(asExtension);
+  return (await findGains(context, range)).filter(({ days }) => days > 0).map(asExtension);
 }
 
 /**
@@ -82,19 +87,25 @@ export async function previewClosureExtension(
 export async function applyClosureExtension(
   tx: StudioTx,
   actor: Actor,
-  { from, to }: DayRange,
+  range: DayRange,
 ): Promise<PassExtension[]> {
-  const closure = { studioId: tx.studio.id, from, to, now: tx.now };
-  const gained = await gains(tx.db, closure);
-  await rememberClosedDays(tx.db, closure);
+  const gains = await findGains(tx, range);
+  const extended = gains.filter(({ days }) => days > 0);
+  const note = rangeText(range);
+  writeLedger(
+    tx,
+    extended.map(({ id: passId, days, closedDays }) => ({ passId, kind: "closure", days, closedDays, note })),
+  );
 
-  const note = rangeText(closure);
-  const lines = gained.map((pass): NewLine => ({ passId: pass.id, kind: "closure", days: pass.days, note }));
-  const news = gained.map((pass) => ({
+  // Frozen days are remembered too: ending the freeze early must not take a closed day away.
+  const frozen = gains.filter(({ days }) => days === 0);
+  if (frozen.length > 0)
+    tx.send(rememberClosedDays({ studioId: tx.studio.id, gains: JSON.stringify(frozen) }));
+
+  const news = extended.map((pass) => ({
     pass,
     happened: `extended by ${countText(pass.days, "closed day")}`,
   }));
-  await writeLedger(tx, lines);
   logPassNews(tx, actor, news);
-  return gained.map(asExtension);
+  return extended.map(asExtension);
 }

@@ -54,7 +54,7 @@ export async function endFreeze(
   else await tx.db.update(passFreezes).set({ to: lastFrozenDay }).where(isThisOne);
 
   const note = neverBegan ? `Cancelled: ${rangeText(freeze)}` : `Back on ${dateText(backOn)}`;
-  await writeLedger(tx, [{ passId, kind: "unfrozen", days, note }]);
+  writeLedger(tx, [{ passId, kind: "unfrozen", days, note }]);
   await returnLapsedVisits(tx, { clientId: pass.clientId });
   return announceChange(tx, actor, "freeze ended early", passId);
 }

@@ -38,7 +38,7 @@ export async function issuePass(tx: StudioTx, actor: StaffActor | null, issue: I
   const { today, now } = tx;
   const expiresAt = lastValidDay(issue.startsOn, issue.validDays);
   const pass = only(await insertPass(tx.db, { ...issue, studioId: tx.studio.id, expiresAt, today, now }));
-  await announcePass(tx, actor, { pass, happened: actor ? "bought" : "bought online" });
+  announcePass(tx, actor, { pass, happened: actor ? "bought" : "bought online" });
   if (!payment?.amount) return pass;
 
   const share = {

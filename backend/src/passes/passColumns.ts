@@ -65,9 +65,9 @@ export const passColumns = passColumnsOn(today);
 /** The other cards that the same accounts hold in the same studios. Takes and gives a `uuid[]`. */
 export function relativesOf(cardIds: SQL): SQL {
   return sql`array(
-    select relative.id from ${clients} as card
+    select relative.id from (select id, user_id, studio_id from ${clients} as own where own.id = any(${cardIds}) offset 0) as card
     join ${clients} as relative on relative.user_id = card.user_id and relative.studio_id = card.studio_id
-    where card.id = any(${cardIds}) and relative.id <> card.id)`;
+    where relative.id <> card.id)`;
 }
 
 /** The cards' own passes, and those that a relative shares. */

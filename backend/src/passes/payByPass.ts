@@ -43,7 +43,7 @@ export async function payByPass(
   if (visit.status === "cancelled" && passId) throw new Refusal("booking_cancelled");
 
   if (visit.passId !== passId) {
-    await settleVisits(tx, loaded, passId);
+    settleVisits(tx, loaded, passId);
     const summary = `${passId ? "Used a pass for" : "Took the pass off"} the visit of ${dayText(visit.date)}`;
     logChanges(tx, actor, [{ about: "booking", aboutId: bookingId, clientId: visit.clientId, summary }]);
   }

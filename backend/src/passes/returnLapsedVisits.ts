@@ -34,7 +34,7 @@ export async function returnLapsedVisits(
       const pass = wallet.find(visit.clientId, passId);
       return !pass || obstacleInTerms(pass, visit);
     });
-    await settleVisits(tx, { visits: lapsed, wallet }, null);
+    settleVisits(tx, { visits: lapsed, wallet }, null);
     tx.emit({ type: "studio.changed", topics: ["bookings", "passes"] }, { staff: "all" });
   }
 }

@@ -21,11 +21,7 @@ function passFor(wallet: Wallet, visit: BookedVisit, wish: PassWish): CoverPass 
   return wished;
 }
 
-export async function settleVisits(
-  tx: StudioTx,
-  { visits, wallet }: VisitsWithWallet,
-  wish: PassWish,
-): Promise<UsedPasses> {
+export function settleVisits(tx: StudioTx, { visits, wallet }: VisitsWithWallet, wish: PassWish): UsedPasses {
   const used: UsedPasses = new Map(visits.map(({ bookingId, passId }) => [bookingId, passId]));
   const unsettled = visits.filter(({ passId }) => (wish === undefined ? passId === null : passId !== wish));
   const lines: (NewLine & { clientId: string })[] = [];
@@ -40,7 +36,7 @@ export async function settleVisits(
     }
     used.set(bookingId, pass?.id ?? null);
   }
-  await writeLedger(tx, lines);
+  writeLedger(tx, lines);
   const cardIds = lines.map(({ clientId }) => clientId);
   refreshHolders(tx, cardIds);
   return used;

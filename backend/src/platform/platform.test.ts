@@ -81,3 +81,28 @@ test("a logged error keeps its code and frames, and none of the values in its me
   expect(lines.join()).toContain("22P02");
   expect(lines.join()).not.toContain("clara");
 });
+
+test("a read that starts early answers for the caller and the studio as they are now", async () => {
+  const { manager, addSession, addStaff } = await server.openStudio();
+  const deputy = await addStaff("Jonas Falk", "manager");
+  await addSession();
+  const week = () => deputy.listSessions({ from: "2027-03-01", to: "2027-03-07" });
+  expect((await week()).items).toHaveLength(1);
+
+  await manager.updateTeamMember({ staffId: deputy.staffId, role: "trainer" });
+  expect((await week()).items).toEqual([]);
+  await manager.updateStudio({ cancelHours: 3 });
+  expect((await deputy.getStudio()).cancelHours).toBe(3);
+  await deputy.signOut();
+  await expect(week()).rejects.toMatchObject({ status: 401 });
+});
+
+test("names stay text in an answer that PostgreSQL spells", async () => {
+  const { manager, service, addSession, addStaff } = await server.openStudio();
+  const name = `"},\\ %s %1$I </b> Ёга 🧘`;
+  await manager.updateService({ serviceId: service.id, name });
+  const session = await addSession({ trainerId: (await addStaff(name)).staffId });
+  expect((await manager.listSessions({ from: session.date, to: session.date })).items).toMatchObject([
+    { ...session, serviceName: name, trainerName: name },
+  ]);
+});

@@ -23,7 +23,7 @@ async function setFlag(tx: StudioTx, actor: Actor, place: FoundBooking, cannotCo
 
   const title = cannotCome ? "Can't come" : "Coming after all";
   recordBookingChanges(tx, actor, title, [place]);
-  await notifyStaff(tx, actor, {
+  notifyStaff(tx, actor, {
     kind: "cannot_come",
     title,
     body: `${card.name}: ${sessionText(tx, session)}`,

@@ -29,8 +29,8 @@ export async function enrol(tx: StudioTx, actor: Actor, wish: SeriesWish): Promi
 
   const body = `${card.name}: ${datesText(tx, first, later)}`;
   const subject = { type: "booking", id: only(places).booking.id } as const;
-  await notifyClients(tx, [{ clientId: card.id, kind: "enrolled", title: "Enrolled", body, subject }]);
-  await notifyStaff(tx, actor, {
+  notifyClients(tx, [{ clientId: card.id, kind: "enrolled", title: "Enrolled", body, subject }]);
+  notifyStaff(tx, actor, {
     kind: "new_booking",
     title: "New enrolment",
     body,

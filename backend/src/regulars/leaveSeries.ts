@@ -46,7 +46,7 @@ export async function leaveSeries(
   if (!first) throw new Refusal("nothing_to_leave");
 
   const bookingIds = leaving.flatMap((session) => session.bookingId ?? []);
-  await tellOfCancellation(
+  tellOfCancellation(
     tx,
     actor,
     { booking: { id: only(bookingIds), clientId: card.id, sessionId: first.id }, session: first },

@@ -60,7 +60,7 @@ export async function moveBooking(
   const oldPassId = old.booking.passId;
   const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
-  await tellOfMove(tx, actor, old, { booking, session });
+  tellOfMove(tx, actor, old, { booking, session });
   await promoteWaitlist(tx, [old.session.id]);
   return { ...booking, passId };
 }

@@ -41,7 +41,7 @@ export async function releasePlace(
   const usedPasses = keepVisit ? await deductVisits(tx, [booking.id]) : undefined;
   const passId = usedPasses?.get(booking.id) ?? null;
   const visitKept = keepVisit && (passId !== null || paid > 0);
-  await tellOfCancellation(tx, actor, place, {
+  tellOfCancellation(tx, actor, place, {
     title: "Booking cancelled",
     body: `${card.name}: ${sessionText(tx, session)}. ${outcomeText(visitKept, passId)}`,
   });

@@ -6,26 +6,26 @@ import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 
 /** Tells the side that did not act. Each trainer hears only of their own session. */
-export async function tellOfMove(
+export function tellOfMove(
   tx: StudioTx,
   actor: Actor,
   old: FoundBooking,
   { booking, session }: BookingInSession,
-): Promise<void> {
+): void {
   const title = "Booking moved";
   const before = sessionText(tx, old.session);
   const arrival = `${old.card.name}: now ${sessionText(tx, session)}`;
   const wholeMove = `${arrival}, instead of ${before}`;
   if (actor.role !== "client") {
     const subject = { type: "booking", id: booking.id } as const;
-    await notifyClients(tx, [
+    notifyClients(tx, [
       { clientId: booking.clientId, kind: "booking_moved", title, body: wholeMove, subject },
     ]);
     return;
   }
 
   const isSameTrainer = old.session.trainerId === session.trainerId;
-  await notifyStaff(tx, actor, {
+  notifyStaff(tx, actor, {
     kind: "new_booking",
     title,
     body: isSameTrainer ? wholeMove : arrival,
@@ -33,7 +33,7 @@ export async function tellOfMove(
     trainerId: session.trainerId,
   });
   if (isSameTrainer) return;
-  await notifyStaffMembers(tx, actor, [
+  notifyStaffMembers(tx, actor, [
     {
       kind: "client_cancelled",
       title,

@@ -26,7 +26,7 @@ export async function decideRequest(
   const followUp = status === "approved" ? await grantWish(tx, actor, request, decision) : {};
   const outcome = { status, reply, before: request.before, problem: null, decidedAt: tx.now };
   await tx.db.update(changeRequests).set(outcome).where(eq(changeRequests.id, requestId));
-  await notifyStaffMembers(tx, actor, [
+  notifyStaffMembers(tx, actor, [
     {
       staffId: request.trainerId,
       kind: "request_decided",

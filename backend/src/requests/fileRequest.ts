@@ -34,7 +34,7 @@ export async function fileRequest(
   };
   const { id } = only(await insertRequest(tx.db, values));
   const request = await findRequest(tx, trainer, id);
-  await notifyStaff(tx, trainer, {
+  notifyStaff(tx, trainer, {
     kind: "new_request",
     title: `Request from ${request.trainerName}`,
     body: messageBody(wishText(request, tx.words, tx.studio.timeZone), note),

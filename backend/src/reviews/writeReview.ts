@@ -41,7 +41,7 @@ export async function writeReview(
   const [firstName] = actor.name.split(/\s/);
   const values = { studioId: tx.studio.id, userId: actor.userId, now: tx.now };
   const review = only(await saveReview(tx.db).execute({ ...values, bookingId, firstName, rating, text }));
-  await notifyStaff(tx, actor, {
+  notifyStaff(tx, actor, {
     kind: "new_review",
     title: `${review.revision === 0 ? "New" : "Edited"} review: ${countText(rating, "star")}`,
     body: text ? `${card.name}: ${excerpt(text)}` : card.name,

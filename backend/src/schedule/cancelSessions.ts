@@ -3,7 +3,7 @@ import { hasEnded } from "@studiolo/contract/schedule/hasEnded";
 import type { ChangeEffect } from "@studiolo/contract/schedule/shapes";
 import { sql } from "drizzle-orm";
 import { emptySessions } from "../bookings/emptySessions";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
@@ -23,7 +23,7 @@ interface CancelCause extends Cause {
   closureNotice?(digest: Digest): NoticeDraft;
 }
 
-const markCancelled = preparedSql(sql`
+const markCancelled = namedStatement(sql`
   update ${sessionsTable}
   set status = 'cancelled', revision = revision + 1, cancelled_by_closure = ${arg("byClosure")}
   where ${isOneOf(sessionsTable.id, arg("sessionIds"))}`);
@@ -60,7 +60,7 @@ export async function cancelSessions(
 ): Promise<ChangeEffect> {
   const sessionIds = sessions.map(({ id }) => id);
   const places = await findPlaces(tx, sessions);
-  await markCancelled(tx.db, { sessionIds, byClosure: Boolean(cause.closureNotice) });
+  tx.send(markCancelled({ sessionIds, byClosure: Boolean(cause.closureNotice) }));
   await emptySessions(tx, actor, sessionIds);
 
   const usualNotice = ({ list, count }: Digest): NoticeDraft => ({
@@ -73,7 +73,7 @@ export async function cancelSessions(
     cancellationNews(tx, sessions, places),
     cause.closureNotice ?? usualNotice,
   );
-  await reportToStaff(tx, actor, cause, {
+  reportToStaff(tx, actor, cause, {
     happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
     sessions,
     describe: (session) => sessionText(tx, session),

@@ -45,21 +45,21 @@ async function tellClients(tx: StudioTx, changes: SessionChange[], { note }: Cau
 }
 
 /** After a handover, each trainer hears only of their own side of it. */
-async function tellStaff(tx: StudioTx, actor: Actor, changes: SessionChange[], cause: Cause): Promise<void> {
+function tellStaff(tx: StudioTx, actor: Actor, changes: SessionChange[], cause: Cause): void {
   const isHandover = ({ before, after }: SessionChange): boolean => before.trainerId !== after.trainerId;
   const handovers = changes.filter(isHandover);
   const describe = (session: StoredSession): string => sessionText(tx, session);
-  await reportToStaff(tx, actor, cause, {
+  reportToStaff(tx, actor, cause, {
     happened: "Changed",
     sessions: changes.filter((change) => !isHandover(change)).map((change) => ({ ...change.after, change })),
     describe: ({ change }) => changeText(tx, change),
   });
-  await reportToStaff(tx, actor, cause, {
+  reportToStaff(tx, actor, cause, {
     happened: `Given to another ${tx.words.trainer}`,
     sessions: handovers.map(({ before }) => before),
     describe,
   });
-  await tellTrainers(tx, actor, cause, {
+  tellTrainers(tx, actor, cause, {
     happened: "Now yours",
     sessions: handovers.map(({ after }) => after),
     describe,
@@ -89,7 +89,7 @@ export async function changeSessions(
   await judgePassesAgain(tx, changes);
 
   const callList = await tellClients(tx, changes.filter(concernsClients), cause);
-  await tellStaff(tx, actor, changes, cause);
+  tellStaff(tx, actor, changes, cause);
   const enlarged = changes.filter(({ before, after }) => after.capacity > before.capacity);
   if (enlarged.length > 0)
     await promoteWaitlist(

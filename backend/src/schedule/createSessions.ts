@@ -37,7 +37,7 @@ export async function createSessions(
     seriesId: input.repeat ? await startSeries(tx, input.repeat) : null,
     placements: JSON.stringify(placements),
   });
-  await reportToStaff(tx, actor, input, {
+  reportToStaff(tx, actor, input, {
     happened: "Scheduled",
     sessions: items,
     describe: ({ start }) => sessionText(tx, { serviceName, start }),

@@ -22,12 +22,12 @@ interface Report<Item> {
 }
 
 /** One message for each trainer, about their sessions that are still to come. */
-export async function tellTrainers<Item extends Session>(
+export function tellTrainers<Item extends Session>(
   tx: StudioTx,
   actor: Actor | null,
   { note, askedBy }: Cause,
   { happened, sessions, describe }: Report<Item>,
-): Promise<void> {
+): void {
   const news = sessions.filter((session) => session.trainerId !== askedBy && !hasEnded(session, tx.now));
   const drafts = [...groupBy(news, ({ trainerId }) => trainerId)].map(([staffId, own]) => ({
     staffId,
@@ -35,20 +35,20 @@ export async function tellTrainers<Item extends Session>(
     title: "Your schedule changed",
     body: messageBody(`${happened}: ${shortList(own.map(describe))}`, note),
   }));
-  await notifyStaffMembers(tx, actor, drafts);
+  notifyStaffMembers(tx, actor, drafts);
 }
 
 /** Writes one line in the change log, and tells the trainers. */
-export async function reportToStaff<Item extends Session>(
+export function reportToStaff<Item extends Session>(
   tx: StudioTx,
   actor: Actor | null,
   cause: Cause,
   report: Report<Item>,
-): Promise<void> {
+): void {
   const [first, ...others] = report.sessions;
   if (!first) return;
   const more = others.length > 0 ? `, and ${others.length} more` : "";
   const summary = `${report.happened}: ${report.describe(first)}${more}`;
   logChanges(tx, actor, [{ about: "session", aboutId: first.id, summary }]);
-  await tellTrainers(tx, actor, cause, report);
+  tellTrainers(tx, actor, cause, report);
 }

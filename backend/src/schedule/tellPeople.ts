@@ -1,7 +1,7 @@
 import { groupBy } from "@studiolo/contract/groupBy";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
-import { notifyClients, type NoticeDraft } from "../notices/notify";
+import { notifyAndListUnreached, type NoticeDraft } from "../notices/notify";
 import type { PersonToCall } from "../notices/peopleToCall";
 import { peopleToCall } from "../notices/peopleToCall";
 import { addCalls } from "./calls";
@@ -46,7 +46,7 @@ export async function tellPeople(
     const subject = bookingId ? ({ type: "booking", id: bookingId } as const) : undefined;
     return { draft: { ...compose(digest), clientId, subject }, until };
   });
-  const callList = await notifyClients(
+  const callList = await notifyAndListUnreached(
     tx,
     messages.map(({ draft }) => draft),
   );
@@ -55,7 +55,7 @@ export async function tellPeople(
   const calls = messages
     .filter(({ draft }) => unreached.has(draft.clientId))
     .map(({ draft, until }) => ({ clientId: draft.clientId, news: `${draft.title}\n${draft.body}`, until }));
-  await addCalls(tx, calls);
+  addCalls(tx, calls);
   return callList;
 }
 

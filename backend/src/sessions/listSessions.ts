@@ -2,8 +2,9 @@ import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import type { DayRange } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
+import { JsonText, objectText } from "../db/JsonText";
 import { arg, preparedSql } from "../db/prepared";
-import { selectList } from "../db/sqlParts";
+import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
@@ -31,26 +32,47 @@ const listedColumns = {
   needsCover: sql`(${arg("isStaff")} and ${needsCover})`,
 };
 
-/** Selects each `ListedSession` in scope. Add conditions with `and`; it needs `sessionScope` and `now`. */
-export const selectListedSessions = sql`
-  select ${selectList(listedColumns)}
-  from ${sessions}
+const sessionsInScope = sql`${sessions}
   join ${services} on ${services.id} = ${sessions.serviceId}
   join ${staff} on ${staff.id} = ${sessions.trainerId}
   where ${isSessionInScope}`;
 
-const sessionsInRange = preparedSql<ListedSession>(sql`
-  ${selectListedSessions}
-    and ${sessions.date} between ${arg("from")} and ${arg("to")}
-    and (${arg("trainerId")}::uuid is null or ${sessions.trainerId} = ${arg("trainerId")})
-    and (${arg("serviceId")}::uuid is null or ${sessions.serviceId} = ${arg("serviceId")})
-  order by ${sessions.start}, ${staff.seq}`);
+/** Selects each `ListedSession` in scope. Add conditions with `and`; it needs `sessionScope` and `now`. */
+export const selectListedSessions = sql`select ${selectList(listedColumns)} from ${sessionsInScope}`;
+
+const listedText = objectText(
+  { ...listedColumns, start: isoText(sessions.start) },
+  {
+    id: "quoted",
+    serviceId: "quoted",
+    trainerId: "quoted",
+    start: "quoted",
+    date: "quoted",
+    status: "quoted",
+    durationMin: "number",
+    capacity: "number",
+    freePlaces: "number",
+    colour: "number",
+    isAppointment: "boolean",
+    needsCover: "boolean",
+  },
+);
+
+const sessionsInRange = preparedSql<{ items: string }>(sql`
+  select coalesce(string_agg(item, ','), '') as items from (
+    select ${listedText} as item from ${sessionsInScope}
+      and ${sessions.date} between ${arg("from")} and ${arg("to")}
+      and (${arg("trainerId")}::uuid is null or ${sessions.trainerId} = ${arg("trainerId")})
+      and (${arg("serviceId")}::uuid is null or ${sessions.serviceId} = ${arg("serviceId")})
+    order by ${sessions.start}, ${staff.seq}
+  ) as listed`);
 
 export async function listSessions(
   context: StudioContext,
   actor: Actor | null,
   filter: SessionFilter,
-): Promise<List<ListedSession>> {
+): Promise<JsonText<List<ListedSession>>> {
   const values = { trainerId: null, serviceId: null, ...filter, ...sessionScope(context, actor) };
-  return { items: await sessionsInRange(context.db, { ...values, now: context.now }) };
+  const { items } = only(await sessionsInRange(context.db, { ...values, now: context.now }));
+  return new JsonText(`{"items":[${items}]}`);
 }

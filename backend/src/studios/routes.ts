@@ -15,9 +15,9 @@ export const studiosFeature: Feature = {
       const { runtime, caller, input } = call;
       // There is no studio to lock yet, so a retry waits on its owner.
       return actOnce(call, (remember) =>
-        lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, atCommit) => {
+        lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, send) => {
           const studio = await registerStudio({ db, now: runtime.clock.now() }, caller, input);
-          return remember(atCommit, describeStudio(runtime.settings, studio));
+          return remember(send, describeStudio(runtime.settings, studio));
         }),
       );
     }),

@@ -30,10 +30,9 @@ const { unconfirmed, unmarked, unpaid, refunds, ending } = waitingQueues;
 /** In parts of about equal cost, which run side by side. */
 const overviewColumns: Record<string, SQL>[] = [
   { ending },
-  { unconfirmed, unpaid, refunds },
+  { unpaid, refunds, unmarked, unmarkedBySession },
   {
-    unmarked,
-    unmarkedBySession,
+    unconfirmed,
     pendingRequests: pendingRequestCount,
     uncoveredSessions: forManagers(uncoveredSessionCount),
     peopleToCall: forManagers(openCallCount),
@@ -61,8 +60,9 @@ export async function getToday(context: StudioContext, actor: StaffActor): Promi
   return {
     ...waiting,
     date: today,
-    sessions: schedule.items
-      .filter(({ status }) => status === "scheduled")
+    sessions: schedule
+      .parse()
+      .items.filter(({ status }) => status === "scheduled")
       .map((session) => ({ ...session, unmarked: counts?.[session.id] ?? 0 })),
   };
 }

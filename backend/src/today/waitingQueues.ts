@@ -51,11 +51,13 @@ const pending = bookingsWhere(
 export const waitingQueues: Record<WaitingKind, SQL> = {
   unconfirmed: queueJson({
     lines: sql`
-      select client_id, array_agg(id) as ids, min(seq) as seq, min(start) as start,
-        (array_agg(session_id order by start))[1] as session_id, (array_agg(service_id order by start))[1] as service_id
-      from (${pending}) as pending group by client_id, coalesce(series_id, session_id)`,
+      select distinct on (client_id, coalesce(series_id, session_id)) * from (${pending}) as pending
+      order by client_id, coalesce(series_id, session_id), start`,
     order: sql`start, seq`,
-    shown: sql`ids as "bookingIds", ${person}, ${inSession}`,
+    shown: sql`${person}, ${inSession}, array(
+      select id from (${pending}) as pending
+      where client_id = line.client_id and coalesce(series_id, session_id) = coalesce(line.series_id, line.session_id)
+    ) as "bookingIds"`,
   }),
   unmarked: queueJson({
     lines: sql`

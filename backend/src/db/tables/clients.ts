@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { boolean, index, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, searchKeyText, sequence } from "../columns";
 import { users } from "./accounts";
 import { owningStudio } from "./studios";
 
@@ -12,7 +12,7 @@ export const clients = pgTable(
     seq: sequence(),
     studioId: owningStudio(),
     name: text().notNull(),
-    searchKey: text().notNull(),
+    searchKey: searchKeyText().notNull(),
     /** E.164 */
     phone: text(),
     email: text(),
@@ -31,8 +31,14 @@ export const clients = pgTable(
     unique("clients_in_studio").on(table.id, table.studioId),
     index("clients_by_name").on(table.studioId, table.searchKey, table.id, table.archived),
     index("clients_by_phone").on(table.studioId, table.phone),
+    // The studio as text, so that a search can ask for it in a way that only this index answers.
     index("clients_search")
-      .using("gin", table.studioId, table.searchKey.op("gin_trgm_ops"), table.phone.op("gin_trgm_ops"))
+      .using(
+        "gin",
+        sql`(studio_id::text)`,
+        table.searchKey.op("gin_trgm_ops"),
+        table.phone.op("gin_trgm_ops"),
+      )
       // Every search would otherwise read all cards added since the last vacuum.
       .with({ fastupdate: false }),
     index("clients_holder")

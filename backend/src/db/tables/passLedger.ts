@@ -1,6 +1,7 @@
 import { ledgerKinds } from "@studiolo/contract/passes/shapes";
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { sql } from "drizzle-orm";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { instant, sameStudioKey, sequence } from "../columns";
 import { bookings } from "./bookings";
 import { passes } from "./passes";
 import { owningStudio } from "./studios";
@@ -9,7 +10,7 @@ import { owningStudio } from "./studios";
 export const passLedger = pgTable(
   "pass_ledger",
   {
-    id: primaryId(),
+    id: uuid().notNull().defaultRandom(),
     seq: sequence(),
     studioId: owningStudio(),
     passId: uuid().notNull(),
@@ -23,7 +24,9 @@ export const passLedger = pgTable(
   (table) => [
     sameStudioKey("pass_ledger_pass", table, table.passId, passes).onDelete("cascade"),
     sameStudioKey("pass_ledger_booking", table, table.bookingId, bookings),
-    index("pass_ledger_by_pass").on(table.passId, table.seq),
-    index("pass_ledger_by_booking").on(table.bookingId),
+    primaryKey({ columns: [table.passId, table.seq] }),
+    index("pass_ledger_by_booking")
+      .on(table.bookingId)
+      .where(sql`booking_id is not null`),
   ],
 );

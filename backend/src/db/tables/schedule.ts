@@ -43,6 +43,7 @@ export const sessions = pgTable(
     takenCount: integer().notNull().default(0),
     unmarkedCount: integer().notNull().default(0),
     attendedCount: integer().notNull().default(0),
+    bookedClientIds: uuid().array().notNull().default([]),
     /** Rises whenever anything but the capacity changes; calendars need it. */
     revision: integer().notNull().default(0),
     /** Its day in the series, once it has been moved away from that on its own. */

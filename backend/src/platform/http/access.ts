@@ -17,7 +17,7 @@ export function actorFor(declared: Route, request: Request, caller: Caller, seat
   return actor;
 }
 
-/** Checks the declared access, before anything of the body is read. Null for a public route. */
+/** Checks the declared access. Null for a public route. */
 export async function admit(db: Db, declared: Route, request: Request): Promise<CallerInStudio | null> {
   if (declared.access === "public") return null;
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];

@@ -3,7 +3,7 @@ import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import { addMinutes } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import type { Request } from "express";
-import type { AtCommit } from "../../db/lockedTransaction";
+import type { Send } from "../../db/lockedTransaction";
 import { arg, namedStatement, preparedSql } from "../../db/prepared";
 import { idempotencyKeys as keys } from "../../db/tables/platform";
 import type { Caller } from "../actor";
@@ -32,7 +32,7 @@ interface KeyedCall {
 }
 
 /** The write passes its answer through this inside its transaction, so the key is stored exactly when the write is. */
-export type Remember = <Answer>(atCommit: AtCommit, answer: Answer) => Answer;
+export type Remember = <Answer>(send: Send, answer: Answer) => Answer;
 
 /**
  * Gives a repeated `Idempotency-Key` its first answer. A repeat always fails, on a rule or on the stored key,
@@ -43,7 +43,7 @@ export async function actOnce<Answer>(
   act: (remember: Remember) => Promise<Answer>,
 ): Promise<Answer> {
   const key = request.get("Idempotency-Key");
-  if (!key) return act((_atCommit, answer) => answer);
+  if (!key) return act((_send, answer) => answer);
   if (key.length > limits.nameLength) {
     throw invalidField("Idempotency-Key", `Use at most ${limits.nameLength} characters`);
   }
@@ -61,8 +61,8 @@ export async function actOnce<Answer>(
   };
 
   try {
-    return await act((atCommit, answer) => {
-      atCommit(saveAnswer({ ...stored, answer: JSON.stringify(answer) }));
+    return await act((send, answer) => {
+      send(saveAnswer({ ...stored, answer: JSON.stringify(answer) }));
       return answer;
     });
   } catch (error) {

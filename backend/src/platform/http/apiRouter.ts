@@ -3,29 +3,56 @@ import { pipeline } from "node:stream/promises";
 import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
 import { vocabulary } from "@studiolo/contract/vocabulary";
-import { Router, type RequestHandler } from "express";
+import { Router, type Request, type RequestHandler, type Response } from "express";
+import { JsonText } from "../../db/JsonText";
+import { awaitedLater } from "../awaitedLater";
+import type { CallerInStudio } from "../findCaller";
 import type { Runtime } from "../runtime";
 import { admit } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
+import { readWhileAdmitting } from "./readWhileAdmitting";
 
 const stalledDownloadMs = 60_000;
+
+async function answerOf(
+  runtime: Runtime,
+  handler: Handler,
+  request: Request,
+  response: Response,
+): Promise<object> {
+  const { route } = handler;
+  // A small body is read while the caller is looked up. An upload waits for that.
+  const smallInput = route.upload ? null : awaitedLater(readInput(route, request, response));
+
+  async function admitCaller(): Promise<CallerInStudio | null> {
+    const admitted = await admit(runtime.db, route, request);
+    response.locals.words = admitted?.studio ? vocabulary[admitted.studio.field] : undefined;
+    return admitted;
+  }
+
+  async function run(admitted: CallerInStudio | null): Promise<object> {
+    const input = await (smallInput ?? readInput(route, request, response));
+    return (await handler.run({ runtime, request, input, ...admitted } as Call<Route>)) as object;
+  }
+
+  return handler.mayStartEarly ? readWhileAdmitting(request, admitCaller, run) : run(await admitCaller());
+}
 
 function serve(runtime: Runtime, handler: Handler): RequestHandler {
   const { route } = handler;
   return async (request, response) => {
     response.set("Cache-Control", "no-store");
-    const admitted = await admit(runtime.db, route, request);
-    response.locals.words = admitted?.studio ? vocabulary[admitted.studio.field] : undefined;
-    const input = await readInput(route, request, response);
-    const answer = (await handler.run({ runtime, request, input, ...admitted } as Call<Route>)) as object;
+    const answer = await answerOf(runtime, handler, request, response);
 
     if (route.download) {
       const { fileName, body } = answer as Download;
       response.setTimeout(stalledDownloadMs);
       await pipeline(Readable.from(body), response.attachment(fileName).type(route.download));
     } else {
-      response.status(handler.statusOf?.(answer) ?? route.status ?? 200).json(answer);
+      response.status(handler.statusOf?.(answer) ?? route.status ?? 200);
+      if (answer instanceof JsonText) response.type("json").send(answer.text);
+      else response.json(answer);
     }
   };
 }

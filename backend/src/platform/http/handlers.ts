@@ -1,6 +1,7 @@
 import { found } from "@studiolo/contract/Refusal";
 import type { InputOf, OutputOf, Route, StaffRole } from "@studiolo/contract/route";
 import type { Request } from "express";
+import type { JsonText } from "../../db/JsonText";
 import { studioContext, type StaffSeat, type StudioContext } from "../../db/studioContext";
 import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
 import type { StudioRow } from "../../db/tables/studios";
@@ -26,7 +27,9 @@ export interface Call<R extends Route> {
   seat?: StaffSeat | null;
 }
 
-type Answer<R extends Route> = R extends { download: string } ? Download : OutputOf<R>;
+type Answer<R extends Route> = R extends { download: string }
+  ? Download
+  : OutputOf<R> | JsonText<OutputOf<R>>;
 type ActorOf<R extends Route> = R["access"] extends readonly StaffRole[] ? StaffActor : Actor;
 type UseCase<R extends Route, Context, Input = InputOf<R>> = (
   context: Context,
@@ -37,6 +40,8 @@ type UseCase<R extends Route, Context, Input = InputOf<R>> = (
 export interface Handler {
   route: Route;
   run(call: Call<Route>): Promise<unknown>;
+  /** It changes nothing, so it may run while its caller is still being checked. */
+  mayStartEarly?: boolean;
   /** For a route whose status depends on its answer. */
   statusOf?(answer: object): number;
 }
@@ -67,14 +72,18 @@ function commit<R extends Route, Input>(
     const input = await prepare();
     return studioTransaction(call.runtime, studioWrite, async (tx, seat) => {
       const actor = actorFor(route, call.request, call.caller, seat) as ActorOf<R>;
-      return remember(tx.atCommit, await perform(tx, actor, input));
+      return remember(tx.send, await perform(tx, actor, input));
     });
   });
 }
 
 /** A studio route that changes nothing. */
 export function read<R extends Route>(route: R, perform: UseCase<R, StudioContext>): Handler {
-  return { route, run: (call) => inReadLane(call.studio?.id, () => perform(...enterStudio(route, call))) };
+  return {
+    route,
+    mayStartEarly: !route.download,
+    run: (call) => inReadLane(call.studio?.id, () => perform(...enterStudio(route, call))),
+  };
 }
 
 /** A studio route that runs in the studio transaction and honours `Idempotency-Key`. */

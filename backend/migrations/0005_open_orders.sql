@@ -1,1 +1,0 @@
-CREATE INDEX "orders_open" ON "orders" USING btree ("created_at") WHERE status = 'open';

@@ -1,0 +1,34 @@
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+
+/** An answer as PostgreSQL spelled it. A route sends it on without parsing it. */
+export class JsonText<Value> {
+  constructor(readonly text: string) {}
+
+  parse(): Value {
+    return JSON.parse(this.text) as Value;
+  }
+}
+
+type Piece = SQLWrapper | string;
+
+/** `quoted` is for values that never need escaping, such as ids, days and statuses. Only `any` takes a null. */
+const spellings = {
+  number: (value: SQLWrapper): Piece[] => [value],
+  boolean: (value: SQLWrapper): Piece[] => [sql`(${value})::text`],
+  quoted: (value: SQLWrapper): Piece[] => ['"', value, '"'],
+  any: (value: SQLWrapper): Piece[] => [sql`coalesce(to_json(${value}), 'null')`],
+};
+
+/** A row as the text of a JSON object. PostgreSQL's own functions take twice as long, looking up each value's type. */
+export function objectText<Name extends string>(
+  columns: Record<Name, SQLWrapper>,
+  spellingOf: Partial<Record<NoInfer<Name>, keyof typeof spellings>>,
+): SQL {
+  const members = (Object.keys(columns) as Name[]).flatMap((name, index) => [
+    `${index === 0 ? "{" : ","}"${name}":`,
+    ...spellings[spellingOf[name] ?? "any"](columns[name]),
+  ]);
+  const template = members.map((piece) => (typeof piece === "string" ? piece : "%s")).join("");
+  const values = members.filter((piece) => typeof piece !== "string");
+  return sql`format(${`${template}}`}, ${sql.join(values, sql`, `)})`;
+}
