@@ -752,7 +752,7 @@ CREATE INDEX "card_invitations_by_client" ON "card_invitations" USING btree ("cl
 CREATE INDEX "card_invitations_by_expiry" ON "card_invitations" USING btree ("studio_id","expires_at");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("studio_id","search_key","id","archived");--> statement-breakpoint
 CREATE INDEX "clients_by_phone" ON "clients" USING btree ("studio_id","phone");--> statement-breakpoint
-CREATE INDEX "clients_search" ON "clients" USING gin ((studio_id::text),"search_key" gin_trgm_ops,"phone" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin ((studio_id::text),"search_key" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "clients_holder" ON "clients" USING btree ("user_id","studio_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "clients_unclaimed" ON "clients" USING btree ("email") WHERE user_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_one_own" ON "clients" USING btree ("user_id","studio_id") WHERE relation = 'own';--> statement-breakpoint

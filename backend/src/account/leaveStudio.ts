@@ -21,7 +21,7 @@ async function giveUpPlaces(tx: StudioTx, actor: ClientActor, cardIds: string[])
     .select({ id: waitlistEntries.id })
     .from(waitlistEntries)
     .where(isOneOf(waitlistEntries.clientId, cardIds));
-  await removeEntries(tx, idsOf(entries));
+  removeEntries(tx, idsOf(entries));
   const future = await tx.db
     .select({ id: bookings.id })
     .from(bookings)

@@ -38,7 +38,7 @@ export const closeExpiredEntries = defineJob({
   async run(runtime) {
     for (const { studioId } of await studiosWithExpired(runtime.db).execute({ now: runtime.clock.now() })) {
       await studioTransaction(runtime, { studioId, topics: ["bookings"] }, async (tx) => {
-        await skipWaiters(tx, await expiredWaiters(tx.db).execute({ studioId, now: tx.now }), "expired");
+        skipWaiters(tx, await expiredWaiters(tx.db).execute({ studioId, now: tx.now }), "expired");
       });
     }
   },

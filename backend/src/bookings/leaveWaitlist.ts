@@ -22,5 +22,5 @@ export async function leaveWaitlist(tx: StudioTx, actor: Actor, entryId: string)
   const rows = await peopleOfEntry(tx.db).execute({ entryId, studioId: tx.studio.id });
   const visible = rows.find(({ holderId, trainerId }) => isWithinReach(actor, holderId, trainerId));
   found(visible, "waitlist entry");
-  await removeEntries(tx, [entryId]);
+  removeEntries(tx, [entryId]);
 }

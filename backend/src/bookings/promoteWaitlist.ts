@@ -40,7 +40,7 @@ const firstWaiterWithAPlace = prepared((db) =>
 
 async function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession }): Promise<void> {
   const { entryId, session, card } = waiter;
-  await removeEntries(tx, [entryId]);
+  removeEntries(tx, [entryId]);
   const booking = await takePlace(tx, session, card, "confirmed");
   recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
   tx.emit(
@@ -67,7 +67,11 @@ export async function promoteWaitlist(tx: StudioTx, sessionIds: string[]): Promi
   while (notFull.size > 0) {
     const [waiter] = await firstWaiterWithAPlace(tx.db).execute({ sessionIds: [...notFull], now: tx.now });
     if (!waiter) return;
-    await (waiter.skipReason ? skipWaiters(tx, [waiter], waiter.skipReason) : promote(tx, waiter));
-    if (!waiter.skipReason && waiter.session.freePlaces === 1) notFull.delete(waiter.session.id);
+    if (waiter.skipReason) {
+      skipWaiters(tx, [waiter], waiter.skipReason);
+    } else {
+      await promote(tx, waiter);
+      if (waiter.session.freePlaces === 1) notFull.delete(waiter.session.id);
+    }
   }
 }

@@ -17,9 +17,9 @@ const explanations: Record<SkipReason, string> = {
 };
 
 /** Closes the entries, and tells their clients why. */
-export async function skipWaiters(tx: StudioTx, waiters: Waiter[], reason: SkipReason): Promise<void> {
+export function skipWaiters(tx: StudioTx, waiters: Waiter[], reason: SkipReason): void {
   const entryIds = waiters.map((waiter) => waiter.entryId);
-  await removeEntries(tx, entryIds);
+  removeEntries(tx, entryIds);
   notifyClients(
     tx,
     waiters.map(({ card, session }) => ({

@@ -30,7 +30,7 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
     condition: sql`not archived and ${isAmong(endingPasses)}`,
     column: sql`, (
       select json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at)
-      from ${endingPasses} and client_id = ${clients.id}
+      from (select * from ${passes} where client_id = ${clients.id} offset 0) as ${passes} where ${isPassEnding}
       order by expires_at limit 1
     ) as "endingPass"`,
   },

@@ -1,11 +1,10 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { QueryConfig } from "pg";
 import { arg, namedStatement } from "../db/prepared";
-import { jsonObject } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { botLinks, bots } from "../db/tables/bots";
 import { deliveries, mutedNotices, notices, pushTokens } from "../db/tables/notices";
-import { channel, type AddressedEvent } from "../platform/realtime/broadcast";
+import { emitInSql } from "../platform/realtime/broadcast";
 import { wakeQueuedChannels } from "./outbox/wakeChannels";
 
 // A notice that is switched off is stored as read, so it is listed but raises nothing.
@@ -35,14 +34,13 @@ const queueDeliveries = sql`
   order by stored.seq
   returning channel`;
 
-const noticeBroadcast = jsonObject({
-  event: jsonObject({ type: sql`'notice.new'`, studioId: sql`${arg("studioId")}::uuid`, noticeId: sql`id` }),
-  audience: sql`case when "clientId" is null then ${jsonObject({ userIds: sql`array[user_id]` })}
-    else ${jsonObject({ clientIds: sql`array["clientId"]` })} end`,
-} satisfies Record<keyof AddressedEvent, SQL>);
+const recipient = {
+  clientIds: sql`array_remove(array["clientId"], null)`,
+  userIds: sql`case when "clientId" is null then array[user_id] else '{}' end`,
+};
 
 const tellSockets = sql`(
-  select count(pg_notify(${channel}, ${noticeBroadcast}::text)) from addressed where user_id is not null
+  select count(${emitInSql("notice.new", { noticeId: sql`id` }, recipient)}) from addressed where user_id is not null
 )`;
 
 /**

@@ -29,7 +29,7 @@ const entriesOfCard = prepared((db) =>
 async function leaveWaitlists(tx: StudioTx, clientId: string, rest: SeriesSession[]): Promise<void> {
   const entries = await entriesOfCard(tx.db).execute({ clientId, sessionIds: rest.map(({ id }) => id) });
   const entryIds = entries.map(({ id }) => id);
-  await removeEntries(tx, entryIds);
+  removeEntries(tx, entryIds);
 }
 
 /** Cancels the card's bookings from this session on. Marked ones stay, as do those past a client's deadline. */

@@ -51,13 +51,16 @@ const pending = bookingsWhere(
 export const waitingQueues: Record<WaitingKind, SQL> = {
   unconfirmed: queueJson({
     lines: sql`
-      select distinct on (client_id, coalesce(series_id, session_id)) * from (${pending}) as pending
-      order by client_id, coalesce(series_id, session_id), start`,
+      select * from (
+        select *, array_agg(id) over together as ids, row_number() over together = 1 as is_first
+        from (${pending}) as pending
+        window together as (
+          partition by client_id, coalesce(series_id, session_id) order by start
+          rows between unbounded preceding and unbounded following
+        )
+      ) as pending where is_first`,
     order: sql`start, seq`,
-    shown: sql`${person}, ${inSession}, array(
-      select id from (${pending}) as pending
-      where client_id = line.client_id and coalesce(series_id, session_id) = coalesce(line.series_id, line.session_id)
-    ) as "bookingIds"`,
+    shown: sql`ids as "bookingIds", ${person}, ${inSession}`,
   }),
   unmarked: queueJson({
     lines: sql`

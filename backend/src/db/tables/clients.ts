@@ -32,15 +32,12 @@ export const clients = pgTable(
     index("clients_by_name").on(table.studioId, table.searchKey, table.id, table.archived),
     index("clients_by_phone").on(table.studioId, table.phone),
     // The studio as text, so that a search can ask for it in a way that only this index answers.
-    index("clients_search")
-      .using(
-        "gin",
-        sql`(studio_id::text)`,
-        table.searchKey.op("gin_trgm_ops"),
-        table.phone.op("gin_trgm_ops"),
-      )
-      // Every search would otherwise read all cards added since the last vacuum.
-      .with({ fastupdate: false }),
+    index("clients_search").using(
+      "gin",
+      sql`(studio_id::text)`,
+      table.searchKey.op("gin_trgm_ops"),
+      table.phone.op("gin_trgm_ops"),
+    ),
     index("clients_holder")
       .on(table.userId, table.studioId)
       .where(sql`user_id is not null`),

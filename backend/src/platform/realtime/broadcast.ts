@@ -1,8 +1,9 @@
 import type { SocketEvent } from "@studiolo/contract/events";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { QueryConfig } from "pg";
 import type { Db } from "../../db/connection";
 import { arg, namedStatement } from "../../db/prepared";
+import { jsonObject } from "../../db/sqlParts";
 
 export const channel = "studiolo";
 
@@ -28,6 +29,16 @@ const notifyAll = namedStatement(
 
 export function broadcastStatement(messages: Broadcast[]): QueryConfig {
   return notifyAll({ payloads: messages.map((message) => JSON.stringify(message)) });
+}
+
+/** For a statement that finds the audience itself: evaluating this emits the event. Needs the value `studioId`. */
+export function emitInSql(
+  type: SocketEvent["type"],
+  details: Record<string, SQL>,
+  audience: Partial<Record<keyof Audience, SQL>>,
+): SQL {
+  const event = jsonObject({ type: sql`${type}::text`, studioId: sql`${arg("studioId")}::uuid`, ...details });
+  return sql`pg_notify(${channel}, ${jsonObject({ event, audience: jsonObject(audience) })}::text)`;
 }
 
 /** Tells every server process. Inside a transaction, PostgreSQL holds it back until the commit. */
