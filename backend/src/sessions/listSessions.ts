@@ -32,13 +32,13 @@ const listedColumns = {
   needsCover: sql`(${arg("isStaff")} and ${needsCover})`,
 };
 
-const sessionsInScope = sql`${sessions}
+/** Selects each `ListedSession` in scope. Add conditions with `and`; it needs `sessionScope` and `now`. */
+export const selectListedSessions = sql`
+  select ${selectList(listedColumns)}
+  from ${sessions}
   join ${services} on ${services.id} = ${sessions.serviceId}
   join ${staff} on ${staff.id} = ${sessions.trainerId}
   where ${isSessionInScope}`;
-
-/** Selects each `ListedSession` in scope. Add conditions with `and`; it needs `sessionScope` and `now`. */
-export const selectListedSessions = sql`select ${selectList(listedColumns)} from ${sessionsInScope}`;
 
 const listedText = objectText(
   { ...listedColumns, start: isoText(sessions.start) },
@@ -58,12 +58,21 @@ const listedText = objectText(
   },
 );
 
+const sessionsOfPerson = sql`
+  select * from ${sessions}
+  where ${sessions.trainerId} = ${staff.id} and ${sessions.date} between ${arg("from")} and ${arg("to")}
+  offset 0`;
+
+// The team and the services are read once, where a plain join would look both up for each session.
 const sessionsInRange = preparedSql<{ items: string }>(sql`
+  with ${services} as materialized (select id, name, colour from ${services} where studio_id = ${arg("studioId")})
   select coalesce(string_agg(item, ','), '') as items from (
-    select ${listedText} as item from ${sessionsInScope}
-      and ${sessions.date} between ${arg("from")} and ${arg("to")}
-      and (${arg("trainerId")}::uuid is null or ${sessions.trainerId} = ${arg("trainerId")})
-      and (${arg("serviceId")}::uuid is null or ${sessions.serviceId} = ${arg("serviceId")})
+    select ${listedText} as item
+    from ${staff}, lateral (${sessionsOfPerson}) as ${sessions},
+      lateral (select * from ${services} where id = ${sessions.serviceId} limit 1) as ${services}
+    where ${staff.studioId} = ${arg("studioId")} and ${isSessionInScope}
+      and ${staff.id} = coalesce(${arg("trainerId")}, ${arg("scopeTrainerId")}, ${staff.id})
+      and ${services.id} = coalesce(${arg("serviceId")}, ${services.id})
     order by ${sessions.start}, ${staff.seq}
   ) as listed`);
 
