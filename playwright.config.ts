@@ -38,7 +38,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: "flows", testDir: "test/browser" },
+    // Side roads are tagged, and run with the release's checks, so that `npm test` stays short.
+    { name: "flows", testDir: "test/browser", grepInvert: /@extra/ },
+    { name: "extra-flows", testDir: "test/browser", grep: /@extra/ },
     { name: "release", testDir: "test/release" },
   ],
 });

@@ -17,9 +17,11 @@ export async function startLocalSmtp(options: SMTPServerOptions = {}): Promise<L
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
-      done();
+    onData(stream, { envelope }, done) {
+      text(stream).then((raw) => {
+        received.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
+        done();
+      }, done);
     },
     ...options,
   });

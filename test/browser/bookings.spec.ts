@@ -56,7 +56,7 @@ test("acceptance check 8: cancelling 2 hours ahead with cancelHours 12 is refuse
   expect(await upcomingOf(anna)).toMatchObject([{ status: "pending" }]);
 });
 
-test("a client books a class in one studio and, after losing a race, an appointment in another", async ({
+test("a client books a class in one studio and, after losing a race, an appointment in another @extra", async ({
   server,
   open,
 }) => {

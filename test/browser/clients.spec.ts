@@ -2,7 +2,10 @@ import { expect, test } from "../support/browserTest";
 import { sellPass } from "../support/frontDesk";
 import { button, expectAccessible, field, see, sheet, tap } from "../support/screen";
 
-test("a card is added, found by name and phone, and merged with its duplicate", async ({ server, open }) => {
+test("a card is added, found by name and phone, and merged with its duplicate @extra", async ({
+  server,
+  open,
+}) => {
   const studio = await server.openStudio();
   const page = await open(studio.manager, "/app/clients");
   await see(page, "No clients yet");
@@ -31,7 +34,7 @@ test("a card is added, found by name and phone, and merged with its duplicate", 
   await expect(button(page, "Ben Roth")).toBeVisible();
 });
 
-test("an invitation gives the card and its pass to whoever accepts it", async ({ server, open }) => {
+test("an invitation gives the card and its pass to whoever accepts it @extra", async ({ server, open }) => {
   const studio = await server.openStudio();
   const { id: clientId } = await studio.manager.createClient({ name: "Clara Brandt" });
   await sellPass(studio, clientId);

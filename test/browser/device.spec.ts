@@ -87,3 +87,13 @@ test("an owner exports their data, deletes the studio and then the account", asy
   await expect(button(page, "Send me a code")).toBeVisible();
   await expect(manager.getMe()).rejects.toMatchObject({ status: 401 });
 });
+
+test("signing out everywhere signs the other phone out as well @extra", async ({ server, open }) => {
+  const { manager } = await server.openStudio();
+  const lostPhone = await open(await server.signIn(manager.name, { email: manager.email }), "/app/menu");
+  await see(lostPhone, "Studio settings");
+  const page = await open(manager, "/app/settings");
+  await tap(page, "Sign out everywhere");
+  await agree(page, "Sign out everywhere");
+  for (const device of [page, lostPhone]) await expect(button(device, "Send me a code")).toBeVisible();
+});

@@ -36,7 +36,7 @@ test("a parent says whose card it is, books two children, and sees their booking
   await expectAccessible(page);
 });
 
-test("a manager adds a card to a family and takes it out again", async ({ server, open }) => {
+test("a manager adds a card to a family and takes it out again @extra", async ({ server, open }) => {
   const { manager, addClient } = await server.openStudio();
   const parent = await addClient("Petra Lang");
   await manager.createClient({ name: "Mia Lang" });
@@ -53,7 +53,7 @@ test("a manager adds a card to a family and takes it out again", async ({ server
   expect((await parent.listFamily()).items).toHaveLength(1);
 });
 
-test("at a school, a parent with a card of their own is first offered the child", async ({
+test("at a school, a parent with a card of their own is first offered the child @extra", async ({
   server,
   open,
 }) => {

@@ -2,7 +2,7 @@ import { expect, test } from "../support/browserTest";
 import { attend, bookNewCard } from "../support/frontDesk";
 import { button, choose, field, see, sheet, shown, tap } from "../support/screen";
 
-test("a payment is undone, and a pass sold in its place pays for the visit just made", async ({
+test("a payment is undone, and a pass sold in its place pays for the visit just made @extra", async ({
   server,
   open,
 }) => {
@@ -31,7 +31,10 @@ test("a payment is undone, and a pass sold in its place pays for the visit just 
   expect((await manager.getRevenue()).day).toBe(4800);
 });
 
-test("Today leads from a class without its trainer to the call and the refund", async ({ server, open }) => {
+test("Today leads from a class without its trainer to the call and the refund @extra", async ({
+  server,
+  open,
+}) => {
   const studio = await server.openStudio();
   const { manager } = studio;
   const session = await studio.addSession({ date: "2027-03-01" });
@@ -64,7 +67,7 @@ test("Today leads from a class without its trainer to the call and the refund", 
   expect((await manager.getRevenue()).day).toBe(0);
 });
 
-test("a new salon is asked for its hours, books a caller from Today, then books and moves her next visit", async ({
+test("a new salon is asked for its hours, books a caller from Today, then books and moves her next visit @extra", async ({
   server,
   open,
 }) => {
@@ -103,13 +106,13 @@ test("a new salon is asked for its hours, books a caller from Today, then books 
   await see(page, "Mon 8 Mar, 15:00–16:30");
 });
 
-test("in the evening, a new class starts from tomorrow", async ({ server, open }) => {
+test("in the evening, a new class starts from tomorrow @extra", async ({ server, open }) => {
   await server.setNow("2027-03-01 20:00");
   const page = await open((await server.openStudio()).manager, "/app/schedule/new");
   await expect(field(page, "Date")).toHaveValue("2027-03-02");
 });
 
-test("the Undo of one payment stays clear of the next one's sheet", async ({ server, open }) => {
+test("the Undo of one payment stays clear of the next one's sheet @extra", async ({ server, open }) => {
   const studio = await server.openStudio();
   const session = await studio.addSession();
   for (const name of ["Ben Roth", "Dora Neu"]) await bookNewCard(studio, session.id, name);

@@ -33,7 +33,7 @@ test("acceptance check 5: a pass expiring 10 June, frozen for 5 days, expires 15
   await see(desk, "Valid until 12 Jun 2027");
 });
 
-test("a new pass is sold with part payment, paid off, and refunded for its unused visits", async ({
+test("a new pass is sold with part payment, paid off, and refunded for its unused visits @extra", async ({
   server,
   open,
 }) => {

@@ -158,7 +158,7 @@ test("a sign-in by bot shows the account's other studios only after Confirm by e
   await expect(button(page, /^Salon Iris/)).toBeVisible();
 });
 
-test("a notice of a message opens its thread, where the next one is read as it arrives", async ({
+test("a notice of a message opens its thread, where the next one is read as it arrives @extra", async ({
   server,
   open,
 }) => {

@@ -65,7 +65,7 @@ test("a client cannot come, and from Today staff keep the visit with one tap", a
   expect(await upcomingOf(ben)).toMatchObject([{ status: "confirmed" }]);
 });
 
-test("from the register, staff enrol a client and move her booking to an appointment time", async ({
+test("from the register, staff enrol a client and move her booking to an appointment time @extra", async ({
   server,
   open,
 }) => {

@@ -27,7 +27,7 @@ test("acceptance check 7: a trainer's edit waits in Requests, and one tap makes 
   expect((await manager.getSession({ sessionId })).start).toBe("2027-03-03T18:15:00.000Z");
 });
 
-test("a trainer asks for time off, withdraws it, and reads why another request was rejected", async ({
+test("a trainer asks for time off, withdraws it, and reads why another request was rejected @extra", async ({
   server,
   open,
 }) => {

@@ -69,7 +69,7 @@ test("a series from a free slot skips its clash, then moves and is cancelled fro
   await see(page, "This class was cancelled.");
 });
 
-test("next week is there before it is asked for, by trainer and by day, even without its free slots", async ({
+test("next week is there before it is asked for, by trainer and by day, even without its free slots @extra", async ({
   server,
   open,
 }) => {

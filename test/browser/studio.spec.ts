@@ -55,7 +55,7 @@ test("a lost answer keeps the form, and its retry acts once", async ({ server, o
   expect((await manager.listServices()).items.filter(({ name }) => name === "Pilates")).toHaveLength(1);
 });
 
-test("leaving an edited form asks first", async ({ server, open }) => {
+test("leaving an edited form asks first @extra", async ({ server, open }) => {
   const page = await open((await server.openStudio()).manager, "/app/services");
   await tap(page, /^Yoga/);
   await field(page, "Name").fill("Yin");

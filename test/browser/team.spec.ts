@@ -64,7 +64,10 @@ test("a manager invites a deputy, whose open app follows a demotion and a remova
   await expect(deputy.getByText("Lotus Yoga")).toHaveCount(0);
 });
 
-test("a manager sets a rate and pays out, and the trainer's statement follows", async ({ server, open }) => {
+test("a manager sets a rate and pays out, and the trainer's statement follows @extra", async ({
+  server,
+  open,
+}) => {
   const { manager, trainer, teach } = await payrollScene(server);
   await teach("2027-03-01", { time: "07:00", durationMin: 90 });
   const own = await open(trainer, "/app/pay");
@@ -91,7 +94,7 @@ test("a manager sets a rate and pays out, and the trainer's statement follows", 
   await expectAccessible(own);
 });
 
-test("edited hours shape the free times, and staff who lose one are offered the nearest", async ({
+test("edited hours shape the free times, and staff who lose one are offered the nearest @extra", async ({
   server,
   open,
 }) => {

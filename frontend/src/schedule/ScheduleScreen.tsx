@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { Column } from "../components/layout";
 import { Page } from "../components/Page";
@@ -26,6 +26,10 @@ export function ScheduleScreen(): ReactNode {
   const isTight = useWindowDimensions().width < wholeLabelWidth;
   const position = useSchedulePosition();
   const week = useWeekPlans(position.from, trainerId);
+  const chooseTrainer = useCallback(
+    (chosen?: string) => navigation.setParams({ trainerId: chosen }),
+    [navigation],
+  );
 
   return (
     <Page
@@ -41,13 +45,7 @@ export function ScheduleScreen(): ReactNode {
     >
       <Column grow gap="tight">
         <ScheduleToolbar position={position} />
-        {team.length > 1 && (
-          <TrainerFilter
-            team={team}
-            trainerId={trainerId}
-            onChange={(chosen) => navigation.setParams({ trainerId: chosen })}
-          />
-        )}
+        {team.length > 1 && <TrainerFilter team={team} trainerId={trainerId} onChange={chooseTrainer} />}
         <ZoneNote timeZone={studio.timeZone} />
         <ScheduleBoard position={position} {...week} />
       </Column>

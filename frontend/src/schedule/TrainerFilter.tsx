@@ -1,5 +1,5 @@
 import type { StaffMember } from "@studiolo/contract/staff/routes";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Chips } from "../components/Chip";
 import { SelectBox } from "../components/forms/SelectBox";
 import { useStudio } from "../store/hooks";
@@ -13,7 +13,11 @@ interface TrainerFilterProps {
   onChange(trainerId: string | undefined): void;
 }
 
-export function TrainerFilter({ team, trainerId, onChange }: TrainerFilterProps): ReactNode {
+export const TrainerFilter = memo(function TrainerFilter({
+  team,
+  trainerId,
+  onChange,
+}: TrainerFilterProps): ReactNode {
   const { words } = useStudio();
   const choice = {
     spoken: words.Trainer,
@@ -25,4 +29,4 @@ export function TrainerFilter({ team, trainerId, onChange }: TrainerFilterProps)
     onChange: (value: string) => onChange(value === everyone ? undefined : value),
   };
   return team.length > mostChips ? <SelectBox {...choice} /> : <Chips {...choice} scrolls />;
-}
+});

@@ -13,9 +13,25 @@ import { tileStyle, type TileProps } from "./tile";
 /** From these lengths, a tile on a timeline has room for who it is with, and for a second line of its name. */
 const roomFromMin = { person: 40, longName: 55 };
 
+function Places({ session }: Pick<SessionEntry, "session">): ReactNode {
+  const { isAppointment, needsCover, capacity, freePlaces } = session;
+  const count = !isAppointment && (
+    <Text kind="tiny" ink={needsCover ? "danger" : undefined} numberOfLines={1}>
+      {`${capacity - freePlaces}/${capacity}`}
+    </Text>
+  );
+  if (!needsCover) return count;
+  return (
+    <Row gap="none" style={styles.places}>
+      <Icon name="alert-triangle" size={11} ink="danger" />
+      {count}
+    </Row>
+  );
+}
+
 export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<SessionEntry>): ReactNode {
   const { session, date, from, to } = entry;
-  const { serviceName, trainerName, clientName, needsCover, capacity, freePlaces } = session;
+  const { serviceName, trainerName, clientName, needsCover } = session;
   const { edge, fill } = serviceColour(session.colour);
   const spoken = [
     serviceName,
@@ -25,15 +41,10 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
     clientName ?? bookedText(session),
   ];
   const hasRoom = !isToScale || to - from >= roomFromMin.person;
-  const places = (
-    <Row gap="none" style={styles.places}>
-      {needsCover && <Icon name="alert-triangle" size={11} ink="danger" />}
-      {!session.isAppointment && (
-        <Text kind="tiny" ink={needsCover ? "danger" : "second"} numberOfLines={1}>
-          {capacity - freePlaces}/{capacity}
-        </Text>
-      )}
-    </Row>
+  const time = (
+    <Text kind="tiny" style={styles.time}>
+      {clockText(from)}
+    </Text>
   );
 
   return (
@@ -43,12 +54,14 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
       onPress={() => onOpen(entry)}
       style={[tileStyle({ isNarrow, isToScale }), { borderColor: edge, backgroundColor: fill }]}
     >
-      <Row spread gap="hair" style={styles.top}>
-        <Text kind="tiny" style={styles.time}>
-          {clockText(from)}
-        </Text>
-        {!isNarrow && places}
-      </Row>
+      {isNarrow ? (
+        time
+      ) : (
+        <Row spread gap="hair" style={styles.top}>
+          {time}
+          <Places session={session} />
+        </Row>
+      )}
       <Text
         kind={isNarrow ? "tiny" : "label"}
         ink="text"
@@ -64,7 +77,7 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
             : [clientName, trainerName].filter(Boolean).join(" · ")}
         </Text>
       )}
-      {hasRoom && isNarrow && places}
+      {hasRoom && isNarrow && <Places session={session} />}
     </Tappable>
   );
 }
