@@ -13,6 +13,11 @@ import { tileStyle, type TileProps } from "./tile";
 /** From these lengths, a tile on a timeline has room for who it is with, and for a second line of its name. */
 const roomFromMin = { person: 40, longName: 55 };
 
+/** The first word and the rest. Left to wrap in so narrow a tile, a name would break inside its words. */
+function inTwoLines(name: string): string[] {
+  return name.split(/ (.+)/, 2);
+}
+
 function Places({ session }: Pick<SessionEntry, "session">): ReactNode {
   const { isAppointment, needsCover, capacity, freePlaces } = session;
   const count = !isAppointment && (
@@ -62,14 +67,17 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
           <Places session={session} />
         </Row>
       )}
-      <Text
-        kind={isNarrow ? "tiny" : "label"}
-        ink="text"
-        numberOfLines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
-        style={[styles.name, isNarrow && styles.narrowName]}
-      >
-        {serviceName}
-      </Text>
+      {(isNarrow && !isToScale ? inTwoLines(serviceName) : [serviceName]).map((line, index) => (
+        <Text
+          key={index}
+          kind={isNarrow ? "tiny" : "label"}
+          ink="text"
+          numberOfLines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
+          style={[styles.name, isNarrow && styles.narrowName]}
+        >
+          {line}
+        </Text>
+      ))}
       {hasRoom && (
         <Text kind="tiny" numberOfLines={1} style={styles.person}>
           {isNarrow

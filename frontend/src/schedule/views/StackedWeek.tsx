@@ -26,7 +26,7 @@ export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode 
       {bands.map(({ from, cells }, index) => (
         <View
           key={from}
-          style={styles.band}
+          style={[styles.band, !cells.flat().some(({ kind }) => kind === "session") && styles.freeBand]}
           onLayout={
             index < above.length
               ? ({ nativeEvent: { layout } }) => setHeights((known) => ({ ...known, [from]: layout.height }))
@@ -47,7 +47,8 @@ export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  week: { paddingVertical: space.hair },
+  week: { flexGrow: 1, paddingVertical: space.hair },
   band: { flexDirection: "row" },
+  freeBand: { flexGrow: 1 },
   cell: { flex: 1, minWidth: 0, gap: 2, paddingVertical: 1, paddingHorizontal: 0.75 },
 });
