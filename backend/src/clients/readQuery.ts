@@ -19,7 +19,6 @@ interface ClientQuery {
 
 export const wordBreak = "[ ,-]+";
 const fewestDigits = 3;
-const longestShortText = 5;
 
 function startOfNumber(typed: string, country: string): string | undefined {
   const reader = new AsYouType(isSupportedCountry(country) ? country : undefined);
@@ -53,6 +52,6 @@ export function readQuery(typed: string, country: string): ClientQuery {
       wholePhone: readPhone(key, country),
     };
   }
-  const suitsTrigrams = key.length > longestShortText && /[a-z\d]{3}/.test(longestWord);
+  const suitsTrigrams = /[a-z\d]{3}/.test(longestWord);
   return { ...byName, kind: suitsTrigrams ? "name" : "short", wholePhone: null };
 }

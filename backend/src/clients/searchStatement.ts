@@ -35,15 +35,16 @@ const position = sql`not (${beginsAsTyped}), search_key, id`;
 const sorted = (condition: SQL): SQL => sql`
   select id, search_key, archived from ${clients} where ${condition} order by ${position}`;
 
+const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
+
 /**
- * Short text matches many cards, so it walks the names in order until the page is full.
- * Without `coalesce` the planner would expect few, and read them all.
+ * The second half of a union is read only if the first leaves room on the page. Text too short for the trigram index
+ * walks the names in order; without `coalesce` the planner would expect few matches, and read them all.
  */
 const matches: Record<QueryKind, SQL> = {
   empty: inNameOrder(sql`true`),
-  short: sql`${inNameOrder(beginsAsTyped)}
-    union all ${inNameOrder(sql`coalesce(${hasWords} and not (${beginsAsTyped}), false)`)}`,
-  name: sorted(sql`${byTrigramIndex} and ${hasWords}`),
+  short: sql`${inNameOrder(beginsAsTyped)} union all ${inNameOrder(sql`coalesce(${hasWordsFurtherIn}, false)`)}`,
+  name: sql`${inNameOrder(beginsAsTyped)} union all (${sorted(sql`${byTrigramIndex} and ${hasWordsFurtherIn}`)})`,
   phone: sorted(
     sql`(${byTrigramIndex} and (${hasDigits} or ${hasWords})) or (${isInStudio} and ${beginsAsDialled})`,
   ),

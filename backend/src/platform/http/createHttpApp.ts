@@ -6,6 +6,7 @@ import type { Runtime } from "../runtime";
 import { answerErrors } from "./answerErrors";
 import { apiRouter } from "./apiRouter";
 import { openApiDocument } from "./openApiDocument";
+import { paceFloods } from "./paceFloods";
 import { securityHeaders } from "./securityHeaders";
 import { webAppRouter } from "./webAppRouter";
 
@@ -25,6 +26,7 @@ export function createHttpApp(runtime: Runtime, features: Feature[], entryRoutes
     response.json(description);
   });
   app.use(
+    paceFloods(),
     apiRouter(
       runtime,
       features.flatMap((feature) => feature.handlers),
