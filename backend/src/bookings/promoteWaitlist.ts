@@ -21,6 +21,7 @@ const firstWaiterWithAPlace = prepared((db) =>
       entryId: waitlistEntries.id,
       session: pricedSessionColumns,
       card: { id: clients.id, name: clients.name },
+      holderId: clients.userId,
       skipReason,
     })
     .from(waitlistEntries)
@@ -38,15 +39,17 @@ const firstWaiterWithAPlace = prepared((db) =>
     .limit(1),
 );
 
-async function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession }): Promise<void> {
-  const { entryId, session, card } = waiter;
+async function promote(
+  tx: StudioTx,
+  waiter: Waiter & { session: PricedSession; holderId: string | null },
+): Promise<void> {
+  const { entryId, session, card, holderId } = waiter;
   removeEntries(tx, [entryId]);
   const booking = await takePlace(tx, session, card, "confirmed");
   recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
-  tx.emit(
-    { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id },
-    { clientIds: [card.id], staff: [session.trainerId] },
-  );
+  const promoted = { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id } as const;
+  if (holderId) tx.emit(promoted, { holderIds: [holderId] });
+  tx.emit(promoted, { staff: [session.trainerId] });
   notifyClients(tx, [
     {
       clientId: card.id,

@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { setImmediate } from "node:timers/promises";
 import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
 import { vocabulary } from "@studiolo/contract/vocabulary";
@@ -23,7 +24,10 @@ async function answerOf(
 ): Promise<object> {
   const { route } = handler;
   // A small body is read while the caller is looked up. An upload waits for that.
-  const smallInput = route.upload ? null : awaitedLater(readInput(route, request, response));
+  const lookUpIsSent = handler.mayStartEarly ? Promise.resolve() : setImmediate();
+  const smallInput = route.upload
+    ? null
+    : awaitedLater(lookUpIsSent.then(() => readInput(route, request, response)));
 
   async function admitCaller(): Promise<CallerInStudio | null> {
     const admitted = await admit(runtime.db, route, request);

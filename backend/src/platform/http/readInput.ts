@@ -22,6 +22,8 @@ async function readBody({ upload }: Route, request: Request, response: Response)
   const maxBytes = upload?.maxBytes ?? limits.bodyBytes;
   const tooLarge = (): Refusal => new Refusal("too_large", { limit: sizeText(maxBytes) });
   if (upload && Number(request.headers["content-length"]) > maxBytes + limits.bodyBytes) throw tooLarge();
+  // Once the caller has hung up, Express would take the body for an empty one.
+  if (!request.socket.readable) throw new Refusal("malformed");
 
   const reader = upload ? uploadReader(maxBytes) : readJson;
   const error = await new Promise<unknown>((resolve) => reader(request, response, resolve));

@@ -10,8 +10,10 @@ export const channel = "studiolo";
 /** Keep the lists short: one NOTIFY holds 8,000 bytes. For many people, emit one event each. */
 export interface Audience {
   userIds?: string[];
-  /** The accounts that hold these cards. Only this reaches a sign-in by bot. */
+  /** The accounts that hold these cards. Only holders hear an event through a sign-in by bot. */
   clientIds?: string[];
+  /** Holders whom the writer already knows. With no cards or staff to look up, the event goes out sooner. */
+  holderIds?: string[];
   /** All staff, or the managers and the listed staff ids. */
   staff?: "all" | string[];
 }

@@ -47,8 +47,8 @@ export async function lookUpAudiences(
   const accountOf = new Map(members.map(({ id, userId }) => [id, userId]));
 
   return (addressed) => {
-    const { userIds = [], clientIds: cards = [] } = addressed.audience;
-    const cardHolders = cards.flatMap((card) => accountOf.get(card) ?? []);
+    const { userIds = [], holderIds = [], clientIds: cards = [] } = addressed.audience;
+    const cardHolders = [...holderIds, ...cards.flatMap((card) => accountOf.get(card) ?? [])];
     const team = seats.filter((seat) => isChosen(seat, addressed)).map(({ userId }) => userId);
     return { cardHolders, everyone: new Set([...userIds, ...cardHolders, ...team]) };
   };

@@ -1,4 +1,5 @@
 import { socketSignedOutCode } from "@studiolo/contract/events";
+import { groupBy } from "@studiolo/contract/groupBy";
 import type { Db } from "../../db/connection";
 import { findCaller } from "../findCaller";
 import type { AddressedEvent, Broadcast } from "./broadcast";
@@ -45,9 +46,8 @@ export async function relayBroadcasts(
   for (const message of messages) {
     if ("signedOutUserId" in message) await closeEndedSignIns(db, directory, message.signedOutUserId);
   }
-  await sendEvents(
-    db,
-    directory,
-    messages.filter((message) => "event" in message),
-  );
+  const events = messages.filter((message) => "event" in message);
+  const byUrgency = groupBy(events, ({ audience }) => audience.holderIds !== undefined);
+  await sendEvents(db, directory, byUrgency.get(true) ?? []);
+  await sendEvents(db, directory, byUrgency.get(false) ?? []);
 }
