@@ -4,7 +4,8 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 export class JsonText<Value> {
   constructor(readonly text: string) {}
 
-  parse(): Value {
+  /** The parsed value. Under this name, it also nests in other JSON. */
+  toJSON(): Value {
     return JSON.parse(this.text) as Value;
   }
 }

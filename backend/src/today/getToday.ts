@@ -61,7 +61,7 @@ export async function getToday(context: StudioContext, actor: StaffActor): Promi
     ...waiting,
     date: today,
     sessions: schedule
-      .parse()
+      .toJSON()
       .items.filter(({ status }) => status === "scheduled")
       .map((session) => ({ ...session, unmarked: counts?.[session.id] ?? 0 })),
   };

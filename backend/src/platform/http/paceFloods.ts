@@ -22,7 +22,7 @@ export function paceFloods(): RequestHandler {
     if (!studio) return next();
     response.once("close", () => count(studio, -1));
     if (count(studio, 1) <= mostAtOnce || underWay.size === 1) return next();
-    // The body of a caller who has hung up cannot be read any more, and would count as empty.
+    // The form of a visitor who has hung up cannot be read any more, and would count as empty.
     void queues.acquire(studio, () => sleep(pauseMs)).then(() => request.socket.readable && next());
   };
 }
