@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.small,
     borderWidth: 1,
   },
-  narrow: { paddingLeft: 3, paddingRight: 1 },
+  narrow: { flexGrow: 1, paddingLeft: 3, paddingRight: 1 },
   toScale: { flex: 1, minHeight: 0 },
 });
