@@ -9,6 +9,9 @@ import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
 
+/** Follows `from`. Needs the values `clientId` and `studioId`. */
+export const theCard = sql`${clients} where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")}`;
+
 /** Follows `from`: the bookings of the card in scope, with their sessions. A trainer gets only their own. */
 export const bookingsOfCard = sql`${bookingsThenSessions}
   where ${bookings.clientId} = ${clients.id}

@@ -14,13 +14,12 @@ import { coverFacts, type CoverFacts } from "../passes/bills";
 import { passesJson } from "../passes/passColumns";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { cardBookingsJson, selectCardBookings } from "./cardBookings";
+import { cardBookingsJson, selectCardBookings, theCard } from "./cardBookings";
 import { cardDetailColumns } from "./cardDetails";
 
 const shownAhead = 5;
 const shownBehind = 10;
 const isAhead = sql`(start > ${arg("now")} and ${isUnmarkedBooking})`;
-const theCard = sql`${clients} where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")}`;
 
 type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVisit" | "bookings">;
 type Standing = Omit<ClientCard, keyof History | "debt"> & { facts: CoverFacts };

@@ -8,12 +8,11 @@ import { pageById, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
-import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { coverFacts, type CoverFacts } from "../passes/bills";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { bookingsOfCard, cardBookingsJson, selectCardBookings } from "./cardBookings";
+import { bookingsOfCard, cardBookingsJson, selectCardBookings, theCard } from "./cardBookings";
 
 const position = sql`${sessions.start}, ${bookings.seq}`;
 
@@ -26,8 +25,7 @@ const selectPage = sql`
 
 const bookingPage = preparedSql<{ bookings: CardBooking[]; facts: CoverFacts }>(sql`
   select ${cardBookingsJson(selectPage)} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
-  from ${clients}
-  where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")} and ${isCardInScope}`);
+  from ${theCard} and ${isCardInScope}`);
 
 export function listClientBookings(
   context: StudioContext,

@@ -52,12 +52,12 @@ const matches: Record<QueryKind, SQL> = {
 
 const nameWords = sql`regexp_split_to_array(search_key, ${wordBreak})`;
 const isNamedInFull = sql`(
-  id in (select id from ${clients} where studio_id = ${arg("studioId")} and phone = ${arg("wholePhone")})
+  id in (select id from ${clients} where ${isInStudio} and phone = ${arg("wholePhone")})
   or (${nameWords} <@ ${arg("words")}::text[] and ${nameWords} @> ${arg("words")}::text[])
 )`;
 
 const followsPreviousPage = sql`(${position}) > (
-  select ${position} from ${clients} where id = ${arg("after")} and studio_id = ${arg("studioId")}
+  select ${position} from ${clients} where id = ${arg("after")} and ${isInStudio}
 )`;
 
 export function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape): SQL {

@@ -2,7 +2,7 @@ import { addMinutes } from "@studiolo/contract/time";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { studioTransaction } from "../db/studioTransaction";
 import { orders } from "../db/tables/passes";
-import type { JobDefinition } from "../platform/jobs";
+import { defineJob } from "../platform/jobs";
 import type { Runtime } from "../platform/runtime";
 import { checkOrder } from "./checkOrder";
 
@@ -38,15 +38,15 @@ async function findLostReceipts(runtime: Runtime, hoursBack: number): Promise<vo
   }
 }
 
-export const findRecentReceipts: JobDefinition<void> = {
+export const findRecentReceipts = defineJob({
   name: "findRecentReceipts",
   every: "* * * * *",
   run: (runtime) => findLostReceipts(runtime, 1),
-};
+});
 
 /** For what an outage of ours, or of the provider, kept the other job from finding. */
-export const findOlderReceipts: JobDefinition<void> = {
+export const findOlderReceipts = defineJob({
   name: "findOlderReceipts",
   every: "30 * * * *",
   run: (runtime) => findLostReceipts(runtime, 72),
-};
+});

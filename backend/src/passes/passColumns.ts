@@ -64,8 +64,10 @@ export const passColumns = passColumnsOn(today);
 
 /** The other cards that the same accounts hold in the same studios. Takes and gives a `uuid[]`. */
 export function relativesOf(cardIds: SQL): SQL {
+  // `offset 0` makes it start from the given cards, and not from every card that has a holder.
   return sql`array(
-    select relative.id from (select id, user_id, studio_id from ${clients} as own where own.id = any(${cardIds}) offset 0) as card
+    select relative.id
+    from (select id, user_id, studio_id from ${clients} as own where own.id = any(${cardIds}) offset 0) as card
     join ${clients} as relative on relative.user_id = card.user_id and relative.studio_id = card.studio_id
     where relative.id <> card.id)`;
 }

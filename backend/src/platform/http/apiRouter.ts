@@ -23,11 +23,11 @@ async function answerOf(
   response: Response,
 ): Promise<object> {
   const { route } = handler;
-  // A small body is read while the caller is looked up. An upload waits for that.
-  const lookUpIsSent = handler.mayStartEarly ? Promise.resolve() : setImmediate();
+  // An early read needs its input at once. Other small bodies are read during the caller's look-up, uploads after it.
+  const timeToRead = handler.mayStartEarly ? Promise.resolve() : setImmediate();
   const smallInput = route.upload
     ? null
-    : awaitedLater(lookUpIsSent.then(() => readInput(route, request, response)));
+    : awaitedLater(timeToRead.then(() => readInput(route, request, response)));
 
   async function admitCaller(): Promise<CallerInStudio | null> {
     const admitted = await admit(runtime.db, route, request);
