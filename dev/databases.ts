@@ -33,9 +33,17 @@ export async function hasDatabase(name: string): Promise<boolean> {
   );
 }
 
-export async function createDatabase(name: string, template: string = "template0"): Promise<string> {
+/** For a large template `file_copy` is faster, and leaves the server no writing to catch up on. */
+type CopyStrategy = "wal_log" | "file_copy";
+
+export async function createDatabase(
+  name: string,
+  template: string = "template0",
+  strategy: CopyStrategy = "wal_log",
+): Promise<string> {
   await administer(
-    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}
+     encoding 'UTF8' strategy ${strategy}`,
   );
   return databaseUrlOf(name);
 }
@@ -50,7 +58,11 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-export async function scratchDatabase(purpose: string, template?: string): Promise<ScratchDatabase> {
+export async function scratchDatabase(
+  purpose: string,
+  template?: string,
+  strategy?: CopyStrategy,
+): Promise<ScratchDatabase> {
   const name = `studiolo_${purpose}_${randomBytes(6).toString("hex")}`;
-  return { name, url: await createDatabase(name, template), drop: () => dropDatabase(name) };
+  return { name, url: await createDatabase(name, template, strategy), drop: () => dropDatabase(name) };
 }

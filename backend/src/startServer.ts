@@ -14,6 +14,7 @@ import { StartupError } from "./platform/StartupError";
 
 const shutdownGraceMs = 10_000;
 const simultaneousExports = 4;
+const jobConnections = 5;
 
 interface EntryOptions {
   /** Routes of the entry point's own, mounted before all others. */
@@ -72,7 +73,9 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
   const httpServer = entry.httpServer ?? (await listenOn(settings.port, settings.host));
   httpServer.on("request", app);
   const stopRealtime = await startRealtime(runtime, httpServer);
-  const stopJobs = await startJobs(runtime, [
+  // Requests keep to the same few connections, whose plans and caches are warm, if jobs do not shuffle them.
+  const jobPool = openPool(settings.databaseUrl, providers.log, jobConnections);
+  const stopJobs = await startJobs({ ...runtime, pool: jobPool, db: dbOn(jobPool) }, [
     removeExpiredRows,
     ...features.flatMap((feature) => feature.jobs ?? []),
   ]);
@@ -81,7 +84,7 @@ export async function startServer(providers: Providers, entry: EntryOptions = {}
     runtime,
     async stop() {
       await Promise.all([stopRealtime(), drain(httpServer), stopJobs()]);
-      await Promise.all([pool.end(), exportPool.end()]);
+      await Promise.all([pool.end(), exportPool.end(), jobPool.end()]);
     },
   };
 }

@@ -1,19 +1,23 @@
 import { calendarDay, dayOf, timeOf, type Day, type DayRange, type Instant } from "./time";
 
-/** "Wed 3 Mar" */
-export function dayText(day: Day): string {
-  return calendarDay(day).format("ddd D MMM");
+/** A list asks for the same few days hundreds of times, and formatting one is slow. */
+function dayFormat(format: string): (day: Day) => string {
+  const texts = new Map<Day, string>();
+  return (day) => {
+    const text = texts.get(day) ?? calendarDay(day).format(format);
+    texts.set(day, text);
+    return text;
+  };
 }
+
+/** "Wed 3 Mar" */
+export const dayText = dayFormat("ddd D MMM");
 
 /** "Wednesday 3 March" */
-export function longDayText(day: Day): string {
-  return calendarDay(day).format("dddd D MMMM");
-}
+export const longDayText = dayFormat("dddd D MMMM");
 
 /** "3 Mar 2027" */
-export function dateText(day: Day): string {
-  return calendarDay(day).format("D MMM YYYY");
-}
+export const dateText = dayFormat("D MMM YYYY");
 
 /** "3 Mar – 9 Mar 2027" */
 export function rangeText({ from, to }: DayRange): string {

@@ -8,6 +8,7 @@ import { cardToServe } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import type { CardRow } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
+import { together } from "../db/together";
 import { notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText, type PricedSession } from "../sessions/findSession";
@@ -62,8 +63,10 @@ async function addPlace(tx: StudioTx, actor: Actor, session: PricedSession): Pro
 }
 
 export async function bookSession(tx: StudioTx, actor: Actor, wish: BookingWish): Promise<Booking> {
-  const session = await findOpenSession(tx, actor, wish.sessionId);
-  const card = await cardToBook(tx, actor, wish);
+  const [session, card] = await together(
+    findOpenSession(tx, actor, wish.sessionId),
+    cardToBook(tx, actor, wish),
+  );
   const booking = await takePlace(tx, session, card, startingStatus(tx, actor));
   // Checked second, so that someone who is already in a full session hears that instead.
   if (session.freePlaces <= 0) {

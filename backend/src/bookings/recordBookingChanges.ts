@@ -9,6 +9,13 @@ export interface BookingInSession {
   session: Pick<PricedSession, "trainerId" | "serviceName" | "start">;
 }
 
+export function emitBookingChange(tx: StudioTx, { booking, session }: BookingInSession): void {
+  tx.emit(
+    { type: "booking.changed", bookingId: booking.id, sessionId: booking.sessionId },
+    { clientIds: [booking.clientId], staff: [session.trainerId] },
+  );
+}
+
 /** Logs what happened to the bookings, and tells the sockets of their holders and their staff. */
 export function recordBookingChanges(
   tx: StudioTx,
@@ -16,19 +23,12 @@ export function recordBookingChanges(
   happened: string,
   changed: BookingInSession[],
 ): void {
-  const changes: Change[] = [];
-  for (const { booking, session } of changed) {
-    const { id: bookingId, sessionId, clientId } = booking;
-    tx.emit(
-      { type: "booking.changed", bookingId, sessionId },
-      { clientIds: [clientId], staff: [session.trainerId] },
-    );
-    changes.push({
-      about: "booking",
-      aboutId: bookingId,
-      clientId,
-      summary: `${happened}: ${sessionText(tx, session)}`,
-    });
-  }
+  changed.forEach((place) => emitBookingChange(tx, place));
+  const changes = changed.map(({ booking, session }): Change => ({
+    about: "booking",
+    aboutId: booking.id,
+    clientId: booking.clientId,
+    summary: `${happened}: ${sessionText(tx, session)}`,
+  }));
   logChanges(tx, actor, changes);
 }

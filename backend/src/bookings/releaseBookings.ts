@@ -13,6 +13,8 @@ import { recordBookingChanges, type BookingInSession } from "./recordBookingChan
 
 type Released = Booking & BookingInSession["session"] & { isAppointment: boolean };
 
+type ReleasedIds = Pick<Booking, "id" | "sessionId" | "clientId" | "passId">;
+
 export interface ReleaseOptions {
   /** For the change log. */
   happened?: string;
@@ -22,24 +24,43 @@ export interface ReleaseOptions {
 
 const { trainerId, start, isAppointment } = sessions;
 
-const setCancelled = preparedSql<Released>(sql`
+// These two statements are the only ones that cancel a booking.
+const setCancelled = sql`
   update ${bookings}
-  set status = 'cancelled', cancelled_at = coalesce(cancelled_at, ${arg("now")}), visit_kept = ${arg("visitKept")}
-  from ${sessions} join ${services} on ${services.id} = ${sessions.serviceId}
-  where ${sessions.id} = ${bookings.sessionId} and ${isOneOf(bookings.id, arg("bookingIds"))}
-    and (${isActiveBooking} or ${bookings.visitKept})
+  set status = 'cancelled', cancelled_at = coalesce(cancelled_at, ${arg("now")}), visit_kept = ${arg("visitKept")}`;
+
+const holdsPlaceOrVisit = sql`(${isActiveBooking} or ${bookings.visitKept})`;
+
+const cancelById = preparedSql<Released>(sql`
+  ${setCancelled} from ${sessions} join ${services} on ${services.id} = ${sessions.serviceId}
+  where ${sessions.id} = ${bookings.sessionId} and ${isOneOf(bookings.id, arg("bookingIds"))} and ${holdsPlaceOrVisit}
   returning ${selectList({ ...bookingColumns, trainerId, start, isAppointment, serviceName: services.name })}`);
 
-/** The one place where bookings become cancelled. It gives used visits back, and neither notifies nor promotes. */
+const cancelBySession = preparedSql<ReleasedIds>(sql`
+  ${setCancelled} where ${isOneOf(bookings.sessionId, arg("sessionIds"))} and ${holdsPlaceOrVisit}
+  returning id, session_id as "sessionId", client_id as "clientId", pass_id as "passId"`);
+
+function returnUsedVisits(tx: StudioTx, released: ReleasedIds[]): Promise<void> {
+  const usedIds = released.filter(({ passId }) => passId).map(({ id }) => id);
+  return returnVisits(tx, usedIds);
+}
+
+/** Cancels every booking of the sessions. Whoever had cancelled late gets their kept visit back as well. */
+export async function releaseAllOf(tx: StudioTx, sessionIds: string[]): Promise<ReleasedIds[]> {
+  const released = await cancelBySession(tx.db, { sessionIds, visitKept: false, now: tx.now });
+  await returnUsedVisits(tx, released);
+  return released;
+}
+
+/** Cancels the bookings and gives used visits back. It neither notifies nor promotes. */
 export async function releaseBookings(
   tx: StudioTx,
   actor: Actor | null,
   bookingIds: string[],
   { happened = "Cancelled", visitKept = false }: ReleaseOptions = {},
 ): Promise<Released[]> {
-  const released = await setCancelled(tx.db, { bookingIds, visitKept, now: tx.now });
-  const usedIds = released.filter((row) => row.passId && !visitKept).map((row) => row.id);
-  if (usedIds.length > 0) await returnVisits(tx, usedIds);
+  const released = await cancelById(tx.db, { bookingIds, visitKept, now: tx.now });
+  if (!visitKept) await returnUsedVisits(tx, released);
   const changed = released.map((row) => ({ booking: row, session: row }));
   recordBookingChanges(tx, actor, happened, changed);
   return released;

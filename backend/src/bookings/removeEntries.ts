@@ -1,22 +1,25 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { arg, namedStatement } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { waitlistEntries } from "../db/tables/bookings";
 import { emitInSql } from "../platform/realtime/broadcast";
 
-const refreshCard = emitInSql(
-  "studio.changed",
-  { topics: sql`array['bookings']` },
-  { clientIds: sql`array[behind.client_id]` },
-);
+/** Has the card's holder fetch their waitlists again. Needs the value `studioId`. */
+export function refreshWaiter(clientId: SQLWrapper): SQL {
+  return emitInSql(
+    "studio.changed",
+    { topics: sql`array['bookings']` },
+    { clientIds: sql`array[${clientId}]` },
+  );
+}
 
 // The outer query still sees the deleted rows, so it finds those who left and those who moved up.
 const deleteEntries = namedStatement(sql`
   with removed as (
     delete from ${waitlistEntries} where ${isOneOf(waitlistEntries.id, arg("entryIds"))} returning session_id, seq
   )
-  select count(${refreshCard})
+  select count(${refreshWaiter(sql`behind.client_id`)})
   from removed join ${waitlistEntries} as behind on behind.session_id = removed.session_id and behind.seq >= removed.seq`);
 
 /** Takes entries off their waitlists, and tells the sockets of everyone whose position changes. */

@@ -16,6 +16,9 @@ interface CardFilter {
 }
 
 const visits = sql`${bookingsOfCard} and ${bookings.status} = 'attended'`;
+const longAgo = sql`${arg("today")}::date - ${absenceDays}::int`;
+// This one visit clears most regulars, without a look at their history.
+const latestBookedVisit = sql`(select ${sessions.date} from ${visits} order by ${bookings.seq} desc limit 1)`;
 const endingPasses = sql`${passes} where ${passes.studioId} = ${arg("studioId")} and ${isPassEnding}`;
 
 /** `is true` makes it a look-up in a set, card by card, in place of a join that has to be sorted whole. */
@@ -35,11 +38,11 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
     ) as "endingPass"`,
   },
   absent: {
-    condition: sql`not archived and coalesce(
-      (select max(${sessions.date}) from ${visits}) <= ${arg("today")}::date - ${absenceDays}::int,
+    condition: sql`not archived and case when ${latestBookedVisit} > ${longAgo} then false else coalesce(
+      (select max(${sessions.date}) from ${visits}) <= ${longAgo},
       (select created_at from ${clients} as card where card.id = ${clients.id})
         <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
-    )`,
+    ) end`,
     column: sql`, (select max(${sessions.date}) from ${visits}) as "lastVisit"`,
   },
 };

@@ -32,6 +32,7 @@ test("every column that holds a card's id has the foreign key by which a merge f
   );
   expect(holdingCards.filter((column) => !followed.includes(column))).toEqual([
     "change_log.client_id",
+    "change_log.client_ids",
     "sessions.booked_client_ids",
   ]);
 });

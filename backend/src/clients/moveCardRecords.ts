@@ -1,5 +1,6 @@
-import { eq, sql } from "drizzle-orm";
-import { preparedSql } from "../db/prepared";
+import { sql } from "drizzle-orm";
+import { isSharedLineOf } from "../db/logChanges";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { changeLog } from "../db/tables/changeLog";
 
@@ -13,15 +14,24 @@ export const cardReferences = preparedSql<{ table: string; column: string }>(sql
   join pg_attribute as target on (target.attrelid, target.attnum) = (confrelid, pointed_at)
   where confrelid = 'clients'::regclass and target.attname = 'id'`);
 
+// The log has no foreign key, as it outlives cards.
+const moveLog = namedStatement(sql`
+  with own as (update ${changeLog} set client_id = ${arg("toId")} where client_id = ${arg("fromId")})
+  update ${changeLog} set client_ids = array_replace(client_ids, ${arg("fromId")}, ${arg("toId")})
+  where ${isSharedLineOf(arg("fromId"))}`);
+
 /** Points all records of one card at another. Rows that would then be doubles must be settled first. */
-export async function moveCardRecords({ db }: StudioTx, fromId: string, toId: string): Promise<void> {
+export async function moveCardRecords(
+  { db, send, studio }: StudioTx,
+  fromId: string,
+  toId: string,
+): Promise<void> {
   const moves = (await cardReferences(db, {})).map(({ table, column }) => {
     const pointer = sql.identifier(column);
     return sql`${sql.identifier(`moved_${table}_${column}`)} as (
       update ${sql.identifier(table)} set ${pointer} = ${toId} where ${pointer} = ${fromId}
     )`;
   });
-  // The log has no foreign key, as it outlives cards.
-  const moveLog = db.update(changeLog).set({ clientId: toId }).where(eq(changeLog.clientId, fromId));
-  await db.execute(sql`with ${sql.join(moves, sql`, `)} ${moveLog.getSQL()}`);
+  send(moveLog({ studioId: studio.id, fromId, toId }));
+  await db.execute(sql`with ${sql.join(moves, sql`, `)} select`);
 }

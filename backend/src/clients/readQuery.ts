@@ -1,8 +1,7 @@
 import { AsYouType, isSupportedCountry } from "libphonenumber-js/max";
 import { containing, searchKey } from "../db/searchKey";
-import { readPhone } from "../platform/phones";
 
-export type QueryKind = "empty" | "short" | "name" | "phone";
+export type QueryKind = "empty" | "short" | "pair" | "name" | "phone";
 
 interface ClientQuery {
   kind: QueryKind;
@@ -14,14 +13,16 @@ interface ClientQuery {
   /** A phone matches if it holds the digits as typed, or starts as they would in E.164. */
   digitsPattern?: string;
   numberStart?: string;
-  wholePhone: string | null;
 }
 
 export const wordBreak = "[ ,-]+";
 const fewestDigits = 3;
+const readers = new Map<string, AsYouType>();
 
 function startOfNumber(typed: string, country: string): string | undefined {
-  const reader = new AsYouType(isSupportedCountry(country) ? country : undefined);
+  const reader = readers.get(country) ?? new AsYouType(isSupportedCountry(country) ? country : undefined);
+  readers.set(country, reader);
+  reader.reset();
   reader.input(typed.replace(/[^\d+]/g, ""));
   return reader.getNumberValue();
 }
@@ -40,7 +41,7 @@ export function readQuery(typed: string, country: string): ClientQuery {
     wordPatterns: words.map(containing),
     longestWordPattern: containing(longestWord),
   };
-  if (key === "") return { ...byName, kind: "empty", wholePhone: null };
+  if (key === "") return { ...byName, kind: "empty" };
 
   const digits = key.replace(/\D/g, "");
   if (digits.length >= fewestDigits && /^[\d ()+./-]+$/.test(key)) {
@@ -49,9 +50,9 @@ export function readQuery(typed: string, country: string): ClientQuery {
       kind: "phone",
       digitsPattern: containing(digits),
       numberStart: startOfNumber(key, country),
-      wholePhone: readPhone(key, country),
     };
   }
+  if (/^[a-z\d]{2}$/.test(key)) return { ...byName, kind: "pair" };
   const suitsTrigrams = /[a-z\d]{3}/.test(longestWord);
-  return { ...byName, kind: suitsTrigrams ? "name" : "short", wholePhone: null };
+  return { ...byName, kind: suitsTrigrams ? "name" : "short" };
 }

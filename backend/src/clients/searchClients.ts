@@ -4,6 +4,7 @@ import { pageById } from "../db/paging";
 import { preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import type { StaffActor } from "../platform/actor";
+import { readPhone } from "../platform/phones";
 import { sessionScope } from "../sessions/sessionScope";
 import { readQuery } from "./readQuery";
 import { searchStatement } from "./searchStatement";
@@ -17,12 +18,19 @@ export function searchClients(
   { query, filter, ...wish }: ClientSearch,
 ): Promise<List<FoundClient>> {
   const { db, studio, today, now } = context;
-  const { kind, ...patterns } = readQuery(query, studio.country);
-  const shape = { kind, filter, isTrainer: actor.role === "trainer", isFirstPage: !wish.after };
+  const patterns = readQuery(query, studio.country);
+  const shape = {
+    kind: patterns.kind,
+    filter,
+    isTrainer: actor.role === "trainer",
+    isFirstPage: !wish.after,
+  };
   const key = JSON.stringify(shape);
   const search = searches.get(key) ?? preparedSql<FoundClient>(searchStatement(shape));
   searches.set(key, search);
 
-  const values = { ...sessionScope(context, actor), ...patterns, today, now };
+  const wholePhone =
+    shape.isTrainer && shape.kind === "phone" ? readPhone(patterns.key, studio.country) : null;
+  const values = { ...sessionScope(context, actor), ...patterns, wholePhone, today, now };
   return pageById(wish, (bounds) => search(db, { ...values, ...bounds }));
 }

@@ -37,6 +37,11 @@ const sorted = (condition: SQL): SQL => sql`
 
 const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
 
+// A pair of letters that the first names do not fill a page with is rare. With any letter before it, it is a trigram.
+const lastWalked = sql`coalesce((
+  select search_key from ${clients} where ${isInStudio} order by search_key offset 600 limit 1), chr(127))`;
+const holdsPair = sql`search_key ~ ('[ -~]' || ${arg("key")})`;
+
 /**
  * The second half of a union is read only if the first leaves room on the page. Text too short for the trigram index
  * walks the names in order; without `coalesce` the planner would expect few matches, and read them all.
@@ -44,6 +49,9 @@ const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
 const matches: Record<QueryKind, SQL> = {
   empty: inNameOrder(sql`true`),
   short: sql`${inNameOrder(beginsAsTyped)} union all ${inNameOrder(sql`coalesce(${hasWordsFurtherIn}, false)`)}`,
+  pair: sql`${inNameOrder(beginsAsTyped)}
+    union all ${inNameOrder(sql`search_key <= ${lastWalked} and coalesce(${hasWordsFurtherIn}, false)`)}
+    union all (${sorted(sql`${byTrigramIndex} and ${holdsPair} and search_key > ${lastWalked} and not (${beginsAsTyped})`)})`,
   name: sql`${inNameOrder(beginsAsTyped)} union all (${sorted(sql`${byTrigramIndex} and ${hasWordsFurtherIn}`)})`,
   phone: sorted(
     sql`(${byTrigramIndex} and (${hasDigits} or ${hasWords})) or (${isInStudio} and ${beginsAsDialled})`,
@@ -62,6 +70,7 @@ const followsPreviousPage = sql`(${position}) > (
 
 export function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape): SQL {
   const { condition, column = sql.empty() } = cardFilters[filter ?? "none"];
+  const found = kind === "empty" && filter === "archived" ? inNameOrder(condition) : matches[kind];
   const conditions = [condition];
   if (!isFirstPage) conditions.unshift(followsPreviousPage);
   // A filter would tell a trainer more about a walk-in than the name.
@@ -74,7 +83,7 @@ export function searchStatement({ kind, filter, isTrainer, isFirstPage }: Search
       ${column}
     from (
       select * from (
-        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open from (${matches[kind]}) as clients offset 0
+        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open from (${found}) as clients offset 0
       ) as clients
       where ${sql.join(conditions, sql` and `)}
       limit ${arg("limit")}

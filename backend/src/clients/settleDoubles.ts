@@ -48,7 +48,7 @@ export async function settleDoubles(
   const passesToCarry: PassToCarry[] = [];
   for (const { ids, paid, passId } of await doubledBookings(tx.db, { cardIds })) {
     const [keptId, droppedId] = ids;
-    if (paid > 0) await carryPayment(tx, droppedId, keptId);
+    if (paid > 0) carryPayment(tx, droppedId, keptId);
     else if (passId) passesToCarry.push({ bookingId: keptId, passId });
     droppedIds.push(droppedId);
   }

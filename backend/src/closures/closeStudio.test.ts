@@ -150,3 +150,51 @@ test("reopening brings back what the closure cancelled, but not on days that hav
     code: "closure_is_over",
   });
 });
+
+test("a closure is a few lines in the studio's log, and stays in each card's log through a merge", async () => {
+  const { manager, addSessions, sellUntil10May } = await studioWithPasses();
+  const sessionId = (await addSessions(everyDay))[1].id;
+  const bookings = [];
+  for (const name of ["Otto Berg", "Ida Falk", "Nora Weiss"]) {
+    bookings.push(await manager.bookSession({ sessionId, newClient: { name } }));
+  }
+  await Promise.all(bookings.map(sellUntil10May));
+  const [kept, stranger] = [
+    await manager.createClient({ name: "N. Weiss" }),
+    await manager.createClient({ name: "Ben" }),
+  ];
+  await manager.closeStudio(mayDays);
+  await manager.mergeClients({ clientId: kept.id, duplicateId: bookings[2].clientId });
+
+  const sharedLines = async (filter) =>
+    (await manager.listChanges(filter)).items
+      .filter(({ otherCards }) => otherCards === 2)
+      .map(({ summary }) => summary)
+      .sort();
+  const lines = [
+    "Cancelled with the class: Yoga, Sat 1 May, 19:00",
+    "Pass extended by 3 closed days: Eight visits",
+  ];
+  expect(await sharedLines({})).toEqual(lines);
+  expect(await sharedLines({ clientId: kept.id })).toEqual(lines);
+  expect(await sharedLines({ clientId: kept.id, about: "pass" })).toEqual([lines[1]]);
+  expect(await sharedLines({ clientId: stranger.id })).toEqual([]);
+});
+
+test("the call list comes in pages, which hold while people are being told", async () => {
+  const { manager, addSessions } = await server.openStudio();
+  const sessionId = (await addSessions(everyDay))[1].id;
+  for (const name of ["Otto Berg", "Ida Falk", "Nora Weiss"])
+    await manager.bookSession({ sessionId, newClient: { name } });
+  await manager.closeStudio(mayDays);
+
+  const first = await manager.listCalls({ limit: 2 });
+  await manager.finishCall({ clientId: first.items[1].id });
+  const rest = await manager.listCalls({ after: first.next });
+  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual([
+    "Ida Falk",
+    "Nora Weiss",
+    "Otto Berg",
+  ]);
+  expect(rest.next).toBeUndefined();
+});

@@ -1,18 +1,17 @@
 import type { Closure, ClosureEffect, NewClosure } from "@studiolo/contract/closures/routes";
-import { groupBy } from "@studiolo/contract/groupBy";
 import type { DayRange } from "@studiolo/contract/time";
-import { and, eq, sql } from "drizzle-orm";
-import { arg } from "../db/prepared";
-import { only } from "../db/sqlParts";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { closures, sessions } from "../db/tables/schedule";
-import { notifyClients } from "../notices/notify";
-import { applyClosureExtension, previewClosureExtension } from "../passes/closureExtension";
+import { together } from "../db/together";
+import { extendForClosure, planExtensions, type PassExtension } from "../passes/closureExtension";
 import type { StaffActor } from "../platform/actor";
-import { cancelSessions, previewCancellation } from "../schedule/cancelSessions";
+import { callOffSessions, previewCancellation } from "../schedule/cancelSessions";
 import { isMarked, storedSessionsWhere } from "../schedule/storedSessions";
-import { closureNotice, describePasses, withHolders } from "./closureNews";
+import { describePasses, tellOfClosure } from "./closureNews";
 import { closureColumns } from "./listClosures";
 
 // Closing at noon must not undo the morning, whose registers may still be unmarked.
@@ -21,22 +20,33 @@ const tookPlace = sql`(${sessions.start} <= ${arg("now")} and (${sessions.date} 
 const sessionsToCancel = storedSessionsWhere(sql`
   ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.status} = 'scheduled' and not ${tookPlace}`);
 
-/** Closing the same days again keeps one closure. */
-async function saveClosure(tx: StudioTx, { from, to, note, extendPasses }: NewClosure): Promise<Closure> {
-  const studioId = tx.studio.id;
-  const [repeated] = await tx.db
-    .update(closures)
-    .set({ note: note || undefined, extendPasses: sql`${closures.extendPasses} or ${extendPasses}` })
-    .where(and(eq(closures.studioId, studioId), eq(closures.from, from), eq(closures.to, to)))
-    .returning(closureColumns);
-  const values = { studioId, from, to, note, extendPasses, createdAt: tx.now };
-  return repeated ?? only(await tx.db.insert(closures).values(values).returning(closureColumns));
-}
+// Closing the same days again keeps one closure.
+const saveClosure = preparedSql<Closure>(sql`
+  with repeated as (
+    update ${closures}
+    set note = coalesce(nullif(${arg("note")}, ''), note), extend_passes = extend_passes or ${arg("extendPasses")}
+    where studio_id = ${arg("studioId")} and "from" = ${arg("from")} and "to" = ${arg("to")}
+    returning *
+  ), added as (
+    insert into ${closures} (studio_id, "from", "to", note, extend_passes, created_at)
+    select ${arg("studioId")}, ${arg("from")}, ${arg("to")}, ${arg("note")}, ${arg("extendPasses")}, ${arg("now")}
+    where not exists (select from repeated)
+    returning *
+  )
+  select ${selectList(closureColumns)} from (table repeated union all table added) as ${closures}`);
 
 export async function previewClosure(context: StudioContext, range: DayRange): Promise<ClosureEffect> {
-  const effect = await previewCancellation(context, await sessionsToCancel(context, range));
-  const held = await withHolders(context, await previewClosureExtension(context, range));
-  return { ...effect, passes: describePasses(held) };
+  const [planned, effect] = await Promise.all([
+    planExtensions(context, range),
+    sessionsToCancel(context, range).then((closed) => previewCancellation(context, closed)),
+  ]);
+  return { ...effect, passes: describePasses(planned) };
+}
+
+async function extendPasses(tx: StudioTx, actor: StaffActor, closure: Closure): Promise<PassExtension[]> {
+  const planned = await planExtensions(tx, closure);
+  extendForClosure(tx, actor, closure, planned);
+  return planned;
 }
 
 export async function closeStudio(
@@ -44,23 +54,14 @@ export async function closeStudio(
   actor: StaffActor,
   input: NewClosure,
 ): Promise<Closure & ClosureEffect> {
-  const closure = await saveClosure(tx, input);
-  const held = await withHolders(tx, input.extendPasses ? await applyClosureExtension(tx, actor, input) : []);
-
-  const passesOf = groupBy(held, ({ card }) => card.person);
-  const told = new Set<string>();
-  const effect = await cancelSessions(tx, actor, await sessionsToCancel(tx, input), {
-    note: input.note,
-    closureNotice({ person, list }) {
-      told.add(person);
-      return closureNotice(input, passesOf.get(person), list);
-    },
-  });
-
-  const otherHolders = [...passesOf].filter(([person]) => !told.has(person));
-  notifyClients(
-    tx,
-    otherHolders.map(([, own]) => ({ ...closureNotice(input, own), clientId: own[0].card.clientId })),
+  const [closure, closed] = await together(
+    saveClosure(tx.db, { note: "", ...input, studioId: tx.studio.id, now: tx.now }).then(only),
+    sessionsToCancel(tx, input),
   );
-  return { ...closure, ...effect, passes: describePasses(held) };
+  const [planned, places] = await together(
+    input.extendPasses ? extendPasses(tx, actor, closure) : [],
+    callOffSessions(tx, actor, closed, { byClosure: true }),
+  );
+  const effect = await tellOfClosure(tx, actor, input, { sessions: closed, places, planned });
+  return { ...closure, ...effect, passes: describePasses(planned) };
 }

@@ -1,4 +1,5 @@
 import type { Instant } from "@studiolo/contract/time";
+import { sql } from "drizzle-orm";
 import {
   bigint,
   customType,
@@ -17,7 +18,13 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 /** A name from `searchKey`. It sorts by its bytes, so all keys with one beginning stand together in an index. */
 export const searchKeyText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 
-export const primaryId = () => uuid().primaryKey().defaultRandom();
+/** A version 7 UUID. Rows of about the same age are changed together, and with these they share index pages. */
+export const newId = sql`time_ordered_uuid()`;
+
+export const primaryId = () => uuid().primaryKey().default(newId);
+
+/** For rows that change by the thousand. Their one key is `(id, studio_id)`, which spares each change an index. */
+export const idInStudio = () => uuid().notNull().default(newId);
 
 /** The order in which rows were made. Timestamps tie within one write. */
 export const sequence = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();

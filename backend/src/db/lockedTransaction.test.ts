@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { testServer } from "../../../test/support/testServer";
 import { lockedTransaction } from "./lockedTransaction";
 import { rateLimits } from "./tables/platform";
+import { together } from "./together";
 
 const server = testServer();
 
@@ -18,3 +19,15 @@ test.each(["last", "before a query"])(
     expect(await db.$count(rateLimits)).toBe(0);
   },
 );
+
+test("a step that goes on after another has failed is taken back too", async () => {
+  const { pool, db } = server.runtime;
+  let slowStep;
+  const write = lockedTransaction(pool, "one", (locked) => {
+    slowStep = locked.$count(rateLimits).then(() => locked.insert(rateLimits).values({ key: "late" }));
+    return together(Promise.reject(new Error("refused")), slowStep);
+  });
+  await expect(write).rejects.toThrow("refused");
+  await slowStep;
+  expect(await db.$count(rateLimits)).toBe(0);
+});

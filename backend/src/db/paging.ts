@@ -30,7 +30,7 @@ export function pageById<Row extends { id: string }>(
   );
 }
 
-/** For a query that takes `seq < before`, orders by `seq` downwards, and stops at `limit` rows. */
+/** For a query in the order of `seq` that stops at `limit` rows. Going downwards, it takes `seq < before`. */
 export async function pageBySeq<Row extends { seq: number }>(
   wish: PageWish,
   query: (bounds: { before: number; limit: number }) => Promise<Row[]>,

@@ -24,6 +24,11 @@ export interface StaffSeat {
   role: StaffRole;
 }
 
+export interface StudioWithSeat {
+  studio: StudioRow;
+  seat: StaffSeat | null;
+}
+
 export function studioContext(runtime: Runtime, studio: StudioRow, db: Db = runtime.db): StudioContext {
   const now = runtime.clock.now();
   return { db, studio, words: vocabulary[studio.field], now, today: dayOf(now, studio.timeZone), runtime };
@@ -41,15 +46,13 @@ export function studioWithSeatOf(userId: SQLWrapper): SQL {
     from ${studios} where ${studios.id} = ${arg("studioId")}`;
 }
 
-const studioWithSeat = preparedSql<{ studio: StudioRow; seat: StaffSeat | null }>(
-  studioWithSeatOf(arg("userId")),
-);
+const studioWithSeat = preparedSql<StudioWithSeat>(studioWithSeatOf(arg("userId")));
 
 export async function loadStudio(
   db: Db,
   studioId: string,
   userId: string | null = null,
-): Promise<{ studio: StudioRow; seat: StaffSeat | null }> {
+): Promise<StudioWithSeat> {
   const [row] = await studioWithSeat(db, { studioId, userId });
   return found(row, "studio");
 }

@@ -1,8 +1,16 @@
 import type { StudioEvent, Topic } from "@studiolo/contract/events";
+import { awaitedLater } from "../platform/awaitedLater";
 import { broadcastStatement, type Audience, type Broadcast } from "../platform/realtime/broadcast";
 import type { Runtime } from "../platform/runtime";
+import type { Db } from "./connection";
 import { lockedTransaction, type Send } from "./lockedTransaction";
-import { loadStudio, studioContext, type StaffSeat, type StudioContext } from "./studioContext";
+import {
+  loadStudio,
+  studioContext,
+  type StaffSeat,
+  type StudioContext,
+  type StudioWithSeat,
+} from "./studioContext";
 
 export interface StudioTx extends StudioContext {
   send: Send;
@@ -16,6 +24,8 @@ interface StudioWrite {
   topics: readonly Topic[];
   /** Whose staff seat to hand to the work. It is read under the lock, so a removal counts at once. */
   userId?: string;
+  /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
+  expected?: StudioWithSeat & { confirm(db: Db): Promise<void> };
 }
 
 /**
@@ -24,16 +34,18 @@ interface StudioWrite {
  */
 export function studioTransaction<Result>(
   runtime: Runtime,
-  { studioId, topics, userId }: StudioWrite,
+  { studioId, topics, userId, expected }: StudioWrite,
   work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
 ): Promise<Result> {
   return lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, async (db, send) => {
-    const { studio, seat } = await loadStudio(db, studioId, userId);
+    const confirmation = expected && awaitedLater(expected.confirm(db));
+    const { studio, seat } = expected ?? (await loadStudio(db, studioId, userId));
     const outgoing: Broadcast[] = [];
     const emit: StudioTx["emit"] = (event, audience) => {
       outgoing.push({ event: { ...event, studioId: studio.id }, audience });
     };
-    const result = await work({ ...studioContext(runtime, studio, db), emit, send }, seat);
+    const tx = { ...studioContext(runtime, studio, db), emit, send };
+    const result = await work(tx, seat).finally(() => confirmation);
     if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
     if (outgoing.length > 0) send(broadcastStatement(outgoing));
     return result;

@@ -29,6 +29,7 @@ export const exportedTables = [
   "passes",
   "pass_freezes",
   "pass_ledger",
+  "closure_lines",
   "orders",
   "opening_balances",
   "payments",

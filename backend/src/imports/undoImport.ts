@@ -25,7 +25,7 @@ const firstTouchedCard = preparedSql<{ name: string }>(sql`
     union all select client_id from opening_balances left join item using (id)
       where item.id is null and client_id in (select id from item)
     union all select client_id from passes join item using (id)
-      where exists (select from pass_ledger where pass_id = passes.id and kind <> 'imported')
+      where closure_line_ids <> '{}' or exists (select from pass_ledger where pass_id = passes.id and kind <> 'imported')
     union all select client_id from opening_balances join item using (id) join payments using (client_id)
   )
   select name from clients where id = (select client_id from touched limit 1)`);

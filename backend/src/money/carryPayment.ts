@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { paymentShares } from "../db/tables/money";
 
-const moveShares = preparedSql(sql`
+const moveShares = namedStatement(sql`
   with moved as (
     update ${paymentShares} set booking_id = ${arg("toId")}, waived = 0 where booking_id = ${arg("fromId")}
   ), emptied as (
@@ -18,6 +18,6 @@ const moveShares = preparedSql(sql`
  * Moves what was paid to another booking of the same card. Anything above its price shows as "to refund".
  * What a refund forgave belonged to the old visit, and ends with it.
  */
-export async function carryPayment(tx: StudioTx, fromId: string, toId: string): Promise<void> {
-  await moveShares(tx.db, { fromId, toId });
+export function carryPayment(tx: StudioTx, fromId: string, toId: string): void {
+  tx.send(moveShares({ fromId, toId }));
 }

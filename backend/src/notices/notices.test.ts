@@ -93,7 +93,7 @@ test("one member of staff can be told alone", async () => {
   const studio = await server.openStudio();
   const trainer = await studio.addStaff("Tomas Novak");
   const news = { kind: "request_decided", title: "Approved", body: "Yoga" } as const;
-  await inStudio(server, studio, (tx) =>
+  await inStudio(server, studio, async (tx) =>
     notifyStaffMembers(tx, null, [{ ...news, staffId: trainer.staffId }]),
   );
   expect([await kindsOf(trainer), await kindsOf(studio.manager)]).toEqual([["request_decided"], []]);

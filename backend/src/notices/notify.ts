@@ -1,5 +1,6 @@
 import { noticeKinds, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
 import { sql } from "drizzle-orm";
+import { newId } from "../db/columns";
 import { arg } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
@@ -23,7 +24,7 @@ export interface ClientNoticeDraft extends NoticeDraft {
 }
 
 const toClients = sql`reach as (${cardsInReach}), addressed as (
-  select draft.*, gen_random_uuid() as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
+  select draft.*, ${newId} as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
     case when "byMail" then reach.email end as mail_to
   from draft join reach on reach.id = draft."clientId"
   where reach.user_id is not null or ("byMail" and reach.email is not null)
@@ -33,7 +34,7 @@ const writeToClients = noticeWriter(toClients);
 const writeAndListUnreached = noticeWriter(toClients, cardsToCall);
 
 const writeToStaff = noticeWriter(sql`addressed as (
-  select draft.*, gen_random_uuid() as id, seat.user_id, seat.id as staff_id,
+  select draft.*, ${newId} as id, seat.user_id, seat.id as staff_id,
     seat.id is distinct from "staffId" as needs_manager,
     case when "byMail" then (select email from ${users} where id = seat.user_id) end as mail_to
   from draft join ${staff} as seat on seat.id = "staffId" or seat.role = ${arg("role")}

@@ -1,7 +1,7 @@
 import type { Pass } from "@studiolo/contract/passes/shapes";
 import { visitsLeftText } from "@studiolo/contract/passes/wording";
 import { dateText } from "@studiolo/contract/wording";
-import { logChanges, type Change } from "../db/logChanges";
+import { logChanges } from "../db/logChanges";
 import type { StudioTx } from "../db/studioTransaction";
 import { refreshHolders } from "../money/refreshHolders";
 import { notifyClients, type NoticeDraft } from "../notices/notify";
@@ -9,20 +9,15 @@ import type { Actor } from "../platform/actor";
 import { findPass } from "./findPass";
 import { writeLedger, type NewLine } from "./ledger";
 
-export interface PassNews {
+interface PassNews {
   /** As it is after the change. */
   pass: Pick<Pass, "id" | "clientId" | "name" | "visitsLeft" | "expiresAt" | "refunded">;
   /** Follows the word "Pass": "extended by 5 days". */
   happened: string;
 }
 
-function asChange({ pass, happened }: PassNews): Change {
-  return {
-    about: "pass",
-    aboutId: pass.id,
-    clientId: pass.clientId,
-    summary: `Pass ${happened}: ${pass.name}`,
-  };
+export function passLogText(happened: string, { name }: { name: string }): string {
+  return `Pass ${happened}: ${name}`;
 }
 
 function asNotice({ pass, happened }: PassNews): NoticeDraft & { clientId: string } {
@@ -36,14 +31,12 @@ function asNotice({ pass, happened }: PassNews): NoticeDraft & { clientId: strin
   };
 }
 
-export function logPassNews(tx: StudioTx, actor: Actor | null, news: PassNews[]): void {
-  const cardIds = news.map(({ pass }) => pass.clientId);
-  logChanges(tx, actor, news.map(asChange));
-  refreshHolders(tx, cardIds);
-}
-
 export function announcePass(tx: StudioTx, actor: Actor | null, news: PassNews): void {
-  logPassNews(tx, actor, [news]);
+  const { id: aboutId, clientId } = news.pass;
+  logChanges(tx, actor, [
+    { about: "pass", aboutId, clientId, summary: passLogText(news.happened, news.pass) },
+  ]);
+  refreshHolders(tx, [clientId]);
   notifyClients(tx, [asNotice(news)]);
 }
 

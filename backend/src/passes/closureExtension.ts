@@ -1,111 +1,102 @@
+import { groupBy } from "@studiolo/contract/groupBy";
 import type { PassDetail } from "@studiolo/contract/passes/shapes";
 import { holdsDay } from "@studiolo/contract/passes/terms";
 import { addDays, eachDay, type Day, type DayRange } from "@studiolo/contract/time";
 import { countText, rangeText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
-import { arg, namedStatement, preparedSql } from "../db/prepared";
+import { type Change, logChanges } from "../db/logChanges";
+import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
+import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
+import { refreshHolders } from "../money/refreshHolders";
+import { type CardOfPerson, cardOfPerson } from "../notices/cardOfPerson";
 import type { Actor } from "../platform/actor";
-import { logPassNews, type PassNews } from "./changePass";
+import { passLogText } from "./changePass";
 import { bookingsWithSessions } from "./coverSql";
-import { pauseColumns } from "./findPass";
-import { writeLedger } from "./ledger";
-import { hasVisits } from "./passColumns";
+import { writeClosureLines } from "./ledger";
+import { freezesJson, hasVisits } from "./passColumns";
 
 export interface PassExtension {
   passId: string;
-  clientId: string;
   name: string;
+  card: CardOfPerson & { hasAccount: boolean };
+  /** The closed days within its validity that it has not had yet. */
+  closedDays: Day[];
+  /** How many of those are not frozen. */
   days: number;
   /** The expiry afterwards. */
   expiresAt: Day;
 }
 
-type AffectedPass = PassNews["pass"] & Pick<PassDetail, "startsOn" | "closedDays" | "freezes">;
-
-/** The pass with its new expiry. `closedDays` are the new ones, and `days` counts those that are not frozen. */
-type Gain = PassNews["pass"] & { closedDays: Day[]; days: number };
+type AffectedPass = PassExtension["card"] &
+  Pick<PassDetail, "id" | "startsOn" | "expiresAt" | "closedDays" | "freezes"> & { passName: string };
 
 const getsVisitBack = sql`not ${passes.refunded} and ${passes.id} = any(array(
   select ${bookings.passId} from ${bookingsWithSessions}
   where ${sessions.studioId} = ${arg("studioId")} and ${sessions.date} between ${arg("from")} and ${arg("to")}
     and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")} and ${bookings.passId} is not null))`;
 
-const { id, clientId, name, visitsLeft, refunded, startsOn, expiresAt } = passes;
+const { id, name: passName, startsOn, expiresAt } = passes;
+
+// Years of holidays add up, and matter only where this closure meets one of them.
+const closedDays = sql`case when daterange(${arg("from")}, ${arg("to")}, '[]') @> any(${passes.closedDays})
+  then to_json(${passes.closedDays}) else '[]' end`;
 
 const affectedPasses = preparedSql<AffectedPass>(sql`
-  select ${selectList({ id, clientId, name, visitsLeft, refunded, startsOn, expiresAt, ...pauseColumns })}
-  from ${passes}
+  select ${selectList({ id, passName, startsOn, expiresAt, closedDays, freezes: freezesJson })},
+    ${cardOfPerson}, ${clients.userId} is not null as "hasAccount"
+  from ${passes} join ${clients} on ${clients.id} = ${passes.clientId}
   where ${passes.studioId} = ${arg("studioId")} and (${hasVisits} or ${getsVisitBack})
     and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}
-  order by ${passes.seq}`);
+  order by ${clients.searchKey}, ${clients.id}, ${passes.seq}`);
 
-const rememberClosedDays = namedStatement(sql`
-  update ${passes} set closed_days = closed_days || gain."closedDays"
-  from json_to_recordset(${arg("gains")}) as gain(id uuid, "closedDays" date[])
-  where ${passes.id} = gain.id and ${passes.studioId} = ${arg("studioId")}`);
-
-function gainOf(pass: AffectedPass, closure: Day[]): Gain {
+function extensionOf(pass: AffectedPass, closure: Day[]): PassExtension {
   const validity = { from: pass.startsOn, to: pass.expiresAt };
   const closedDays = closure.filter((day) => holdsDay(validity, day) && !pass.closedDays.includes(day));
   const days = closedDays.filter((day) => !pass.freezes.some((freeze) => holdsDay(freeze, day))).length;
-  return { ...pass, closedDays, days, expiresAt: addDays(pass.expiresAt, days) };
+  const expiresAt = addDays(pass.expiresAt, days);
+  return { passId: pass.id, name: pass.passName, card: pass, closedDays, days, expiresAt };
 }
 
-async function findGains({ db, studio, now }: StudioContext, { from, to }: DayRange): Promise<Gain[]> {
+/** Each pass gains the closed days within its validity: each day once, and frozen days aside. By holder's name. */
+export async function planExtensions(
+  { db, studio, now }: StudioContext,
+  { from, to }: DayRange,
+): Promise<PassExtension[]> {
   const closure = eachDay({ from, to });
   const affected = await affectedPasses(db, { studioId: studio.id, from, to, now });
-  return affected.map((pass) => gainOf(pass, closure)).filter(({ closedDays }) => closedDays.length > 0);
+  return affected.map((pass) => extensionOf(pass, closure)).filter(({ closedDays }) => closedDays.length > 0);
 }
 
-function asExtension(gain: Gain): PassExtension {
-  return {
-    passId: gain.id,
-    clientId: gain.clientId,
-    name: gain.name,
-    days: gain.days,
-    expiresAt: gain.expiresAt,
-  };
-}
+export const gaining = (planned: PassExtension[]): PassExtension[] => planned.filter(({ days }) => days > 0);
 
-export async function previewClosureExtension(
-  context: StudioContext,
-  range: DayRange,
-): Promise<PassExtension[]> {
-  return (await findGains(context, range)).filter(({ days }) => days > 0).map(asExtension);
-}
-
-/**
- * Extends each pass by the closed days within its validity: each day once, and frozen days aside.
- * The caller tells the holders, in its one notice of the closure.
- */
-export async function applyClosureExtension(
+/** The caller tells the holders, in its one notice of the closure. */
+export function extendForClosure(
   tx: StudioTx,
   actor: Actor,
-  range: DayRange,
-): Promise<PassExtension[]> {
-  const gains = await findGains(tx, range);
-  const extended = gains.filter(({ days }) => days > 0);
-  const note = rangeText(range);
-  writeLedger(
-    tx,
-    extended.map(({ id: passId, days, closedDays }) => ({ passId, kind: "closure", days, closedDays, note })),
+  closure: DayRange & { id: string },
+  planned: PassExtension[],
+): void {
+  const sameGain = groupBy(planned, ({ days, closedDays }) => `${days} ${closedDays.join()}`);
+  const lines = [...sameGain.values()].map((group) => {
+    const [{ days, closedDays }] = group;
+    return { passIds: group.map(({ passId }) => passId), days, closedDays, note: rangeText(closure) };
+  });
+  writeClosureLines(tx, lines);
+
+  const extended = gaining(planned);
+  const sameNews = groupBy(extended, (pass) =>
+    passLogText(`extended by ${countText(pass.days, "closed day")}`, pass),
   );
-
-  // Frozen days are remembered too: ending the freeze early must not take a closed day away.
-  const frozen = gains.filter(({ days }) => days === 0);
-  if (frozen.length > 0)
-    tx.send(rememberClosedDays({ studioId: tx.studio.id, gains: JSON.stringify(frozen) }));
-
-  const news = extended.map((pass) => ({
-    pass,
-    happened: `extended by ${countText(pass.days, "closed day")}`,
-  }));
-  logPassNews(tx, actor, news);
-  return extended.map(asExtension);
+  const changes = [...sameNews].map(([summary, group]): Change => {
+    return { about: "pass", aboutId: closure.id, clientIds: group.map(({ card }) => card.clientId), summary };
+  });
+  logChanges(tx, actor, changes);
+  const cardIds = extended.map(({ card }) => card.clientId);
+  refreshHolders(tx, cardIds);
 }

@@ -3,7 +3,8 @@ import { frozenDayCount, holdsDay, thawedDayCount } from "@studiolo/contract/pas
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { addDays, type Day, type DayRange } from "@studiolo/contract/time";
 import { dateText, rangeText } from "@studiolo/contract/wording";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { passFreezes } from "../db/tables/passes";
 import type { StaffActor } from "../platform/actor";
@@ -11,6 +12,10 @@ import { announceChange, changePass } from "./changePass";
 import { findPassWithVisits, findUnrefundedPass } from "./findPass";
 import { writeLedger } from "./ledger";
 import { returnLapsedVisits } from "./returnLapsedVisits";
+
+const insertFreeze = namedStatement(sql`
+  insert into ${passFreezes} (studio_id, pass_id, "from", "to")
+  values (${arg("studioId")}, ${arg("passId")}, ${arg("from")}, ${arg("to")})`);
 
 /** The pass is frozen on these days, returns by itself, and expires that many days later. */
 export async function freezePass(
@@ -24,7 +29,7 @@ export async function freezePass(
   const overlapped = pass.freezes.find((other) => other.from <= to && from <= other.to);
   if (overlapped) throw new Refusal("freeze_overlaps", overlapped);
 
-  await tx.db.insert(passFreezes).values({ studioId: tx.studio.id, passId, from, to });
+  tx.send(insertFreeze({ studioId: tx.studio.id, passId, from, to }));
   await returnLapsedVisits(tx, { clientId: pass.clientId });
   const days = frozenDayCount({ from, to }, pass.closedDays);
   const note = rangeText({ from, to });

@@ -3,8 +3,8 @@ import type { PassType } from "@studiolo/contract/passes/shapes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { Role } from "@studiolo/contract/route";
 import type { List } from "@studiolo/contract/values";
-import { and, eq, getTableColumns } from "drizzle-orm";
-import { arg, prepared } from "../db/prepared";
+import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { arg, prepared, preparedSql } from "../db/prepared";
 import { isOneOf, only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
@@ -75,15 +75,17 @@ export async function updatePassType(
   return only(rows);
 }
 
+const usesIn = (table: typeof passes | typeof orders): SQL =>
+  sql`select from ${table} where studio_id = ${arg("studioId")} and type_id = ${arg("typeId")}`;
+
+const archiveOrDelete = preparedSql<{ archived: boolean }>(sql`
+  with outcome as (select exists (${usesIn(passes)}) or exists (${usesIn(orders)}) as archived),
+  kept as (update ${passTypes} set archived = true where id = ${arg("typeId")} and (table outcome)),
+  deleted as (delete from ${passTypes} where id = ${arg("typeId")} and not (table outcome))
+  table outcome`);
+
 /** A type that has been sold or ordered is archived, never deleted. */
 export async function removePassType(tx: StudioTx, typeId: string): Promise<{ archived: boolean }> {
   await findPassType(tx, typeId);
-  const usesIn = (table: typeof passes | typeof orders) =>
-    tx.db.select({ typeId: table.typeId }).from(table).where(eq(table.typeId, typeId));
-  const [use] = await usesIn(passes).unionAll(usesIn(orders)).limit(1);
-
-  const isThisOne = eq(passTypes.id, typeId);
-  if (use) await tx.db.update(passTypes).set({ archived: true }).where(isThisOne);
-  else await tx.db.delete(passTypes).where(isThisOne);
-  return { archived: use !== undefined };
+  return only(await archiveOrDelete(tx.db, { studioId: tx.studio.id, typeId }));
 }

@@ -17,6 +17,7 @@ import type { Runtime } from "../platform/runtime";
 import { studioBriefColumns } from "../studios/describeStudio";
 import { bookingsWithSessions } from "./coverSql";
 import { pauseColumns } from "./findPass";
+import { linesOfPass } from "./ledger";
 import { liveFirst, passColumnsOn, relativesOf } from "./passColumns";
 
 const studiosToday = sql`(${arg("now")}::timestamptz at time zone ${studios.timeZone})::date`;
@@ -55,8 +56,7 @@ const detailColumns = {
   hasFamily: sql`cardinality(${relativesOf(sql`array[${passes.clientId}]`)}) > 0`,
   ledger: sql`(
     select coalesce(json_agg(line), '[]') from (
-      select ${selectList(lineColumns)} from ${passLedger}
-      where ${passLedger.passId} = ${passes.id} order by ${passLedger.seq} desc
+      select ${selectList(lineColumns)} from ${linesOfPass} order by ${passLedger.seq} desc
     ) as line)`,
 };
 

@@ -1,18 +1,30 @@
 import type { RefundRequest } from "@studiolo/contract/money/routes";
 import type { Pass } from "@studiolo/contract/passes/shapes";
 import { Refusal } from "@studiolo/contract/Refusal";
-import { and, desc, eq, isNotNull, isNull } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { payments } from "../db/tables/money";
 import { passes } from "../db/tables/passes";
 import { passLedger } from "../db/tables/passLedger";
+import { together } from "../db/together";
 import { heldForPass } from "../money/heldShares";
 import { refundFrom } from "../money/refunds";
 import { voidPayment } from "../money/voidPayment";
 import type { StaffActor } from "../platform/actor";
 import { changePass } from "./changePass";
 import { findPass, findUnrefundedPass } from "./findPass";
+
+const setRefunded = namedStatement(
+  sql`update ${passes} set refunded = ${arg("refunded")} where id = ${arg("passId")}`,
+);
+
+const lastEnding = preparedSql<{ visits: number; refundIds: string[] }>(sql`
+  select visits, array(
+    select id from ${payments} where pass_id = ${arg("passId")} and refund_of_id is not null and voided_at is null
+  ) as "refundIds"
+  from ${passLedger} where pass_id = ${arg("passId")} and kind = 'refunded' order by seq desc limit 1`);
 
 /** Ends the pass: its visits go, nothing more is due on it, and up to what was paid goes back. */
 export async function refundPass(
@@ -22,7 +34,7 @@ export async function refundPass(
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
   const { visitsLeft } = await findUnrefundedPass(tx, passId);
-  await tx.db.update(passes).set({ refunded: true }).where(eq(passes.id, passId));
+  tx.send(setRefunded({ passId, refunded: true }));
   await refundFrom(tx, actor, await heldForPass(tx.db, { passId }), request);
 
   const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
@@ -35,21 +47,11 @@ export async function restorePass(
   actor: StaffActor,
   { passId, reason }: { passId: string; reason: string },
 ): Promise<Pass> {
-  const pass = await findPass(tx, passId);
+  const [pass, endings] = await together(findPass(tx, passId), lastEnding(tx.db, { passId }));
   if (!pass.refunded) throw new Refusal("pass_not_refunded");
 
-  const refunds = await tx.db
-    .select({ paymentId: payments.id })
-    .from(payments)
-    .where(and(eq(payments.passId, passId), isNotNull(payments.refundOfId), isNull(payments.voidedAt)));
-  for (const { paymentId } of refunds) await voidPayment(tx, actor, { paymentId, reason });
-
-  const endings = await tx.db
-    .select({ visits: passLedger.visits })
-    .from(passLedger)
-    .where(and(eq(passLedger.passId, passId), eq(passLedger.kind, "refunded")))
-    .orderBy(desc(passLedger.seq));
-  await tx.db.update(passes).set({ refunded: false }).where(eq(passes.id, passId));
+  for (const paymentId of only(endings).refundIds) await voidPayment(tx, actor, { paymentId, reason });
+  tx.send(setRefunded({ passId, refunded: false }));
   const visits = -only(endings).visits;
   return changePass(tx, actor, "restored", { passId, kind: "restored", visits, note: reason });
 }

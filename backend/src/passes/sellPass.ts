@@ -3,6 +3,7 @@ import type { Pass } from "@studiolo/contract/passes/shapes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { cardToServe } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
+import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { issuePass } from "./issuePass";
 import { findTypeOnSale } from "./passTypes";
@@ -10,8 +11,7 @@ import { findTypeOnSale } from "./passTypes";
 /** A sale copies the type's terms. What is not paid now stays due on the pass. */
 export async function sellPass(tx: StudioTx, actor: StaffActor, sale: PassSale): Promise<Pass> {
   const { clientId, typeId, payment, startsOn = tx.today, shared = false } = sale;
-  await cardToServe(tx, actor, clientId);
-  const type = await findTypeOnSale(tx, typeId);
+  const [, type] = await together(cardToServe(tx, actor, clientId), findTypeOnSale(tx, typeId));
   const price = sale.price ?? type.price;
   if (payment && payment.amount > price) {
     throw new Refusal("pass_overpaid", { price, currency: tx.studio.currency });

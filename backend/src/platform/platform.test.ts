@@ -97,6 +97,32 @@ test("a read that starts early answers for the caller and the studio as they are
   await expect(week()).rejects.toMatchObject({ status: 401 });
 });
 
+test("a write that starts early acts once, and only for the caller and the studio as they are now", async () => {
+  const { manager, addSession, addStaff, addClient } = await server.openStudio();
+  const [deputy, clara] = [await addStaff("Jonas Falk", "manager"), await addClient("Clara Brandt")];
+  const [first, second] = [await addSession(), await addSession({ time: "09:00" })];
+  expect((await clara.bookSession({ sessionId: first.id })).status).toBe("pending");
+  await manager.updateStudio({ autoConfirm: true });
+  expect((await clara.bookSession({ sessionId: second.id })).status).toBe("confirmed");
+  expect((await manager.getSession({ sessionId: second.id })).bookings).toHaveLength(1);
+
+  await deputy.createService(pilates);
+  const services = await manager.listServices();
+  await manager.updateTeamMember({ staffId: deputy.staffId, role: "trainer" });
+  await expect(deputy.createService(pilates)).rejects.toMatchObject({ status: 403 });
+  expect(await manager.listServices()).toEqual(services);
+});
+
+test("a token that has just ended gets neither a stored answer nor a rule's refusal", async () => {
+  const { addStaff } = await server.openStudio();
+  for (const repeated of [pilates, { ...pilates, price: 1 }, { ...pilates, price: -1 }]) {
+    const keyed = (await addStaff("Jonas Falk", "manager")).with({ idempotencyKey: "one" });
+    await keyed.createService(pilates);
+    await keyed.signOut();
+    await expect(keyed.createService(repeated)).rejects.toMatchObject({ status: 401 });
+  }
+});
+
 test("names stay text in an answer that PostgreSQL spells", async () => {
   const { manager, service, addSession, addStaff } = await server.openStudio();
   const name = `"},\\ %s %1$I </b> Ёга 🧘`;

@@ -1,7 +1,7 @@
 import type { Booking } from "@studiolo/contract/bookings/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { MoveTarget } from "@studiolo/contract/regulars/routes";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { reserveTime } from "../appointments/reserveTime";
 import { startingStatus } from "../bookings/bookSession";
 import { checkCancelDeadline } from "../bookings/cancelBooking";
@@ -12,7 +12,7 @@ import { recordBookingChanges } from "../bookings/recordBookingChanges";
 import { freeAppointmentTimes, releaseBookings } from "../bookings/releaseBookings";
 import { takePlace } from "../bookings/takePlace";
 import { cardToServe } from "../cards/findCard";
-import { arg, prepared } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { carryPayment } from "../money/carryPayment";
@@ -21,11 +21,8 @@ import type { Actor } from "../platform/actor";
 import type { PricedSession } from "../sessions/findSession";
 import { tellOfMove } from "./tellOfMove";
 
-const pointToNewBooking = prepared((db) =>
-  db
-    .update(bookings)
-    .set({ movedToId: arg("movedToId") })
-    .where(eq(bookings.id, arg("bookingId"))),
+const pointToNewBooking = namedStatement(
+  sql`update ${bookings} set moved_to_id = ${arg("movedToId")} where id = ${arg("bookingId")}`,
 );
 
 function sessionFor(
@@ -55,8 +52,8 @@ export async function moveBooking(
   const booking = await takePlace(tx, { ...session, price }, card, startingStatus(tx, actor));
   if (session.freePlaces <= 0) throw new Refusal("session_full");
 
-  await pointToNewBooking(tx.db).execute({ bookingId, movedToId: booking.id });
-  await carryPayment(tx, bookingId, booking.id);
+  tx.send(pointToNewBooking({ bookingId, movedToId: booking.id }));
+  carryPayment(tx, bookingId, booking.id);
   const oldPassId = old.booking.passId;
   const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);

@@ -1,7 +1,7 @@
 import { isUnmarked, type BookingStatus } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
@@ -9,6 +9,7 @@ import type { StudioContext } from "../db/studioContext";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
+import { together } from "../db/together";
 import type { Actor } from "../platform/actor";
 import { findSession, pricedSessionColumns, type PricedSession } from "../sessions/findSession";
 import { isSessionInScope, sessionScope } from "../sessions/sessionScope";
@@ -24,13 +25,16 @@ export interface SeriesSession extends PricedSession {
   bookingStatus: BookingStatus | null;
 }
 
+const ofNamed = (column: string): SQL =>
+  sql`(select ${sql.identifier(column)} from ${sessions} where id = ${arg("sessionId")})`;
+
 const sessionsFrom = preparedSql<SeriesSession>(sql`
   select ${selectList({ ...pricedSessionColumns, bookingId: bookings.id, bookingStatus: bookings.status })}
   from ${sessions}
   join ${services} on ${services.id} = ${sessions.serviceId}
   left join ${bookings}
     on ${bookings.sessionId} = ${sessions.id} and ${bookings.clientId} = ${arg("clientId")} and ${isActiveBooking}
-  where ${sessions.seriesId} = ${arg("seriesId")} and ${sessions.start} >= ${arg("start")}
+  where ${sessions.seriesId} = ${ofNamed("series_id")} and ${sessions.start} >= ${ofNamed("start")}
     and ${sessions.status} = 'scheduled' and ${isSessionInScope}
     and (${arg("isStaff")} or ${sessions.start} > ${arg("now")})
   order by ${sessions.start}`);
@@ -41,10 +45,13 @@ export async function restOfSeries(
   actor: Actor,
   { sessionId, clientId }: SeriesWish,
 ): Promise<SeriesSession[]> {
-  const { seriesId, start } = await findSession(context, actor, sessionId);
-  if (!seriesId) throw new Refusal("not_a_series");
-  const values = { seriesId, start, clientId: clientId ?? null, now: context.now };
-  return sessionsFrom(context.db, { ...values, ...sessionScope(context, actor) });
+  const values = { ...sessionScope(context, actor), sessionId, clientId, now: context.now };
+  const [named, rest] = await together(
+    findSession(context, actor, sessionId),
+    sessionsFrom(context.db, values),
+  );
+  if (!named.seriesId) throw new Refusal("not_a_series");
+  return rest;
 }
 
 export function stateOf({ bookingId, freePlaces }: SeriesSession): SeriesDate["state"] {

@@ -2,7 +2,8 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
 import { wishText } from "@studiolo/contract/requests/wishText";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
+import { arg, namedStatement } from "../db/prepared";
 import { studioTransaction, type StudioTx } from "../db/studioTransaction";
 import { changeRequests, isPendingRequest } from "../db/tables/requests";
 import { notifyStaffMembers } from "../notices/notify";
@@ -11,6 +12,12 @@ import type { Runtime } from "../platform/runtime";
 import { messageBody } from "../schedule/messageBody";
 import { grantWish } from "./grantWish";
 import { findRequest } from "./listRequests";
+
+const saveOutcome = namedStatement(sql`
+  update ${changeRequests}
+  set status = ${arg("status")}, reply = ${arg("reply")}, before = ${arg("before")}, problem = ${arg("problem")},
+    decided_at = ${arg("decidedAt")}
+  where id = ${arg("requestId")}`);
 
 export async function decideRequest(
   tx: StudioTx,
@@ -25,7 +32,7 @@ export async function decideRequest(
 
   const followUp = status === "approved" ? await grantWish(tx, actor, request, decision) : {};
   const outcome = { status, reply, before: request.before, problem: null, decidedAt: tx.now };
-  await tx.db.update(changeRequests).set(outcome).where(eq(changeRequests.id, requestId));
+  tx.send(saveOutcome({ ...outcome, requestId }));
   notifyStaffMembers(tx, actor, [
     {
       staffId: request.trainerId,

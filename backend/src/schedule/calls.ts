@@ -3,6 +3,7 @@ import type { Call } from "@studiolo/contract/schedule/routes";
 import type { Day } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { and, eq, gte, sql } from "drizzle-orm";
+import { type PageWish, pageBySeq } from "../db/paging";
 import { arg, namedStatement, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
@@ -27,15 +28,21 @@ export function addCalls(
   if (added.length > 0) send(insertCalls({ studioId: studio.id, today, added: JSON.stringify(added) }));
 }
 
-const openCalls = preparedSql<Call>(sql`
-  select ${clients.id}, ${clients.name}, ${clients.phone}, array_agg(${calls.news} order by ${calls.seq}) as news
-  from ${calls} join ${clients} on ${clients.id} = ${calls.clientId}
-  where ${isOpenCall}
-  group by ${clients.id}
-  order by min(${calls.seq})`);
+const openCalls = preparedSql<Call & { seq: number }>(sql`
+  select ${clients.id}, ${clients.name}, ${clients.phone}, page.seq,
+    array(select news from ${calls} where client_id = ${clients.id} and until >= ${arg("today")} order by seq) as news
+  from (
+    select client_id, min(seq) as seq from ${calls} where ${isOpenCall}
+    group by client_id having min(seq) > ${arg("after")} order by 2 limit ${arg("limit")}
+  ) as page
+  join ${clients} on ${clients.id} = page.client_id
+  order by page.seq`);
 
-export async function listCalls({ db, studio, today }: StudioContext): Promise<List<Call>> {
-  return { items: await openCalls(db, { studioId: studio.id, today }) };
+/** Whoever has waited longest comes first. */
+export function listCalls({ db, studio, today }: StudioContext, wish: PageWish): Promise<List<Call>> {
+  return pageBySeq(wish, ({ limit }) =>
+    openCalls(db, { studioId: studio.id, today, after: wish.after ?? 0, limit }),
+  );
 }
 
 export async function finishCall({ db, studio }: StudioTx, clientId: string): Promise<void> {

@@ -8,6 +8,7 @@ import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions as sessionsTable } from "../db/tables/schedule";
+import { together } from "../db/together";
 import type { NoticeDraft } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
@@ -21,6 +22,12 @@ import { foreseeCalls, tellPeople, type Digest } from "./tellPeople";
 interface CancelCause extends Cause {
   /** A closure words each person's message itself. */
   closureNotice?(digest: Digest): NoticeDraft;
+}
+
+/** Cancelled sessions, with the places that people had in them. */
+export interface CalledOff {
+  sessions: StoredSession[];
+  places: Place[];
 }
 
 const markCancelled = namedStatement(sql`
@@ -51,18 +58,29 @@ export async function previewCancellation(
   return describeEffect(sessions, places, callList);
 }
 
-/** Closes the waitlists, cancels the bookings free of charge and tells everyone, in a fixed number of queries. */
-export async function cancelSessions(
+/** Cancels the sessions and empties them. The caller tells the people whose places it returns. */
+export async function callOffSessions(
   tx: StudioTx,
   actor: Actor | null,
   sessions: StoredSession[],
-  cause: CancelCause = {},
-): Promise<ChangeEffect> {
-  const sessionIds = sessions.map(({ id }) => id);
-  const places = await findPlaces(tx, sessions);
-  tx.send(markCancelled({ sessionIds, byClosure: Boolean(cause.closureNotice) }));
-  await emptySessions(tx, actor, sessionIds);
+  { byClosure = false }: { byClosure?: boolean } = {},
+): Promise<Place[]> {
+  tx.send(markCancelled({ sessionIds: sessions.map(({ id }) => id), byClosure }));
+  const [places] = await together(findPlaces(tx, sessions), emptySessions(tx, actor, sessions));
+  return places;
+}
 
+export async function tellOfCalledOff(
+  tx: StudioTx,
+  actor: Actor | null,
+  { sessions, places }: CalledOff,
+  cause: CancelCause,
+): Promise<ChangeEffect> {
+  reportToStaff(tx, actor, cause, {
+    happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
+    sessions,
+    describe: (session) => sessionText(tx, session),
+  });
   const usualNotice = ({ list, count }: Digest): NoticeDraft => ({
     kind: "session_cancelled",
     title: `${count === 1 ? tx.words.Session : tx.words.Sessions} cancelled`,
@@ -73,10 +91,16 @@ export async function cancelSessions(
     cancellationNews(tx, sessions, places),
     cause.closureNotice ?? usualNotice,
   );
-  reportToStaff(tx, actor, cause, {
-    happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
-    sessions,
-    describe: (session) => sessionText(tx, session),
-  });
   return describeEffect(sessions, places, callList);
+}
+
+/** Closes the waitlists, cancels the bookings free of charge and tells everyone, in a fixed number of queries. */
+export async function cancelSessions(
+  tx: StudioTx,
+  actor: Actor | null,
+  sessions: StoredSession[],
+  cause: Cause = {},
+): Promise<ChangeEffect> {
+  const places = sessions.length > 0 ? await callOffSessions(tx, actor, sessions) : [];
+  return tellOfCalledOff(tx, actor, { sessions, places }, cause);
 }

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { promoteWaitlist } from "../bookings/promoteWaitlist";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions } from "../db/tables/schedule";
 import type { PersonToCall } from "../notices/peopleToCall";
@@ -15,7 +15,7 @@ import type { StoredSession } from "./storedSessions";
 import { tellPeople } from "./tellPeople";
 
 // One statement, as the rule against overlaps is checked when it ends: a shifted series passes through itself.
-const saveSessions = preparedSql(sql`
+const saveSessions = namedStatement(sql`
   update ${sessions}
   set service_id = "serviceId", trainer_id = "trainerId", date = saved.date, moved_from = "movedFrom",
     start = saved.start, ends_at = saved.start + make_interval(mins => "durationMin"),
@@ -85,7 +85,7 @@ export async function changeSessions(
   );
   if (changes.length === 0) return [];
   const saved = changes.map((change) => ({ ...change.after, isRevised: concernsClients(change) }));
-  await saveSessions(tx.db, { saved: JSON.stringify(saved) });
+  tx.send(saveSessions({ saved: JSON.stringify(saved) }));
   await judgePassesAgain(tx, changes);
 
   const callList = await tellClients(tx, changes.filter(concernsClients), cause);

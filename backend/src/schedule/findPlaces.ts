@@ -5,15 +5,7 @@ import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
-import { mailableEmail } from "../notices/peopleToCall";
-
-export interface CardOfPerson {
-  clientId: string;
-  name: string;
-  /** The same for all cards whose messages reach one reader, as a parent's and their children's do. */
-  person: string;
-  isForFamily: boolean;
-}
+import { type CardOfPerson, cardOfPerson } from "../notices/cardOfPerson";
 
 /** A booking, or without `bookingId` a place on the waitlist. */
 export interface Place extends CardOfPerson {
@@ -27,12 +19,6 @@ export interface PlaceNews extends Place {
   /** The last day on which it matters. */
   until: Day;
 }
-
-/** Selects a `CardOfPerson`. */
-export const cardOfPerson = sql`
-  ${clients.id} as "clientId", ${clients.name},
-  coalesce(${clients.userId}::text, ${mailableEmail}, ${clients.id}::text) as person,
-  ${clients.relation} is not distinct from 'family' as "isForFamily"`;
 
 const placesInSessions = preparedSql<Place>(sql`
   select ${cardOfPerson}, place.session_id as "sessionId", place.booking_id as "bookingId"

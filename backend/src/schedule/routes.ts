@@ -15,7 +15,7 @@ export const scheduleFeature: Feature = {
       const { reached } = await selectSessions(context, { ...input, askedBy: trainerScope(actor) });
       return previewCancellation(context, reached);
     }),
-    read(scheduleRoutes.listCalls, listCalls),
+    read(scheduleRoutes.listCalls, (context, _actor, wish) => listCalls(context, wish)),
     write(scheduleRoutes.finishCall, async (tx, _actor, { clientId }) => {
       await finishCall(tx, clientId);
       return {};

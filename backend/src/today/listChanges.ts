@@ -1,7 +1,10 @@
 import type { ChangeFilter, LoggedChange } from "@studiolo/contract/today/changes";
 import type { List } from "@studiolo/contract/values";
-import { and, desc, eq, lt, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
+import { isSharedLineOf } from "../db/logChanges";
+import { arg, preparedSql } from "../db/prepared";
+import { selectList, isoText } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { changeLog } from "../db/tables/changeLog";
 import { clients } from "../db/tables/clients";
@@ -12,19 +15,34 @@ function nameOf(table: typeof staff | typeof clients, id: SQLWrapper): SQL<strin
   return sql`(select name from ${table} where ${eq(table.id, id)})`;
 }
 
-const changeColumns = {
+const askedCard = sql`${arg("clientId")}::uuid`;
+const shownCard = sql`coalesce(${askedCard}, ${changeLog.clientId}, ${changeLog.clientIds}[1])`;
+
+const changeColumns = selectList({
   seq: changeLog.seq,
-  at: changeLog.at,
+  at: isoText(changeLog.at),
   by: changeLog.by,
   staffName: nameOf(staff, changeLog.staffId),
   about: changeLog.about,
   aboutId: changeLog.aboutId,
-  clientId: changeLog.clientId,
-  personName: sql<
-    string | null
-  >`coalesce(${nameOf(clients, changeLog.clientId)}, ${nameOf(staff, changeLog.aboutId)})`,
+  clientId: shownCard,
+  personName: sql`coalesce(${nameOf(clients, shownCard)}, ${nameOf(staff, changeLog.aboutId)})`,
+  otherCards: sql`coalesce(cardinality(${changeLog.clientIds}) - 1, 0)`,
   summary: changeLog.summary,
-};
+});
+
+const changesWhere = (condition: SQL) =>
+  preparedSql<LoggedChange>(sql`
+    select ${changeColumns} from (
+      select * from ${changeLog} where studio_id = ${arg("studioId")} and seq < ${arg("before")} and ${condition}
+      order by seq desc limit ${arg("limit")}
+    ) as ${changeLog}`);
+
+const ofStudio = changesWhere(sql`true`);
+const ofSubject = changesWhere(sql`about = ${arg("about")}`);
+const ofCard = changesWhere(sql`about = coalesce(${arg("about")}, about) and seq = any(array(
+  select seq from ${changeLog} where client_id = ${askedCard}
+  union all select seq from ${changeLog} where ${isSharedLineOf(askedCard)}))`);
 
 export async function listChanges(
   context: StudioContext,
@@ -32,19 +50,10 @@ export async function listChanges(
   { clientId, about, after, limit }: ChangeFilter,
 ): Promise<List<LoggedChange>> {
   if (clientId) await findCard(context, actor, clientId);
-  const rows = await context.db
-    .select(changeColumns)
-    .from(changeLog)
-    .where(
-      and(
-        eq(changeLog.studioId, context.studio.id),
-        clientId ? eq(changeLog.clientId, clientId) : undefined,
-        about ? eq(changeLog.about, about) : undefined,
-        after ? lt(changeLog.seq, Number(after)) : undefined,
-      ),
-    )
-    .orderBy(desc(changeLog.seq))
-    .limit(limit + 1);
+  const ofEveryone = about ? ofSubject : ofStudio;
+  const before = Number(after ?? Number.MAX_SAFE_INTEGER);
+  const values = { studioId: context.studio.id, clientId, about, before, limit: limit + 1 };
+  const rows = await (clientId ? ofCard : ofEveryone)(context.db, values);
   const items = rows.slice(0, limit);
   return { items, next: rows.length > limit ? String(items.at(-1)?.seq) : undefined };
 }

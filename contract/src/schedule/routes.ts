@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { requested } from "../requests/shapes";
 import { managers, roles, route, staffRoles } from "../route";
-import { day, done, id, listOf, scheduleRange } from "../values";
+import { day, done, id, listOf, paging, scheduleRange } from "../values";
 import {
   changeEffect,
   listedSession,
@@ -71,6 +71,7 @@ export const scheduleRoutes = {
     path: "/studios/:studioId/calls",
     summary: "People whom no message could tell of a change, with what to tell them",
     access: managers,
+    input: z.object(paging),
     output: listOf(call),
     topics: ["schedule", "clients"],
   }),

@@ -16,6 +16,8 @@ export const loggedChange = z.object({
   clientId: id.nullable(),
   /** Whom it concerns: the card, or for payroll the person paid. */
   personName: z.string().nullable(),
+  /** How many further cards the line is about, as when a whole class is cancelled. */
+  otherCards: z.int(),
   summary: z.string(),
 });
 export type LoggedChange = z.infer<typeof loggedChange>;

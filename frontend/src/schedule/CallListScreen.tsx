@@ -1,29 +1,29 @@
 import type { Call } from "@studiolo/contract/schedule/routes";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { CallButton } from "../cards/CallButton";
 import { phoneText } from "../cards/phoneText";
 import { Avatar } from "../components/Avatar";
 import { Blank } from "../components/Blank";
 import { Button } from "../components/Button";
-import { Card } from "../components/Card";
-import { ListRow, RowList } from "../components/ListRow";
-import { Loaded } from "../components/Loaded";
+import { Column } from "../components/layout";
+import { ListRow } from "../components/ListRow";
 import { Page } from "../components/Page";
+import { PagedList } from "../components/PagedList";
 import { Text } from "../components/Text";
+import { space } from "../theme";
 import { useCalls, useFinishCall } from "./api";
 
-function CallCard({ call: { id, name, phone, news } }: { call: Call }): ReactNode {
+function CallRow({ call: { id, name, phone, news } }: { call: Call }): ReactNode {
   const finishCall = useFinishCall();
   return (
-    <Card>
-      <RowList>
-        <ListRow
-          title={name}
-          detail={phone ? phoneText(phone) : "No phone number on the card"}
-          leading={<Avatar name={name} />}
-          action={<CallButton name={name} phone={phone} worded />}
-        />
-      </RowList>
+    <Column gap="tight" style={styles.call}>
+      <ListRow
+        title={name}
+        detail={phone ? phoneText(phone) : "No phone number on the card"}
+        leading={<Avatar name={name} />}
+        action={<CallButton name={name} phone={phone} worded />}
+      />
       {news.map((text, index) => (
         <Text key={index} ink="second">
           {text}
@@ -37,7 +37,7 @@ function CallCard({ call: { id, name, phone, news } }: { call: Call }): ReactNod
         small
         onPress={() => finishCall({ clientId: id })}
       />
-    </Card>
+    </Column>
   );
 }
 
@@ -48,18 +48,19 @@ export function CallListScreen(): ReactNode {
       area="Schedule"
       title="People to call"
       lead="Whoever no message can reach stays here until they are told."
-      onRefresh={calls.refetch}
       narrow
+      fixed
     >
-      <Loaded reading={calls}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Blank icon="check-circle" title="Everyone has been told" />
-          ) : (
-            items.map((call) => <CallCard key={call.id} call={call} />)
-          )
-        }
-      </Loaded>
+      <PagedList
+        pages={calls}
+        keyOf={({ id }) => id}
+        row={(call) => <CallRow key={call.id} call={call} />}
+        blank={<Blank icon="check-circle" title="Everyone has been told" />}
+      />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  call: { paddingBottom: space.base },
+});

@@ -31,15 +31,16 @@ function openerOf({ clientId, about }: LoggedChange): (() => void) | undefined {
 
 function ChangeRow({ change }: { change: LoggedChange }): ReactNode {
   const { studio, words } = useStudio();
-  const { personName, summary, at } = change;
+  const { personName, otherCards, summary, at } = change;
+  const people = personName && otherCards > 0 ? `${personName} and ${otherCards} more` : personName;
   const author = { staff: change.staffName, client: `the ${words.client}`, system: "Studiolo" }[change.by];
   const signature = `${dateText(dayOf(at, studio.timeZone))}, ${timeOf(at, studio.timeZone)}, by ${author}`;
   return (
     <ListRow
       icon={icons[change.about]}
-      title={personName ?? summary}
-      detail={personName ? summary : undefined}
-      spoken={[personName, summary, signature].filter(Boolean).join(". ")}
+      title={people ?? summary}
+      detail={people ? summary : undefined}
+      spoken={[people, summary, signature].filter(Boolean).join(". ")}
       onPress={openerOf(change)}
     >
       <Text kind="detail" ink="faint">

@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { passes } from "./passes";
 import { sessions } from "./schedule";
@@ -31,6 +31,7 @@ export const bookings = pgTable(
   "bookings",
   {
     ...cardInSession(),
+    id: idInStudio(),
     status: text({ enum: bookingStatuses }).notNull(),
     /** Copied from the service at booking. */
     price: integer().notNull(),
@@ -63,7 +64,7 @@ export const bookings = pgTable(
       .on(table.sessionId, table.clientId)
       .where(sql`status <> 'cancelled'`),
     index("bookings_by_session").on(table.sessionId),
-    index("bookings_by_client").on(table.clientId),
+    index("bookings_by_client").on(table.clientId, table.seq),
     index("bookings_by_pass")
       .on(table.passId)
       .where(sql`pass_id is not null`),

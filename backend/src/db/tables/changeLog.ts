@@ -1,4 +1,5 @@
 import { changeAuthors, changeSubjects } from "@studiolo/contract/today/changes";
+import { sql } from "drizzle-orm";
 import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, sequence } from "../columns";
 import { owningStudio } from "./studios";
@@ -15,11 +16,16 @@ export const changeLog = pgTable(
     about: text({ enum: changeSubjects }).notNull(),
     aboutId: uuid().notNull(),
     clientId: uuid(),
+    /** In place of `clientId`, on a line that is the same for several cards. */
+    clientIds: uuid().array(),
     summary: text().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.studioId, table.seq] }),
     index("change_log_by_subject").on(table.studioId, table.about, table.seq),
     index("change_log_by_client").on(table.clientId, table.seq),
+    index("change_log_shared")
+      .on(table.studioId, table.seq)
+      .where(sql`client_ids is not null`),
   ],
 );

@@ -30,6 +30,9 @@ export const clients = pgTable(
   (table) => [
     unique("clients_in_studio").on(table.id, table.studioId),
     index("clients_by_name").on(table.studioId, table.searchKey, table.id, table.archived),
+    index("clients_archived")
+      .on(table.studioId, table.searchKey, table.id)
+      .where(sql`archived`),
     index("clients_by_phone").on(table.studioId, table.phone),
     // The studio as text, so that a search can ask for it in a way that only this index answers.
     index("clients_search").using(

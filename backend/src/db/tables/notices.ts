@@ -47,7 +47,7 @@ export const notices = pgTable(
     index("notices_unread")
       .on(table.userId, table.seq)
       .where(sql`not is_read`),
-    index("notices_by_studio").on(table.studioId),
+    index("notices_by_subject").on(table.studioId, sql`(subject ->> 'id')`),
     uniqueIndex("notices_once")
       .on(table.onceKey)
       .where(sql`once_key is not null`),

@@ -1,18 +1,19 @@
 import { ledgerKinds } from "@studiolo/contract/passes/shapes";
 import { sql } from "drizzle-orm";
-import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant, sameStudioKey, sequence } from "../columns";
+import { bigint, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { bookings } from "./bookings";
 import { passes } from "./passes";
 import { owningStudio } from "./studios";
 
-/** Every change to a pass. Its lines add up to its visits left, and to its days from start to expiry. */
+/** With `closureLines`, every change to a pass. They add up to its visits left, and to its days from start to expiry. */
 export const passLedger = pgTable(
   "pass_ledger",
   {
     id: uuid().notNull().defaultRandom(),
     seq: sequence(),
-    studioId: owningStudio(),
+    /** Checked and deleted through the pass. */
+    studioId: uuid().notNull(),
     passId: uuid().notNull(),
     kind: text({ enum: ledgerKinds }).notNull(),
     visits: integer().notNull().default(0),
@@ -29,4 +30,18 @@ export const passLedger = pgTable(
       .on(table.bookingId)
       .where(sql`booking_id is not null`),
   ],
+);
+
+/** A ledger line that many passes share, and that each of them names. Its `seq` is drawn with those of `passLedger`. */
+export const closureLines = pgTable(
+  "closure_lines",
+  {
+    id: primaryId(),
+    seq: bigint({ mode: "number" }).notNull(),
+    studioId: owningStudio(),
+    days: integer().notNull(),
+    note: text().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [index("closure_lines_by_studio").on(table.studioId)],
 );

@@ -1,7 +1,7 @@
 import { orderStatuses } from "@studiolo/contract/orders/routes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { owningStudio } from "./studios";
 
@@ -36,6 +36,7 @@ export const passes = pgTable(
   "passes",
   {
     ...withTerms(),
+    id: idInStudio(),
     clientId: uuid().notNull(),
     /** Null for an imported pass. */
     typeId: uuid(),
@@ -45,6 +46,7 @@ export const passes = pgTable(
     expiresAt: date().notNull(),
     /** Closed days that the expiry has been moved for, by the closure or by a freeze. */
     closedDays: date().array().notNull().default([]),
+    closureLineIds: uuid().array().notNull().default([]),
     /** Usable by every card of the account that holds `clientId`. */
     shared: boolean().notNull().default(false),
     paid: integer().notNull().default(0),
@@ -57,11 +59,14 @@ export const passes = pgTable(
     sameStudioKey("passes_client", table, table.clientId, clients),
     sameStudioKey("passes_type", table, table.typeId, passTypes),
     index("passes_by_client").on(table.clientId),
-    index("passes_by_type").on(table.typeId),
-    index("passes_by_expiry").on(table.studioId, table.expiresAt),
+    // With the type, it also shows whether one has ever been sold.
+    index("passes_by_expiry").on(table.studioId, table.expiresAt, table.typeId),
     index("passes_last_visit")
       .on(table.studioId, table.expiresAt)
       .where(sql`visits_left = 1`),
+    index("passes_limited")
+      .on(table.studioId)
+      .where(sql`service_ids <> '{}'`),
     index("passes_owed")
       .on(table.studioId, table.clientId)
       .where(sql`not refunded and paid + waived < price`),

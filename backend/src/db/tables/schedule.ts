@@ -57,6 +57,7 @@ export const sessions = pgTable(
     sameStudioKey("sessions_trainer", table, table.trainerId, staff),
     sameStudioKey("sessions_series", table, table.seriesId, series),
     index("sessions_by_day").on(table.studioId, table.date, table.start),
+    index("sessions_by_service").on(table.serviceId),
     index("sessions_by_trainer").on(table.trainerId, table.date),
     index("sessions_by_series")
       .on(table.seriesId, table.date)
@@ -88,7 +89,8 @@ export const calls = pgTable(
   "calls",
   {
     seq: sequence().primaryKey(),
-    studioId: owningStudio(),
+    /** Checked and deleted through the card. */
+    studioId: uuid().notNull(),
     clientId: uuid().notNull(),
     news: text().notNull(),
     /** The last day on which the news matters. */

@@ -5,6 +5,7 @@ import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
 import { vocabulary } from "@studiolo/contract/vocabulary";
 import { Router, type Request, type RequestHandler, type Response } from "express";
+import type { Db } from "../../db/connection";
 import { JsonText } from "../../db/JsonText";
 import { awaitedLater } from "../awaitedLater";
 import type { CallerInStudio } from "../findCaller";
@@ -12,7 +13,7 @@ import type { Runtime } from "../runtime";
 import { admit } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
-import { readWhileAdmitting } from "./readWhileAdmitting";
+import type { Confirm } from "./startEarly";
 
 const stalledDownloadMs = 60_000;
 
@@ -23,24 +24,24 @@ async function answerOf(
   response: Response,
 ): Promise<object> {
   const { route } = handler;
-  // An early read needs its input at once. Other small bodies are read during the caller's look-up, uploads after it.
-  const timeToRead = handler.mayStartEarly ? Promise.resolve() : setImmediate();
+  // An early start needs its input at once. Other small bodies are read during the caller's look-up, uploads after it.
+  const timeToRead = handler.startEarly ? Promise.resolve() : setImmediate();
   const smallInput = route.upload
     ? null
     : awaitedLater(timeToRead.then(() => readInput(route, request, response)));
 
-  async function admitCaller(): Promise<CallerInStudio | null> {
-    const admitted = await admit(runtime.db, route, request);
+  async function admitCaller(db: Db = runtime.db): Promise<CallerInStudio | null> {
+    const admitted = await admit(db, route, request);
     response.locals.words = admitted?.studio ? vocabulary[admitted.studio.field] : undefined;
     return admitted;
   }
 
-  async function run(admitted: CallerInStudio | null): Promise<object> {
+  async function run(admitted: CallerInStudio | null, confirm?: Confirm): Promise<object> {
     const input = await (smallInput ?? readInput(route, request, response));
-    return (await handler.run({ runtime, request, input, ...admitted } as Call<Route>)) as object;
+    return (await handler.run({ runtime, request, input, confirm, ...admitted } as Call<Route>)) as object;
   }
 
-  return handler.mayStartEarly ? readWhileAdmitting(request, admitCaller, run) : run(await admitCaller());
+  return handler.startEarly?.(request, { admit: admitCaller, run }) ?? run(await admitCaller());
 }
 
 function serve(runtime: Runtime, handler: Handler): RequestHandler {

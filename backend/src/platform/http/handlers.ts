@@ -10,6 +10,7 @@ import type { Runtime } from "../runtime";
 import { actorFor } from "./access";
 import { actOnce } from "./actOnce";
 import { inReadLane } from "./inReadLane";
+import { type Confirm, type EarlyStart, readEarly, writeEarly } from "./startEarly";
 
 /** The answer of a route that declares `download`. */
 export interface Download {
@@ -25,6 +26,8 @@ export interface Call<R extends Route> {
   caller: R["access"] extends "public" ? undefined : Caller;
   studio?: StudioRow | null;
   seat?: StaffSeat | null;
+  /** Set for a write that has started early. */
+  confirm?: Confirm;
 }
 
 type Answer<R extends Route> = R extends { download: string }
@@ -40,8 +43,8 @@ type UseCase<R extends Route, Context, Input = InputOf<R>> = (
 export interface Handler {
   route: Route;
   run(call: Call<Route>): Promise<unknown>;
-  /** It changes nothing, so it may run while its caller is still being checked. */
-  mayStartEarly?: boolean;
+  /** Only for a handler that has no effect outside the database. */
+  startEarly?: EarlyStart;
   /** For a route whose status depends on its answer. */
   statusOf?(answer: object): number;
 }
@@ -63,10 +66,12 @@ function commit<R extends Route, Input>(
   perform: UseCase<R, StudioTx, Input>,
   prepare: () => Promise<Input>,
 ): Promise<Answer<R>> {
+  const studio = found(call.studio, "studio");
   const studioWrite = {
-    studioId: found(call.studio, "studio").id,
+    studioId: studio.id,
     topics: route.topics,
     userId: call.caller.userId,
+    expected: call.confirm && { studio, seat: call.seat ?? null, confirm: call.confirm },
   };
   return actOnce(call, async (remember) => {
     const input = await prepare();
@@ -81,14 +86,18 @@ function commit<R extends Route, Input>(
 export function read<R extends Route>(route: R, perform: UseCase<R, StudioContext>): Handler {
   return {
     route,
-    mayStartEarly: !route.download,
+    startEarly: route.download ? undefined : readEarly,
     run: (call) => inReadLane(call.studio?.id, () => perform(...enterStudio(route, call))),
   };
 }
 
 /** A studio route that runs in the studio transaction and honours `Idempotency-Key`. */
 export function write<R extends Route>(route: R, perform: UseCase<R, StudioTx>): Handler {
-  return { route, run: (call) => commit(route, call, perform, async () => call.input as InputOf<R>) };
+  return {
+    route,
+    startEarly: route.upload ? undefined : writeEarly,
+    run: (call) => commit(route, call, perform, async () => call.input as InputOf<R>),
+  };
 }
 
 /** A write whose slow part, such as a file or an outside call, is done before the studio is locked. */

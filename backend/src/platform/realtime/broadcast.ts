@@ -26,11 +26,11 @@ export interface AddressedEvent {
 export type Broadcast = AddressedEvent | { signedOutUserId: string };
 
 const notifyAll = namedStatement(
-  sql`select pg_notify(${channel}, payload) from unnest(${arg("payloads")}::text[]) as payload`,
+  sql`select pg_notify(${channel}, payload::text) from json_array_elements(${arg("payloads")}) as payload`,
 );
 
 export function broadcastStatement(messages: Broadcast[]): QueryConfig {
-  return notifyAll({ payloads: messages.map((message) => JSON.stringify(message)) });
+  return notifyAll({ payloads: JSON.stringify(messages) });
 }
 
 /** For a statement that finds the audience itself: evaluating this emits the event. Needs the value `studioId`. */
