@@ -90,6 +90,8 @@ async function replay(steps) {
     expect(waitlist.map((entry) => entry.clientId)).toEqual(model.waiting);
     const visits = models.filter(({ statuses }) => statuses.get(clientId) === "attended");
     expect((await manager.getClient({ clientId })).debt).toBe(visits.length * price);
+    const debtor = (await manager.listDebtors()).items.find(({ id }) => id === clientId);
+    expect(debtor?.debt).toBe(visits.length * price || undefined);
   }
 }
 

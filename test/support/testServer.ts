@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, afterEach, beforeAll, beforeEach, expect } from "vitest";
 import type { Providers, Runtime } from "../../backend/src/platform/runtime";
 import { scratchDatabase } from "../../dev/databases";
 import { startWithStandIns } from "../../dev/startWithStandIns";
@@ -22,6 +22,12 @@ export function testServer(providers: Partial<Providers> | (() => Partial<Provid
   });
   beforeEach(async () => {
     await driver.setNow(testStart);
+  });
+  afterEach(async () => {
+    const { rows: miscountedDebts } = await server.runtime.pool.query(
+      "(table card_debts except table counted_card_debts) union (table counted_card_debts except table card_debts)",
+    );
+    expect(miscountedDebts).toEqual([]);
   });
   afterAll(async () => {
     await server?.stop();

@@ -8,12 +8,12 @@ import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
 import { notices } from "../db/tables/notices";
 import { orders, passes } from "../db/tables/passes";
-import { allDebts } from "../money/balances";
+import { wholeDebtOf } from "../money/balances";
 import { isLivePass } from "../passes/passColumns";
 import type { ClientActor } from "../platform/actor";
 
 // A pass whose payment is still being checked counts as live.
-const isSettled = sql`not exists (select from ${allDebts} as debt where debt.client_id = ${clients.id})
+const isSettled = sql`${wholeDebtOf(clients.id)} = 0
   and not exists (select from ${passes} where ${passes.clientId} = ${clients.id} and ${isLivePass})
   and not exists (select from ${orders} where ${orders.clientId} = ${clients.id} and ${orders.status} = 'pending')`;
 

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { arg } from "../db/prepared";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
@@ -7,4 +7,8 @@ const cardsOfTrainer = sql`
   select unnest(${sessions.bookedClientIds}) from ${sessions} where ${sessions.trainerId} = ${arg("scopeTrainerId")}`;
 
 /** A manager sees every card, and a trainer those that are or were booked with them. Takes `scopeTrainerId`. */
-export const isCardInScope = sql<boolean>`(${arg("scopeTrainerId")}::uuid is null or ${clients.id} in (${cardsOfTrainer}))`;
+export function isInScope(clientId: SQLWrapper): SQL<boolean> {
+  return sql`(${arg("scopeTrainerId")}::uuid is null or ${clientId} in (${cardsOfTrainer}))`;
+}
+
+export const isCardInScope = isInScope(clients.id);

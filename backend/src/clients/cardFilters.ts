@@ -5,7 +5,7 @@ import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
-import { openDebts } from "../money/balances";
+import { allDebtors, debtOf, isUnscoped } from "../money/balances";
 import { isPassEnding } from "../passes/passColumns";
 import { bookingsOfCard } from "./cardBookings";
 
@@ -19,22 +19,29 @@ const visits = sql`${bookingsOfCard} and ${bookings.status} = 'attended'`;
 const longAgo = sql`${arg("today")}::date - ${absenceDays}::int`;
 // This one visit clears most regulars, without a look at their history.
 const latestBookedVisit = sql`(select ${sessions.date} from ${visits} order by ${bookings.seq} desc limit 1)`;
-const endingPasses = sql`${passes} where ${passes.studioId} = ${arg("studioId")} and ${isPassEnding}`;
 
-/** `is true` makes it a look-up in a set, card by card, in place of a join that has to be sorted whole. */
-const isAmong = (rows: SQL): SQL => sql`(id in (select client_id from ${rows})) is true`;
+/** Up to this name, cards are looked at one by one. What fills no page by then is rare, and is found by an index. */
+export const lastWalked = sql`coalesce((
+  select search_key from ${clients} where studio_id = ${arg("studioId")} order by search_key offset 400 limit 1), chr(127))`;
+
+const ownEndingPasses = sql`
+  (select * from ${passes} where client_id = ${clients.id} offset 0) as ${passes} where ${isPassEnding}`;
+const hasEndingPass = sql`case when search_key <= ${lastWalked} then exists (select from ${ownEndingPasses})
+  else id in (select client_id from ${passes} where studio_id = ${arg("studioId")} and ${isPassEnding}) end`;
 
 export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
   none: { condition: sql`not archived` },
   archived: { condition: sql`archived` },
   // Archiving a card does not settle what it owes.
-  debt: { condition: isAmong(sql`${openDebts} as debt`) },
+  debt: {
+    condition: sql`case when id in (select client_id from (${allDebtors}) as debtor)
+      then ${isUnscoped} or ${debtOf(clients.id)} > 0 else false end`,
+  },
   ending: {
-    condition: sql`not archived and ${isAmong(endingPasses)}`,
+    condition: sql`not archived and ${hasEndingPass}`,
     column: sql`, (
       select json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at)
-      from (select * from ${passes} where client_id = ${clients.id} offset 0) as ${passes} where ${isPassEnding}
-      order by expires_at limit 1
+      from ${ownEndingPasses} order by expires_at limit 1
     ) as "endingPass"`,
   },
   absent: {

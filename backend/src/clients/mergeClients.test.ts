@@ -31,8 +31,10 @@ test("every column that holds a card's id has the foreign key by which a merge f
     expect.arrayContaining(["bookings.client_id", "passes.client_id", "payments.client_id"]),
   );
   expect(holdingCards.filter((column) => !followed.includes(column))).toEqual([
+    "card_debts.client_id",
     "change_log.client_id",
     "change_log.client_ids",
+    "counted_card_debts.client_id",
     "sessions.booked_client_ids",
   ]);
 });
@@ -49,7 +51,8 @@ test("the duplicate's trainer can open the kept card after a merge", async () =>
 test("every unique key over a card's id is one that settleDoubles makes room in", async () => {
   const uniqueKeys = await namesIn(`
     select indexname as name from pg_indexes where schemaname = 'public' and indexdef ~ 'UNIQUE.*\\(.*(client|card)_id'`);
-  expect(uniqueKeys).toEqual(["bookings_one_active", "waitlist_once"]);
+  // A debt is not moved: triggers add it up anew.
+  expect(uniqueKeys).toEqual(["bookings_one_active", "card_debts_pkey", "waitlist_once"]);
 });
 
 test("history, passes, debt, contacts and the holder follow a merge", async () => {

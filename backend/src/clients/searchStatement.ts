@@ -3,8 +3,8 @@ import { sql, type SQL } from "drizzle-orm";
 import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { clients } from "../db/tables/clients";
-import { debtOf } from "../money/balances";
-import { cardFilters } from "./cardFilters";
+import { debtOf, wholeDebtOf } from "../money/balances";
+import { cardFilters, lastWalked } from "./cardFilters";
 import { wordBreak, type QueryKind } from "./readQuery";
 
 interface SearchShape {
@@ -38,8 +38,6 @@ const sorted = (condition: SQL): SQL => sql`
 const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
 
 // A pair of letters that the first names do not fill a page with is rare. With any letter before it, it is a trigram.
-const lastWalked = sql`coalesce((
-  select search_key from ${clients} where ${isInStudio} order by search_key offset 600 limit 1), chr(127))`;
 const holdsPair = sql`search_key ~ ('[ -~]' || ${arg("key")})`;
 
 /**
@@ -79,7 +77,7 @@ export function searchStatement({ kind, filter, isTrainer, isFirstPage }: Search
     select id, name, archived, not is_open as "nameOnly",
       case when is_open then phone end as phone,
       case when is_open then email end as email,
-      ${debtOf(clients.id)} as debt
+      ${isTrainer ? debtOf(clients.id) : wholeDebtOf(clients.id)} as debt
       ${column}
     from (
       select * from (

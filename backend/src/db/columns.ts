@@ -1,9 +1,10 @@
 import type { Instant } from "@studiolo/contract/time";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import {
   bigint,
   customType,
   foreignKey,
+  integer,
   uuid,
   type AnyPgColumn,
   type ForeignKeyBuilder,
@@ -25,6 +26,12 @@ export const primaryId = () => uuid().primaryKey().default(newId);
 
 /** For rows that change by the thousand. Their one key is `(id, studio_id)`, which spares each change an index. */
 export const idInStudio = () => uuid().notNull().default(newId);
+
+/** What counts as debt on a row with `price`, `paid` and `waived`. This is the only place that computes it. */
+export const owedWhen = (isDue: SQL) =>
+  integer()
+    .notNull()
+    .generatedAlwaysAs(sql`case when ${isDue} then greatest(price - paid - waived, 0) else 0 end`);
 
 /** The order in which rows were made. Timestamps tie within one write. */
 export const sequence = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();

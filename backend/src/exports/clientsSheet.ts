@@ -2,7 +2,7 @@ import { cardNumberTitle, listTitles, unlimitedVisits } from "@studiolo/contract
 import { sql } from "drizzle-orm";
 import { arg } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
-import { allDebts } from "../money/balances";
+import { allDebtors } from "../money/balances";
 import { isLivePass } from "../passes/passColumns";
 import type { Sheet } from "../platform/csv";
 import { moneyCell, sheetPages } from "./sheetPages";
@@ -26,7 +26,7 @@ const query = sql`
     dense_rank() over (order by clients.seq) as number
   from clients
   left join passes on passes.client_id = clients.id and ${isLivePass}
-  left join (select client_id, sum(amount) as debt from ${allDebts} as line group by 1) as owed on owed.client_id = clients.id
+  left join (${allDebtors}) as owed (client_id, debt) on owed.client_id = clients.id
   where clients.studio_id = ${arg("studioId")}
   order by clients.seq, passes.seq`;
 

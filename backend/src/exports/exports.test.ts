@@ -69,7 +69,9 @@ test("every table of a studio is exported or knowingly left behind", async () =>
   );
   expect(rows.map((row) => row.table_name).filter((table) => !exportedTables.includes(table))).toEqual([
     "bots",
+    "card_debts",
     "card_invitations",
+    "counted_card_debts",
     "deliveries",
     "imported_items",
     "imports",

@@ -2,6 +2,7 @@ import type { BalanceLine } from "@studiolo/contract/money/shapes";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { arg } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
+import { cardDebts } from "../db/tables/cardDebts";
 import { openingBalances } from "../db/tables/money";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
@@ -12,14 +13,6 @@ type Chargeable = typeof bookings | typeof passes | typeof openingBalances;
 export function unpaidOf(table: Chargeable): SQL<number> {
   return sql`greatest(${table.price} - ${table.paid} - ${table.waived}, 0)`;
 }
-
-// These predicates repeat those of the partial indexes, which is what keeps settled history unread.
-const isUnpaid = (table: Chargeable): SQL => sql`${table.paid} + ${table.waived} < ${table.price}`;
-
-const isOwedVisit = sql`(
-  ${bookings.status} = 'attended' and ${bookings.passId} is null and ${isUnpaid(bookings)})`;
-
-const isOwedPass = sql`(not ${passes.refunded} and ${isUnpaid(passes)})`;
 
 export const isPayableVisit = sql`(
   (${bookings.status} <> 'cancelled' or ${bookings.visitKept}) and ${bookings.passId} is null)`;
@@ -37,7 +30,7 @@ export const bookingDue = sql<number>`case
   when ${bookings.status} in ('pending', 'confirmed', 'attended') and ${bookings.passId} is null
   then ${unpaidOf(bookings)} else 0 end`;
 
-export const passDue = sql<number>`case when ${isOwedPass} then ${unpaidOf(passes)} else 0 end`;
+export const passDue = sql<number>`${passes.owed}`;
 
 export const isUnscoped = sql`${arg("scopeTrainerId")}::uuid is null`;
 
@@ -51,19 +44,25 @@ export function amountsOf(kind: BalanceLine["kind"], table: Chargeable, amount: 
     from ${table} where ${table.studioId} = ${arg("studioId")} and ${where}`;
 }
 
-function debtsWithin(visitScope: SQL, otherScope: SQL): SQL {
-  const isOwedBalance = sql`${isUnpaid(openingBalances)} and ${otherScope}`;
-  return sql`(
-    ${amountsOf("visit", bookings, unpaidOf(bookings), sql`${isOwedVisit} and ${visitScope}`)}
-    union all ${amountsOf("pass", passes, unpaidOf(passes), sql`${isOwedPass} and ${otherScope}`)}
-    union all ${amountsOf("opening", openingBalances, unpaidOf(openingBalances), isOwedBalance)})`;
+const owedLines = (kind: BalanceLine["kind"], table: Chargeable, scope: SQL): SQL =>
+  amountsOf(kind, table, sql`${table.owed}`, sql`${table.owed} > 0 and ${scope}`);
+
+/** Every line that is owed within `scopeTrainerId`: a trainer sees the dues of their own sessions alone. */
+const openDebts = sql`(
+  ${owedLines("visit", bookings, isVisitInScope)}
+  union all ${owedLines("pass", passes, isUnscoped)}
+  union all ${owedLines("opening", openingBalances, isUnscoped)})`;
+
+/** Selects `(client_id, amount)` for each card that owes the studio. */
+export const allDebtors = sql`select client_id, amount from ${cardDebts} where studio_id = ${arg("studioId")}`;
+
+/** The same for the sessions of `scopeTrainerId`. */
+export const trainersDebtors = sql`
+  select client_id, sum(amount) as amount from ${openDebts} as debt where not ${isUnscoped} group by client_id`;
+
+export function wholeDebtOf(clientId: SQLWrapper): SQL<number> {
+  return sql`coalesce((select amount from ${cardDebts} where client_id = ${clientId}), 0)`;
 }
-
-/** Every line that is owed to the studio. */
-export const allDebts = debtsWithin(sql`true`, sql`true`);
-
-/** The same within `scopeTrainerId`: a trainer sees the dues of their own sessions alone. */
-export const openDebts = debtsWithin(isVisitInScope, isUnscoped);
 
 export function debtsOfCard(clientId: SQLWrapper): SQL {
   return sql`select * from ${openDebts} as debt where debt.client_id = ${clientId}`;

@@ -6,12 +6,12 @@ import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { clients } from "../db/tables/clients";
-import { allDebts } from "./balances";
+import { allDebtors } from "./balances";
 
 type Debtors = List<Debtor> & { total: number; count: number };
 
 const debtorsPage = preparedSql<Debtors>(sql`
-  with owing as (select client_id, sum(amount) as debt from ${allDebts} as debt group by client_id)
+  with owing (client_id, debt) as not materialized (${allDebtors})
   select coalesce(sum(debt), 0) as total, count(*), (
     select coalesce(json_agg((
       select json_build_object('id', id, 'name', name, 'phone', phone, 'debt', page.debt)

@@ -30,9 +30,9 @@ const { unconfirmed, unmarked, unpaid, refunds, ending } = waitingQueues;
 /** In parts of about equal cost, which run side by side. */
 const overviewColumns: Record<string, SQL>[] = [
   { ending },
-  { unpaid, refunds, unmarked, unmarkedBySession },
+  { unconfirmed, refunds, unmarked, unmarkedBySession },
   {
-    unconfirmed,
+    unpaid,
     pendingRequests: pendingRequestCount,
     uncoveredSessions: forManagers(uncoveredSessionCount),
     peopleToCall: forManagers(openCallCount),

@@ -1,7 +1,7 @@
 import { unmarkedDays, type WaitingKind } from "@studiolo/contract/today/waiting";
 import { sql, type SQL } from "drizzle-orm";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
-import { isCardInScope } from "../cards/cardScope";
+import { isInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
 import { bookings, isFlaggedBooking, isPendingBooking } from "../db/tables/bookings";
@@ -9,7 +9,7 @@ import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
-import { bookingToRefund, isToRefund, openDebts } from "../money/balances";
+import { allDebtors, bookingToRefund, isToRefund, isUnscoped, trainersDebtors } from "../money/balances";
 import { isPassEnding } from "../passes/passColumns";
 import { isSessionInScope } from "../sessions/sessionScope";
 
@@ -71,7 +71,7 @@ export const waitingQueues: Record<WaitingKind, SQL> = {
     shown: sql`${inSession}, unmarked as bookings, (select name from ${staff} where id = line.trainer_id) as "trainerName"`,
   }),
   unpaid: queueJson({
-    lines: sql`select client_id, sum(amount) as amount from ${openDebts} as debt group by client_id`,
+    lines: sql`${allDebtors} and ${isUnscoped} union all ${trainersDebtors}`,
     order: sql`amount desc, client_id`,
     shown: sql`${person}, amount`,
     totals: sql`, 'total', coalesce(sum(amount), 0)`,
@@ -85,8 +85,8 @@ export const waitingQueues: Record<WaitingKind, SQL> = {
   ending: queueJson({
     lines: sql`
       select id, client_id, name, visits_left, expires_at from ${passes}
-      where studio_id = ${arg("studioId")} and ${isPassEnding}
-        and (select not archived and ${isCardInScope} from ${clients} where id = ${passes.clientId})`,
+      where studio_id = ${arg("studioId")} and ${isPassEnding} and ${isInScope(passes.clientId)}
+        and (select not archived from ${clients} where id = ${passes.clientId})`,
     order: sql`expires_at, id`,
     shown: sql`${person}, id as "passId",
       json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at) as pass`,

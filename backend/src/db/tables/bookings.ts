@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { idInStudio, instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { passes } from "./passes";
 import { sessions } from "./schedule";
@@ -39,6 +39,7 @@ export const bookings = pgTable(
     paid: integer().notNull().default(0),
     /** Refunded, and no longer owed. */
     waived: integer().notNull().default(0),
+    owed: owedWhen(sql`status = 'attended' and pass_id is null`),
     /** The pass that this booking has used a visit of. */
     passId: uuid(),
     /** That pass's price over its visits, unrounded. Null for an unlimited or imported pass. */
@@ -64,7 +65,10 @@ export const bookings = pgTable(
       .on(table.sessionId, table.clientId)
       .where(sql`status <> 'cancelled'`),
     index("bookings_by_session").on(table.sessionId),
-    index("bookings_by_client").on(table.clientId, table.seq),
+    index("bookings_by_client").on(table.clientId, table.studioId),
+    index("bookings_visits")
+      .on(table.clientId, table.seq, table.sessionId)
+      .where(sql`status = 'attended'`),
     index("bookings_by_pass")
       .on(table.passId)
       .where(sql`pass_id is not null`),
@@ -79,8 +83,8 @@ export const bookings = pgTable(
       .on(table.studioId)
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
     index("bookings_owed")
-      .on(table.studioId, table.clientId, table.price, table.paid, table.waived, table.sessionId)
-      .where(sql`status = 'attended' and pass_id is null and paid + waived < price`),
+      .on(table.studioId, table.clientId, table.owed, table.sessionId)
+      .where(sql`owed > 0`),
     index("bookings_to_refund")
       .on(table.studioId, table.clientId)
       .where(

@@ -14,7 +14,7 @@ import {
   type ExtraConfigColumn,
   type IndexBuilder,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, owedWhen, primaryId, sameStudioKey, sequence } from "../columns";
 import { bookings } from "./bookings";
 import { clients } from "./clients";
 import { passes } from "./passes";
@@ -36,6 +36,7 @@ export const openingBalances = pgTable(
     price: integer().notNull(),
     paid: integer().notNull().default(0),
     waived: integer().notNull().default(0),
+    owed: owedWhen(sql`true`),
     date: date().notNull(),
   },
   (table) => [
@@ -44,7 +45,7 @@ export const openingBalances = pgTable(
     index("opening_balances_by_client").on(table.clientId),
     index("opening_balances_owed")
       .on(table.studioId, table.clientId)
-      .where(sql`paid + waived < price`),
+      .where(sql`owed > 0`),
     check("opening_balances_amounts", sql`price >= 0 and paid >= 0 and waived >= 0`),
   ],
 );
@@ -84,7 +85,7 @@ export const payments = pgTable(
     sameStudioKey("payments_refund_of", table, table.refundOfId, table),
     index("payments_by_day").on(table.studioId, table.date, table.seq),
     index("payments_by_staff").on(table.takenById, table.date, table.seq),
-    index("payments_by_client").on(table.clientId, table.date, table.seq),
+    index("payments_by_client").on(table.clientId, table.date, table.seq, table.studioId),
     indexWhereSet("payments_by_booking", table.bookingId),
     indexWhereSet("payments_by_pass", table.passId),
     indexWhereSet("payments_refunds", table.refundOfId),

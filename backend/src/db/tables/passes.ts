@@ -1,7 +1,7 @@
 import { orderStatuses } from "@studiolo/contract/orders/routes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { idInStudio, instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence } from "../columns";
 import { clients } from "./clients";
 import { owningStudio } from "./studios";
 
@@ -52,6 +52,7 @@ export const passes = pgTable(
     paid: integer().notNull().default(0),
     waived: integer().notNull().default(0),
     refunded: boolean().notNull().default(false),
+    owed: owedWhen(sql`not refunded`),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -69,7 +70,7 @@ export const passes = pgTable(
       .where(sql`service_ids <> '{}'`),
     index("passes_owed")
       .on(table.studioId, table.clientId)
-      .where(sql`not refunded and paid + waived < price`),
+      .where(sql`owed > 0`),
     check("passes_balance", sql`price >= 0 and visits_left >= 0 and paid >= 0 and waived >= 0`),
     check("passes_unlimited", sql`(visits is null) = (visits_left is null)`),
   ],

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { startLocalSmtp } from "../../../../dev/localSmtp";
 import { outboxOf, tellClients } from "../../../../test/support/outbox";
 import { testServer } from "../../../../test/support/testServer";
@@ -26,9 +26,9 @@ const subjectsTo = ({ email }) =>
 async function sceneWithSmtp({ onTestFinished }, answer) {
   const studio = await server.openStudio();
   const client = await studio.addClient("Clara Brandt");
-  const { mailer } = server.runtime;
-  onTestFinished(() => void (server.runtime.mailer = mailer));
-  server.runtime.mailer = smtpMailer({ smtpUrl: smtp.url, mailFrom: "hello@example.com" });
+  const { send } = smtpMailer({ smtpUrl: smtp.url, mailFrom: "hello@example.com" });
+  const bySmtp = vi.spyOn(server.runtime.mailer, "send").mockImplementation(send);
+  onTestFinished(() => bySmtp.mockRestore());
   answerRecipient = answer;
   return { studio, client };
 }
