@@ -22,6 +22,9 @@
         display: flex;
         flex: 1;
       }
+      [data-dims]:active {
+        opacity: 0.6;
+      }
     </style>
   </head>
   <body>

@@ -1,10 +1,11 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import type { OutputOf, Route } from "@studiolo/contract/route";
 import { useMemo } from "react";
-import { useAppDispatch, useMembership } from "../store/hooks";
+import { useAppDispatch, useIsOffline, useMembership } from "../store/hooks";
 import { useSavedCopy } from "./copies/useSavedCopy";
 import type { Failure } from "./failure";
 import { serverApi } from "./serverApi";
+import { shownState } from "./shownState";
 import { endpointName, inActiveStudio, type AppRequest } from "./studioRequest";
 import { useReadFailure } from "./useReadFailure";
 
@@ -18,6 +19,8 @@ export interface Reading<Data> {
 export interface ReadOptions {
   /** Shows the previous request's answer until the new one arrives, as a search does. */
   keepPrevious?: boolean;
+  /** Makes `isFetching` true during a refetch too, and not only until the first answer. */
+  watchRefetch?: boolean;
 }
 
 export interface ReadCache<R extends Route> {
@@ -46,10 +49,16 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
   });
   const { useQuery } = api.endpoints[name];
 
-  function useRead(request: AppRequest<R> | null, { keepPrevious }: ReadOptions = {}): Reading<OutputOf<R>> {
+  function useRead(
+    request: AppRequest<R> | null,
+    { keepPrevious, watchRefetch }: ReadOptions = {},
+  ): Reading<OutputOf<R>> {
     const membership = useMembership();
     const complete = request && inActiveStudio(route, request, membership);
-    const result = useQuery(complete ?? skipToken);
+    const isOffline = useIsOffline();
+    const result = useQuery(complete ?? skipToken, {
+      selectFromResult: (state) => shownState(state, watchRefetch || isOffline),
+    });
     const copy = useSavedCopy(route, result.currentData ? null : complete, result.error);
     const previous = keepPrevious && result.isFetching ? result.data : undefined;
     return {

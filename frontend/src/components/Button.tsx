@@ -1,5 +1,5 @@
 import { ButtonSpinner, Button as GluestackButton } from "@gluestack-ui/themed";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { corner, minTarget, palette, space } from "../theme";
 import { Icon, type IconName } from "./Icon";
@@ -31,7 +31,13 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({
+export function Button({ onPress, isBusy, ...look }: ButtonProps): ReactNode {
+  const action = useAction(onPress);
+  return <ButtonFace {...look} onPress={action.run} isBusy={isBusy || action.isBusy} />;
+}
+
+// Gluestack works its styles out anew at each drawing, which is slow.
+const ButtonFace = memo(function ButtonFace({
   label,
   spoken,
   onPress,
@@ -43,25 +49,24 @@ export function Button({
   isBusy,
   testID,
 }: ButtonProps): ReactNode {
-  const action = useAction(onPress);
   const { ink, ...surface } = kinds[kind];
   const leading = icon && <Icon name={icon} size={16} ink={ink} />;
   return (
     <GluestackButton
       aria-label={spoken ?? label}
       isDisabled={disabled}
-      onPress={action.run}
+      onPress={onPress}
       testID={testID}
       sx={feedback}
       style={[styles.button, surface, small && styles.small, grow && styles.grow]}
     >
-      {isBusy || action.isBusy ? <ButtonSpinner color={inks[ink]} aria-hidden /> : leading}
+      {isBusy ? <ButtonSpinner color={inks[ink]} aria-hidden /> : leading}
       <Text kind={small ? "label" : "strong"} ink={ink} align="center">
         {label}
       </Text>
     </GluestackButton>
   );
-}
+});
 
 const feedback = { ":active": { opacity: 0.7 } };
 

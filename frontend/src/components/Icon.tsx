@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { inks, type Ink } from "./Text";
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -11,6 +11,6 @@ interface IconProps {
   ink?: Ink;
 }
 
-export function Icon({ name, size = 18, ink = "second" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 18, ink = "second" }: IconProps): ReactNode {
   return <Feather name={name} size={size} color={inks[ink]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from "react";
+import { createContext, memo, useContext, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { goBack } from "../navigation/goTo";
 import { Button, type ButtonProps } from "./Button";
@@ -31,26 +31,33 @@ export function titleKind(title: string, isNarrow: boolean): "display" | "title"
   return isNarrow ? "title" : "display";
 }
 
-export function PageHeader({ area, title, lead, action }: PageHeaderProps): ReactNode {
+const Titles = memo(function Titles({ area, title }: Pick<PageHeaderProps, "area" | "title">): ReactNode {
   const { isPhone } = useLayout();
   const isTopLevel = useContext(IsTopLevel);
   // The action drops to a line of its own before a word of the title would break.
   const letters = Math.max(fewestLetters, ...title.split(" ").map((word) => word.length));
   const flexBasis = letters * letterWidth + (isTopLevel ? 0 : backWidth);
   return (
+    <Row gap="snug" style={[styles.titles, { flexBasis }]}>
+      {!isTopLevel && <IconButton icon="arrow-left" spoken="Back" onPress={goBack} />}
+      <Column grow gap="none">
+        <Text kind="caps" ink="action">
+          {area}
+        </Text>
+        <Text kind={titleKind(title, isPhone)} ink="navy" level={1}>
+          {title}
+        </Text>
+      </Column>
+    </Row>
+  );
+});
+
+export function PageHeader({ area, title, lead, action }: PageHeaderProps): ReactNode {
+  const { isPhone } = useLayout();
+  return (
     <Column gap="tight">
       <Row gap="snug" wrap>
-        <Row gap="snug" style={[styles.titles, { flexBasis }]}>
-          {!isTopLevel && <IconButton icon="arrow-left" spoken="Back" onPress={goBack} />}
-          <Column grow gap="none">
-            <Text kind="caps" ink="action">
-              {area}
-            </Text>
-            <Text kind={titleKind(title, isPhone)} ink="navy" level={1}>
-              {title}
-            </Text>
-          </Column>
-        </Row>
+        <Titles area={area} title={title} />
         {action && <Button small={isPhone} grow {...action} />}
       </Row>
       {lead !== undefined && <Text ink="second">{lead}</Text>}

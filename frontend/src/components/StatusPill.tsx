@@ -1,10 +1,16 @@
 import { Badge } from "@gluestack-ui/themed";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { corner, face, space, tones, type Tone } from "../theme";
 import { Text } from "./Text";
 
-export function StatusPill({ label, tone = "neutral" }: { label: string; tone?: Tone }): ReactNode {
+export const StatusPill = memo(function StatusPill({
+  label,
+  tone = "neutral",
+}: {
+  label: string;
+  tone?: Tone;
+}): ReactNode {
   return (
     <Badge style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
       <Text kind="tiny" ink={tone} style={styles.label}>
@@ -12,7 +18,7 @@ export function StatusPill({ label, tone = "neutral" }: { label: string; tone?: 
       </Text>
     </Badge>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

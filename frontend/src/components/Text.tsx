@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { face, palette } from "../theme";
 
@@ -20,27 +20,40 @@ export const inks = {
 export type Ink = keyof typeof inks;
 
 interface TextProps extends NativeTextProps {
-  kind?: keyof typeof kinds;
+  kind?: keyof typeof textKinds;
   ink?: Ink;
   align?: "center" | "right";
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3;
 }
 
-export function Text({ kind = "body", ink, align, level, style, ...rest }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  kind = "body",
+  ink,
+  align,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const heading = level && { role: "heading" as const, "aria-level": level };
   return (
     <NativeText
       {...heading}
       {...rest}
-      style={[kinds[kind], ink && { color: inks[ink] }, align && { textAlign: align }, style]}
+      style={[textKinds[kind], ink && inkStyles[ink], align && alignments[align], style]}
     />
   );
-}
+});
+
+// A browser turns a style sheet into classes once, and an inline style into CSS at every drawing.
+const inkStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(inks).map(([ink, color]) => [ink, { color }])),
+);
+const alignments = StyleSheet.create({ center: { textAlign: "center" }, right: { textAlign: "right" } });
 
 const base = { flexShrink: 1, minWidth: 0, color: palette.text };
 
-const kinds = StyleSheet.create({
+export const textKinds = StyleSheet.create({
   hero: { ...base, ...face.heavy, fontSize: 56, lineHeight: 62, letterSpacing: -2 },
   display: {
     ...base,

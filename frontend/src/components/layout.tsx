@@ -9,12 +9,8 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: NonNullable<StackProps["gap"]>): { gap: number } => ({
-  gap: gap === "none" ? 0 : space[gap],
-});
-
 export function Column({ gap = "snug", grow, style, ...rest }: StackProps): ReactNode {
-  return <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -30,7 +26,7 @@ export function Row({
       {...rest}
       style={[
         styles.row,
-        gapOf(gap),
+        gaps[gap],
         grow && styles.grow,
         wrap && styles.wrap,
         spread && styles.spread,
@@ -44,11 +40,15 @@ export function Row({
 export function SideBySide({ children, always }: { children: ReactNode; always?: boolean }): ReactNode {
   const isSplit = !useLayout().isPhone || always;
   return (
-    <View style={[gapOf(always ? "snug" : "base"), isSplit && styles.split]}>
+    <View style={[gaps[always ? "snug" : "base"], isSplit && styles.split]}>
       {Children.map(children, (child) => child && <View style={isSplit && styles.grow}>{child}</View>)}
     </View>
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useCallback, useInsertionEffect, useRef, useState } from "react";
 import { isFailure, toFailure } from "../api/failure";
 import { showToast } from "./overlays/overlayState";
 
@@ -6,10 +6,12 @@ import { showToast } from "./overlays/overlayState";
 export function useAction(action: (() => unknown) | undefined): { run(): Promise<void>; isBusy: boolean } {
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
+  const latest = useRef(action);
+  useInsertionEffect(() => void (latest.current = action));
 
-  async function run(): Promise<void> {
+  const run = useCallback(async (): Promise<void> => {
     if (isRunning.current) return;
-    const outcome = action?.();
+    const outcome = latest.current?.();
     if (!(outcome instanceof Promise)) return;
     isRunning.current = true;
     setIsBusy(true);
@@ -22,7 +24,7 @@ export function useAction(action: (() => unknown) | undefined): { run(): Promise
       isRunning.current = false;
       setIsBusy(false);
     }
-  }
+  }, []);
 
   return { run, isBusy };
 }

@@ -27,7 +27,10 @@ export function CancelSessionSheet({ session, onClose }: CancelSessionSheetProps
   const { studio, words, role } = useStudio();
   const [scope, setScope] = useState<Scope>("one");
   const isOver = hasEnded(session, useNow()) && scope === "one";
-  const preview = useCancellationPreview({ sessionId: session.id, scope }, { keepPrevious: true });
+  const preview = useCancellationPreview(
+    { sessionId: session.id, scope },
+    { keepPrevious: true, watchRefetch: true },
+  );
   const updateSessions = useUpdateSessions();
   const form = useEntryForm({
     schema: noteOnly,

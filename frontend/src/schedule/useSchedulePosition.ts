@@ -2,7 +2,8 @@ import { useNavigation, type NavigationProp, type ParamListBase } from "@react-n
 import { minuteOfDay } from "@studiolo/contract/availability/wallRange";
 import { addDays, type Day } from "@studiolo/contract/time";
 import { day as dayValue, wallTime } from "@studiolo/contract/values";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { afterPaint } from "../components/afterPaint";
 import { stripWeek } from "../components/DayStrip";
 import { useParams } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
@@ -26,17 +27,23 @@ export function useSchedulePosition(): SchedulePosition {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useParams<"Schedule">();
   const { today } = useStudio();
-  const from = dayValue.safeParse(params.from).data ?? today;
-  const time = wallTime.safeParse(params.time).data;
+  const [turnedTo, setTurnedTo] = useState<Day>();
+  const from = turnedTo ?? dayValue.safeParse(params.from).data ?? today;
+  const time = turnedTo || !params.time ? undefined : wallTime.safeParse(params.time).data;
   const [dayView, setDayView] = useState<{ from: Day; day: Day }>();
   const day = dayView && (dayView.from === from ? dayView.day : from);
 
-  const startAt = (first: Day): void => navigation.setParams({ from: first, time: undefined });
+  // A new address redraws the navigators, so it follows the new week.
+  useEffect(() => {
+    if (!turnedTo) return;
+    return afterPaint(() => navigation.setParams({ from: turnedTo, time: undefined }));
+  }, [turnedTo, navigation]);
+  if (turnedTo && turnedTo === params.from && !params.time) setTurnedTo(undefined);
 
   function showDay(chosen: Day): void {
     const week = stripWeek(from, chosen);
     setDayView({ from: week.from, day: chosen });
-    startAt(week.from);
+    setTurnedTo(week.from);
   }
 
   return {
@@ -45,10 +52,10 @@ export function useSchedulePosition(): SchedulePosition {
     focus: time ? minuteOfDay(time) : undefined,
     startAt(first) {
       if (dayView) setDayView({ from: first, day: first });
-      startAt(first);
+      setTurnedTo(first);
     },
     showDay,
     showWeek: () => setDayView(undefined),
-    step: (direction) => (day ? showDay(addDays(day, direction)) : startAt(addDays(from, direction * 7))),
+    step: (direction) => (day ? showDay(addDays(day, direction)) : setTurnedTo(addDays(from, direction * 7))),
   };
 }

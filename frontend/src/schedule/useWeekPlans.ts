@@ -4,6 +4,7 @@ import type { List } from "@studiolo/contract/values";
 import { useEffect, useMemo } from "react";
 import type { Reading } from "../api/defineRead";
 import { useFreeTime } from "../availability/api";
+import { afterPaint } from "../components/afterPaint";
 import { useSessions } from "../sessions/api";
 import { useNow, useStudio } from "../store/hooks";
 import { planDays, type DayPlan } from "./views/planDays";
@@ -17,7 +18,7 @@ export function useWeekPlans(
 ): { plans: DayPlan[]; reading: Reading<List<ListedSession>> } {
   const zone = useStudio().studio.timeZone;
   const now = useNow();
-  const reading = useSessions(sevenDays(from));
+  const reading = useSessions(sevenDays(from), { watchRefetch: true });
   const freeTime = useFreeTime(sevenDays(from)).data;
   const sessionsCache = useSessions.useCache();
   const freeTimeCache = useFreeTime.useCache();
@@ -25,10 +26,12 @@ export function useWeekPlans(
   const isSettled = !reading.isFetching && !reading.failure;
   useEffect(() => {
     if (!isSettled) return;
-    for (const week of [sevenDays(addDays(from, 7)), sevenDays(addDays(from, -7))]) {
-      sessionsCache.prefetch(week);
-      freeTimeCache.prefetch(week);
-    }
+    return afterPaint(() => {
+      for (const week of [sevenDays(addDays(from, 7)), sevenDays(addDays(from, -7))]) {
+        sessionsCache.prefetch(week);
+        freeTimeCache.prefetch(week);
+      }
+    });
   }, [isSettled, from, sessionsCache, freeTimeCache]);
 
   const sessions = reading.data?.items;

@@ -2,27 +2,27 @@ import { dayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
-import { Tappable } from "../../components/Tappable";
-import { Text } from "../../components/Text";
+import { textKinds } from "../../components/Text";
 import { font, minTarget, palette, space } from "../../theme";
 import { CrowdTile } from "./CrowdTile";
 import { clockText, type FreeEntry } from "./planDays";
 import { SessionTile } from "./SessionTile";
 import { tileStyle, type TileProps } from "./tile";
+import { TileButton, TileText } from "./TileParts";
 
 function FreeTile({ entry, onOpen, ...shape }: TileProps<FreeEntry>): ReactNode {
   const { date, from, to } = entry;
   return (
-    <Tappable
+    <TileButton
       spoken={`Free, ${dayText(date)}, ${clockText(from)} to ${clockText(to)}`}
       onPress={() => onOpen(entry)}
       style={[tileStyle(shape), styles.free, shape.isToScale && styles.oneLine]}
     >
       <Icon name="plus" size={14} ink="action" />
-      <Text kind="tiny" ink="faint" align="center" style={styles.time}>
+      <TileText lines={2} style={styles.time}>
         {to - from > 60 ? `${clockText(from)}–\n${clockText(to)}` : clockText(from)}
-      </Text>
-    </Tappable>
+      </TileText>
+    </TileButton>
   );
 }
 
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderColor: palette.navyTint,
   },
   oneLine: { flexDirection: "row", gap: space.hair, paddingVertical: 0 },
-  time: { fontFamily: font.regular },
+  time: { ...textKinds.tiny, fontFamily: font.regular, color: palette.textFaint, textAlign: "center" },
   shut: {
     flexGrow: 1,
     minHeight: minTarget,

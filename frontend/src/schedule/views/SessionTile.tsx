@@ -1,14 +1,15 @@
+import { serviceColourCount } from "@studiolo/contract/tokens";
 import { dayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/layout";
-import { Tappable } from "../../components/Tappable";
-import { Text } from "../../components/Text";
+import { textKinds } from "../../components/Text";
 import { bookedText } from "../../sessions/sessionWording";
-import { font, serviceColour, space } from "../../theme";
+import { font, palette, serviceColour, space } from "../../theme";
 import { clockText, type SessionEntry } from "./planDays";
 import { tileStyle, type TileProps } from "./tile";
+import { TileButton, TileText } from "./TileParts";
 
 /** From these lengths, a tile on a timeline has room for who it is with, and for a second line of its name. */
 const roomFromMin = { person: 40, longName: 55 };
@@ -21,9 +22,9 @@ function inTwoLines(name: string): string[] {
 function Places({ session }: Pick<SessionEntry, "session">): ReactNode {
   const { isAppointment, needsCover, capacity, freePlaces } = session;
   const count = !isAppointment && (
-    <Text kind="tiny" ink={needsCover ? "danger" : undefined} numberOfLines={1}>
-      {`${capacity - freePlaces}/${capacity}`}
-    </Text>
+    <TileText
+      style={needsCover ? styles.warning : styles.figure}
+    >{`${capacity - freePlaces}/${capacity}`}</TileText>
   );
   if (!needsCover) return count;
   return (
@@ -37,7 +38,6 @@ function Places({ session }: Pick<SessionEntry, "session">): ReactNode {
 export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<SessionEntry>): ReactNode {
   const { session, date, from, to } = entry;
   const { serviceName, trainerName, clientName, needsCover } = session;
-  const { edge, fill } = serviceColour(session.colour);
   const spoken = [
     serviceName,
     dayText(date),
@@ -46,18 +46,14 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
     clientName ?? bookedText(session),
   ];
   const hasRoom = !isToScale || to - from >= roomFromMin.person;
-  const time = (
-    <Text kind="tiny" style={styles.time}>
-      {clockText(from)}
-    </Text>
-  );
+  const time = <TileText style={styles.figure}>{clockText(from)}</TileText>;
 
   return (
-    <Tappable
+    <TileButton
       spoken={[...spoken, ...(needsCover ? ["needs cover"] : [])].join(", ")}
       testID="session-tile"
       onPress={() => onOpen(entry)}
-      style={[tileStyle({ isNarrow, isToScale }), { borderColor: edge, backgroundColor: fill }]}
+      style={[tileStyle({ isNarrow, isToScale }), surfaces[serviceColour(session.colour).fill]]}
     >
       {isNarrow ? (
         time
@@ -68,33 +64,42 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
         </Row>
       )}
       {(isNarrow && !isToScale ? inTwoLines(serviceName) : [serviceName]).map((line, index) => (
-        <Text
+        <TileText
           key={index}
-          kind={isNarrow ? "tiny" : "label"}
-          ink="text"
-          numberOfLines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
-          style={[styles.name, isNarrow && styles.narrowName]}
+          lines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
+          style={isNarrow ? styles.narrowName : styles.name}
         >
           {line}
-        </Text>
+        </TileText>
       ))}
       {hasRoom && (
-        <Text kind="tiny" numberOfLines={1} style={styles.person}>
+        <TileText style={styles.person}>
           {isNarrow
             ? (clientName ?? trainerName).split(" ")[0]
             : [clientName, trainerName].filter(Boolean).join(" · ")}
-        </Text>
+        </TileText>
       )}
       {hasRoom && isNarrow && <Places session={session} />}
-    </Tappable>
+    </TileButton>
   );
 }
 
+const serviceColours = Array.from({ length: serviceColourCount }, (_, index) => serviceColour(index));
+const surfaces = StyleSheet.create(
+  Object.fromEntries(
+    serviceColours.map(({ edge, fill }) => [fill, { borderColor: edge, backgroundColor: fill }]),
+  ),
+);
+
+const small = { ...textKinds.tiny, flexShrink: 0 };
+const bold = { flexShrink: 0, fontFamily: font.bold, color: palette.text };
+
 const styles = StyleSheet.create({
   top: { flexShrink: 0 },
-  time: { flexShrink: 0 },
+  figure: small,
+  warning: { ...textKinds.tiny, color: palette.danger },
   places: { flexShrink: 1, gap: space.hair / 2 },
-  name: { flexShrink: 0, fontFamily: font.bold },
-  narrowName: { letterSpacing: -0.2 },
-  person: { flexShrink: 0, fontFamily: font.regular },
+  name: { ...textKinds.label, ...bold },
+  narrowName: { ...small, ...bold, letterSpacing: -0.2 },
+  person: { ...small, fontFamily: font.regular },
 });

@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { space } from "../../theme";
+import { minTarget, space } from "../../theme";
 import { EntryTile } from "./EntryTile";
 import type { DayPlan, Entry } from "./planDays";
-import { weekBands } from "./weekBands";
+import { weekBands, type Band } from "./weekBands";
 
 export interface DaysViewProps {
   plans: DayPlan[];
@@ -12,17 +12,66 @@ export interface DaysViewProps {
   onOpen(entry: Entry): void;
 }
 
+const lowestSessionTile = 64;
+const scrollStep = 200;
+
+/** How many bands can begin above this point, at most. */
+function bandsWithin(height: number, bands: Band[]): number {
+  let top = 0;
+  return bands.filter(({ cells }) => {
+    const begins = top < height;
+    top += Math.max(...cells.map(lowestHeight));
+    return begins;
+  }).length;
+}
+
+function lowestHeight(cell: Entry[]): number {
+  const isClass = (entry: Entry): boolean => entry.kind === "session" && !entry.session.isAppointment;
+  return cell.reduce((height, entry) => height + (isClass(entry) ? lowestSessionTile : minTarget), 0);
+}
+
+const Cells = memo(function Cells({
+  cells,
+  onOpen,
+}: Pick<Band, "cells"> & Pick<DaysViewProps, "onOpen">): ReactNode {
+  return cells.map((cell, day) => (
+    <View key={day} style={styles.cell}>
+      {cell.map((entry, position) => (
+        <EntryTile key={position} entry={entry} isNarrow onOpen={onOpen} />
+      ))}
+    </View>
+  ));
+});
+
 /** The phone's week. Sessions at one time stand above each other, where a timeline would squeeze them. */
 export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [heights, setHeights] = useState<Record<number, number>>({});
-  const bands = weekBands(plans);
+  const [height, setHeight] = useState(Infinity);
+  const [scrolled, setScrolled] = useState(0);
+  const latest = useMemo(() => weekBands(plans), [plans]);
+  const earlier = useDeferredValue(latest);
+  // What is in view changes first, and the rows below it follow in spare time.
+  const inView = latest.slice(0, bandsWithin(scrolled + height, latest));
+  const bands = [
+    ...inView,
+    ...earlier.filter(({ from }) => from >= (latest[inView.length]?.from ?? Infinity)),
+  ];
   const above = bands.filter(({ to }) => to <= (focus ?? 0));
   const focusTop = above.reduce((top, { from }) => top + (heights[from] ?? 0), 0);
   useEffect(() => scroller.current?.scrollTo({ y: focusTop, animated: false }), [focusTop]);
 
   return (
-    <ScrollView ref={scroller} key={focus} contentContainerStyle={styles.week}>
+    <ScrollView
+      ref={scroller}
+      key={focus}
+      contentContainerStyle={styles.week}
+      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || Infinity)}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setScrolled(Math.ceil(contentOffset.y / scrollStep) * scrollStep)
+      }
+      scrollEventThrottle={100}
+    >
       {bands.map(({ from, cells }, index) => (
         <View
           key={from}
@@ -33,13 +82,7 @@ export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode 
               : undefined
           }
         >
-          {cells.map((cell, day) => (
-            <View key={day} style={styles.cell}>
-              {cell.map((entry, position) => (
-                <EntryTile key={position} entry={entry} isNarrow onOpen={onOpen} />
-              ))}
-            </View>
-          ))}
+          <Cells cells={cells} onOpen={onOpen} />
         </View>
       ))}
     </ScrollView>

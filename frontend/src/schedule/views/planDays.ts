@@ -26,7 +26,7 @@ export interface DayPlan {
   shut: "Closed" | "Time off" | null;
 }
 
-interface Sources {
+export interface Sources {
   sessions: ListedSession[];
   /** Missing while it loads, and offline. */
   freeTime?: TeamFreeTime;
@@ -39,12 +39,13 @@ const shortestSlotMin = 15;
 
 export const hourOf = (minute: number): number => Math.floor(minute / 60);
 
+const twoDigits = (part: number): string => String(part).padStart(2, "0");
+
 export function clockText(minute: number): WallTime {
-  return [hourOf(minute), minute % 60].map((part) => String(part).padStart(2, "0")).join(":");
+  return `${twoDigits(hourOf(minute))}:${twoDigits(minute % 60)}`;
 }
 
-function sessionEntry(session: ListedSession, zone: string): SessionEntry {
-  const from = minuteOfDay(timeOf(session.start, zone));
+function sessionEntry(session: ListedSession, from: number): SessionEntry {
   return {
     kind: "session",
     session,
@@ -52,6 +53,13 @@ function sessionEntry(session: ListedSession, zone: string): SessionEntry {
     from,
     to: Math.min(from + session.durationMin, minutesPerDay),
   };
+}
+
+function sessionEntries(sessions: ListedSession[], zone: string): SessionEntry[] {
+  return [...groupBy(sessions, ({ start }) => start)].flatMap(([start, sameTime]) => {
+    const from = minuteOfDay(timeOf(start, zone));
+    return sameTime.map((session) => sessionEntry(session, from));
+  });
 }
 
 /** Where someone is free and nothing else is drawn, cut at each full hour so that a tap names a time. */
@@ -101,7 +109,7 @@ export function planDays(days: Day[], sources: Sources): DayPlan[] {
   const peopleFreeOn = groupBy(sources.freeTime?.items.filter(isShown) ?? [], ({ date }) => date);
 
   return days.map((date) => {
-    const sessions = sessionsOn.get(date)?.map((session) => sessionEntry(session, sources.zone)) ?? [];
+    const sessions = sessionEntries(sessionsOn.get(date) ?? [], sources.zone);
     const taken = [...sessions, { from: 0, to: minutesGone(date, sources) }];
     const free = freeEntries(date, peopleFreeOn.get(date) ?? [], taken);
     const cancelled = calledOff.filter((session) => session.date === date);

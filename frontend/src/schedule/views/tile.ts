@@ -1,4 +1,5 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, type StyleProp, type TextStyle, type ViewStyle } from "react-native";
 import { corner, space } from "../../theme";
 import type { Entry } from "./planDays";
 
@@ -12,6 +13,12 @@ interface TileShape {
 export interface TileProps<Shown extends Entry = Entry> extends TileShape {
   entry: Shown;
   onOpen(entry: Entry): void;
+}
+
+export interface TileTextProps {
+  lines?: 1 | 2;
+  style: StyleProp<TextStyle>;
+  children: ReactNode;
 }
 
 export function tileStyle({ isNarrow, isToScale }: TileShape): StyleProp<ViewStyle> {

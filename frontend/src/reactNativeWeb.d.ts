@@ -1,0 +1,7 @@
+declare module "react-native-web" {
+  /** A browser's element that takes React Native's styles. */
+  export function unstable_createElement(tag: string, props: object): import("react").ReactElement;
+
+  /** Takes CSS that phones do not have. */
+  export const StyleSheet: { create<Styles extends Record<string, object>>(styles: Styles): Styles };
+}
