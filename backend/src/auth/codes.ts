@@ -7,6 +7,7 @@ import { lockedTransaction } from "../db/lockedTransaction";
 import { arg, prepared, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import { signInCodes, signInFailures } from "../db/tables/signIn";
+import { together } from "../db/together";
 import type { Runtime } from "../platform/runtime";
 import { keyedDigest } from "../platform/secrets";
 
@@ -20,6 +21,13 @@ function hashOf({ settings }: Runtime, subject: string, code: string): string {
   return keyedDigest(settings.secretKey, "sign-in code", `${subject} ${code}`);
 }
 
+const insertCode = prepared((db) =>
+  db
+    .insert(signInCodes)
+    .values({ subject: arg("subject"), codeHash: arg("codeHash"), expiresAt: arg("expiresAt") })
+    .returning({ seq: signInCodes.seq }),
+);
+
 /** Makes a code for an address or chat and hands it to `deliver`. An undelivered one displaces no other. */
 export async function issueCode(
   runtime: Runtime,
@@ -29,7 +37,7 @@ export async function issueCode(
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const expiresAt = addMinutes(runtime.clock.now(), codeLifetimeMin);
   const row = { subject, codeHash: hashOf(runtime, subject, code), expiresAt };
-  const { seq } = only(await runtime.db.insert(signInCodes).values(row).returning());
+  const { seq } = only(await insertCode(runtime.db).execute(row));
   try {
     await deliver(code);
   } catch (error) {
@@ -49,11 +57,13 @@ const forgetSubject = preparedSql(sql`
   delete from ${signInFailures} where ${isSubjectsTally}`);
 
 async function judgeGuess(db: Db, subject: string, codeHash: string, now: Instant): Promise<Refusal | null> {
-  const [failures] = await failuresOf(db).execute({ subject });
+  const [[failures], codes] = await together(
+    failuresOf(db).execute({ subject }),
+    newestCodesOf(db).execute({ subject }),
+  );
   const waitMin = failures?.count === allowedFailures ? lockoutMin - minutesBetween(failures.lastAt, now) : 0;
   if (waitMin > 0) return new Refusal("locked_out", { retryAfterSeconds: Math.ceil(waitMin * 60) });
 
-  const codes = await newestCodesOf(db).execute({ subject });
   if (codes.some((code) => code.codeHash === codeHash && code.expiresAt > now)) {
     await forgetSubject(db, { subject });
     return null;

@@ -1,4 +1,5 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { arg, prepared } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import { studioTransaction } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
@@ -9,27 +10,44 @@ import { spendCode } from "./codes";
 
 type User = typeof users.$inferSelect;
 
-/** Attaches the cards and staff records that were waiting for this address. Every sign-in repeats it. */
-async function claimWaitingRecords(runtime: Runtime, { id: userId, email }: User): Promise<void> {
-  const { db } = runtime;
-  const waitingCards = and(eq(clients.email, email), isNull(clients.userId), clients.claimable);
-  const waitingSeats = and(eq(staff.email, email), isNull(staff.userId), isNull(staff.removedAt));
-  const inStudios = await db
+const isWaitingCard = (email: string | SQL): SQL | undefined =>
+  and(eq(clients.email, email), isNull(clients.userId), clients.claimable);
+const isWaitingSeat = (email: string | SQL): SQL | undefined =>
+  and(eq(staff.email, email), isNull(staff.userId), isNull(staff.removedAt));
+
+const studiosWaiting = prepared((db) =>
+  db
     .select({ studioId: clients.studioId })
     .from(clients)
-    .where(waitingCards)
-    .union(db.select({ studioId: staff.studioId }).from(staff).where(waitingSeats));
+    .where(isWaitingCard(arg("email")))
+    .union(
+      db
+        .select({ studioId: staff.studioId })
+        .from(staff)
+        .where(isWaitingSeat(arg("email"))),
+    ),
+);
 
-  for (const { studioId } of inStudios) {
+const accountFor = prepared((db) =>
+  db
+    .insert(users)
+    .values({ email: arg("email"), createdAt: arg("now") })
+    .onConflictDoUpdate({ target: users.email, set: { email: arg("email") } })
+    .returning(),
+);
+
+/** Attaches the cards and staff records that were waiting for this address. Every sign-in repeats it. */
+async function claimWaitingRecords(runtime: Runtime, { id: userId, email }: User): Promise<void> {
+  for (const { studioId } of await studiosWaiting(runtime.db).execute({ email })) {
     await studioTransaction(runtime, { studioId, topics: ["clients", "staff"] }, async (tx) => {
       await tx.db
         .update(clients)
         .set({ userId, relation: null })
-        .where(and(waitingCards, eq(clients.studioId, studioId)));
+        .where(and(isWaitingCard(email), eq(clients.studioId, studioId)));
       await tx.db
         .update(staff)
         .set({ userId })
-        .where(and(waitingSeats, eq(staff.studioId, studioId)));
+        .where(and(isWaitingSeat(email), eq(staff.studioId, studioId)));
     });
   }
 }
@@ -37,12 +55,7 @@ async function claimWaitingRecords(runtime: Runtime, { id: userId, email }: User
 /** The account of whoever gives the right code, made on their first sign-in. */
 export async function proveEmail(runtime: Runtime, email: string, code: string): Promise<User> {
   await spendCode(runtime, email, code);
-  const rows = await runtime.db
-    .insert(users)
-    .values({ email, createdAt: runtime.clock.now() })
-    .onConflictDoUpdate({ target: users.email, set: { email } })
-    .returning();
-  const user = only(rows);
+  const user = only(await accountFor(runtime.db).execute({ email, now: runtime.clock.now() }));
   await claimWaitingRecords(runtime, user);
   return user;
 }

@@ -3,15 +3,15 @@ import { found } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
 import { pageById } from "../db/paging";
-import { arg } from "../db/prepared";
-import { isoText } from "../db/sqlParts";
+import { arg, preparedSql } from "../db/prepared";
+import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isActiveBooking, isFlaggedBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import type { Runtime } from "../platform/runtime";
 import { billedBookingsQuery, type BilledQuery } from "./billedBookingsQuery";
 import { bookingColumns } from "./findBooking";
-import { isHeld, myPlaceColumns, type Holder } from "./myPlaceSql";
+import { isHeld, myPlaceColumns, withCardAndSession, type Holder } from "./myPlaceSql";
 
 const columns = {
   ...bookingColumns,
@@ -48,7 +48,8 @@ const pages = {
   past: bookingsQuery(pageOf(isHistory, timeInHistory, "desc")),
 };
 const heldBooking = bookingsQuery(sql`${isAsked} and ${isHeld}`);
-const studioBooking = bookingsQuery(sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`);
+const isAskedInStudio = sql`${isAsked} and ${bookings.studioId} = ${arg("studioId")}`;
+const studioBooking = bookingsQuery(isAskedInStudio);
 
 export function listMyBookings(
   { db, clock }: Runtime,
@@ -67,4 +68,18 @@ export async function getMyBooking({ db }: Runtime, holder: Holder, bookingId: s
 export async function readBooking({ db, studio }: StudioContext, bookingId: string): Promise<MyBooking> {
   const [booking] = await studioBooking(db, { studioId: studio.id, bookingId });
   return found(booking, "booking");
+}
+
+export type UnbilledBooking = Omit<MyBooking, "bill">;
+
+const unbilledBooking = preparedSql<UnbilledBooking>(
+  sql`select ${selectList(columns)} from ${withCardAndSession(bookings)} where ${isAskedInStudio}`,
+);
+
+/** As `readBooking`, without the work of finding its cover. */
+export async function readUnbilledBooking(
+  { db, studio }: StudioContext,
+  bookingId: string,
+): Promise<UnbilledBooking> {
+  return only(await unbilledBooking(db, { studioId: studio.id, bookingId }));
 }

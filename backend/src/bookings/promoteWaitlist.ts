@@ -49,7 +49,7 @@ async function promote(
   recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
   const promoted = { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id } as const;
   if (holderId) tx.emit(promoted, { holderIds: [holderId] });
-  tx.emit(promoted, { staff: [session.trainerId] });
+  tx.emit(promoted, { staff: [session.trainerId], exceptUserId: holderId });
   notifyClients(tx, [
     {
       clientId: card.id,

@@ -128,3 +128,14 @@ test("one cannot wait twice, while booked, or where a place is free; leaving giv
   await anna.updateBooking({ bookingId, status: "cancelled" });
   await expect(ben.joinWaitlist({ sessionId })).rejects.toMatchObject({ code: "session_has_places" });
 });
+
+test("a manager who is promoted in their own studio hears of it once", async () => {
+  const { manager, anna, sessionId, bookingId } = await annaHoldsTheOnlyPlace(server);
+  await manager.with({ as: "client" }).joinWaitlist({ sessionId });
+  const { events } = await openSocket(manager);
+  await anna.updateBooking({ bookingId, status: "cancelled" });
+  await anna.sendChatMessage({ text: "Sorry" });
+
+  await expect.poll(() => events.map(({ type }) => type)).toContain("message.new");
+  expect(events.filter(({ type }) => type === "waitlist.promoted")).toHaveLength(1);
+});

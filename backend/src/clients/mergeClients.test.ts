@@ -161,3 +161,15 @@ test("a walk-in who was a no-show on her other card ends with one visit off the 
   await manager.mergeClients({ clientId, duplicateId });
   expect(await manager.getClient({ clientId })).toMatchObject({ debt: 0, passes: [{ visitsLeft: 7 }] });
 });
+
+test("the kept card's log shows the booking that the merge cancelled", async () => {
+  const { manager, addSession } = await server.openStudio();
+  const { id: sessionId } = await addSession();
+  const kept = await manager.bookSession({ sessionId, newClient: { name: "Nora Weiss" } });
+  const doubled = await manager.bookSession({ sessionId, newClient: { name: "N. Weiss" } });
+  await manager.mergeClients({ clientId: kept.clientId, duplicateId: doubled.clientId });
+
+  expect((await manager.listChanges({ clientId: kept.clientId })).items).toContainEqual(
+    expect.objectContaining({ aboutId: doubled.id, summary: "Cancelled: Yoga, Wed 3 Mar, 19:00" }),
+  );
+});

@@ -22,7 +22,7 @@ const moveLog = namedStatement(sql`
 
 /** Points all records of one card at another. Rows that would then be doubles must be settled first. */
 export async function moveCardRecords(
-  { db, send, studio }: StudioTx,
+  { db, send, studio, logLines }: StudioTx,
   fromId: string,
   toId: string,
 ): Promise<void> {
@@ -32,6 +32,9 @@ export async function moveCardRecords(
       update ${sql.identifier(table)} set ${pointer} = ${toId} where ${pointer} = ${fromId}
     )`;
   });
+  for (const line of logLines) {
+    if (line.clientId === fromId) line.clientId = toId;
+  }
   send(moveLog({ studioId: studio.id, fromId, toId }));
   await db.execute(sql`with ${sql.join(moves, sql`, `)} select`);
 }

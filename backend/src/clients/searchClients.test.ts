@@ -152,3 +152,22 @@ test("the filters list who is in debt, whose pass is ending, who was not seen fo
   expect(await namesFound(manager, { query: "archived" })).toEqual([]);
   expect(await namesFound(manager, { query: "gone", filter: "absent" })).toEqual(["Gone"]);
 });
+
+test("two letters and the pass filter find the same cards among the first names and far behind them", async () => {
+  const { id, manager } = await server.openStudio();
+  await server.runtime.pool.query(
+    `insert into clients (studio_id, name, search_key, made_by_staff, created_at)
+     select $1, 'Mia Lang', 'mia lang', true, now() from generate_series(1, 500)`,
+    [id],
+  );
+  const names = ["Quinn Adler", "Ben Aquino", "Tara D'Quay", "Tom Quast", "Zoe Berg-Quist", "Zoe Jacques"];
+  const type = await manager.createPassType({ name: "One visit", visits: 1, validDays: 30, price: 0 });
+  for (const name of names)
+    await manager.sellPass({ clientId: (await manager.createClient({ name })).id, typeId: type.id });
+
+  const first = await manager.searchClients({ query: "qu", limit: 3 });
+  const rest = await manager.searchClients({ query: "qu", after: first.next });
+  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual(names);
+  const ending = await manager.searchClients({ filter: "ending" });
+  expect(ending.items.map(({ name }) => name)).toEqual(names.toSorted());
+});

@@ -6,6 +6,7 @@ import { addTimeOff } from "../availability/addTimeOff";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { timeOff } from "../db/tables/availability";
+import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { cancellationNews, cancelSessions } from "../schedule/cancelSessions";
 import { changeNews, type SessionChange } from "../schedule/changeNews";
@@ -26,11 +27,11 @@ interface CheckedCover {
 
 async function checkCover(context: StudioContext, { choices }: CoverPlan): Promise<CheckedCover> {
   const substituteFor = new Map(choices.map(({ sessionId, substituteId }) => [sessionId, substituteId]));
-  const sessions = await sessionsWithIds(context, { sessionIds: [...substituteFor.keys()] });
+  const sessionIds = [...substituteFor.keys()];
+  const [sessions, team] = await together(sessionsWithIds(context, { sessionIds }), listStaff(context));
   if (sessions.length < choices.length) throw new Refusal("not_found", { what: context.words.session });
   if (sessions.some(({ status }) => status === "cancelled")) throw new Refusal("session_cancelled");
 
-  const team = await listStaff(context);
   const handovers = sessions.flatMap((before) => {
     const substituteId = substituteFor.get(before.id);
     if (!substituteId) return [];
@@ -40,14 +41,12 @@ async function checkCover(context: StudioContext, { choices }: CoverPlan): Promi
     );
     return { before, after: { ...before, trainerId: substituteId, trainerName: name } };
   });
-  const clashes = await findClashes(
-    context,
-    handovers.map(({ after }) => after),
-  );
+  const wanted = handovers.map(({ after }) => after);
+  const [places, clashes] = await together(findPlaces(context, sessions), findClashes(context, wanted));
   if (clashes.size > 0) throw clashRefusal(clashes, 0);
 
   const cancelled = sessions.filter(({ id }) => !substituteFor.get(id));
-  return { sessions, places: await findPlaces(context, sessions), cancelled, handovers };
+  return { sessions, places, cancelled, handovers };
 }
 
 /** Keeps new appointments out of these days, unless time off already does. */

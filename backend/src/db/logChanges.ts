@@ -1,7 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Actor } from "../platform/actor";
-import { arg, namedStatement } from "./prepared";
-import type { StudioTx } from "./studioTransaction";
+import { arg } from "./prepared";
 import { changeLog } from "./tables/changeLog";
 
 export interface Change {
@@ -14,25 +13,25 @@ export interface Change {
   summary: string;
 }
 
-const insertChanges = namedStatement(sql`
+export type LogLine = Change & Pick<typeof changeLog.$inferSelect, "by" | "staffId">;
+
+/** Takes the values `studioId`, `now` and `lines`. */
+export const insertLogLines = sql`
   insert into ${changeLog} (studio_id, at, "by", staff_id, about, about_id, client_id, client_ids, summary)
-  select ${arg("studioId")}, ${arg("now")}, ${arg("by")}, ${arg("staffId")}, change.*
-  from json_to_recordset(${arg("changes")})
-    as change(about text, "aboutId" uuid, "clientId" uuid, "clientIds" uuid[], summary text)`);
+  select ${arg("studioId")}, ${arg("now")}, line.*
+  from json_to_recordset(${arg("lines")}) as line(
+    "by" text, "staffId" uuid, about text, "aboutId" uuid, "clientId" uuid, "clientIds" uuid[], summary text
+  )`;
 
 /** Adds to the managers' change log. A null actor is Studiolo itself, as in a promotion. */
-export function logChanges(tx: StudioTx, actor: Actor | null, changes: Change[]): void {
-  if (changes.length === 0) return;
+export function logChanges(
+  { logLines }: { logLines: LogLine[] },
+  actor: Actor | null,
+  changes: Change[],
+): void {
   const person = actor?.staffId ? "staff" : "client";
-  tx.send(
-    insertChanges({
-      studioId: tx.studio.id,
-      now: tx.now,
-      by: actor ? person : "system",
-      staffId: actor?.staffId ?? null,
-      changes: JSON.stringify(changes),
-    }),
-  );
+  for (const change of changes)
+    logLines.push({ ...change, by: actor ? person : "system", staffId: actor?.staffId ?? null });
 }
 
 /** For lines that the card shares with others. Needs the value `studioId`. */

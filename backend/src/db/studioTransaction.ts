@@ -1,9 +1,18 @@
 import type { StudioEvent, Topic } from "@studiolo/contract/events";
+import { sql } from "drizzle-orm";
+import type { QueryConfig } from "pg";
 import { awaitedLater } from "../platform/awaitedLater";
-import { broadcastStatement, type Audience, type Broadcast } from "../platform/realtime/broadcast";
+import {
+  broadcastStatement,
+  notifyEach,
+  type Audience,
+  type Broadcast,
+} from "../platform/realtime/broadcast";
 import type { Runtime } from "../platform/runtime";
 import type { Db } from "./connection";
 import { lockedTransaction, type Send } from "./lockedTransaction";
+import { type LogLine, insertLogLines } from "./logChanges";
+import { namedStatement } from "./prepared";
 import {
   loadStudio,
   studioContext,
@@ -14,6 +23,8 @@ import {
 
 export interface StudioTx extends StudioContext {
   send: Send;
+  /** Gathered by `logChanges`, and stored as the write ends. */
+  logLines: LogLine[];
   /** Reaches the audience's sockets once the write has committed. */
   emit(event: StudioEvent, audience: Audience): void;
 }
@@ -26,6 +37,14 @@ interface StudioWrite {
   userId?: string;
   /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
   expected?: StudioWithSeat & { confirm(db: Db): Promise<void> };
+}
+
+const logAndBroadcast = namedStatement(sql`with logged as (${insertLogLines}) ${notifyEach}`);
+
+function closingStatement({ studio, now, logLines }: StudioTx, outgoing: Broadcast[]): QueryConfig {
+  if (logLines.length === 0) return broadcastStatement(outgoing);
+  const [lines, payloads] = [JSON.stringify(logLines), JSON.stringify(outgoing)];
+  return logAndBroadcast({ studioId: studio.id, now, lines, payloads });
 }
 
 /**
@@ -44,10 +63,10 @@ export function studioTransaction<Result>(
     const emit: StudioTx["emit"] = (event, audience) => {
       outgoing.push({ event: { ...event, studioId: studio.id }, audience });
     };
-    const tx = { ...studioContext(runtime, studio, db), emit, send };
+    const tx = { ...studioContext(runtime, studio, db), emit, send, logLines: [] };
     const result = await work(tx, seat).finally(() => confirmation);
     if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
-    if (outgoing.length > 0) send(broadcastStatement(outgoing));
+    send(closingStatement(tx, outgoing));
     return result;
   });
 }

@@ -2,7 +2,8 @@ import type { Pass } from "@studiolo/contract/passes/shapes";
 import { gainText } from "@studiolo/contract/passes/wording";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { countText } from "@studiolo/contract/wording";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { passes } from "../db/tables/passes";
 import type { StaffActor } from "../platform/actor";
@@ -33,6 +34,10 @@ export async function adjustPass(
   return changePass(tx, actor, happened, { passId, kind: "adjusted", visits, note: reason });
 }
 
+const setShared = namedStatement(
+  sql`update ${passes} set shared = ${arg("shared")} where id = ${arg("passId")}`,
+);
+
 export async function sharePass(
   tx: StudioTx,
   actor: StaffActor,
@@ -40,7 +45,7 @@ export async function sharePass(
 ): Promise<Pass> {
   const pass = await findPass(tx, passId);
   if (pass.shared === shared) return pass;
-  await tx.db.update(passes).set({ shared }).where(eq(passes.id, passId));
+  tx.send(setShared({ passId, shared }));
   if (!shared) await returnLapsedVisits(tx, { clientId: pass.clientId });
   return shared
     ? changePass(tx, actor, "shared with the family", { passId, kind: "shared" })

@@ -15,6 +15,7 @@ import { cardToServe } from "../cards/findCard";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
+import { together } from "../db/together";
 import { carryPayment } from "../money/carryPayment";
 import { carryPass } from "../passes/carryPass";
 import type { Actor } from "../platform/actor";
@@ -42,11 +43,14 @@ export async function moveBooking(
 ): Promise<Booking> {
   const old = await findUnmarkedBooking(tx, actor, bookingId);
   checkCancelDeadline(tx, actor, old.session.start);
-  const card = await cardToServe(tx, actor, old.booking.clientId);
-  if (target.sessionId === old.session.id) throw new Refusal("already_booked", { name: card.name });
+  if (target.sessionId === old.session.id) throw new Refusal("already_booked", { name: old.card.name });
 
   // Freed first, so that an appointment can move to a time that overlaps its own.
-  await freeAppointmentTimes(tx, await releaseBookings(tx, actor, [bookingId], { happened: "Moved from" }));
+  const [card, released] = await together(
+    cardToServe(tx, actor, old.booking.clientId),
+    releaseBookings(tx, actor, [bookingId], { happened: "Moved from" }),
+  );
+  await freeAppointmentTimes(tx, released);
   const session = await sessionFor(tx, actor, target);
   const price = session.serviceId === old.session.serviceId ? old.booking.price : session.price;
   const booking = await takePlace(tx, { ...session, price }, card, startingStatus(tx, actor));

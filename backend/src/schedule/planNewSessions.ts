@@ -3,6 +3,7 @@ import { repeatDays } from "@studiolo/contract/schedule/repeatDays";
 import type { NewSession } from "@studiolo/contract/schedule/shapes";
 import { toInstant, type Day } from "@studiolo/contract/time";
 import type { StudioContext } from "../db/studioContext";
+import { together } from "../db/together";
 import { findOfferedService } from "../services/findService";
 import { findStaffMember } from "../staff/listStaff";
 import { clashRefusal, findClashes, type Placement } from "./findClashes";
@@ -17,8 +18,10 @@ interface NewSessionsPlan {
 /** A series skips closed days by itself, and clashing ones only when asked to. */
 export async function planNewSessions(context: StudioContext, input: NewSession): Promise<NewSessionsPlan> {
   const { trainerId, durationMin } = input;
-  const { name: serviceName, cleanupMin } = await findOfferedService(context, input.serviceId);
-  await findStaffMember(context, trainerId);
+  const [{ name: serviceName, cleanupMin }] = await together(
+    findOfferedService(context, input.serviceId),
+    findStaffMember(context, trainerId),
+  );
 
   const { days, capped } = repeatDays(input.date, input.repeat);
   if (days.length === 0) throw invalidField("repeat.until", "No day of the repeat falls before this date");

@@ -1,6 +1,6 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { arg } from "../db/prepared";
-import { isInTimeOff, timeOff } from "../db/tables/availability";
+import { isInTimeOff, timeOff, timeOffOverlapsSession } from "../db/tables/availability";
 import { sessions } from "../db/tables/schedule";
 import { staff } from "../db/tables/studios";
 
@@ -17,9 +17,17 @@ export const isAway = sql<boolean>`${staff.studioId} = ${arg("studioId")} and ($
   select from ${timeOff} where ${timeOff.staffId} = ${staff.id} and ${timeOff.to} >= ${arg("today")}
 ))`;
 
-const uncoveredSessions = sql`
-  ${staff} join ${sessions} on ${sessions.trainerId} = ${staff.id} and ${sessions.date} >= ${arg("today")}
-  where ${isAway} and ${needsCover}`;
+const comingWhere = (condition: SQL | undefined): SQL => sql`
+  lateral (select id from ${sessions} where ${condition} and date >= ${arg("today")} and ${isStillToCome} offset 0) as coming`;
+
+// The sessions that `needsCover` picks, found from the absences, so that a long timetable stays unread.
+const uncoveredSessions = sql`(
+  select coming.id from ${timeOff}, ${comingWhere(timeOffOverlapsSession)}
+  where ${timeOff.studioId} = ${arg("studioId")} and ${timeOff.to} >= ${arg("today")}
+  union
+  select coming.id from ${staff}, ${comingWhere(sql`trainer_id = ${staff.id}`)}
+  where ${staff.studioId} = ${arg("studioId")} and ${staff.removedAt} is not null
+) as uncovered`;
 
 /** Needs the values `studioId`, `today` and `now`. */
 export const uncoveredSessionCount = sql<number>`(select count(*)::int from ${uncoveredSessions})`;

@@ -1,6 +1,6 @@
-import type { MyBooking } from "@studiolo/contract/bookings/myBooking";
 import { addMinutes } from "@studiolo/contract/time";
 import ical, { ICalAlarmType, ICalEventStatus } from "ical-generator";
+import type { UnbilledBooking } from "../bookings/myBookings";
 import type { StudioContext } from "../db/studioContext";
 import { onOneLine } from "./websiteText";
 
@@ -10,7 +10,7 @@ const alertSeconds = 60 * 60;
 /** A booking as an iCalendar file. Opening a later one updates the same event, as its id never changes. */
 export function bookingEvent(
   { studio, words, now }: StudioContext,
-  { id, status, session, clientName, isForFamily }: MyBooking,
+  { id, status, session, clientName, isForFamily }: UnbilledBooking,
   address: string | null,
 ): string {
   const isCancelled = status === "cancelled";

@@ -1,12 +1,25 @@
 import { Refusal } from "@studiolo/contract/Refusal";
-import type { InvitedMember, NewStaffMember } from "@studiolo/contract/staff/routes";
-import { and, eq } from "drizzle-orm";
-import { only } from "../db/sqlParts";
+import type { InvitedMember, NewStaffMember, StaffMember } from "@studiolo/contract/staff/routes";
+import { sql } from "drizzle-orm";
+import { newId } from "../db/columns";
+import { arg, preparedSql } from "../db/prepared";
+import { selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
 import { staff } from "../db/tables/studios";
 import { staffColumns } from "./listStaff";
 import { mailInvitation } from "./mailInvitation";
+
+const takeSeat = preparedSql<StaffMember & { userId: string | null }>(sql`
+  insert into ${staff} (id, studio_id, user_id, email, name, role, created_at)
+  values (
+    coalesce((select id from ${staff} where studio_id = ${arg("studioId")} and email = ${arg("email")} limit 1), ${newId}),
+    ${arg("studioId")}, (select id from ${users} where email = ${arg("email")}),
+    ${arg("email")}, ${arg("name")}, ${arg("role")}, ${arg("now")}
+  )
+  on conflict (id) do update set name = excluded.name, role = excluded.role, user_id = excluded.user_id, removed_at = null
+  where ${staff.removedAt} is not null
+  returning ${selectList({ ...staffColumns, userId: staff.userId })}`);
 
 /**
  * The record exists from the invitation, so that the person can be timetabled at once.
@@ -16,20 +29,9 @@ export async function inviteStaff(
   tx: StudioTx,
   { email, name, role }: NewStaffMember,
 ): Promise<InvitedMember> {
-  const studioId = tx.studio.id;
-  const [earlier] = await tx.db
-    .select({ id: staff.id, removedAt: staff.removedAt })
-    .from(staff)
-    .where(and(eq(staff.studioId, studioId), eq(staff.email, email)));
-  if (earlier && !earlier.removedAt) throw new Refusal("already_staff");
-
-  const [account] = await tx.db.select({ id: users.id }).from(users).where(eq(users.email, email));
-  const seat = { name, role, userId: account?.id ?? null, removedAt: null };
-  const rows = await tx.db
-    .insert(staff)
-    .values({ id: earlier?.id, studioId, email, createdAt: tx.now, ...seat })
-    .onConflictDoUpdate({ target: staff.id, set: seat })
-    .returning(staffColumns);
-  if (account) tx.emit({ type: "membership.changed" }, { userIds: [account.id] });
-  return { ...only(rows), isMailed: await mailInvitation(tx, { email, name, role }) };
+  const [seated] = await takeSeat(tx.db, { studioId: tx.studio.id, email, name, role, now: tx.now });
+  if (!seated) throw new Refusal("already_staff");
+  const { userId, ...member } = seated;
+  if (userId) tx.emit({ type: "membership.changed" }, { userIds: [userId] });
+  return { ...member, isMailed: await mailInvitation(tx, { email, name, role }) };
 }

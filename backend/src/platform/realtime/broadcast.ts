@@ -16,6 +16,8 @@ export interface Audience {
   holderIds?: string[];
   /** All staff, or the managers and the listed staff ids. */
   staff?: "all" | string[];
+  /** An account that hears of it another way. */
+  exceptUserId?: string | null;
 }
 
 export interface AddressedEvent {
@@ -25,9 +27,11 @@ export interface AddressedEvent {
 
 export type Broadcast = AddressedEvent | { signedOutUserId: string };
 
-const notifyAll = namedStatement(
-  sql`select pg_notify(${channel}, payload::text) from json_array_elements(${arg("payloads")}) as payload`,
-);
+/** Takes the value `payloads`, a JSON list of broadcasts. */
+export const notifyEach = sql`
+  select count(pg_notify(${channel}, payload::text)) from json_array_elements(${arg("payloads")}) as payload`;
+
+const notifyAll = namedStatement(notifyEach);
 
 export function broadcastStatement(messages: Broadcast[]): QueryConfig {
   return notifyAll({ payloads: JSON.stringify(messages) });

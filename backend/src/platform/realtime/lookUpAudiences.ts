@@ -24,8 +24,11 @@ const staffAndHolders = preparedSql<Member>(sql`
   select id, studio_id, user_id, 'client' from ${clients}
   where id = any(${arg("clientIds")}::uuid[]) and user_id is not null`);
 
-function isChosen(seat: Member, { event, audience: { staff: chosen } }: AddressedEvent): boolean {
-  if (!chosen || seat.studioId !== event.studioId) return false;
+function isChosen(
+  seat: Member,
+  { event, audience: { staff: chosen, exceptUserId } }: AddressedEvent,
+): boolean {
+  if (!chosen || seat.studioId !== event.studioId || seat.userId === exceptUserId) return false;
   return chosen === "all" || seat.role === "manager" || chosen.includes(seat.id);
 }
 

@@ -1,6 +1,6 @@
-import type { MyBooking } from "@studiolo/contract/bookings/myBooking";
 import { deadlineText } from "@studiolo/contract/bookings/wording";
 import { durationText } from "@studiolo/contract/wording";
+import type { UnbilledBooking } from "../../bookings/myBookings";
 import type { Mail } from "../../platform/mail";
 import { sessionText } from "../../sessions/findSession";
 import { bookingEvent, eventFileName } from "../bookingEvent";
@@ -8,7 +8,7 @@ import { zoneSentence } from "../offer/wording";
 import type { Site } from "../web/enterSite";
 import { bookingHeadlines } from "./ManagePage";
 
-export function confirmationMail(site: Site, to: string, booking: MyBooking, path: string): Mail {
+export function confirmationMail(site: Site, to: string, booking: UnbilledBooking, path: string): Mail {
   const { studio, words, text, runtime } = site;
   const { session } = booking;
   const news = bookingHeadlines[booking.status];

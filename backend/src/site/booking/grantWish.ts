@@ -2,7 +2,7 @@ import { invalidField } from "@studiolo/contract/Refusal";
 import { id, name, wholeNumber } from "@studiolo/contract/values";
 import { z } from "zod";
 import { joinWaitlist } from "../../bookings/joinWaitlist";
-import { readBooking } from "../../bookings/myBookings";
+import { readUnbilledBooking } from "../../bookings/myBookings";
 import { isSameName } from "../../cards/ownCard";
 import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
 import { addChild } from "../../families/addChild";
@@ -65,7 +65,7 @@ export function grantWish(
     const path = bookingPath(site, bookingId, visitor.userId);
     await queueMail(
       tx,
-      confirmationMail(site, visitor.email, await readBooking(tx, bookingId), path),
+      confirmationMail(site, visitor.email, await readUnbilledBooking(tx, bookingId), path),
       "proved",
     );
     return `${path}?new`;
