@@ -13,8 +13,6 @@ CREATE TABLE "closure_lines" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
-ALTER TABLE "pass_ledger" DROP CONSTRAINT "pass_ledger_studio_id_studios_id_fk";
---> statement-breakpoint
 ALTER TABLE "calls" DROP CONSTRAINT "calls_studio_id_studios_id_fk";
 --> statement-breakpoint
 DROP INDEX "notices_by_studio";--> statement-breakpoint

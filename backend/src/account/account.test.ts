@@ -214,3 +214,21 @@ test("the lock's code works once, and a wrong one does not end the sign-in", asy
   await expect(person.checkUnlockCode({ code })).rejects.toMatchObject({ code: "wrong_code" });
   expect(await person.getMe()).toMatchObject({ id: person.userId });
 });
+
+test("a studio with used visits, debts, a closure and people to call is deleted whole", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const ida = await visitor(studio);
+  await sellPass(studio, ida.clientId);
+  const [taught, closed] = await studio.addSessions({ repeat: { rule: "daily", until: "2027-03-04" } });
+  const covered = await ida.bookSession({ sessionId: taught.id });
+  await manager.updateBooking({ bookingId: covered.id, status: "attended" });
+  await manager.bookSession({ sessionId: closed.id, newClient: { name: "Otto Berg" } });
+  await manager.closeStudio({ from: closed.date, to: closed.date, extendPasses: true });
+  expect(await tablesHolding(studio.id)).toEqual(
+    expect.arrayContaining(["card_debts", "closure_lines", "calls"]),
+  );
+
+  await manager.deleteStudio({ name: (await manager.getStudio()).name });
+  expect(await tablesHolding(studio.id)).toEqual([]);
+});

@@ -25,8 +25,8 @@ type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVis
 type Standing = Omit<ClientCard, keyof History | "debt"> & { facts: CoverFacts };
 
 const shownBookings = sql`
-  (select * from own as ${bookings} where ${isAhead} order by start limit ${shownAhead})
-  union all (select * from own as ${bookings} where not ${isAhead} order by start desc limit ${shownBehind})`;
+  (select * from own as ${bookings} where ${isAhead} order by start, seq limit ${shownAhead})
+  union all (select * from own as ${bookings} where not ${isAhead} order by start desc, seq desc limit ${shownBehind})`;
 
 const historyOfCard = preparedSql<History>(sql`
   with own as (select booked.* from (select id from ${theCard}) as ${clients}, lateral (${selectCardBookings}) as booked)

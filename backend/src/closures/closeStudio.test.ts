@@ -158,7 +158,7 @@ test("a closure is a few lines in the studio's log, and stays in each card's log
   for (const name of ["Otto Berg", "Ida Falk", "Nora Weiss"]) {
     bookings.push(await manager.bookSession({ sessionId, newClient: { name } }));
   }
-  await Promise.all(bookings.map(sellUntil10May));
+  await Promise.all([...bookings, bookings[0]].map(sellUntil10May));
   const [kept, stranger] = [
     await manager.createClient({ name: "N. Weiss" }),
     await manager.createClient({ name: "Ben" }),

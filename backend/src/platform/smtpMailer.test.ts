@@ -23,3 +23,15 @@ test("a 5xx is final and a 4xx is not", async () => {
   await expect((await mailerAnswering(550)).mailer.send(mail)).rejects.toBeInstanceOf(MailRejected);
   await expect((await mailerAnswering(450)).mailer.send(mail)).rejects.not.toBeInstanceOf(MailRejected);
 });
+
+test("a server that takes one message for each connection gets them all", async () => {
+  const tooMany = Object.assign(new Error("Too many messages"), { responseCode: 421 });
+  const smtp = await startLocalSmtp({
+    onMailFrom: (_address, session, done) => done(session.transaction > 1 ? tooMany : undefined),
+  });
+  onTestFinished(smtp.stop);
+  const mailer = smtpMailer({ smtpUrl: smtp.url, mailFrom: "hello@example.com" });
+  await Promise.all([mail, mail, mail].map(mailer.send));
+  for (const next of [mail, mail]) await mailer.send(next);
+  expect(smtp.received).toHaveLength(5);
+});

@@ -23,10 +23,6 @@ export function smtpMailer({ smtpUrl, mailFrom }: MailSettings): Mailer {
     requireTLS: !loopbackHost.test(url.hostname),
     ignoreTLS: loopbackHost.test(url.hostname),
     pool: true,
-    // More than the outbox uses at once, so that a sign-in code never waits behind it.
-    maxConnections: 20,
-    // The outbox does the retrying.
-    maxRequeues: 0,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs,

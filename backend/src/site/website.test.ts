@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { uniqueEmail } from "../../../test/support/driver";
 import { linkIn, siteVisitor } from "../../../test/support/siteVisitor";
 import { testServer } from "../../../test/support/testServer";
+import { mosaicOf } from "./art/mosaic";
 
 const server = testServer();
 const structuredData = (html) => JSON.parse(/application\/ld\+json">(.*?)<\/script>/s.exec(html)[1]);
@@ -121,4 +122,10 @@ test("typed markup stays text on the website, in structured data, in mail and in
   expect(lines.find((line) => line.startsWith("SUMMARY:"))).toContain(
     String.raw`&amp\;\nEND:VEVENT\;a\,b at`,
   );
+});
+
+test("studios that register in the same moment get different mosaics", () => {
+  const ids = ["01a2f944-10f5-70d9-bdf0-56b701c67812", "01a2f944-10f5-7ad8-a2dc-686ec153ae29"];
+  const [one, other] = ids.map((id) => mosaicOf({ id, field: "sport" }));
+  expect(one).not.toEqual(other);
 });

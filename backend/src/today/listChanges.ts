@@ -27,7 +27,7 @@ const changeColumns = selectList({
   aboutId: changeLog.aboutId,
   clientId: shownCard,
   personName: sql`coalesce(${nameOf(clients, shownCard)}, ${nameOf(staff, changeLog.aboutId)})`,
-  otherCards: sql`coalesce(cardinality(${changeLog.clientIds}) - 1, 0)`,
+  otherCards: sql`(select greatest(count(distinct card) - 1, 0) from unnest(${changeLog.clientIds}) as card)`,
   summary: changeLog.summary,
 });
 

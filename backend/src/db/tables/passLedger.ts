@@ -12,8 +12,7 @@ export const passLedger = pgTable(
   {
     id: uuid().notNull().defaultRandom(),
     seq: sequence(),
-    /** Checked and deleted through the pass. */
-    studioId: uuid().notNull(),
+    studioId: owningStudio(),
     passId: uuid().notNull(),
     kind: text({ enum: ledgerKinds }).notNull(),
     visits: integer().notNull().default(0),

@@ -21,7 +21,7 @@ export type MosaicChoice = z.infer<typeof mosaicChoice>;
 
 /** Each studio keeps one arrangement for good, so that neighbours' websites differ. */
 export function mosaicOf({ id, field }: { id: string; field: Field }): MosaicChoice {
-  return { field, variant: parseInt(id.slice(0, 4), 16) % variantCount };
+  return { field, variant: parseInt(id.slice(-4), 16) % variantCount };
 }
 
 function inTurn<Item>(items: Item[], turn: number): Item {
