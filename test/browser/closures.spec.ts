@@ -28,7 +28,7 @@ test("from Today, closing for three days takes five taps; the closure shows, and
 
   await see(page, "+49 30 901820");
   await tap(page, "Mark as told: Otto Berg");
-  await see(page, "Everyone has been told");
+  await see(page, "Nobody left to call");
   expect((await manager.getPass({ passId: pass.id })).expiresAt).toBe("2027-04-02");
 
   await page.setViewportSize({ width: 1280, height: 800 });
@@ -69,4 +69,27 @@ test("someone is ill: a substitute takes what they are free for, and the rest is
     { status: "cancelled" },
     { trainerName: "Ida Falk" },
   ]);
+});
+
+test("a double tap takes one person off the call list @extra", async ({ server, open }) => {
+  const { manager, addSession } = await server.openStudio();
+  const { id: sessionId } = await addSession();
+  for (const name of ["Ida Falk", "Otto Berg"]) await manager.bookSession({ sessionId, newClient: { name } });
+  await manager.updateSessions({ sessionId, status: "cancelled" });
+  const page = await open(manager, "/app/calls");
+
+  // The taps carry their own times, so that a slow machine cannot stretch the gap between them.
+  const tapAt = (name, timeStamp) =>
+    button(page, `Mark as told: ${name}`).evaluate((element, value) => {
+      const click = new MouseEvent("click", { bubbles: true, clientX: 100, clientY: 300 });
+      element.dispatchEvent(Object.defineProperty(click, "timeStamp", { value }));
+    }, timeStamp);
+  await tapAt("Ida Falk", 1000);
+  await expect(button(page, "Mark as told: Ida Falk")).toBeHidden();
+  await tapAt("Otto Berg", 1200);
+  await expectAccessible(page);
+  expect((await manager.listCalls()).items).toMatchObject([{ name: "Otto Berg" }]);
+
+  await tapAt("Otto Berg", 3000);
+  await see(page, "Nobody left to call");
 });

@@ -103,10 +103,12 @@ test("Money opens a figure into its payments, where one is voided", async ({ ser
 test("buying a pass online: declined, slow, and paid with the connection lost", async ({ server, open }) => {
   const { manager, addClient } = await server.openStudio();
   await manager.updateStudio({ onlinePayment: true });
+  await manager.createPassType({ name: "Four", visits: 4, validDays: 30, price: 2800 });
   await manager.createPassType({ name: "Eight", visits: 8, validDays: 30, price: 4800 });
   const clara = await addClient("Clara Brandt");
   const page = await open(clara, "/app/buy-pass");
 
+  await choose(page, /^Eight/);
   await tap(page, "Pay €48.00");
   await tap(page, "Decline");
   await see(page, "The payment was declined");

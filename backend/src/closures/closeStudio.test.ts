@@ -198,3 +198,25 @@ test("the call list comes in pages, which hold while people are being told", asy
   ]);
   expect(rest.next).toBeUndefined();
 });
+
+test("reopening tells whoever lost a place that can be booked again, and nobody who had cancelled", async () => {
+  const { manager, addSessions, addClient } = await server.openStudio();
+  const [, first, , last] = await addSessions(everyDay);
+  const [clara, ben] = [await addClient("Clara Brandt"), await addClient("Ben Adler")];
+  for (const { id } of [first, last]) await clara.bookSession({ sessionId: id });
+  await manager.bookSession({ sessionId: first.id, newClient: { name: "Otto Berg" } });
+  await ben.updateBooking({
+    bookingId: (await ben.bookSession({ sessionId: first.id })).id,
+    status: "cancelled",
+  });
+
+  await server.setNow("2027-03-02 09:00");
+  const closure = await manager.closeStudio(mayDays);
+  await manager.closeStudio({ from: last.date, to: last.date, extendPasses: false });
+  await manager.reopenStudio({ closureId: closure.id });
+
+  const body = "The closure is called off. To come, please book again:\nYoga, Sat 1 May, 19:00";
+  expect((await clara.listNotices()).items[0]).toMatchObject({ title: "Open after all", body });
+  expect((await ben.listNotices()).items).toEqual([]);
+  expect((await manager.listCalls()).items[0].news.at(-1)).toBe(`Open after all\n${body}`);
+});

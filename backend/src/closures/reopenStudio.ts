@@ -1,35 +1,40 @@
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { addDays, type DayRange } from "@studiolo/contract/time";
+import { addDays } from "@studiolo/contract/time";
 import { and, eq, sql } from "drizzle-orm";
-import { arg } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { closures, sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
+import { together } from "../db/together";
+import type { NoticeDraft } from "../notices/notify";
 import type { StaffActor } from "../platform/actor";
+import { cancellationNews } from "../schedule/cancelSessions";
 import { findClashes } from "../schedule/findClashes";
+import { findLostPlaces } from "../schedule/findPlaces";
+import { messageBody } from "../schedule/messageBody";
 import { reportToStaff } from "../schedule/reportToStaff";
-import { storedSessionsWhere } from "../schedule/storedSessions";
+import { storedSessionsWhere, type StoredSession } from "../schedule/storedSessions";
+import { type Digest, tellPeople } from "../schedule/tellPeople";
 import { sessionText } from "../sessions/findSession";
 
-// An appointment is nothing without its booking, so it stays cancelled.
 const sessionsLostToClosure = storedSessionsWhere(sql`
   ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.start} > ${arg("now")}
-  and ${sessions.cancelledByClosure} and not ${sessions.isAppointment} and not ${services.archived}`);
+  and ${sessions.cancelledByClosure} and not ${services.archived}
+  and not exists (select from ${closures} where studio_id = ${arg("studioId")} and ${sessions.date} between "from" and "to")`);
 
-async function restoreSessions(tx: StudioTx, actor: StaffActor, range: DayRange): Promise<number> {
-  const lost = await sessionsLostToClosure(tx, range);
+const putBack = namedStatement(sql`
+  update ${sessions} set status = 'scheduled', cancelled_by_closure = false, revision = revision + 1
+  where ${isOneOf(sessions.id, arg("sessionIds"))}`);
+
+async function restoreSessions(
+  tx: StudioTx,
+  actor: StaffActor,
+  lost: StoredSession[],
+): Promise<StoredSession[]> {
   const clashes = await findClashes(tx, lost);
   const restored = lost.filter((session) => !clashes.has(session));
-  await tx.db
-    .update(sessions)
-    .set({ status: "scheduled", cancelledByClosure: false, revision: sql`${sessions.revision} + 1` })
-    .where(
-      isOneOf(
-        sessions.id,
-        restored.map(({ id }) => id),
-      ),
-    );
+  tx.send(putBack({ sessionIds: restored.map(({ id }) => id) }));
   reportToStaff(
     tx,
     actor,
@@ -40,7 +45,12 @@ async function restoreSessions(tx: StudioTx, actor: StaffActor, range: DayRange)
       describe: (session) => sessionText(tx, session),
     },
   );
-  return restored.length;
+  return restored;
+}
+
+function reopeningNotice({ list }: Digest): NoticeDraft {
+  const body = messageBody("The closure is called off. To come, please book again:", list);
+  return { kind: "session_changed", title: "Open after all", body };
 }
 
 /** Days that have passed stay closed. Bookings stay cancelled and passes keep their days, as people were told. */
@@ -62,5 +72,15 @@ export async function reopenStudio(
   } else {
     await tx.db.delete(closures).where(isThisClosure);
   }
-  return { restored: await restoreSessions(tx, actor, closure) };
+
+  const lost = await sessionsLostToClosure(tx, closure);
+  // An appointment is nothing without its booking, so it stays cancelled.
+  const groups = lost.filter(({ isAppointment }) => !isAppointment);
+  const [places, restored] = await together(
+    findLostPlaces(tx, lost, closure.createdAt),
+    restoreSessions(tx, actor, groups),
+  );
+  const bookable = lost.filter((session) => session.isAppointment || restored.includes(session));
+  await tellPeople(tx, cancellationNews(tx, bookable, places), reopeningNotice);
+  return { restored: restored.length };
 }

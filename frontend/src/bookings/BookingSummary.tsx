@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { Card } from "../components/Card";
 import { Fact } from "../components/Fact";
 import { Column, Row } from "../components/layout";
+import { StatusPill } from "../components/StatusPill";
 import { Text } from "../components/Text";
 import { foreignZoneName } from "../components/ZoneNote";
 import { BookingStatusPill } from "../myBookings/BookingStatusPill";
@@ -37,7 +38,11 @@ export function BookingSummary({ booking }: { booking: MyBooking }): ReactNode {
           <Text kind="heading" ink="white">
             {longDayText(day)} {!dayOf(now, timeZone).startsWith(year) && year}
           </Text>
-          <BookingStatusPill status={booking.status} side="client" />
+          {booking.cannotCome ? (
+            <StatusPill label="Can't come" tone="caution" />
+          ) : (
+            <BookingStatusPill status={booking.status} side="client" />
+          )}
         </Row>
         <Column gap="none">
           <Text kind="hero" ink="white">

@@ -23,7 +23,7 @@ function ClosureRow({ closure }: { closure: Closure }): ReactNode {
   async function reopen(): Promise<void> {
     const isSure = await askFirst({
       title: `Reopen ${dates}?`,
-      text: `The timetable comes back without its bookings, so ${words.clients} have to book again. Passes keep the days that they gained.`,
+      text: `The timetable comes back without its bookings, and ${words.clients} who lost one are asked to book again. Passes keep the days that they gained.`,
       confirmLabel: "Reopen",
       keepLabel: "Stay closed",
     });

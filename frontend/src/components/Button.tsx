@@ -1,8 +1,9 @@
 import { ButtonSpinner, Button as GluestackButton } from "@gluestack-ui/themed";
-import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { memo, useCallback, type ReactNode } from "react";
+import { StyleSheet, type GestureResponderEvent } from "react-native";
 import { corner, minTarget, palette, space } from "../theme";
 import { Icon, type IconName } from "./Icon";
+import { isSecondTap } from "./isSecondTap";
 import { inks, Text, type Ink } from "./Text";
 import { useAction } from "./useAction";
 
@@ -32,8 +33,12 @@ export interface ButtonProps {
 }
 
 export function Button({ onPress, isBusy, ...look }: ButtonProps): ReactNode {
-  const action = useAction(onPress);
-  return <ButtonFace {...look} onPress={action.run} isBusy={isBusy || action.isBusy} />;
+  const { run, isBusy: isRunning } = useAction(onPress);
+  const press = useCallback(
+    (event?: GestureResponderEvent) => (event && isSecondTap(run, look.label, event) ? undefined : run()),
+    [run, look.label],
+  );
+  return <ButtonFace {...look} onPress={press} isBusy={isBusy || isRunning} />;
 }
 
 // Gluestack works its styles out anew at each drawing, which is slow.

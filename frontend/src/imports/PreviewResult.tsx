@@ -14,7 +14,7 @@ import { ProblemRows } from "./ProblemRows";
 const shownAtFirst = 10;
 
 function PersonRow({ person }: { person: ImportPreview["clients"][number] }): ReactNode {
-  const { money } = useStudio();
+  const { money, today } = useStudio();
   return (
     <ListRow
       title={person.name}
@@ -24,8 +24,9 @@ function PersonRow({ person }: { person: ImportPreview["clients"][number] }): Re
       }
     >
       {person.passes.map(({ name, visitsLeft, expiresAt }, index) => (
-        <Text key={index} kind="detail" ink="action">
-          {name}: {visitsLeft === null ? "unlimited" : countText(visitsLeft, "visit")} until{" "}
+        <Text key={index} kind="detail" ink={expiresAt < today ? "faint" : "action"}>
+          {name}: {visitsLeft === null ? "unlimited" : countText(visitsLeft, "visit")}
+          {expiresAt < today ? ", expired " : " until "}
           {dateText(expiresAt)}
         </Text>
       ))}

@@ -2,11 +2,13 @@ import type { PassType } from "@studiolo/contract/passes/shapes";
 import { lastValidDay } from "@studiolo/contract/passes/terms";
 import { rangeText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Banner } from "../components/Banner";
 import { Blank } from "../components/Blank";
 import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { Fact } from "../components/Fact";
+import { Column } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import type { PaymentSheet } from "../device/paymentSheet";
@@ -81,11 +83,11 @@ function Shop({ paymentSheet }: { paymentSheet: PaymentSheet }): ReactNode {
   const { stage, buy } = purchase;
   return (
     <>
-      {stage ? (
-        <PurchaseOutcome {...purchase} stage={stage} />
-      ) : (
+      {stage && <PurchaseOutcome {...purchase} stage={stage} />}
+      {/* Only hidden, so that another try is for the same pass and person. */}
+      <Column gap="base" style={stage && styles.hidden}>
         <Loaded reading={types}>{({ items }) => <Offer types={items} buy={buy} />}</Loaded>
-      )}
+      </Column>
       {paymentSheet.Host && <paymentSheet.Host />}
     </>
   );
@@ -104,3 +106,7 @@ export function BuyPassScreen(): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+});

@@ -8,6 +8,7 @@ import { Blank } from "../components/Blank";
 import { Button } from "../components/Button";
 import { Column } from "../components/layout";
 import { ListRow } from "../components/ListRow";
+import { showToast } from "../components/overlays/overlayState";
 import { Page } from "../components/Page";
 import { PagedList } from "../components/PagedList";
 import { Text } from "../components/Text";
@@ -16,6 +17,12 @@ import { useCalls, useFinishCall } from "./api";
 
 function CallRow({ call: { id, name, phone, news } }: { call: Call }): ReactNode {
   const finishCall = useFinishCall();
+
+  async function markAsTold(): Promise<void> {
+    await finishCall({ clientId: id });
+    showToast(`${name} is off the list`);
+  }
+
   return (
     <Column gap="tight" style={styles.call}>
       <ListRow
@@ -35,7 +42,7 @@ function CallRow({ call: { id, name, phone, news } }: { call: Call }): ReactNode
         icon="check"
         kind="secondary"
         small
-        onPress={() => finishCall({ clientId: id })}
+        onPress={markAsTold}
       />
     </Column>
   );
@@ -47,7 +54,7 @@ export function CallListScreen(): ReactNode {
     <Page
       area="Schedule"
       title="People to call"
-      lead="Whoever no message can reach stays here until they are told."
+      lead="Whoever no message can reach stays here until they are told, or the date has passed."
       narrow
       fixed
     >
@@ -55,7 +62,7 @@ export function CallListScreen(): ReactNode {
         pages={calls}
         keyOf={({ id }) => id}
         row={(call) => <CallRow key={call.id} call={call} />}
-        blank={<Blank icon="check-circle" title="Everyone has been told" />}
+        blank={<Blank icon="check-circle" title="Nobody left to call" />}
       />
     </Page>
   );

@@ -8,7 +8,7 @@ import { ScheduleScreen } from "./ScheduleScreen";
 declare module "../navigation/screenEntry" {
   interface ScreenParams {
     /** `time` is scrolled into view. */
-    Schedule: { from?: string; time?: string; trainerId?: string } | undefined;
+    Schedule: { from?: string; day?: string; time?: string; trainerId?: string } | undefined;
     NewSession: { date?: string; time?: string; trainerId?: string } | undefined;
     EditSession: { sessionId: string };
     CallList: undefined;

@@ -22,7 +22,7 @@ export interface SchedulePosition {
   step(direction: 1 | -1): void;
 }
 
-/** The first day is part of the screen's address, so a reload or a link shows the same week. */
+/** The days are part of the screen's address, so a reload or a link shows the same ones. */
 export function useSchedulePosition(): SchedulePosition {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const params = useParams<"Schedule">();
@@ -30,7 +30,10 @@ export function useSchedulePosition(): SchedulePosition {
   const [turnedTo, setTurnedTo] = useState<Day>();
   const from = turnedTo ?? dayValue.safeParse(params.from).data ?? today;
   const time = turnedTo || !params.time ? undefined : wallTime.safeParse(params.time).data;
-  const [dayView, setDayView] = useState<{ from: Day; day: Day }>();
+  const [dayView, setDayView] = useState(() => {
+    const day = dayValue.safeParse(params.day).data;
+    return day && stripWeek(from, day).from === from ? { from, day } : undefined;
+  });
   const day = dayView && (dayView.from === from ? dayView.day : from);
 
   // A new address redraws the navigators, so it follows the new week.
@@ -38,6 +41,9 @@ export function useSchedulePosition(): SchedulePosition {
     if (!turnedTo) return;
     return afterPaint(() => navigation.setParams({ from: turnedTo, time: undefined }));
   }, [turnedTo, navigation]);
+  useEffect(() => {
+    if (day !== params.day) navigation.setParams({ day });
+  }, [day, params.day, navigation]);
   if (turnedTo && turnedTo === params.from && !params.time) setTurnedTo(undefined);
 
   function showDay(chosen: Day): void {

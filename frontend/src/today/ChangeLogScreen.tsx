@@ -24,7 +24,9 @@ const icons: Record<ChangeSubject, IconName> = {
   payroll: "briefcase",
 };
 
-function openerOf({ clientId, about }: LoggedChange): (() => void) | undefined {
+function openerOf({ clientId, about, aboutId, otherCards }: LoggedChange): (() => void) | undefined {
+  if (otherCards > 0)
+    return () => (about === "pass" ? goTo("Closures") : goTo("SessionDetail", { sessionId: aboutId }));
   if (clientId) return () => goTo("ClientCard", { clientId });
   return about === "payroll" ? () => goTo("Payroll") : undefined;
 }

@@ -76,6 +76,11 @@ export function SelectBox({
         searchContainerStyle={styles.searchFrame}
         searchTextInputStyle={styles.search}
       />
+      {isOpen && matching.length > shownOptions && (
+        <Text kind="detail" style={styles.more}>
+          {matching.length - shownOptions} more: type to find them.
+        </Text>
+      )}
     </View>
   );
 }
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
   box: { paddingHorizontal: boxPadding, paddingVertical: space.tight },
   list: { position: "relative", top: 0, borderTopWidth: 0 },
   option: { justifyContent: "center", paddingHorizontal: boxPadding, paddingVertical: space.tight },
+  more: { paddingTop: space.hair },
   chosen: { backgroundColor: palette.actionTint },
   searchFrame: { padding: space.tight, borderBottomColor: palette.line },
   search: { minHeight: minTarget, minWidth: 0, borderColor: palette.inputEdge },

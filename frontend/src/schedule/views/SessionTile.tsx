@@ -8,35 +8,77 @@ import { textKinds } from "../../components/Text";
 import { bookedText } from "../../sessions/sessionWording";
 import { font, palette, serviceColour, space } from "../../theme";
 import { clockText, type SessionEntry } from "./planDays";
-import { tileStyle, type TileProps } from "./tile";
+import { tileStyle, type TileProps, type TileShape } from "./tile";
 import { TileButton, TileText } from "./TileParts";
 
-/** From these lengths, a tile on a timeline has room for who it is with, and for a second line of its name. */
-const roomFromMin = { person: 40, longName: 55 };
+/** From these lengths, a tile on a timeline has room for these on lines of their own. */
+const roomFromMin = { name: 28, person: 40, longName: 55 };
 
 /** The first word and the rest. Left to wrap in so narrow a tile, a name would break inside its words. */
 function inTwoLines(name: string): string[] {
   return name.split(/ (.+)/, 2);
 }
 
-function Places({ session }: Pick<SessionEntry, "session">): ReactNode {
-  const { isAppointment, needsCover, capacity, freePlaces } = session;
-  const count = !isAppointment && (
-    <TileText
-      style={needsCover ? styles.warning : styles.figure}
-    >{`${capacity - freePlaces}/${capacity}`}</TileText>
-  );
-  if (!needsCover) return count;
+export const coverWarning = <Icon name="alert-triangle" size={11} ink="danger" />;
+
+function Figure({ text, warns }: { text: string; warns?: boolean }): ReactNode {
+  if (!warns) return text !== "" && <TileText style={styles.figure}>{text}</TileText>;
   return (
     <Row gap="none" style={styles.places}>
-      <Icon name="alert-triangle" size={11} ink="danger" />
-      {count}
+      {coverWarning}
+      <TileText style={styles.warning}>{text}</TileText>
     </Row>
   );
 }
 
-export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<SessionEntry>): ReactNode {
-  const { session, date, from, to } = entry;
+function tileLines({ session, from, to }: SessionEntry, { isNarrow, isToScale }: TileShape): ReactNode {
+  const { serviceName, trainerName, clientName, needsCover, capacity } = session;
+  const room = isToScale ? to - from : Infinity;
+  const hasPersonLine = room >= roomFromMin.person;
+  const people = [clientName, trainerName].filter(Boolean).join(" · ");
+  const places = session.isAppointment ? "" : `${capacity - session.freePlaces}/${capacity}`;
+
+  if (room < roomFromMin.name) {
+    return (
+      <Row gap="hair">
+        {needsCover && coverWarning}
+        <TileText style={styles.onlyLine}>
+          {isNarrow ? serviceName : `${clockText(from)} ${serviceName} · ${people}`}
+        </TileText>
+      </Row>
+    );
+  }
+  if (isNarrow) {
+    return (
+      <>
+        <Figure text={clockText(from)} warns={needsCover && !hasPersonLine} />
+        {(isToScale ? [serviceName] : inTwoLines(serviceName)).map((line, index) => (
+          <TileText key={index} style={styles.narrowName}>
+            {line}
+          </TileText>
+        ))}
+        {hasPersonLine && <TileText style={styles.person}>{people.split(" ")[0]}</TileText>}
+        {hasPersonLine && <Figure text={places} warns={needsCover} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <Row spread gap="hair" style={styles.top}>
+        <Figure text={clockText(from)} />
+        {!hasPersonLine && <TileText style={styles.besideTime}>{people}</TileText>}
+        <Figure text={places} warns={needsCover} />
+      </Row>
+      <TileText lines={room < roomFromMin.longName ? 1 : 2} style={styles.name}>
+        {serviceName}
+      </TileText>
+      {hasPersonLine && <TileText style={styles.person}>{people}</TileText>}
+    </>
+  );
+}
+
+export function SessionTile({ entry, onOpen, ...shape }: TileProps<SessionEntry>): ReactNode {
+  const { session, date, from } = entry;
   const { serviceName, trainerName, clientName, needsCover } = session;
   const spoken = [
     serviceName,
@@ -45,41 +87,14 @@ export function SessionTile({ entry, isNarrow, isToScale, onOpen }: TileProps<Se
     trainerName,
     clientName ?? bookedText(session),
   ];
-  const hasRoom = !isToScale || to - from >= roomFromMin.person;
-  const time = <TileText style={styles.figure}>{clockText(from)}</TileText>;
-
   return (
     <TileButton
       spoken={[...spoken, ...(needsCover ? ["needs cover"] : [])].join(", ")}
       testID="session-tile"
       onPress={() => onOpen(entry)}
-      style={[tileStyle({ isNarrow, isToScale }), surfaces[serviceColour(session.colour).fill]]}
+      style={[tileStyle(shape), surfaces[serviceColour(session.colour).fill]]}
     >
-      {isNarrow ? (
-        time
-      ) : (
-        <Row spread gap="hair" style={styles.top}>
-          {time}
-          <Places session={session} />
-        </Row>
-      )}
-      {(isNarrow && !isToScale ? inTwoLines(serviceName) : [serviceName]).map((line, index) => (
-        <TileText
-          key={index}
-          lines={isNarrow || to - from < roomFromMin.longName ? 1 : 2}
-          style={isNarrow ? styles.narrowName : styles.name}
-        >
-          {line}
-        </TileText>
-      ))}
-      {hasRoom && (
-        <TileText style={styles.person}>
-          {isNarrow
-            ? (clientName ?? trainerName).split(" ")[0]
-            : [clientName, trainerName].filter(Boolean).join(" · ")}
-        </TileText>
-      )}
-      {hasRoom && isNarrow && <Places session={session} />}
+      {tileLines(entry, shape)}
     </TileButton>
   );
 }
@@ -101,5 +116,7 @@ const styles = StyleSheet.create({
   places: { flexShrink: 1, gap: space.hair / 2 },
   name: { ...textKinds.label, ...bold },
   narrowName: { ...small, ...bold, letterSpacing: -0.2 },
+  onlyLine: { ...small, ...bold, flexShrink: 1 },
+  besideTime: { ...textKinds.tiny, flexGrow: 1, fontFamily: font.regular },
   person: { ...small, fontFamily: font.regular },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type TextStyle, type ViewStyle } from "reac
 import { corner, space } from "../../theme";
 import type { Entry } from "./planDays";
 
-interface TileShape {
+export interface TileShape {
   /** About a seventh of a phone's width. */
   isNarrow: boolean;
   /** On a timeline, where its length sets its height. */
