@@ -124,6 +124,7 @@ test("buying a pass online: declined, slow, and paid with the connection lost", 
   await tap(page, "Back to Home");
   await tap(page, "Buy a pass");
   await page.route(/\/receipt/, (route) => route.abort());
+  await choose(page, /^Eight/);
   await tap(page, "Pay €48.00");
   await tap(page, "Succeed");
   await see(page, "Waiting for a connection");
