@@ -9,7 +9,7 @@ import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
-import { debtLinesJson, refundLinesJson } from "../money/balances";
+import { debtLinesJson, isSettled, refundLinesJson } from "../money/balances";
 import { coverFacts, type CoverFacts } from "../passes/bills";
 import { passesJson } from "../passes/passColumns";
 import type { StaffActor } from "../platform/actor";
@@ -22,7 +22,11 @@ const shownBehind = 10;
 const isAhead = sql`(start > ${arg("now")} and ${isUnmarkedBooking})`;
 
 type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVisit" | "bookings">;
-type Standing = Omit<ClientCard, keyof History | "debt"> & { facts: CoverFacts };
+type Balance = Pick<ClientCard, "debtLines" | "refundLines">;
+type Standing = Omit<ClientCard, keyof History | keyof Balance | "debt"> & {
+  isSettled: boolean;
+  facts: CoverFacts;
+};
 
 const shownBookings = sql`
   (select * from own as ${bookings} where ${isAhead} order by start, seq limit ${shownAhead})
@@ -39,11 +43,14 @@ const historyOfCard = preparedSql<History>(sql`
 
 const standingOfCard = preparedSql<Standing>(sql`
   select ${selectList(cardDetailColumns)},
-    ${debtLinesJson(clients.id)} as "debtLines",
-    ${refundLinesJson(clients.id)} as "refundLines",
+    ${isSettled(clients.id)} as "isSettled",
     ${passesJson(clients.id)} as passes,
     ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
   from ${theCard} and ${isCardInScope}`);
+
+// Most cards have no such lines, and are spared this query's large plan.
+const balanceOfCard = preparedSql<Balance>(sql`
+  select ${debtLinesJson(arg("clientId"))} as "debtLines", ${refundLinesJson(arg("clientId"))} as "refundLines"`);
 
 export async function getClient(
   context: StudioContext,
@@ -53,12 +60,14 @@ export async function getClient(
   const { db, now, today, words } = context;
   const values = { ...sessionScope(context, actor), clientId, now, today };
   const [histories, [standing]] = await Promise.all([historyOfCard(db, values), standingOfCard(db, values)]);
-  const { facts, ...card } = found(standing, words.client);
+  const { facts, isSettled: hasNoLines, ...card } = found(standing, words.client);
+  const balance = hasNoLines ? { debtLines: [], refundLines: [] } : only(await balanceOfCard(db, values));
   const history = only(histories);
   return {
     ...card,
     ...history,
-    debt: totalOf(card.debtLines),
+    ...balance,
+    debt: totalOf(balance.debtLines),
     bookings: history.bookings.map(coverAdder(facts)),
   };
 }

@@ -20,16 +20,26 @@ const spellings = {
   any: (value: SQLWrapper): Piece[] => [sql`coalesce(to_json(${value}), 'null')`],
 };
 
-/** A row as the text of a JSON object. PostgreSQL's own functions take twice as long, looking up each value's type. */
-export function objectText<Name extends string>(
+function joinedText(pieces: Piece[]): Piece[] {
+  return pieces.reduce<Piece[]>((joined, piece) => {
+    const last = joined.at(-1);
+    return typeof last === "string" && typeof piece === "string"
+      ? joined.with(-1, last + piece)
+      : [...joined, piece];
+  }, []);
+}
+
+/** A row as the text between a JSON object's braces. PostgreSQL's own functions take twice as long, looking up each value's type. */
+export function membersText<Name extends string>(
   columns: Record<Name, SQLWrapper>,
   spellingOf: Partial<Record<NoInfer<Name>, keyof typeof spellings>>,
 ): SQL {
   const members = (Object.keys(columns) as Name[]).flatMap((name, index) => [
-    `${index === 0 ? "{" : ","}"${name}":`,
+    `${index === 0 ? "" : ","}"${name}":`,
     ...spellings[spellingOf[name] ?? "any"](columns[name]),
   ]);
-  const template = members.map((piece) => (typeof piece === "string" ? piece : "%s")).join("");
-  const values = members.filter((piece) => typeof piece !== "string");
-  return sql`format(${`${template}}`}, ${sql.join(values, sql`, `)})`;
+  const pieces = joinedText(members).map((piece) =>
+    typeof piece === "string" ? sql.raw(`'${piece}'`) : piece,
+  );
+  return sql`concat(${sql.join(pieces, sql`, `)})`;
 }

@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import type { QueryConfig } from "pg";
 import { awaitedLater } from "../platform/awaitedLater";
 import {
+  asPayloads,
   broadcastStatement,
   notifyEach,
   type Audience,
@@ -43,8 +44,12 @@ const logAndBroadcast = namedStatement(sql`with logged as (${insertLogLines}) ${
 
 function closingStatement({ studio, now, logLines }: StudioTx, outgoing: Broadcast[]): QueryConfig {
   if (logLines.length === 0) return broadcastStatement(outgoing);
-  const [lines, payloads] = [JSON.stringify(logLines), JSON.stringify(outgoing)];
-  return logAndBroadcast({ studioId: studio.id, now, lines, payloads });
+  return logAndBroadcast({
+    studioId: studio.id,
+    now,
+    lines: JSON.stringify(logLines),
+    payloads: asPayloads(outgoing),
+  });
 }
 
 /**

@@ -23,19 +23,20 @@ const statusOn = (day: SQL): SQL<PassStatus> => sql`case
   when (select bool_or(${day} between "from" and "to") from ${ownFreezes}) then 'frozen'
   else 'active' end`;
 
-/**
- * On its last visit or in its last week, with no newer pass to follow it.
- * `offset 0` keeps that a look-up for each pass; as a join it can be planned quadratically.
- */
-export const isPassEnding = sql`(
+/** On its last visit or in its last week. */
+export const isNearItsEnd = sql`(
   ${hasVisits}
   and (${passes.expiresAt} between ${today} and ${today} + 7
-    or (${passes.expiresAt} >= ${today} and ${passes.visitsLeft} = 1))
-  and not exists (
-    select from ${passes} as newer
-    where newer.client_id = ${passes.clientId} and newer.seq > ${passes.seq} and newer.expires_at >= ${today}
-      and not newer.refunded and newer.visits_left is distinct from 0
-    offset 0))`;
+    or (${passes.expiresAt} >= ${today} and ${passes.visitsLeft} = 1)))`;
+
+/** `offset 0` keeps this a look-up for each pass; as a join it can be planned quadratically. */
+export const hasNoSuccessor = sql`not exists (
+  select from ${passes} as newer
+  where newer.client_id = ${passes.clientId} and newer.seq > ${passes.seq} and newer.expires_at >= ${today}
+    and not newer.refunded and newer.visits_left is distinct from 0
+  offset 0)`;
+
+export const isPassEnding = sql`(${isNearItsEnd} and ${hasNoSuccessor})`;
 
 export const freezesJson = sql`(
   select coalesce(json_agg(json_build_object('id', id, 'from', "from", 'to', "to") order by "from"), '[]')

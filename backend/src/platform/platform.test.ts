@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { openSocket } from "../../../test/support/openSocket";
+import { inStudio } from "../../../test/support/outbox";
 import { testServer } from "../../../test/support/testServer";
 import { createLog } from "./log";
 
@@ -62,6 +63,16 @@ test("an event reaches its audience and nobody else", async () => {
   const second = await ben.bookSession({ sessionId });
   await expect.poll(() => bookingIds(bens)).toEqual([second.id]);
   await expect.poll(() => bookingIds(manager)).toEqual([first.id, second.id]);
+});
+
+test("a write's hundreds of events all arrive, in order", async () => {
+  const studio = await server.openStudio();
+  const { events } = await openSocket(studio.manager);
+  const shares = Array.from({ length: 300 }, (_, step) => step / 300);
+  await inStudio(server, studio, async (tx) => {
+    for (const share of shares) tx.emit({ type: "import.progress", share }, { staff: "all" });
+  });
+  await expect.poll(() => events.flatMap(({ share }) => share ?? [])).toEqual(shares);
 });
 
 test("after the listening connection drops, sockets are told to reconnect", async () => {

@@ -2,7 +2,7 @@ import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import type { DayRange } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
-import { JsonText, objectText } from "../db/JsonText";
+import { JsonText, membersText } from "../db/JsonText";
 import { arg, preparedSql } from "../db/prepared";
 import { isoText, only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -40,19 +40,27 @@ export const selectListedSessions = sql`
   join ${staff} on ${staff.id} = ${sessions.trainerId}
   where ${isSessionInScope}`;
 
-const listedText = objectText(
-  { ...listedColumns, start: isoText(sessions.start) },
+const {
+  serviceId: _serviceId,
+  serviceName,
+  colour,
+  trainerId: _trainerId,
+  trainerName,
+  ...ownColumns
+} = listedColumns;
+
+const serviceText = membersText({ serviceId: services.id, serviceName, colour }, {});
+const trainerText = membersText({ trainerId: staff.id, trainerName }, {});
+const ownText = membersText(
+  { ...ownColumns, start: isoText(sessions.start) },
   {
     id: "quoted",
-    serviceId: "quoted",
-    trainerId: "quoted",
     start: "quoted",
     date: "quoted",
     status: "quoted",
     durationMin: "number",
     capacity: "number",
     freePlaces: "number",
-    colour: "number",
     isAppointment: "boolean",
     needsCover: "boolean",
   },
@@ -63,16 +71,21 @@ const sessionsOfPerson = sql`
   where ${sessions.trainerId} = ${staff.id} and ${sessions.date} between ${arg("from")} and ${arg("to")}
   offset 0`;
 
-// The team and the services are read once, where a plain join would look both up for each session.
-const sessionsInRange = preparedSql<{ items: string }>(sql`
-  with ${services} as materialized (select id, name, colour from ${services} where studio_id = ${arg("studioId")})
-  select coalesce(string_agg(item, ','), '') as items from (
-    select ${listedText} as item
-    from ${staff}, lateral (${sessionsOfPerson}) as ${sessions},
-      lateral (select * from ${services} where id = ${sessions.serviceId} limit 1) as ${services}
-    where ${staff.studioId} = ${arg("studioId")} and ${isSessionInScope}
-      and ${staff.id} = coalesce(${arg("trainerId")}, ${arg("scopeTrainerId")}, ${staff.id})
-      and ${services.id} = coalesce(${arg("serviceId")}, ${services.id})
+// The team and the services are read and spelled once, where a plain join would do both for each session.
+const sessionsInRange = preparedSql<{ answer: string }>(sql`
+  with ${services} as materialized (
+    select id, ${serviceText} as spelled from ${services} where studio_id = ${arg("studioId")}
+  )
+  select concat('{"items":[', string_agg(item, ','), ']}') as answer from (
+    select concat(
+      '{', ${ownText}, ',', (select spelled from ${services} where id = ${sessions.serviceId} limit 1), ',', ${staff}.spelled, '}'
+    ) as item
+    from (
+      select id, seq, removed_at, ${trainerText} as spelled from ${staff}
+      where studio_id = ${arg("studioId")} and id = coalesce(${arg("trainerId")}, ${arg("scopeTrainerId")}, id)
+      offset 0
+    ) as ${staff}, lateral (${sessionsOfPerson}) as ${sessions}
+    where ${isSessionInScope} and ${sessions.serviceId} = coalesce(${arg("serviceId")}, ${sessions.serviceId})
     order by ${sessions.start}, ${staff.seq}
   ) as listed`);
 
@@ -82,6 +95,6 @@ export async function listSessions(
   filter: SessionFilter,
 ): Promise<JsonText<List<ListedSession>>> {
   const values = { trainerId: null, serviceId: null, ...filter, ...sessionScope(context, actor) };
-  const { items } = only(await sessionsInRange(context.db, { ...values, now: context.now }));
-  return new JsonText(`{"items":[${items}]}`);
+  const { answer } = only(await sessionsInRange(context.db, { ...values, now: context.now }));
+  return new JsonText(answer);
 }

@@ -1,7 +1,7 @@
 import { unmarkedDays, type WaitingKind } from "@studiolo/contract/today/waiting";
 import { sql, type SQL } from "drizzle-orm";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
-import { isInScope } from "../cards/cardScope";
+import { isInScopeAmong } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
 import { bookings, isFlaggedBooking, isPendingBooking } from "../db/tables/bookings";
@@ -10,7 +10,7 @@ import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
 import { allDebtors, bookingToRefund, isToRefund, isUnscoped, trainersDebtors } from "../money/balances";
-import { isPassEnding } from "../passes/passColumns";
+import { hasNoSuccessor, isNearItsEnd } from "../passes/passColumns";
 import { isSessionInScope } from "../sessions/sessionScope";
 
 interface Queue {
@@ -84,9 +84,12 @@ export const waitingQueues: Record<WaitingKind, SQL> = {
   }),
   ending: queueJson({
     lines: sql`
-      select id, client_id, name, visits_left, expires_at from ${passes}
-      where studio_id = ${arg("studioId")} and ${isPassEnding} and ${isInScope(passes.clientId)}
-        and (select not archived from ${clients} where id = ${passes.clientId})`,
+      with near as (
+        select id, seq, client_id, name, visits_left, expires_at from ${passes}
+        where studio_id = ${arg("studioId")} and ${isNearItsEnd}
+      )
+      select * from (select * from near where ${isInScopeAmong(sql`near`)} offset 0) as ${passes}
+      where ${hasNoSuccessor} and (select not archived from ${clients} where id = ${passes.clientId})`,
     order: sql`expires_at, id`,
     shown: sql`${person}, id as "passId",
       json_build_object('name', name, 'visitsLeft', visits_left, 'expiresAt', expires_at) as pass`,

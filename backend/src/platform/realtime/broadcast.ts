@@ -27,14 +27,27 @@ export interface AddressedEvent {
 
 export type Broadcast = AddressedEvent | { signedOutUserId: string };
 
-/** Takes the value `payloads`, a JSON list of broadcasts. */
+// Broadcasts hold ids alone, so each character is one byte.
+const longestPayload = 7900;
+
+/** The broadcasts in as few NOTIFY payloads as they fit in, each a JSON list. */
+export function asPayloads(messages: Broadcast[]): string {
+  const lists: string[] = [];
+  for (const text of messages.map((message) => JSON.stringify(message))) {
+    const hasRoom = (lists.at(-1)?.length ?? Infinity) + text.length < longestPayload;
+    lists.push(hasRoom ? `${lists.pop()},${text}` : text);
+  }
+  return lists.map((list) => `[${list}]`).join("\n");
+}
+
+/** Takes the value `payloads`, from `asPayloads`. */
 export const notifyEach = sql`
-  select count(pg_notify(${channel}, payload::text)) from json_array_elements(${arg("payloads")}) as payload`;
+  select count(pg_notify(${channel}, payload)) from string_to_table(${arg("payloads")}, chr(10)) as payload`;
 
 const notifyAll = namedStatement(notifyEach);
 
 export function broadcastStatement(messages: Broadcast[]): QueryConfig {
-  return notifyAll({ payloads: JSON.stringify(messages) });
+  return notifyAll({ payloads: asPayloads(messages) });
 }
 
 /** For a statement that finds the audience itself: evaluating this emits the event. Needs the value `studioId`. */
@@ -44,7 +57,7 @@ export function emitInSql(
   audience: Partial<Record<keyof Audience, SQL>>,
 ): SQL {
   const event = jsonObject({ type: sql`${type}::text`, studioId: sql`${arg("studioId")}::uuid`, ...details });
-  return sql`pg_notify(${channel}, ${jsonObject({ event, audience: jsonObject(audience) })}::text)`;
+  return sql`pg_notify(${channel}, json_build_array(${jsonObject({ event, audience: jsonObject(audience) })})::text)`;
 }
 
 /** Tells every server process. Inside a transaction, PostgreSQL holds it back until the commit. */

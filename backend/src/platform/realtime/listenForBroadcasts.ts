@@ -4,7 +4,7 @@ import { channel, type Broadcast } from "./broadcast";
 const retryMs = 500;
 
 interface BroadcastListener {
-  onBroadcast(message: Broadcast): void;
+  onBroadcasts(messages: Broadcast[]): void;
   /** Listening again after a gap, in which broadcasts were lost. */
   onResume(): void;
 }
@@ -25,7 +25,7 @@ export async function listenForBroadcasts(
       keepAliveInitialDelayMillis: 30_000,
     });
     client = connection;
-    connection.on("notification", ({ payload = "" }) => listener.onBroadcast(JSON.parse(payload)));
+    connection.on("notification", ({ payload = "" }) => listener.onBroadcasts(JSON.parse(payload)));
     connection.on("error", () => void connection.end());
     connection.once("end", () => {
       if (!isStopped) retry = setTimeout(reconnect, retryMs);

@@ -7,12 +7,12 @@ import { lookUpAudiences } from "./lookUpAudiences";
 import type { SocketDirectory } from "./SocketDirectory";
 
 /** Gathers what arrives together, or during the previous batch, and keeps its order. `relay` must not reject. */
-export function inBatches(relay: (messages: Broadcast[]) => Promise<void>): (message: Broadcast) => void {
+export function inBatches(relay: (messages: Broadcast[]) => Promise<void>): (messages: Broadcast[]) => void {
   const waiting: Broadcast[] = [];
   let turn = Promise.resolve();
-  return (message) => {
+  return (messages) => {
     if (waiting.length === 0) turn = turn.then(() => relay(waiting.splice(0)));
-    waiting.push(message);
+    waiting.push(...messages);
   };
 }
 

@@ -76,7 +76,7 @@ export async function startRealtime(
   const stopHeartbeat = keepAlive(server);
   const stopListening = await listenForBroadcasts(settings.databaseUrl, {
     onResume: makeAllReconnect,
-    onBroadcast: inBatches((messages) =>
+    onBroadcasts: inBatches((messages) =>
       relayBroadcasts(db, directory, messages).catch((error: unknown) => {
         log.warn({ err: error }, "events not relayed");
         makeAllReconnect();
