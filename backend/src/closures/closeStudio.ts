@@ -1,6 +1,7 @@
 import type { Closure, ClosureEffect, NewClosure } from "@studiolo/contract/closures/routes";
 import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
+import { besideTheWrite } from "../db/besideTheWrite";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -44,7 +45,7 @@ export async function previewClosure(context: StudioContext, range: DayRange): P
 }
 
 async function extendPasses(tx: StudioTx, actor: StaffActor, closure: Closure): Promise<PassExtension[]> {
-  const planned = await planExtensions(tx, closure);
+  const planned = await planExtensions(besideTheWrite(tx), closure);
   extendForClosure(tx, actor, closure, planned);
   return planned;
 }

@@ -57,7 +57,7 @@ export function emitInSql(
   audience: Partial<Record<keyof Audience, SQL>>,
 ): SQL {
   const event = jsonObject({ type: sql`${type}::text`, studioId: sql`${arg("studioId")}::uuid`, ...details });
-  return sql`pg_notify(${channel}, json_build_array(${jsonObject({ event, audience: jsonObject(audience) })})::text)`;
+  return sql`pg_notify(${channel}, ${jsonObject({ event, audience: jsonObject(audience) })}::text)`;
 }
 
 /** Tells every server process. Inside a transaction, PostgreSQL holds it back until the commit. */

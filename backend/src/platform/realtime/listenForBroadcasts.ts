@@ -25,7 +25,7 @@ export async function listenForBroadcasts(
       keepAliveInitialDelayMillis: 30_000,
     });
     client = connection;
-    connection.on("notification", ({ payload = "" }) => listener.onBroadcasts(JSON.parse(payload)));
+    connection.on("notification", ({ payload = "" }) => listener.onBroadcasts([JSON.parse(payload)].flat()));
     connection.on("error", () => void connection.end());
     connection.once("end", () => {
       if (!isStopped) retry = setTimeout(reconnect, retryMs);
