@@ -1,11 +1,12 @@
 import { absenceDays, type ClientFilter } from "@studiolo/contract/clients/search";
 import { sql, type SQL } from "drizzle-orm";
+import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
-import { allDebtors, debtOf, isUnscoped } from "../money/balances";
+import { allDebtors, debtOf } from "../money/balances";
 import { isPassEnding } from "../passes/passColumns";
 import { bookingsOfCard } from "./cardBookings";
 
@@ -21,12 +22,15 @@ const longAgo = sql`${arg("today")}::date - ${absenceDays}::int`;
 const latestBookedVisit = sql`(select ${sessions.date} from ${visits} order by ${bookings.seq} desc limit 1)`;
 
 /** Up to this name, cards are looked at one by one. What fills no page by then is rare, and is found by an index. */
-export const lastWalked = sql`coalesce((
-  select search_key from ${clients} where studio_id = ${arg("studioId")} order by search_key offset 400 limit 1), chr(127))`;
+export function lastOfFirstNames(count: number): SQL {
+  return sql`coalesce((
+    select search_key from ${clients} where studio_id = ${arg("studioId")}
+    order by search_key offset ${sql.raw(String(count))} limit 1), chr(127))`;
+}
 
 const ownEndingPasses = sql`
   (select * from ${passes} where client_id = ${clients.id} offset 0) as ${passes} where ${isPassEnding}`;
-const hasEndingPass = sql`case when search_key <= ${lastWalked} then exists (select from ${ownEndingPasses})
+const hasEndingPass = sql`case when search_key <= ${lastOfFirstNames(800)} then exists (select from ${ownEndingPasses})
   else id in (select client_id from ${passes} where studio_id = ${arg("studioId")} and ${isPassEnding}) end`;
 
 export const cardFilters: Record<ClientFilter | "none", CardFilter> = {

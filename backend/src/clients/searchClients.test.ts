@@ -157,7 +157,7 @@ test("two letters and the pass filter find the same cards among the first names 
   const { id, manager } = await server.openStudio();
   await server.runtime.pool.query(
     `insert into clients (studio_id, name, search_key, made_by_staff, created_at)
-     select $1, 'Mia Lang', 'mia lang', true, now() from generate_series(1, 500)`,
+     select $1, 'Mia Lang', 'mia lang', true, now() from generate_series(1, 900)`,
     [id],
   );
   const names = ["Quinn Adler", "Ben Aquino", "Tara D'Quay", "Tom Quast", "Zoe Berg-Quist", "Zoe Jacques"];

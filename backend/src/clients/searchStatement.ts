@@ -4,7 +4,7 @@ import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { clients } from "../db/tables/clients";
 import { debtOf, wholeDebtOf } from "../money/balances";
-import { cardFilters, lastWalked } from "./cardFilters";
+import { cardFilters, lastOfFirstNames } from "./cardFilters";
 import { wordBreak, type QueryKind } from "./readQuery";
 
 interface SearchShape {
@@ -38,6 +38,7 @@ const sorted = (condition: SQL): SQL => sql`
 const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
 
 // A pair of letters that the first names do not fill a page with is rare. With any letter before it, it is a trigram.
+const lastWalked = lastOfFirstNames(400);
 const holdsPair = sql`search_key ~ ('[ -~]' || ${arg("key")})`;
 
 /**

@@ -1,5 +1,6 @@
 import type { BalanceLine } from "@studiolo/contract/money/shapes";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
 import { cardDebts } from "../db/tables/cardDebts";
@@ -31,8 +32,6 @@ export const bookingDue = sql<number>`case
   then ${unpaidOf(bookings)} else 0 end`;
 
 export const passDue = sql<number>`${passes.owed}`;
-
-export const isUnscoped = sql`${arg("scopeTrainerId")}::uuid is null`;
 
 export const isVisitInScope = sql`(${isUnscoped} or ${bookings.sessionId} in (
   select own.id from ${sessions} as own where own.trainer_id = ${arg("scopeTrainerId")}))`;

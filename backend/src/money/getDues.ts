@@ -2,21 +2,14 @@ import type { DueTarget } from "@studiolo/contract/money/routes";
 import type { BalanceLine } from "@studiolo/contract/money/shapes";
 import { found } from "@studiolo/contract/Refusal";
 import { sql, type SQL } from "drizzle-orm";
+import { isUnscoped } from "../cards/cardScope";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { trainerScope, type StaffActor } from "../platform/actor";
-import {
-  amountsOf,
-  debtsOfCard,
-  isPayableVisit,
-  isUnscoped,
-  isVisitInScope,
-  passDue,
-  unpaidOf,
-} from "./balances";
+import { amountsOf, debtsOfCard, isPayableVisit, isVisitInScope, passDue, unpaidOf } from "./balances";
 import { linesJson } from "./lines";
 
 interface Dues {

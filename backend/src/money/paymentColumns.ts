@@ -1,11 +1,11 @@
 import type { Payment } from "@studiolo/contract/money/shapes";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText, selectList } from "../db/sqlParts";
 import { clients } from "../db/tables/clients";
 import { payments } from "../db/tables/money";
 import { staff } from "../db/tables/studios";
-import { isUnscoped } from "./balances";
 
 const staffName = (id: SQLWrapper): SQL =>
   sql`(select ${staff.name} from ${staff} where ${staff.id} = ${id})`;

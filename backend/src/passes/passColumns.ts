@@ -1,10 +1,11 @@
 import type { Pass, PassStatus } from "@studiolo/contract/passes/shapes";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import { clients } from "../db/tables/clients";
 import { passes, passFreezes } from "../db/tables/passes";
-import { isUnscoped, passDue } from "../money/balances";
+import { passDue } from "../money/balances";
 
 const today = sql`${arg("today")}::date`;
 const ownFreezes = sql`${passFreezes} where ${passFreezes.passId} = ${passes.id}`;

@@ -1,7 +1,7 @@
 import { unmarkedDays, type WaitingKind } from "@studiolo/contract/today/waiting";
 import { sql, type SQL } from "drizzle-orm";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
-import { isInScopeAmong } from "../cards/cardScope";
+import { isInScopeAmong, isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { isoText } from "../db/sqlParts";
 import { bookings, isFlaggedBooking, isPendingBooking } from "../db/tables/bookings";
@@ -9,7 +9,7 @@ import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
-import { allDebtors, bookingToRefund, isToRefund, isUnscoped, trainersDebtors } from "../money/balances";
+import { allDebtors, bookingToRefund, isToRefund, trainersDebtors } from "../money/balances";
 import { hasNoSuccessor, isNearItsEnd } from "../passes/passColumns";
 import { isSessionInScope } from "../sessions/sessionScope";
 

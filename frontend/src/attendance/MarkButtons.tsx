@@ -1,5 +1,5 @@
 import type { RegisterRow } from "@studiolo/contract/attendance/register";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Row } from "../components/layout";
 import { Tappable } from "../components/Tappable";
@@ -11,20 +11,29 @@ const choices = [
   { status: "attended", label: "Attended", fill: palette.good },
   { status: "noshow", label: "No-show", fill: palette.danger },
 ] as const;
+type Choice = (typeof choices)[number]["status"];
 
 /** Tapping the chosen one again does nothing, so that a double tap cannot take a mark back. */
 export function MarkButtons({ row, mark }: { row: RegisterRow; mark: Mark }): ReactNode {
+  // Shown at once, ahead of the rest of the register.
+  const [tapped, setTapped] = useState<Choice>();
+
+  async function choose(status: Choice): Promise<void> {
+    setTapped(status);
+    await mark([row], status).finally(() => setTapped((latest) => (latest === status ? undefined : latest)));
+  }
+
   return (
     <Row role="radiogroup" aria-label={`Attendance of ${row.name}`}>
       {choices.map(({ status, label, fill }) => {
-        const isChosen = row.status === status;
+        const isChosen = (tapped ?? row.status) === status;
         return (
           <Tappable
             key={status}
             role="radio"
             spoken={`${label}: ${row.name}`}
             isChosen={isChosen}
-            onPress={() => !isChosen && mark([row], status)}
+            onPress={() => !isChosen && choose(status)}
             style={[styles.choice, isChosen && { borderColor: fill, backgroundColor: fill }]}
           >
             <Text kind="label" ink={isChosen ? "white" : "navy"}>

@@ -1,7 +1,7 @@
 import { isMarked, type RegisterRow } from "@studiolo/contract/attendance/register";
 import type { AttendanceMark } from "@studiolo/contract/attendance/routes";
 import type { Booking } from "@studiolo/contract/bookings/routes";
-import { useCallback, useRef, useState } from "react";
+import { startTransition, useCallback, useRef, useState } from "react";
 import { showToast } from "../components/overlays/overlayState";
 import { lightTap } from "../device/haptics";
 import { useRegister } from "../sessions/api";
@@ -38,7 +38,7 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows:
   const send = useCallback(
     async (marks: AttendanceMark[]): Promise<Map<string, Booking>> => {
       lightTap();
-      setUnsaved((earlier) => [...earlier, ...marks]);
+      startTransition(() => setUnsaved((earlier) => [...earlier, ...marks]));
       // One at a time, so that a correction cannot overtake the tap that it corrects.
       const write = lastWrite.current.then(() => markBookings({ marks }));
       lastWrite.current = write.catch(() => undefined);
