@@ -11,6 +11,7 @@ import { together } from "../db/together";
 import { extendForClosure, planExtensions, type PassExtension } from "../passes/closureExtension";
 import type { StaffActor } from "../platform/actor";
 import { callOffSessions, previewCancellation } from "../schedule/cancelSessions";
+import { findPlaces } from "../schedule/findPlaces";
 import { isMarked, storedSessionsWhere } from "../schedule/storedSessions";
 import { describePasses, tellOfClosure } from "./closureNews";
 import { closureColumns } from "./listClosures";
@@ -61,6 +62,7 @@ export async function closeStudio(
   );
   const [planned, places] = await together(
     input.extendPasses ? extendPasses(tx, actor, closure) : [],
+    findPlaces(besideTheWrite(tx), closed),
     callOffSessions(tx, actor, closed, { byClosure: true }),
   );
   const effect = await tellOfClosure(tx, actor, input, { sessions: closed, places, planned });

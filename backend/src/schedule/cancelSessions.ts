@@ -58,16 +58,15 @@ export async function previewCancellation(
   return describeEffect(sessions, places, callList);
 }
 
-/** Cancels the sessions and empties them. The caller tells the people whose places it returns. */
-export async function callOffSessions(
+/** Cancels the sessions and empties them. The caller finds the places first, and tells their people. */
+export function callOffSessions(
   tx: StudioTx,
   actor: Actor | null,
   sessions: StoredSession[],
   { byClosure = false }: { byClosure?: boolean } = {},
-): Promise<Place[]> {
+): Promise<void> {
   tx.send(markCancelled({ sessionIds: sessions.map(({ id }) => id), byClosure }));
-  const [places] = await together(findPlaces(tx, sessions), emptySessions(tx, actor, sessions));
-  return places;
+  return emptySessions(tx, actor, sessions);
 }
 
 export async function tellOfCalledOff(
@@ -101,6 +100,7 @@ export async function cancelSessions(
   sessions: StoredSession[],
   cause: Cause = {},
 ): Promise<ChangeEffect> {
-  const places = sessions.length > 0 ? await callOffSessions(tx, actor, sessions) : [];
+  if (sessions.length === 0) return describeEffect([], [], []);
+  const [places] = await together(findPlaces(tx, sessions), callOffSessions(tx, actor, sessions));
   return tellOfCalledOff(tx, actor, { sessions, places }, cause);
 }

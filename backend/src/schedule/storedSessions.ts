@@ -16,7 +16,6 @@ export interface StoredSession extends Session {
   cleanupMin: number;
   trainerName: string;
   movedFrom: Day | null;
-  isMarked: boolean;
 }
 
 export const isMarked = sql`exists (
@@ -30,7 +29,6 @@ const storedColumns = {
   cleanupMin: services.cleanupMin,
   trainerName: staff.name,
   movedFrom: sessions.movedFrom,
-  isMarked,
 };
 
 /** Prepares a query for the studio's sessions that meet the condition, soonest first. */
@@ -51,7 +49,7 @@ export const sessionsWithIds = storedSessionsWhere(isOneOf(sessions.id, arg("ses
 
 const restOfSeries = storedSessionsWhere(sql`
   ${sessions.seriesId} = ${arg("seriesId")} and ${sessions.start} >= ${arg("start")}
-  and ${sessions.status} = 'scheduled'`);
+  and ${sessions.status} = 'scheduled' and not ${isMarked}`);
 
 export interface Selection {
   sessionId: string;
@@ -72,9 +70,7 @@ export async function selectSessions(
     if (named.status === "cancelled") throw new Refusal("session_cancelled");
     return { named, reached: [named] };
   }
-  const reached = (await restOfSeries(context, named)).filter(
-    (session) => isInReach(session) && !session.isMarked,
-  );
+  const reached = (await restOfSeries(context, named)).filter(isInReach);
   if (reached.length === 0) throw new Refusal("no_following_sessions");
   return { named, reached };
 }
