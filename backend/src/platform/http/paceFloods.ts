@@ -3,7 +3,7 @@ import AsyncLock from "async-lock";
 import type { RequestHandler } from "express";
 
 const mostAtOnce = 16;
-const pauseMs = 4;
+const pauseMs = 8;
 
 /** While other studios are being served, one that has many requests under way gets further ones in at a slow pace. */
 export function paceFloods(): RequestHandler {
