@@ -34,9 +34,11 @@ export interface ButtonProps {
 
 export function Button({ onPress, isBusy, ...look }: ButtonProps): ReactNode {
   const { run, isBusy: isRunning } = useAction(onPress);
+  const isInRow = look.spoken !== undefined;
   const press = useCallback(
-    (event?: GestureResponderEvent) => (event && isSecondTap(run, look.label, event) ? undefined : run()),
-    [run, look.label],
+    (event?: GestureResponderEvent) =>
+      isInRow && event && isSecondTap(run, look.label, event) ? undefined : run(),
+    [run, look.label, isInRow],
   );
   return <ButtonFace {...look} onPress={press} isBusy={isBusy || isRunning} />;
 }

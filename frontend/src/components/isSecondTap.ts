@@ -15,6 +15,8 @@ let lastTap: Tap | undefined;
 export function isSecondTap(button: unknown, label: string, event: GestureResponderEvent): boolean {
   const first = lastTap;
   const tap = { button, label, x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, at: event.timeStamp };
+  // A keyboard or a screen reader presses at no point, and means the button that it is on.
+  if (!tap.x && !tap.y) return false;
   lastTap = tap;
   if (!first || first.button === button || first.label !== label) return false;
   return tap.at - first.at < doubleTap.ms && Math.hypot(tap.x - first.x, tap.y - first.y) < doubleTap.points;
