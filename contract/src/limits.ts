@@ -7,6 +7,7 @@ export const limits = {
   textLength: 4000,
   shortestSessionMin: 5,
   longestSessionMin: 24 * 60,
+  longestCleanupMin: 240,
   capacity: 1000,
   seriesLength: 200,
   rangeDays: 62,

@@ -24,7 +24,8 @@ export function isTimeZone(name: string): boolean {
 
 /** A skipped wall time moves forward by the gap; a repeated one takes its first occurrence. */
 export function toInstant(day: Day, time: WallTime, zone: string): Instant {
-  return moment.tz(`${day}T${time}`, zone).toISOString();
+  const wallMs = Date.parse(`${day}T${time}Z`);
+  return new Date(wallMs + (moment.tz.zone(zone)?.parse(wallMs) ?? 0) * minuteMs).toISOString();
 }
 
 /** Every request needs this, and building a moment for it costs many times as much. */

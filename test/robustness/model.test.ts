@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { sessions as sessionRows } from "../../backend/src/db/tables/schedule";
 import { testServer } from "../support/testServer";
 
 const server = testServer();
@@ -13,6 +15,16 @@ class SessionModel {
 
   get free() {
     return this.capacity - this.statuses.size;
+  }
+
+  get counts() {
+    const thatAre = (wanted) => [...this.statuses.values()].filter((status) => status === wanted).length;
+    return {
+      unmarkedCount: thatAre("confirmed"),
+      attendedCount: thatAre("attended"),
+      isAllMarked: this.statuses.size > 0 && thatAre("confirmed") === 0,
+      cards: [...this.statuses.keys()].sort(),
+    };
   }
 
   promote() {
@@ -68,6 +80,12 @@ async function perform(manager, { kind, status, capacity }, sessionId, clientId)
   return (await manager.send(route, request)).status;
 }
 
+async function keptCounts(sessionId) {
+  const [stored] = await server.runtime.db.select().from(sessionRows).where(eq(sessionRows.id, sessionId));
+  const { unmarkedCount, attendedCount, isAllMarked, bookedClientIds } = stored;
+  return { unmarkedCount, attendedCount, isAllMarked, cards: bookedClientIds.sort() };
+}
+
 async function replay(steps) {
   const { manager, addSessions } = await server.openStudio();
   const sessions = await addSessions({ capacity: 2, repeat: { rule: "daily", until: "2027-03-04" } });
@@ -87,6 +105,7 @@ async function replay(steps) {
     const active = bookings.filter(({ status }) => status !== "cancelled");
     expect(freePlaces).toBe(model.free);
     expect(new Map(active.map((booking) => [booking.clientId, booking.status]))).toEqual(model.statuses);
+    expect(await keptCounts(sessionId)).toEqual(model.counts);
     expect(waitlist.map((entry) => entry.clientId)).toEqual(model.waiting);
     const visits = models.filter(({ statuses }) => statuses.get(clientId) === "attended");
     expect((await manager.getClient({ clientId })).debt).toBe(visits.length * price);

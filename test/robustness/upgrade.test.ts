@@ -24,7 +24,7 @@ async function migrateUpTo(pool, lastTag) {
   await migrateDatabase(pool, folder);
 }
 
-test("a studio stored in the first schema opens with its bookings and debts, and takes payments", async () => {
+test("a studio stored in the first schema opens with its bookings and debts, and can be worked on", async () => {
   const database = await scratchDatabase("upgrade");
   onTestFinished(database.drop);
   const studioId = randomUUID();
@@ -47,4 +47,11 @@ test("a studio stored in the first schema opens with its bookings and debts, and
   const [{ id: clientId, debt }, ...others] = rows;
   await manager.takePayment({ clientId, amount: debt, method: "cash" });
   expect((await manager.listDebtors()).items).toMatchObject(others);
+
+  const visit = (await manager.getClient({ clientId })).bookings.find(({ status }) => status === "attended");
+  const { freePlaces } = await manager.getSession({ sessionId: visit.sessionId });
+  await manager.updateBooking({ bookingId: visit.id, status: "cancelled" });
+  expect(await manager.getSession({ sessionId: visit.sessionId })).toMatchObject({
+    freePlaces: freePlaces + 1,
+  });
 });

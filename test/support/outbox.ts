@@ -10,7 +10,7 @@ export function inStudio({ runtime }, studio, work) {
 /** Sends each card a notice, by default one that is mailed too. Resolves to the call list. */
 export function tellClients(server, studio, clientIds: string[], details = {}) {
   const news = { kind: "session_cancelled", title: "Class cancelled", body: "Yoga", ...details } as const;
-  const drafts = clientIds.map((clientId) => ({ ...news, clientId }));
+  const drafts = clientIds.map((clientId) => ({ ...news, clientId, until: "2027-03-03" }));
   return inStudio(server, studio, (tx) => notifyAndListUnreached(tx, drafts));
 }
 

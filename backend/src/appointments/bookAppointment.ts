@@ -47,7 +47,7 @@ export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppoi
     throw new Refusal("already_booked", { name: card.name });
   }
   const session = await reserveTime(tx, actor, wish);
-  const booking = await takePlace(tx, session, card, startingStatus(tx, actor));
+  const booking = takePlace(tx, session, card, startingStatus(tx, actor));
   announceBooking(tx, actor, { booking, session, card });
   return booking;
 }

@@ -33,7 +33,7 @@ export async function loadOffer(
   const staffId = staffScope(context, actor, trainerId);
   const exceptSessionIds = exceptSessionId ? [exceptSessionId] : [];
   const values = diaryValues(context, { from, to, staffId, exceptSessionIds });
-  const [answer] = await serviceWithDiaries(context.db, { ...values, serviceId });
+  const [answer] = await serviceWithDiaries(context.db, { serviceId, ...values });
 
   const { rows, ...service } = found(answer, "service");
   if (service.archived) throw new Refusal("service_archived");

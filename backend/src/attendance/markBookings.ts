@@ -3,15 +3,24 @@ import type { AttendanceMark } from "@studiolo/contract/attendance/routes";
 import type { Booking } from "@studiolo/contract/bookings/routes";
 import { groupBy } from "@studiolo/contract/groupBy";
 import { found } from "@studiolo/contract/Refusal";
-import { confirmBookings } from "../bookings/confirmBooking";
 import { findActiveBookings, type FoundBooking } from "../bookings/findBooking";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
-import { setBookingStatuses } from "../bookings/setBookingStatus";
+import { tellOfConfirmations } from "../bookings/tellOfConfirmations";
 import type { StudioTx } from "../db/studioTransaction";
-import { deductVisits, type PassWish, type UsedPasses } from "../passes/visits";
+import { together } from "../db/together";
+import { writeLedger } from "../passes/ledger";
+import { loadVisits, type VisitsWithWallet } from "../passes/loadVisits";
+import { settleVisits, type PassWish, type UsedPasses } from "../passes/visits";
 import type { StaffActor } from "../platform/actor";
 
 type Marking = FoundBooking & { mark: AttendanceMark };
+
+const logged: Record<AttendanceMark["status"], string> = {
+  pending: "Set back to unconfirmed",
+  confirmed: "Confirmed",
+  attended: "Marked attended",
+  noshow: "Marked no-show",
+};
 
 function passWishOf({ booking, mark }: Marking): PassWish {
   if (mark.passId !== undefined) return mark.passId;
@@ -19,26 +28,45 @@ function passWishOf({ booking, mark }: Marking): PassWish {
   return isMarked(mark) ? undefined : null;
 }
 
-async function settlePasses(tx: StudioTx, actor: StaffActor, markings: Marking[]): Promise<UsedPasses> {
+/** Plain marks only ever use visits, so their passes can be read at once, beside the bookings. */
+async function readPassesAhead(tx: StudioTx, marks: AttendanceMark[]): Promise<VisitsWithWallet | null> {
+  const arePlain = marks.every((mark) => isMarked(mark) && mark.passId === undefined);
+  const bookingIds = marks.map(({ bookingId }) => bookingId);
+  return arePlain ? loadVisits(tx, bookingIds) : null;
+}
+
+const changesStatus = ({ booking, mark }: Marking): boolean => booking.status !== mark.status;
+
+async function saveMarks(
+  tx: StudioTx,
+  actor: StaffActor,
+  markings: Marking[],
+  readAhead: VisitsWithWallet | null,
+): Promise<UsedPasses> {
   const changing = markings.filter((marking) => passWishOf(marking) !== marking.booking.passId);
   const used: UsedPasses = new Map(markings.map(({ booking }) => [booking.id, booking.passId]));
-  for (const [wish, group] of groupBy(changing, passWishOf)) {
-    const bookingIds = group.map(({ booking }) => booking.id);
-    (await deductVisits(tx, bookingIds, wish)).forEach((passId, bookingId) => used.set(bookingId, passId));
+  const statuses = Object.fromEntries(
+    markings.filter(changesStatus).map(({ booking, mark }) => [booking.id, mark.status]),
+  );
+  if (changing.length === 0) writeLedger(tx, [], statuses);
+  for (const [index, [wish, group]] of [...groupBy(changing, passWishOf)].entries()) {
+    const bookingIds = new Set(group.map(({ booking }) => booking.id));
+    const { visits, wallet } = readAhead ?? (await loadVisits(tx, [...bookingIds], wish));
+    const unsettled = visits.filter(({ bookingId }) => bookingIds.has(bookingId));
+    const settled = settleVisits(tx, { visits: unsettled, wallet }, wish, index === 0 ? statuses : {});
+    settled.forEach((passId, bookingId) => used.set(bookingId, passId));
   }
-  const inSameState = changing.filter(({ booking, mark }) => booking.status === mark.status);
+  const inSameState = changing.filter((marking) => !changesStatus(marking));
   recordBookingChanges(tx, actor, "Pass changed", inSameState);
   return used;
 }
 
-function settleStatuses(tx: StudioTx, actor: StaffActor, markings: Marking[]): void {
-  const changing = markings.filter(({ booking, mark }) => booking.status !== mark.status);
+function announceStatuses(tx: StudioTx, actor: StaffActor, markings: Marking[]): void {
   const isConfirming = ({ booking, mark }: Marking): boolean =>
     booking.status === "pending" && mark.status === "confirmed";
-  confirmBookings(tx, actor, changing.filter(isConfirming));
-  const others = changing.filter((marking) => !isConfirming(marking));
-  for (const [status, places] of groupBy(others, ({ mark }) => mark.status)) {
-    setBookingStatuses(tx, actor, places, status);
+  tellOfConfirmations(tx, markings.filter(isConfirming));
+  for (const [status, places] of groupBy(markings.filter(changesStatus), ({ mark }) => mark.status)) {
+    recordBookingChanges(tx, actor, logged[status], places);
   }
 }
 
@@ -52,12 +80,15 @@ export async function markBookings(
   marks: AttendanceMark[],
 ): Promise<Booking[]> {
   const marksById = new Map(marks.map((mark) => [mark.bookingId, mark]));
-  const places = await findActiveBookings(tx, actor, [...marksById.keys()]);
-  const all = places.map((place) => ({ ...place, mark: found(marksById.get(place.booking.id), "booking") }));
+  const [places, readAhead] = await together(
+    findActiveBookings(tx, actor, [...marksById.keys()]),
+    readPassesAhead(tx, marks),
+  );
+  const all = places.map((place) => ({ mark: found(marksById.get(place.booking.id), "booking"), ...place }));
   const applies = ({ booking, mark }: Marking): boolean => mark.onlyFrom?.includes(booking.status) ?? true;
 
-  const used = await settlePasses(tx, actor, all.filter(applies));
-  settleStatuses(tx, actor, all.filter(applies));
+  const used = await saveMarks(tx, actor, all.filter(applies), readAhead);
+  announceStatuses(tx, actor, all.filter(applies));
   return all.map((marking) => {
     const { booking, mark } = marking;
     return applies(marking)

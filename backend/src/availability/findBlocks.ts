@@ -38,7 +38,11 @@ export async function findBlocks(
     end: minuteOf(endsAt),
     cleanupMin,
   }));
-  const diaries = await loadDiaries(context, { ...options, ...range });
+  const lastEnd = spans
+    .map(({ endsAt }) => endsAt)
+    .sort()
+    .at(-1);
+  const diaries = await loadDiaries(context, { lastEnd, ...options, ...range });
   return diaries.map((diary) => ({
     staffId: diary.staffId,
     blocks: wanted.map((span) => blockOf(diary, span)),

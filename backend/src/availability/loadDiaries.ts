@@ -1,7 +1,8 @@
 import type { TimeOff } from "@studiolo/contract/availability/routes";
 import { minuteOfDay } from "@studiolo/contract/availability/wallRange";
 import { usualWeek, type WorkingDay } from "@studiolo/contract/availability/workingWeek";
-import type { DayRange } from "@studiolo/contract/time";
+import { limits } from "@studiolo/contract/limits";
+import { addMinutes, toInstant, type DayRange, type Instant } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
@@ -25,6 +26,8 @@ export interface DiaryRow {
 export interface DiaryFilter extends DayRange {
   staffId?: string | null;
   exceptSessionIds?: string[];
+  /** When the last wanted time ends, if that may be after the last day. */
+  lastEnd?: Instant;
 }
 
 // The longest session with its clean-up reaches two days on, whether it is booked already or only wanted.
@@ -36,6 +39,7 @@ const sessionsAround = sql`
   join ${services} on ${services.id} = ${sessions.serviceId} and ${services.studioId} = ${arg("studioId")}
   where ${sessions.trainerId} = ${staff.id}
     and ${sessions.date} between ${arg("from")}::date - 2 and ${arg("to")}::date + 2
+    and ${sessions.endsAt} > ${arg("since")} and ${sessions.start} < ${arg("until")}
     and ${sessions.status} <> 'cancelled'
     and not ${isOneOf(sessions.id, arg("exceptSessionIds"))}`;
 
@@ -61,7 +65,10 @@ export const diaryRows = sql`
 
 export function diaryValues({ studio }: StudioContext, filter: DiaryFilter): Record<string, unknown> {
   const { from, to, staffId = null, exceptSessionIds = [] } = filter;
-  return { studioId: studio.id, from, to, staffId, exceptSessionIds };
+  const lastEnd = filter.lastEnd ?? toInstant(to, "24:00", studio.timeZone);
+  const since = addMinutes(toInstant(from, "00:00", studio.timeZone), -limits.longestCleanupMin);
+  const until = addMinutes(lastEnd, limits.longestCleanupMin);
+  return { studioId: studio.id, from, to, since, until, staffId, exceptSessionIds };
 }
 
 export function toDiary(row: DiaryRow, timeZone: string): Diary {

@@ -67,7 +67,7 @@ export async function bookSession(tx: StudioTx, actor: Actor, wish: BookingWish)
     findOpenSession(tx, actor, wish.sessionId),
     cardToBook(tx, actor, wish),
   );
-  const booking = await takePlace(tx, session, card, startingStatus(tx, actor));
+  const booking = takePlace(tx, session, card, startingStatus(tx, actor));
   // Checked second, so that someone who is already in a full session hears that instead.
   if (session.freePlaces <= 0) {
     if (!wish.addPlace) throw new Refusal("session_full");

@@ -6,7 +6,7 @@ import { arg, prepared } from "../db/prepared";
 import { isOneOf, only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings } from "../db/tables/bookings";
-import { clients } from "../db/tables/clients";
+import { clients, type CardRow } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
@@ -26,7 +26,7 @@ export const bookingColumns = {
 export interface FoundBooking {
   booking: Booking;
   session: PricedSession;
-  card: { name: string; userId: string | null };
+  card: Pick<CardRow, "id" | "name" | "userId" | "archived">;
 }
 
 const bookingsById = prepared((db) =>
@@ -34,7 +34,7 @@ const bookingsById = prepared((db) =>
     .select({
       booking: bookingColumns,
       session: pricedSessionColumns,
-      card: { name: clients.name, userId: clients.userId },
+      card: { id: clients.id, name: clients.name, userId: clients.userId, archived: clients.archived },
     })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))

@@ -39,13 +39,10 @@ const firstWaiterWithAPlace = prepared((db) =>
     .limit(1),
 );
 
-async function promote(
-  tx: StudioTx,
-  waiter: Waiter & { session: PricedSession; holderId: string | null },
-): Promise<void> {
+function promote(tx: StudioTx, waiter: Waiter & { session: PricedSession; holderId: string | null }): void {
   const { entryId, session, card, holderId } = waiter;
   removeEntries(tx, [entryId]);
-  const booking = await takePlace(tx, session, card, "confirmed");
+  const booking = takePlace(tx, session, card, "confirmed");
   recordBookingChanges(tx, null, "Booked from the waitlist", [{ booking, session }]);
   const promoted = { type: "waitlist.promoted", bookingId: booking.id, sessionId: session.id } as const;
   if (holderId) tx.emit(promoted, { holderIds: [holderId] });
@@ -73,7 +70,7 @@ export async function promoteWaitlist(tx: StudioTx, sessionIds: string[]): Promi
     if (waiter.skipReason) {
       skipWaiters(tx, [waiter], waiter.skipReason);
     } else {
-      await promote(tx, waiter);
+      promote(tx, waiter);
       if (waiter.session.freePlaces === 1) notFull.delete(waiter.session.id);
     }
   }

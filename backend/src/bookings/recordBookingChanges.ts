@@ -9,6 +9,9 @@ export interface BookingInSession {
   session: Pick<PricedSession, "trainerId" | "serviceName" | "start">;
 }
 
+/** For the change log: what begins each booking's line, or one line for all of a card's dates. */
+export type Happening = string | { inOneLine: string };
+
 export function emitBookingChange(tx: StudioTx, { booking, session }: BookingInSession): void {
   tx.emit(
     { type: "booking.changed", bookingId: booking.id, sessionId: booking.sessionId },
@@ -20,15 +23,16 @@ export function emitBookingChange(tx: StudioTx, { booking, session }: BookingInS
 export function recordBookingChanges(
   tx: StudioTx,
   actor: Actor | null,
-  happened: string,
+  happened: Happening,
   changed: BookingInSession[],
 ): void {
   changed.forEach((place) => emitBookingChange(tx, place));
-  const changes = changed.map(({ booking, session }): Change => ({
+  const isForEach = typeof happened === "string";
+  const changes = (isForEach ? changed : changed.slice(0, 1)).map(({ booking, session }): Change => ({
     about: "booking",
     aboutId: booking.id,
     clientId: booking.clientId,
-    summary: `${happened}: ${sessionText(tx, session)}`,
+    summary: isForEach ? `${happened}: ${sessionText(tx, session)}` : happened.inOneLine,
   }));
   logChanges(tx, actor, changes);
 }

@@ -1,51 +1,55 @@
 import type { Booking } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
+import type { DatabaseError } from "pg";
+import { makeId } from "../db/columns";
 import { arg, preparedSql } from "../db/prepared";
-import { isOneOf, selectList } from "../db/sqlParts";
+import { isOneOf, only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
-import { bookings, waitlistEntries } from "../db/tables/bookings";
+import { bookings, oneActiveBooking, waitlistEntries } from "../db/tables/bookings";
 import type { PricedSession } from "../sessions/findSession";
-import { bookingColumns } from "./findBooking";
 
 type SessionPrice = Pick<PricedSession, "id" | "price">;
 type StartingStatus = "pending" | "confirmed";
+type Card = { id: string; name: string };
 
-const insertBookings = preparedSql<Booking>(sql`
+const insertBookings = preparedSql(sql`
   with closed_entries as (
     delete from ${waitlistEntries}
     where client_id = ${arg("clientId")} and ${isOneOf(waitlistEntries.sessionId, arg("sessionIds"))}
   )
-  insert into ${bookings} (studio_id, session_id, client_id, status, price, created_at)
-  select ${arg("studioId")}, place.session_id, ${arg("clientId")}, ${arg("status")}, place.price, ${arg("now")}
-  from unnest(${arg("sessionIds")}::uuid[], ${arg("prices")}::int[]) as place(session_id, price)
-  on conflict do nothing
-  returning ${selectList(bookingColumns)}`);
+  insert into ${bookings} (studio_id, client_id, status, created_at, id, session_id, price)
+  select ${arg("studioId")}, ${arg("clientId")}, ${arg("status")}, ${arg("createdAt")}, *
+  from unnest(${arg("ids")}::uuid[], ${arg("sessionIds")}::uuid[], ${arg("prices")}::int[])`);
 
-/** Writes bookings at the given prices and closes the card's waitlist entries. The caller counts the places. */
-export function takePlaces(
+/**
+ * Books at the given prices and closes the card's waitlist entries. The caller counts the places.
+ * If the card is booked already, the write ends with that refusal, ahead of any later one.
+ */
+export function takePlaces<Session extends SessionPrice>(
   tx: StudioTx,
-  sessions: SessionPrice[],
-  clientId: string,
+  sessions: Session[],
+  card: Card,
   status: StartingStatus,
-): Promise<Booking[]> {
-  return insertBookings(tx.db, {
+): { booking: Booking; session: Session }[] {
+  const common = { clientId: card.id, status, passId: null, createdAt: tx.now };
+  const places = sessions.map((session) => ({
+    session,
+    booking: { id: makeId(), sessionId: session.id, price: session.price, ...common },
+  }));
+  const insertion = insertBookings(tx.db, {
     studioId: tx.studio.id,
-    sessionIds: sessions.map((session) => session.id),
-    prices: sessions.map((session) => session.price),
-    clientId,
-    status,
-    now: tx.now,
+    ids: places.map(({ booking }) => booking.id),
+    sessionIds: sessions.map(({ id }) => id),
+    prices: sessions.map(({ price }) => price),
+    ...common,
+  }).catch((error: DatabaseError) => {
+    throw error.constraint === oneActiveBooking ? new Refusal("already_booked", { name: card.name }) : error;
   });
+  tx.send(insertion);
+  return places;
 }
 
-export async function takePlace(
-  tx: StudioTx,
-  session: SessionPrice,
-  card: { id: string; name: string },
-  status: StartingStatus,
-): Promise<Booking> {
-  const [booking] = await takePlaces(tx, [session], card.id, status);
-  if (!booking) throw new Refusal("already_booked", { name: card.name });
-  return booking;
+export function takePlace(tx: StudioTx, session: SessionPrice, card: Card, status: StartingStatus): Booking {
+  return only(takePlaces(tx, [session], card, status)).booking;
 }

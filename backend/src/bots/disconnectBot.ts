@@ -1,30 +1,30 @@
 import { found } from "@studiolo/contract/Refusal";
-import { and, eq } from "drizzle-orm";
-import { endSignIns } from "../auth/signOut";
+import { and, eq, sql } from "drizzle-orm";
+import { arg, prepared, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
-import { bots, type BotRow } from "../db/tables/bots";
+import { bots } from "../db/tables/bots";
 import { signIns } from "../db/tables/signIn";
+import { broadcast } from "../platform/realtime/broadcast";
 import { releaseWebhook } from "./botClient";
 
-async function studioBot({ db, studio }: StudioContext, botId: string): Promise<BotRow | undefined> {
-  const [bot] = await db
-    .select()
-    .from(bots)
-    .where(and(eq(bots.id, botId), eq(bots.studioId, studio.id)));
-  return bot;
-}
+const isStudiosBot = and(eq(bots.id, arg("botId")), eq(bots.studioId, arg("studioId")));
+const studioBot = prepared((db) => db.select().from(bots).where(isStudiosBot));
+
+const deleteBot = preparedSql<{ userIds: string[] }>(sql`
+  delete from ${bots} where ${isStudiosBot}
+  returning array(select distinct user_id from ${signIns} where bot_id = ${bots.id}) as "userIds"`);
 
 /** The call to the platform, which comes before the studio is locked. */
 export async function unregisterBot(context: StudioContext, botId: string): Promise<string> {
-  const bot = await studioBot(context, botId);
+  const [bot] = await studioBot(context.db).execute({ botId, studioId: context.studio.id });
   if (bot) await releaseWebhook(context.runtime, bot);
   return botId;
 }
 
-/** Its links and waiting messages go with it. */
+/** Its sign-ins, links and waiting messages go with it. */
 export async function removeBot(tx: StudioTx, botId: string): Promise<void> {
-  const { id } = found(await studioBot(tx, botId), "bot");
-  await endSignIns(tx.db, eq(signIns.botId, id));
-  await tx.db.delete(bots).where(eq(bots.id, id));
+  const [deleted] = await deleteBot(tx.db, { botId, studioId: tx.studio.id });
+  const signedOut = found(deleted, "bot").userIds.map((signedOutUserId) => ({ signedOutUserId }));
+  await broadcast(tx.db, signedOut);
 }

@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
 import { codeLifetimeMin } from "../auth/codes";
-import { arg, preparedSql } from "../db/prepared";
+import { arg } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import type { BotRow } from "../db/tables/bots";
 import { deliveries } from "../db/tables/notices";
-import { wakeQueuedChannels } from "../notices/outbox/wakeChannels";
+import { outboxStatement, queuedChannels } from "../notices/outbox/outboxStatement";
 import type { BotMessage } from "./messengers/Messenger";
 
 /** A sign-in code is made only as it is sent, so that it is never stored in the clear. */
@@ -16,7 +16,7 @@ export function say(text: string, button?: BotMessage["button"]): BotReply {
 }
 
 // Nobody waits longer for an answer than a code lives.
-const insertReplies = preparedSql(sql`
+const insertReplies = outboxStatement(sql`
   with queued as (
     insert into ${deliveries} (studio_id, channel, bot_id, address, content, expires_at)
     select ${arg("studioId")}, ${arg("platform")}, ${arg("id")}, ${arg("chatId")}, reply,
@@ -24,7 +24,7 @@ const insertReplies = preparedSql(sql`
     from jsonb_array_elements(${arg("replies")}) as reply
     returning channel
   )
-  select ${wakeQueuedChannels}`);
+  select ${queuedChannels}`);
 
 export async function queueReplies(
   tx: StudioTx,
@@ -32,5 +32,5 @@ export async function queueReplies(
   chatId: string,
   replies: BotReply[],
 ): Promise<void> {
-  if (replies.length > 0) await insertReplies(tx.db, { ...bot, chatId, replies: JSON.stringify(replies) });
+  if (replies.length > 0) await insertReplies(tx, { ...bot, chatId, replies: JSON.stringify(replies) });
 }

@@ -21,9 +21,13 @@ export async function findCard(context: StudioContext, actor: Actor, clientId: s
   return found(isVisible ? card : undefined, context.words.client);
 }
 
+export function checkIsServed({ archived, name }: Pick<CardRow, "archived" | "name">): void {
+  if (archived) throw new Refusal("card_archived", { name });
+}
+
 /** The card that a booking, waitlist entry or purchase is for: the named one, or the actor's own. */
 export async function cardToServe(tx: StudioTx, actor: Actor, clientId?: string): Promise<CardRow> {
   const card = clientId ? await findCard(tx, actor, clientId) : await ownCard(tx, actor);
-  if (card.archived) throw new Refusal("card_archived", { name: card.name });
+  checkIsServed(card);
   return card;
 }

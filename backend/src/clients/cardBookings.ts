@@ -2,12 +2,14 @@ import type { CardBooking } from "@studiolo/contract/clients/card";
 import { sql, type SQL } from "drizzle-orm";
 import { billedBookingColumns } from "../attendance/billedBookingColumns";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
+import { membersText } from "../db/JsonText";
 import { arg } from "../db/prepared";
-import { isoText, selectList } from "../db/sqlParts";
+import { isoText } from "../db/sqlParts";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
+import { billText } from "../passes/bills";
 
 /** Follows `from`. Needs the values `clientId` and `studioId`. */
 export const theCard = sql`${clients} where ${clients.id} = ${arg("clientId")} and ${clients.studioId} = ${arg("studioId")}`;
@@ -22,20 +24,31 @@ export const selectCardBookings = sql`
   select ${bookings}.*, ${sessions.start}, ${sessions.date}, ${sessions.serviceId}, ${sessions.trainerId}
   from ${bookingsOfCard}`;
 
-const cardBookingColumns = selectList({
-  ...billedBookingColumns,
-  start: isoText(sql`start`),
-  serviceName: services.name,
-  colour: services.colour,
-  trainerName: sql`(select name from ${staff} where id = trainer_id)`,
-});
+const serviceText = membersText(
+  { serviceName: services.name, colour: services.colour },
+  { colour: "number" },
+);
+const bookingText = membersText(
+  {
+    ...billedBookingColumns,
+    bill: billText,
+    start: isoText(sql`start`),
+    trainerName: sql`(select name from ${staff} where id = trainer_id)`,
+  },
+  {
+    id: "quoted",
+    sessionId: "quoted",
+    clientId: "quoted",
+    status: "quoted",
+    createdAt: "quoted",
+    start: "quoted",
+    price: "number",
+    bill: "json",
+  },
+);
 
-/** Latest start first. */
-export function cardBookingsJson(selected: SQL): SQL<CardBooking[]> {
-  return sql`(select coalesce(json_agg(line), '[]') from (
-    select ${cardBookingColumns}
-    from (${selected}) as ${bookings},
-      lateral (select name, colour from ${services} where id = service_id offset 0) as ${services}
-    order by ${bookings}.start desc, ${bookings.seq} desc
-  ) as line)`;
+/** An aggregate of `selectCardBookings` under the name `bookings`, in the order of its rows. */
+export function cardBookingsJson(isWanted: SQL = sql`true`): SQL<CardBooking[]> {
+  const line = sql`concat('{', ${bookingText}, ',', (select ${serviceText} from ${services} where id = service_id), '}')`;
+  return sql`concat('[', string_agg(${line}, ',') filter (where ${isWanted}), ']')::json`;
 }

@@ -1,4 +1,4 @@
-import type { ClientCard } from "@studiolo/contract/clients/card";
+import type { CardBooking, ClientCard } from "@studiolo/contract/clients/card";
 import { totalOf } from "@studiolo/contract/money/shapes";
 import { found } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
@@ -23,51 +23,68 @@ const isAhead = sql`(start > ${arg("now")} and ${isUnmarkedBooking})`;
 
 type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVisit" | "bookings">;
 type Balance = Pick<ClientCard, "debtLines" | "refundLines">;
-type Standing = Omit<ClientCard, keyof History | keyof Balance | "debt"> & {
-  isSettled: boolean;
-  facts: CoverFacts;
-};
+type Standing = Omit<ClientCard, keyof History | keyof Balance | "debt"> & { isSettled: boolean };
 
-const shownBookings = sql`
-  (select * from own as ${bookings} where ${isAhead} order by start, seq limit ${shownAhead})
-  union all (select * from own as ${bookings} where not ${isAhead} order by start desc, seq desc limit ${shownBehind})`;
+const isShown = sql`
+  row_number() over (partition by ${isAhead} order by case when ${isAhead} then start end, start desc, seq desc)
+  <= case when ${isAhead} then ${shownAhead}::int else ${shownBehind}::int end`;
 
 const historyOfCard = preparedSql<History>(sql`
-  with own as (select booked.* from (select id from ${theCard}) as ${clients}, lateral (${selectCardBookings}) as booked)
   select count(*) as "bookingCount",
     count(*) filter (where status = 'attended') as visits,
     count(*) filter (where status = 'noshow') as "noShows",
     max(date) filter (where status = 'attended') as "lastVisit",
-    ${cardBookingsJson(shownBookings)} as bookings
-  from own`);
+    ${cardBookingsJson(sql`is_shown`)} as bookings
+  from (
+    select ${bookings}.*, ${isShown} as is_shown from (select ${arg("clientId")}::uuid as id) as ${clients},
+      lateral (${selectCardBookings} and ${bookings.studioId} = ${arg("studioId")}) as ${bookings}
+  ) as ${bookings}`);
 
 const standingOfCard = preparedSql<Standing>(sql`
   select ${selectList(cardDetailColumns)},
     ${isSettled(clients.id)} as "isSettled",
-    ${passesJson(clients.id)} as passes,
-    ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
+    ${passesJson(clients.id)} as passes
   from ${theCard} and ${isCardInScope}`);
+
+const coverOfCard = preparedSql<{ facts: CoverFacts }>(sql`
+  select ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts`);
 
 // Most cards have no such lines, and are spared this query's large plan.
 const balanceOfCard = preparedSql<Balance>(sql`
   select ${debtLinesJson(arg("clientId"))} as "debtLines", ${refundLinesJson(arg("clientId"))} as "refundLines"`);
+
+const latestFirst = (one: CardBooking, other: CardBooking): number => other.start.localeCompare(one.start);
+
+async function readStanding(
+  { db, words }: StudioContext,
+  values: Record<string, unknown>,
+): Promise<[Standing, Balance]> {
+  const standing = found((await standingOfCard(db, values))[0], words.client);
+  return [
+    standing,
+    standing.isSettled ? { debtLines: [], refundLines: [] } : only(await balanceOfCard(db, values)),
+  ];
+}
 
 export async function getClient(
   context: StudioContext,
   actor: StaffActor,
   { clientId }: { clientId: string },
 ): Promise<ClientCard> {
-  const { db, now, today, words } = context;
-  const values = { ...sessionScope(context, actor), clientId, now, today };
-  const [histories, [standing]] = await Promise.all([historyOfCard(db, values), standingOfCard(db, values)]);
-  const { facts, isSettled: hasNoLines, ...card } = found(standing, words.client);
-  const balance = hasNoLines ? { debtLines: [], refundLines: [] } : only(await balanceOfCard(db, values));
+  const { db, now, today } = context;
+  const values = { clientId, now, today, ...sessionScope(context, actor) };
+  const [histories, [standing, balance], { facts }] = await Promise.all([
+    historyOfCard(db, values),
+    readStanding(context, values),
+    coverOfCard(db, values).then(only),
+  ]);
+  const { isSettled: _isSettled, ...card } = standing;
   const history = only(histories);
   return {
+    debt: totalOf(balance.debtLines),
     ...card,
     ...history,
     ...balance,
-    debt: totalOf(balance.debtLines),
-    bookings: history.bookings.map(coverAdder(facts)),
+    bookings: history.bookings.sort(latestFirst).map(coverAdder(facts)),
   };
 }

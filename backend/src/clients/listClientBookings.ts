@@ -23,8 +23,10 @@ const selectPage = sql`
   order by ${sessions.start} desc, ${bookings.seq} desc
   limit ${arg("limit")}`;
 
+const pageJson = sql`(select ${cardBookingsJson()} from (${selectPage}) as ${bookings})`;
+
 const bookingPage = preparedSql<{ bookings: CardBooking[]; facts: CoverFacts }>(sql`
-  select ${cardBookingsJson(selectPage)} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
+  select ${pageJson} as bookings, ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts
   from ${theCard} and ${isCardInScope}`);
 
 export function listClientBookings(

@@ -41,18 +41,18 @@ export function readQuery(typed: string, country: string): ClientQuery {
     wordPatterns: words.map(containing),
     longestWordPattern: containing(longestWord),
   };
-  if (key === "") return { ...byName, kind: "empty" };
+  if (key === "") return { kind: "empty", ...byName };
 
   const digits = key.replace(/\D/g, "");
   if (digits.length >= fewestDigits && /^[\d ()+./-]+$/.test(key)) {
     return {
-      ...byName,
       kind: "phone",
+      ...byName,
       digitsPattern: containing(digits),
       numberStart: startOfNumber(key, country),
     };
   }
-  if (/^[a-z\d]{2}$/.test(key)) return { ...byName, kind: "pair" };
+  if (/^[a-z\d]{2}$/.test(key)) return { kind: "pair", ...byName };
   const suitsTrigrams = /[a-z\d]{3}/.test(longestWord);
-  return { ...byName, kind: suitsTrigrams ? "name" : "short" };
+  return { kind: suitsTrigrams ? "name" : "short", ...byName };
 }

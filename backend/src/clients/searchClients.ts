@@ -31,6 +31,6 @@ export function searchClients(
 
   const wholePhone =
     shape.isTrainer && shape.kind === "phone" ? readPhone(patterns.key, studio.country) : null;
-  const values = { ...sessionScope(context, actor), ...patterns, wholePhone, today, now };
-  return pageById(wish, (bounds) => search(db, { ...values, ...bounds }));
+  const values = { wholePhone, today, now, ...sessionScope(context, actor), ...patterns };
+  return pageById(wish, ({ after, limit }) => search(db, { after, limit, ...values }));
 }

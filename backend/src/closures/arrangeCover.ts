@@ -72,7 +72,7 @@ export async function previewCover(context: StudioContext, plan: CoverPlan): Pro
 export async function arrangeCover(tx: StudioTx, actor: StaffActor, plan: CoverPlan): Promise<ChangeEffect> {
   const { sessions, places, cancelled, handovers } = await checkCover(tx, plan);
   const { callList } = await cancelSessions(tx, actor, cancelled);
-  callList.push(...(await changeSessions(tx, actor, handovers)));
+  callList.push(...(await changeSessions(tx, actor, { changes: handovers, places })));
   if (plan.absence) await recordAbsence(tx, actor, plan.absence);
   return describeEffect(sessions, places, callList);
 }

@@ -12,11 +12,12 @@ export class JsonText<Value> {
 
 type Piece = SQLWrapper | string;
 
-/** `quoted` is for values that never need escaping, such as ids, days and statuses. Only `any` takes a null. */
+/** `quoted` is for values that never need escaping, such as ids, days and statuses. Only `any` and `json` take a null. */
 const spellings = {
   number: (value: SQLWrapper): Piece[] => [value],
   boolean: (value: SQLWrapper): Piece[] => [sql`(${value})::text`],
   quoted: (value: SQLWrapper): Piece[] => ['"', value, '"'],
+  json: (value: SQLWrapper): Piece[] => [sql`coalesce(${value}, 'null')`],
   any: (value: SQLWrapper): Piece[] => [sql`coalesce(to_json(${value}), 'null')`],
 };
 
@@ -29,17 +30,27 @@ function joinedText(pieces: Piece[]): Piece[] {
   }, []);
 }
 
+type SpellingOf<Name extends string> = Partial<Record<NoInfer<Name>, keyof typeof spellings>>;
+
 /** A row as the text between a JSON object's braces. PostgreSQL's own functions take twice as long, looking up each value's type. */
 export function membersText<Name extends string>(
   columns: Record<Name, SQLWrapper>,
-  spellingOf: Partial<Record<NoInfer<Name>, keyof typeof spellings>>,
+  spellingOf: SpellingOf<Name>,
+  [before, after]: [string, string] = ["", ""],
 ): SQL {
   const members = (Object.keys(columns) as Name[]).flatMap((name, index) => [
     `${index === 0 ? "" : ","}"${name}":`,
     ...spellings[spellingOf[name] ?? "any"](columns[name]),
   ]);
-  const pieces = joinedText(members).map((piece) =>
+  const pieces = joinedText([before, ...members, after]).map((piece) =>
     typeof piece === "string" ? sql.raw(`'${piece}'`) : piece,
   );
   return sql`concat(${sql.join(pieces, sql`, `)})`;
+}
+
+export function objectText<Name extends string>(
+  columns: Record<Name, SQLWrapper>,
+  spellingOf: SpellingOf<Name>,
+): SQL {
+  return membersText(columns, spellingOf, ["{", "}"]);
 }

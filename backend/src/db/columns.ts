@@ -22,6 +22,9 @@ export const searchKeyText = customType<{ data: string }>({ dataType: () => 'tex
 /** A version 7 UUID. Rows of about the same age are changed together, and with these they share index pages. */
 export const newId = sql`time_ordered_uuid()`;
 
+/** The same kind of id, for a write that goes on without waiting for its insert. */
+export { v7 as makeId } from "uuid";
+
 export const primaryId = () => uuid().primaryKey().default(newId);
 
 /** For rows that change by the thousand. Their one key is `(id, studio_id)`, which spares each change an index. */

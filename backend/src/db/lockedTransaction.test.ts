@@ -20,6 +20,15 @@ test.each(["last", "before a query"])(
   },
 );
 
+test("a write fails with its first fault, and not with a statement that was skipped for it", async () => {
+  const write = lockedTransaction(server.runtime.pool, "one", (locked, send) => {
+    const failing = locked.$client.query("select 1 / 0");
+    send({ text: "select 1" });
+    return failing;
+  });
+  await expect(write).rejects.toThrow("division by zero");
+});
+
 test("a step that goes on after another has failed is taken back too", async () => {
   const { pool, db } = server.runtime;
   let slowStep;

@@ -5,10 +5,18 @@ import { dbOn, type Db } from "./connection";
 
 const queue = new AsyncLock({ maxPending: Infinity });
 
-/** Sends a statement without waiting for it. Later statements see its effect, and its failure fails the write. */
-export type Send = (statement: pg.QueryConfig) => void;
+/**
+ * Sends a statement, or takes over one that is under way, without waiting for it.
+ * Later statements see its effect, and its failure fails the write.
+ */
+export type Send = (statement: pg.QueryConfig | Promise<unknown>) => void;
 
 type Work<Result> = (db: Db, send: Send) => Promise<Result>;
+
+function ignoreIfSkipped(error: pg.DatabaseError): void {
+  const inFailedTransaction = "25P02";
+  if (error.code !== inFailedTransaction) throw error;
+}
 
 async function transact<Result>(
   client: pg.PoolClient,
@@ -16,7 +24,8 @@ async function transact<Result>(
   work: Work<Result>,
 ): Promise<Result> {
   const sent: Promise<unknown>[] = [];
-  const send: Send = (statement) => sent.push(awaitedLater(client.query(statement)));
+  const send: Send = (statement) =>
+    sent.push(awaitedLater(statement instanceof Promise ? statement : client.query(statement)));
   // The lock is a statement of its own: what follows must see everything committed while it waited.
   send({
     text: `begin isolation level read committed;
@@ -25,10 +34,12 @@ async function transact<Result>(
   try {
     const result = await work(dbOn(client), send);
     send({ text: "commit" });
-    return result;
-  } finally {
-    // A sent statement that failed is the cause of whatever the work met after it.
     await Promise.all(sent);
+    return result;
+  } catch (error) {
+    // A sent statement that failed is the cause of whatever went wrong after it.
+    for (const outcome of sent) await outcome.catch(ignoreIfSkipped);
+    throw error;
   }
 }
 

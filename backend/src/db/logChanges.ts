@@ -31,7 +31,7 @@ export function logChanges(
 ): void {
   const person = actor?.staffId ? "staff" : "client";
   for (const change of changes)
-    logLines.push({ ...change, by: actor ? person : "system", staffId: actor?.staffId ?? null });
+    logLines.push({ by: actor ? person : "system", staffId: actor?.staffId ?? null, ...change });
 }
 
 /** For lines that the card shares with others. Needs the value `studioId`. */

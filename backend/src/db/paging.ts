@@ -6,7 +6,7 @@ export interface PageWish {
 }
 
 /** Reads one row more than the page holds, which shows whether a next page exists. */
-async function readPage<Row>(
+export async function readPage<Row>(
   limit: number,
   query: (limit: number) => Promise<Row[]>,
   cursorOf: (row: Row) => string,
@@ -27,6 +27,19 @@ export function pageById<Row extends { id: string }>(
     wish.limit,
     (limit) => query({ after, limit }),
     ({ id }) => id,
+  );
+}
+
+/** For a short list in any order, whose query passes over `skipped` rows and stops at `limit`. */
+export function pageByOffset<Row>(
+  wish: PageWish,
+  query: (bounds: { skipped: number; limit: number }) => Promise<Row[]>,
+): Promise<List<Row>> {
+  const skipped = Number(wish.after ?? 0);
+  return readPage(
+    wish.limit,
+    (limit) => query({ skipped, limit }),
+    () => String(skipped + wish.limit),
   );
 }
 

@@ -34,7 +34,7 @@ export function studioContext(runtime: Runtime, studio: StudioRow, db: Db = runt
   return { db, studio, words: vocabulary[studio.field], now, today: dayOf(now, studio.timeZone), runtime };
 }
 
-const studioJson = jsonObject({ ...getTableColumns(studios), createdAt: isoText(studios.createdAt) });
+export const studioJson = jsonObject({ ...getTableColumns(studios), createdAt: isoText(studios.createdAt) });
 
 /** Selects the `studio` of the value `studioId`, and the account's `seat` in it. */
 export function studioWithSeatOf(userId: SQLWrapper): SQL {

@@ -2,6 +2,7 @@ import type { StudioEvent, Topic } from "@studiolo/contract/events";
 import { sql } from "drizzle-orm";
 import type { QueryConfig } from "pg";
 import { awaitedLater } from "../platform/awaitedLater";
+import { wakeJobs } from "../platform/jobs";
 import {
   asPayloads,
   broadcastStatement,
@@ -21,11 +22,14 @@ import {
   type StudioContext,
   type StudioWithSeat,
 } from "./studioContext";
+import type { Confirm } from "./writeExpecting";
 
 export interface StudioTx extends StudioContext {
   send: Send;
   /** Gathered by `logChanges`, and stored as the write ends. */
   logLines: LogLine[];
+  /** Names of periodic jobs that are to run as soon as the write has committed. */
+  jobsToWake: Set<string>;
   /** Reaches the audience's sockets once the write has committed. */
   emit(event: StudioEvent, audience: Audience): void;
 }
@@ -37,7 +41,7 @@ interface StudioWrite {
   /** Whose staff seat to hand to the work. It is read under the lock, so a removal counts at once. */
   userId?: string;
   /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
-  expected?: StudioWithSeat & { confirm(db: Db): Promise<void> };
+  expected?: StudioWithSeat & { confirm: Confirm };
 }
 
 const logAndBroadcast = namedStatement(sql`with logged as (${insertLogLines}) ${notifyEach}`);
@@ -56,22 +60,28 @@ function closingStatement({ studio, now, logLines }: StudioTx, outgoing: Broadca
  * The one way to write to a studio: its writes run one at a time, across processes.
  * Inside, use `tx.db` alone, call no outside service, parse no file, and never nest.
  */
-export function studioTransaction<Result>(
+export async function studioTransaction<Result>(
   runtime: Runtime,
   { studioId, topics, userId, expected }: StudioWrite,
   work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
 ): Promise<Result> {
-  return lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, async (db, send) => {
+  const jobsToWake = new Set<string>();
+
+  async function underTheLock(db: Db, send: Send): Promise<Result> {
     const confirmation = expected && awaitedLater(expected.confirm(db));
     const { studio, seat } = expected ?? (await loadStudio(db, studioId, userId));
     const outgoing: Broadcast[] = [];
     const emit: StudioTx["emit"] = (event, audience) => {
-      outgoing.push({ event: { ...event, studioId: studio.id }, audience });
+      outgoing.push({ event: { studioId: studio.id, ...event }, audience });
     };
-    const tx = { ...studioContext(runtime, studio, db), emit, send, logLines: [] };
+    const tx = { emit, send, jobsToWake, logLines: [], ...studioContext(runtime, studio, db) };
     const result = await work(tx, seat).finally(() => confirmation);
     if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
     send(closingStatement(tx, outgoing));
     return result;
-  });
+  }
+
+  const committed = await lockedTransaction(runtime.pool, `studio ${studioId.toLowerCase()}`, underTheLock);
+  if (jobsToWake.size > 0) void wakeJobs(runtime, [...jobsToWake]);
+  return committed;
 }

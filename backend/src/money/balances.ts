@@ -57,7 +57,10 @@ export const allDebtors = sql`select client_id, amount from ${cardDebts} where s
 
 /** The same for the sessions of `scopeTrainerId`. */
 export const trainersDebtors = sql`
-  select client_id, sum(amount) as amount from ${openDebts} as debt where not ${isUnscoped} group by client_id`;
+  select client_id, sum(owed) as amount from ${bookings}
+  where owed > 0 and session_id = any(array(
+    select id from ${sessions} where trainer_id = ${arg("scopeTrainerId")} and attended_count > 0))
+  group by client_id`;
 
 export function wholeDebtOf(clientId: SQLWrapper): SQL<number> {
   return sql`coalesce((select amount from ${cardDebts} where client_id = ${clientId}), 0)`;

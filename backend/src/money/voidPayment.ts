@@ -12,6 +12,11 @@ import { lineOfShare } from "./lines";
 import { postToBooks } from "./postToBooks";
 import { announceEntry } from "./recordPayment";
 
+interface VoidWish {
+  paymentId: string;
+  reason: string;
+}
+
 const markVoided = preparedSql<Payment>(sql`
   with entry as (
     update ${payments}
@@ -23,17 +28,17 @@ const markVoided = preparedSql<Payment>(sql`
     from ${paymentShares} where ${paymentShares.paymentId} = ${arg("paymentId")} group by 1, 2
   ), ${postToBooks}`);
 
+/** For an entry that the caller knows to be voidable. */
+export async function voidEntry(tx: StudioTx, actor: StaffActor, wish: VoidWish): Promise<Payment> {
+  const voided = only(await markVoided(tx.db, { staffId: actor.staffId, now: tx.now, ...wish }));
+  announceEntry(tx, actor, `Voided a ${voided.refundOfId ? "refund" : "payment"} of`, voided);
+  return voided;
+}
+
 /** Takes a mistaken entry out of its own day, as if it had never been made. */
-export async function voidPayment(
-  tx: StudioTx,
-  actor: StaffActor,
-  { paymentId, reason }: { paymentId: string; reason: string },
-): Promise<Payment> {
-  const payment = await findPayment(tx, actor, paymentId);
+export async function voidPayment(tx: StudioTx, actor: StaffActor, wish: VoidWish): Promise<Payment> {
+  const payment = await findPayment(tx, actor, wish.paymentId);
   const obstacle = voidObstacle(payment, actor.role, tx.today);
   if (obstacle) throw new Refusal(obstacle);
-
-  const voided = only(await markVoided(tx.db, { paymentId, reason, staffId: actor.staffId, now: tx.now }));
-  announceEntry(tx, actor, `Voided a ${payment.refundOfId ? "refund" : "payment"} of`, voided);
-  return voided;
+  return voidEntry(tx, actor, wish);
 }

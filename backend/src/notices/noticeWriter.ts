@@ -1,11 +1,11 @@
 import { sql, type SQL } from "drizzle-orm";
-import type { QueryConfig } from "pg";
-import { arg, namedStatement } from "../db/prepared";
+import { arg } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { botLinks, bots } from "../db/tables/bots";
 import { deliveries, mutedNotices, notices, pushTokens } from "../db/tables/notices";
 import { emitInSql } from "../platform/realtime/broadcast";
-import { wakeQueuedChannels } from "./outbox/wakeChannels";
+import { outboxStatement, queuedChannels } from "./outbox/outboxStatement";
+import type { PersonToCall } from "./peopleToCall";
 
 // A notice that is switched off is stored as read, so it is listed but raises nothing.
 const storeNotices = sql`
@@ -44,23 +44,22 @@ const tellSockets = sql`(
 )`;
 
 /**
- * One statement that stores notices, fills the outbox, wakes the channels concerned and tells the sockets.
+ * One statement that stores notices, fills the outbox and tells the sockets.
  * `addressing` holds the common table expressions that lead from `draft` to `addressed`, which adds
  * `id`, `user_id`, `staff_id`, `needs_manager` and `mail_to` for each recipient.
  */
 export function noticeWriter(
   addressing: SQL,
   toCall: SQL = sql`null`,
-): (tx: StudioTx, values: Record<string, unknown>) => QueryConfig {
-  const statement = namedStatement(sql`
+): (tx: StudioTx, values: Record<string, unknown>) => Promise<{ toCall: PersonToCall[] }> {
+  const write = outboxStatement<{ toCall: PersonToCall[] }>(sql`
     with draft as (
       select * from json_to_recordset(${arg("drafts")}) as draft (
         position int, "clientId" uuid, "staffId" uuid, kind text, "group" text, "byMail" boolean,
-        title text, body text, subject jsonb, "onceKey" text
+        title text, body text, subject jsonb, "onceKey" text, until date
       )
     ), ${addressing}, stored as (${storeNotices}), queued as (${queueDeliveries})
-    select ${toCall} as "toCall", ${tellSockets}, ${wakeQueuedChannels}`);
+    select ${toCall} as "toCall", ${tellSockets}, ${queuedChannels}`);
 
-  return ({ studio, now, today, runtime }, values) =>
-    statement({ studioId: studio.id, now, today, hasPush: runtime.push !== undefined, ...values });
+  return (tx, values) => write(tx, { hasPush: tx.runtime.push !== undefined, ...values });
 }

@@ -1,14 +1,14 @@
 import { noticeKinds, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
+import type { Day } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { newId } from "../db/columns";
 import { arg } from "../db/prepared";
-import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
 import { staff } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
 import { noticeWriter } from "./noticeWriter";
-import { cardsInReach, cardsToCall, type PersonToCall } from "./peopleToCall";
+import { cardsInReach, cardsToCall, fillCallList, type PersonToCall } from "./peopleToCall";
 
 export interface NoticeDraft {
   kind: NoticeKind;
@@ -31,7 +31,7 @@ const toClients = sql`reach as (${cardsInReach}), addressed as (
 )`;
 
 const writeToClients = noticeWriter(toClients);
-const writeAndListUnreached = noticeWriter(toClients, cardsToCall);
+const writeOrListForCall = noticeWriter(sql`${toClients}, ${fillCallList}`, cardsToCall);
 
 const writeToStaff = noticeWriter(sql`addressed as (
   select draft.*, ${newId} as id, seat.user_id, seat.id as staff_id,
@@ -44,7 +44,7 @@ const writeToStaff = noticeWriter(sql`addressed as (
 
 function asJson(drafts: NoticeDraft[]): string {
   return JSON.stringify(
-    drafts.map((draft, position) => ({ ...draft, ...noticeKinds[draft.kind], position })),
+    drafts.map((draft, position) => ({ position, ...draft, ...noticeKinds[draft.kind] })),
   );
 }
 
@@ -53,14 +53,13 @@ export function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): void {
   if (drafts.length > 0) tx.send(writeToClients(tx, { drafts: asJson(drafts) }));
 }
 
-/** As `notifyClients`, and returns those who cannot be reached. */
+/** As `notifyClients`. Those who cannot be reached are returned, and stay on the call list `until` that day. */
 export async function notifyAndListUnreached(
   tx: StudioTx,
-  drafts: ClientNoticeDraft[],
+  drafts: (ClientNoticeDraft & { until: Day })[],
 ): Promise<PersonToCall[]> {
   if (drafts.length === 0) return [];
-  const statement = writeAndListUnreached(tx, { drafts: asJson(drafts) });
-  return only((await tx.db.$client.query<{ toCall: PersonToCall[] }>(statement)).rows).toCall;
+  return (await writeOrListForCall(tx, { drafts: asJson(drafts) })).toCall;
 }
 
 /** Tells the managers and the trainer concerned, but never the person who acted. */

@@ -4,6 +4,7 @@ import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { users } from "../db/tables/accounts";
 import { clients } from "../db/tables/clients";
+import { calls } from "../db/tables/schedule";
 import { mailAllowance } from "./mailAllowance";
 
 /** Someone whom a notice cannot reach, for the studio's call list. */
@@ -35,11 +36,22 @@ export const cardsInReach = sql`
     from ${clients} where id = wanted."clientId" and studio_id = ${arg("studioId")} limit 1
     ) as card`;
 
+const unreached = sql`reach where user_id is null and email is null`;
+
 /** The call list, from `cardsInReach` under the name `reach`. */
 export const cardsToCall = sql`(
   select coalesce(json_agg(json_build_object('id', id, 'name', name, 'phone', phone) order by search_key, id), '[]')
-  from reach where user_id is null and email is null
+  from ${unreached}
 )`;
+
+/** Common table expressions that put each `draft` that `reach` has no way for on the call list. */
+export const fillCallList = sql`
+  outdated_calls as (delete from ${calls} where studio_id = ${arg("studioId")} and until < ${arg("today")}),
+  new_calls as (
+    insert into ${calls} (studio_id, client_id, news, until)
+    select ${arg("studioId")}, "clientId", title || chr(10) || body, until
+    from draft where "clientId" in (select id from ${unreached}) order by position
+  )`;
 
 const selectCallList = preparedSql<{ toCall: PersonToCall[] }>(sql`
   with draft as (select unnest(${arg("clientIds")}::uuid[]) as "clientId", true as "byMail"),

@@ -1,6 +1,7 @@
 import type { Bill } from "@studiolo/contract/money/shapes";
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { objectText } from "../db/JsonText";
 import { arg, preparedSql } from "../db/prepared";
 import { isOneOf, only, selectList } from "../db/sqlParts";
 import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
@@ -17,21 +18,28 @@ export interface CoverFacts {
   waiting: Visit[];
 }
 
-const usedPass = sql`(
-  select json_build_object('passId', used.id, 'name', used.name, 'visitsLeft', used.visits_left, 'used', true)
-  from ${passes} as used where used.id = ${bookings.passId})`;
+const usedPassText = objectText(
+  { passId: sql`used.id`, name: sql`used.name`, visitsLeft: sql`used.visits_left::text`, used: sql`true` },
+  { passId: "quoted", visitsLeft: "json", used: "boolean" },
+);
+const usedPass = sql`(select ${usedPassText} from ${passes} as used where used.id = ${bookings.passId})`;
 
 /** The bill of the `bookings` row in scope, before `forecastCover`. */
-export const billJson = sql<Bill>`json_build_object(
-  'paid', ${bookings.paid}, 'due', ${bookingDue}, 'toRefund', ${bookingToRefund}, 'cover', ${usedPass})`;
+export const billText = objectText(
+  { paid: bookings.paid, due: bookingDue, toRefund: bookingToRefund, cover: usedPass },
+  { paid: "number", due: "number", toRefund: "number", cover: "json" },
+);
+export const billJson = sql<Bill>`${billText}::json`;
 
 /** What `forecastCover` needs for a `uuid[]` of cards. Relatives count too, as they draw on shared passes. */
 export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
   const family = sql`(select ids from family)::uuid[]`;
-  const couldCover = sql`${hasVisits} and ${passes.expiresAt} >= (select min(date) from waiting)`;
+  const couldCover = sql`${passes.clientId} = any(${family}) and ${hasVisits}
+    and ${passes.expiresAt} >= (select min(date) from waiting)`;
   return sql`(
-    with asked as materialized (select ${cardIds}::uuid[] as ids),
-    family as (select asked.ids || ${relativesOf(sql`asked.ids`)} as ids from asked),
+    with family as (
+      select asked.ids || ${relativesOf(sql`asked.ids`)} as ids from (select ${cardIds}::uuid[] as ids offset 0) as asked
+    ),
     waiting as (
       select ${selectList(visitColumns)} from ${bookingsWithSessions}
       where ${bookings.clientId} = any(${family})
@@ -39,7 +47,7 @@ export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
       order by ${sessions.start}, ${bookings.seq}
     )
     select json_build_object(
-      'passes', ${coverPassesJson(family, couldCover)},
+      'passes', ${coverPassesJson(couldCover)},
       'waiting', (select coalesce(json_agg(waiting), '[]') from waiting)))`;
 }
 

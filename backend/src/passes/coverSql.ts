@@ -4,7 +4,7 @@ import { bookings } from "../db/tables/bookings";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import type { CoverPass } from "./cover";
-import { freezesJson, isPassOf, relativesOf } from "./passColumns";
+import { freezesJson, relativesOf } from "./passColumns";
 
 export const bookingsWithSessions = sql`${bookings} join ${sessions} on ${sessions.id} = ${bookings.sessionId}`;
 
@@ -33,11 +33,11 @@ const coverPassColumns = selectList({
   freezes: freezesJson,
 });
 
-/** The passes that the cards may use, as a `Wallet` takes them. */
-export function coverPassesJson(cardIds: SQL, where: SQL): SQL<CoverPass[]> {
+/** The passes that meet the condition, as a `Wallet` takes them. */
+export function coverPassesJson(condition: SQL): SQL<CoverPass[]> {
   return sql`(
     select coalesce(json_agg(held), '[]') from (
-      select ${coverPassColumns} from ${passes} where ${isPassOf(cardIds)} and (${where})
+      select ${coverPassColumns} from ${passes} where ${condition}
       order by ${passes.expiresAt}, ${passes.seq}
     ) as held)`;
 }

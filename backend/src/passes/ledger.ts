@@ -1,3 +1,4 @@
+import type { BookingStatus } from "@studiolo/contract/bookings/routes";
 import type { LedgerKind } from "@studiolo/contract/passes/shapes";
 import type { Day } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
@@ -17,6 +18,11 @@ export interface NewLine {
   note?: string;
 }
 
+/** By the booking's id. Cancelling does more than set a status: see `releaseBookings`. */
+export type NewStatuses = Record<string, Exclude<BookingStatus, "cancelled">>;
+
+const statuses = sql`${arg("statuses")}::jsonb`;
+
 const postLines = namedStatement(sql`
   with line as (
     select "passId" as pass_id, kind, coalesce(visits, 0) as visits, coalesce(days, 0) as days,
@@ -29,19 +35,26 @@ const postLines = namedStatement(sql`
     where ${passes.id} = total.pass_id and ${passes.id} = any(array(select pass_id from line))
   ), covered as (
     update ${bookings}
-    set (pass_id, pass_share) = (
+    set status = coalesce(${statuses} ->> id::text, status), (pass_id, pass_share) = (
       select pass_id, (select price::numeric / visits from ${passes} where id = line.pass_id and type_id is not null)
       from line where booking_id = ${bookings.id} and kind = 'visit'
+      union all
+      select pass_id, pass_share where not exists (select from line where booking_id = ${bookings.id})
     )
-    where ${bookings.id} = any(array(select booking_id from line))
+    where ${bookings.id} = any(array(select booking_id from line) || ${arg("markedIds")}::uuid[])
   )
   insert into ${passLedger} (studio_id, at, pass_id, kind, visits, days, booking_id, note)
   select ${arg("studioId")}, ${arg("now")}, pass_id, kind, visits, days, booking_id, note from line`);
 
-/** Only this file changes a pass's visits or expiry, or which pass a booking has used: the lines are the change. */
-export function writeLedger(tx: StudioTx, lines: NewLine[]): void {
-  if (lines.length === 0) return;
-  tx.send(postLines({ studioId: tx.studio.id, now: tx.now, lines: JSON.stringify(lines) }));
+/**
+ * Only this file changes a pass's visits or expiry, or which pass a booking has used: the lines are the change.
+ * Attendance marks go with them, so that a booking's row is written once.
+ */
+export function writeLedger(tx: StudioTx, lines: NewLine[], marks: NewStatuses = {}): void {
+  const markedIds = Object.keys(marks);
+  if (lines.length + markedIds.length === 0) return;
+  const changes = { lines: JSON.stringify(lines), statuses: JSON.stringify(marks), markedIds };
+  tx.send(postLines({ studioId: tx.studio.id, now: tx.now, ...changes }));
 }
 
 interface ClosureLine {

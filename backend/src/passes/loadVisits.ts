@@ -8,7 +8,7 @@ import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { Wallet, type CoverPass, type Visit } from "./cover";
 import { bookingsWithSessions, coverPassesJson, hasPayment, visitColumns } from "./coverSql";
-import { hasVisits } from "./passColumns";
+import { hasVisits, isPassOf } from "./passColumns";
 
 export interface BookedVisit extends Visit {
   status: BookingStatus;
@@ -25,8 +25,8 @@ export interface VisitsWithWallet {
 const { status, passId } = bookings;
 const columns = selectList({ ...visitColumns, status, passId, trainerId: sessions.trainerId, hasPayment });
 
-const couldCoverOrIsChosen = sql`
-  (${hasVisits} and ${passes.expiresAt} >= (select min(date) from visit)) or ${passes.id} = ${arg("chosenId")}`;
+const couldCoverOrIsChosen = sql`${isPassOf(sql`array(select "clientId" from visit)`)} and (
+  (${hasVisits} and ${passes.expiresAt} >= (select min(date) from visit)) or ${passes.id} = ${arg("chosenId")})`;
 
 const visitsAndPasses = preparedSql<{ visits: BookedVisit[]; passes: CoverPass[] }>(sql`
   with visit as (
@@ -35,7 +35,7 @@ const visitsAndPasses = preparedSql<{ visits: BookedVisit[]; passes: CoverPass[]
     order by ${sessions.start}, ${bookings.seq}
   )
   select (select coalesce(json_agg(visit), '[]') from visit) as visits,
-    ${coverPassesJson(sql`array(select "clientId" from visit)`, couldCoverOrIsChosen)} as passes`);
+    ${coverPassesJson(couldCoverOrIsChosen)} as passes`);
 
 /** The bookings in the order of their start, with the passes that could pay for them. */
 export async function loadVisits(

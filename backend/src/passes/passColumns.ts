@@ -1,5 +1,5 @@
 import type { Pass, PassStatus } from "@studiolo/contract/passes/shapes";
-import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
@@ -24,11 +24,11 @@ const statusOn = (day: SQL): SQL<PassStatus> => sql`case
   when (select bool_or(${day} between "from" and "to") from ${ownFreezes}) then 'frozen'
   else 'active' end`;
 
-/** On its last visit or in its last week. */
-export const isNearItsEnd = sql`(
-  ${hasVisits}
-  and (${passes.expiresAt} between ${today} and ${today} + 7
-    or (${passes.expiresAt} >= ${today} and ${passes.visitsLeft} = 1)))`;
+/** In its last week, or before that on its last visit. Each has an index in the order of expiry. */
+export const waysToBeNearTheEnd = [
+  sql`${hasVisits} and ${passes.expiresAt} between ${today} and ${today} + 7`,
+  sql`${hasVisits} and ${passes.expiresAt} > ${today} + 7 and ${passes.visitsLeft} = 1`,
+];
 
 /** `offset 0` keeps this a look-up for each pass; as a join it can be planned quadratically. */
 export const hasNoSuccessor = sql`not exists (
@@ -37,7 +37,7 @@ export const hasNoSuccessor = sql`not exists (
     and not newer.refunded and newer.visits_left is distinct from 0
   offset 0)`;
 
-export const isPassEnding = sql`(${isNearItsEnd} and ${hasNoSuccessor})`;
+export const isPassEnding = sql`(${or(...waysToBeNearTheEnd)} and ${hasNoSuccessor})`;
 
 export const freezesJson = sql`(
   select coalesce(json_agg(json_build_object('id', id, 'from', "from", 'to', "to") order by "from"), '[]')

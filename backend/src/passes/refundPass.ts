@@ -11,7 +11,7 @@ import { passLedger } from "../db/tables/passLedger";
 import { together } from "../db/together";
 import { heldForPass } from "../money/heldShares";
 import { refundFrom } from "../money/refunds";
-import { voidPayment } from "../money/voidPayment";
+import { voidEntry } from "../money/voidPayment";
 import type { StaffActor } from "../platform/actor";
 import { changePass } from "./changePass";
 import { findPass, findUnrefundedPass } from "./findPass";
@@ -50,8 +50,11 @@ export async function restorePass(
   const [pass, endings] = await together(findPass(tx, passId), lastEnding(tx.db, { passId }));
   if (!pass.refunded) throw new Refusal("pass_not_refunded");
 
-  for (const paymentId of only(endings).refundIds) await voidPayment(tx, actor, { paymentId, reason });
+  const { refundIds, visits } = only(endings);
   tx.send(setRefunded({ passId, refunded: false }));
-  const visits = -only(endings).visits;
-  return changePass(tx, actor, "restored", { passId, kind: "restored", visits, note: reason });
+  const [, restored] = await together(
+    together(...refundIds.map((paymentId) => voidEntry(tx, actor, { paymentId, reason }))),
+    changePass(tx, actor, "restored", { passId, kind: "restored", visits: -visits, note: reason }),
+  );
+  return restored;
 }

@@ -2,7 +2,7 @@ import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { StudioTx } from "../db/studioTransaction";
 import { refreshHolders } from "../money/refreshHolders";
 import { obstacleTo, type CoverPass, type Wallet } from "./cover";
-import { writeLedger, type NewLine } from "./ledger";
+import { writeLedger, type NewLine, type NewStatuses } from "./ledger";
 import { loadVisits, type BookedVisit, type VisitsWithWallet } from "./loadVisits";
 
 /** A pass's id, null for no pass, or undefined to leave the choice to the rules. */
@@ -21,7 +21,12 @@ function passFor(wallet: Wallet, visit: BookedVisit, wish: PassWish): CoverPass 
   return wished;
 }
 
-export function settleVisits(tx: StudioTx, { visits, wallet }: VisitsWithWallet, wish: PassWish): UsedPasses {
+export function settleVisits(
+  tx: StudioTx,
+  { visits, wallet }: VisitsWithWallet,
+  wish: PassWish,
+  marks?: NewStatuses,
+): UsedPasses {
   const used: UsedPasses = new Map(visits.map(({ bookingId, passId }) => [bookingId, passId]));
   const unsettled = visits.filter(({ passId }) => (wish === undefined ? passId === null : passId !== wish));
   const lines: (NewLine & { clientId: string })[] = [];
@@ -36,7 +41,7 @@ export function settleVisits(tx: StudioTx, { visits, wallet }: VisitsWithWallet,
     }
     used.set(bookingId, pass?.id ?? null);
   }
-  writeLedger(tx, lines);
+  writeLedger(tx, lines, marks);
   const cardIds = lines.map(({ clientId }) => clientId);
   refreshHolders(tx, cardIds);
   return used;

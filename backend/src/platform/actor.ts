@@ -11,7 +11,7 @@ export interface Caller {
   onlyStudioId: string | null;
 }
 
-type Person = Pick<Caller, "userId" | "name" | "email" | "phone">;
+export type Person = Pick<Caller, "userId" | "name" | "email" | "phone">;
 
 export type ClientActor = Person & { role: "client"; staffId: null };
 export type StaffActor = Person & { role: StaffRole; staffId: string };

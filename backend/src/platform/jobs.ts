@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import { Logger, parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type { Db } from "../db/connection";
-import { arg, prepared } from "../db/prepared";
+import { arg, preparedSql } from "../db/prepared";
 import type { Runtime } from "./runtime";
 
 export interface JobDefinition<Payload> {
@@ -26,22 +26,28 @@ const restartDelayMs = 2000;
 /** The worker's own log prints error messages, which can hold personal data. */
 export const silentWorkerLogger = new Logger(() => () => undefined);
 
-const addJobs = prepared((db) =>
-  db
-    .select({
-      id: sql`(graphile_worker.add_job(${arg("name")}, payload, max_attempts => ${maxAttempts})).id`,
-    })
-    .from(sql`json_array_elements(${arg("payloads")}) as payload`),
-);
+const addJobs = preparedSql(sql`
+  select (graphile_worker.add_job(${arg("name")}, payload, max_attempts => ${maxAttempts})).id
+  from json_array_elements(${arg("payloads")}) as payload`);
 
 export function defineJob<Payload = void>(definition: JobDefinition<Payload>): Job<Payload> {
   return {
     ...definition,
     async enqueue(db, payloads) {
       if (payloads.length === 0) return;
-      await addJobs(db).execute({ name: definition.name, payloads: JSON.stringify(payloads) });
+      await addJobs(db, { name: definition.name, payloads: JSON.stringify(payloads) });
     },
   };
+}
+
+/** Runs periodic jobs ahead of their time, once the answer has left. If that fails, their next turn does the work. */
+export async function wakeJobs({ db, log }: Runtime, names: string[]): Promise<void> {
+  await setImmediate();
+  try {
+    for (const name of names) await addJobs(db, { name, payloads: "[{}]" });
+  } catch (error) {
+    log.debug({ err: error, names }, "jobs not woken");
+  }
 }
 
 function asTask(runtime: Runtime, job: JobDefinition<never>): Task {

@@ -10,24 +10,20 @@ import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients, notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { datesText } from "./datesText";
-import { restOfSeries, stateOf, type SeriesWish } from "./restOfSeries";
+import { cardInSeries, stateOf, type SeriesWish } from "./restOfSeries";
 
 /** Books the card into every open date from this session on. Each side gets one notice. */
 export async function enrol(tx: StudioTx, actor: Actor, wish: SeriesWish): Promise<List<Booking>> {
-  const card = await cardToServe(tx, actor, wish.clientId);
-  const rest = await restOfSeries(tx, actor, { ...wish, clientId: card.id });
+  const [card, rest] = await cardInSeries(tx, actor, wish, cardToServe(tx, actor, wish.clientId));
   const open = rest.filter((session) => stateOf(session) === "open");
   const [first, ...later] = open;
   if (!first) throw new Refusal("nothing_to_enrol");
 
-  const made = await takePlaces(tx, open, card.id, startingStatus(tx, actor));
-  const places = open.map((session) => ({
-    session,
-    booking: only(made.filter((booking) => booking.sessionId === session.id)),
-  }));
-  recordBookingChanges(tx, actor, "Enrolled", places);
+  const places = takePlaces(tx, open, card, startingStatus(tx, actor));
+  const dates = datesText(tx, first, later);
+  recordBookingChanges(tx, actor, { inOneLine: `Enrolled: ${dates}` }, places);
 
-  const body = `${card.name}: ${datesText(tx, first, later)}`;
+  const body = `${card.name}: ${dates}`;
   const subject = { type: "booking", id: only(places).booking.id } as const;
   notifyClients(tx, [{ clientId: card.id, kind: "enrolled", title: "Enrolled", body, subject }]);
   notifyStaff(tx, actor, {

@@ -9,9 +9,9 @@ import { findUnmarkedBooking } from "../bookings/findBooking";
 import { findOpenSession } from "../bookings/findOpenSession";
 import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
-import { freeAppointmentTimes, releaseBookings } from "../bookings/releaseBookings";
+import { releaseBookings } from "../bookings/releaseBookings";
 import { takePlace } from "../bookings/takePlace";
-import { cardToServe } from "../cards/findCard";
+import { checkIsServed } from "../cards/findCard";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
@@ -19,41 +19,33 @@ import { together } from "../db/together";
 import { carryPayment } from "../money/carryPayment";
 import { carryPass } from "../passes/carryPass";
 import type { Actor } from "../platform/actor";
-import type { PricedSession } from "../sessions/findSession";
 import { tellOfMove } from "./tellOfMove";
 
 const pointToNewBooking = namedStatement(
   sql`update ${bookings} set moved_to_id = ${arg("movedToId")} where id = ${arg("bookingId")}`,
 );
 
-function sessionFor(
-  tx: StudioTx,
-  actor: Actor,
-  { sessionId, appointment }: MoveTarget,
-): Promise<PricedSession> {
-  if (appointment) return reserveTime(tx, actor, appointment);
-  return findOpenSession(tx, actor, found(sessionId, tx.words.session));
-}
-
 /** Takes the new place and frees the old one, or does neither. Within one service the booking keeps its price. */
 export async function moveBooking(
   tx: StudioTx,
   actor: Actor,
-  { bookingId, ...target }: MoveTarget & { bookingId: string },
+  { bookingId, sessionId, appointment }: MoveTarget & { bookingId: string },
 ): Promise<Booking> {
-  const old = await findUnmarkedBooking(tx, actor, bookingId);
+  const [old, scheduled] = await together(
+    findUnmarkedBooking(tx, actor, bookingId),
+    sessionId ? findOpenSession(tx, actor, sessionId) : undefined,
+  );
   checkCancelDeadline(tx, actor, old.session.start);
-  if (target.sessionId === old.session.id) throw new Refusal("already_booked", { name: old.card.name });
+  if (sessionId === old.session.id) throw new Refusal("already_booked", { name: old.card.name });
+  checkIsServed(old.card);
 
   // Freed first, so that an appointment can move to a time that overlaps its own.
-  const [card, released] = await together(
-    cardToServe(tx, actor, old.booking.clientId),
-    releaseBookings(tx, actor, [bookingId], { happened: "Moved from" }),
-  );
-  await freeAppointmentTimes(tx, released);
-  const session = await sessionFor(tx, actor, target);
+  const { waitedForIds } = await releaseBookings(tx, actor, [bookingId], { happened: "Moved from" });
+  const session = appointment
+    ? await reserveTime(tx, actor, appointment)
+    : found(scheduled, tx.words.session);
   const price = session.serviceId === old.session.serviceId ? old.booking.price : session.price;
-  const booking = await takePlace(tx, { ...session, price }, card, startingStatus(tx, actor));
+  const booking = takePlace(tx, { id: session.id, price }, old.card, startingStatus(tx, actor));
   if (session.freePlaces <= 0) throw new Refusal("session_full");
 
   tx.send(pointToNewBooking({ bookingId, movedToId: booking.id }));
@@ -62,6 +54,6 @@ export async function moveBooking(
   const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
   tellOfMove(tx, actor, old, { booking, session });
-  await promoteWaitlist(tx, [old.session.id]);
+  await promoteWaitlist(tx, waitedForIds);
   return { ...booking, passId };
 }

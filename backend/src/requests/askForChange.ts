@@ -28,7 +28,7 @@ export async function askForSessions(
 export async function askForUpdate(tx: StudioTx, trainer: StaffActor, input: Edit): Promise<Requested> {
   const { sessionId, skipClashes, note } = input;
   const askedBy = trainer.staffId;
-  const { named } = await selectSessions(tx, { ...input, askedBy });
+  const { named, reached } = await selectSessions(tx, { ...input, askedBy });
   const scope = named.seriesId ? input.scope : "one";
   if (input.status === "cancelled")
     return fileRequest(tx, trainer, { kind: "cancel", sessionId, scope }, note);
@@ -36,7 +36,7 @@ export async function askForUpdate(tx: StudioTx, trainer: StaffActor, input: Edi
   checkIsForThemselves(tx, trainer, input.trainerId);
   const changes = changedFields(fieldsOf(named, tx.studio.timeZone), input);
   if (Object.keys(changes).length === 0) throw new Refusal("request_changes_nothing");
-  await planEdit(tx, { ...changes, sessionId, scope, skipClashes, askedBy });
+  await planEdit(tx, { named, reached }, { ...changes, sessionId, scope, skipClashes, askedBy });
   return fileRequest(tx, trainer, { kind: "edit", sessionId, scope, changes, skipClashes }, note);
 }
 

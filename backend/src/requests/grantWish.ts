@@ -3,16 +3,23 @@ import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
 import { addTimeOff } from "../availability/addTimeOff";
 import type { StudioTx } from "../db/studioTransaction";
+import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { createSessions } from "../schedule/createSessions";
 import type { Edit } from "../schedule/planEdit";
 import { updateSessions } from "../schedule/updateSessions";
 import { findSession } from "../sessions/findSession";
 
-async function updateOwnSessions(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<Partial<FollowUp>> {
+async function checkIsStillTheirs(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<void> {
   const session = await findSession(tx, manager, edit.sessionId);
   if (session.trainerId !== edit.askedBy) throw new Refusal("request_session_reassigned");
-  const { callList } = await updateSessions(tx, manager, edit);
+}
+
+async function updateOwnSessions(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<Partial<FollowUp>> {
+  const [, { callList }] = await together(
+    checkIsStillTheirs(tx, manager, edit),
+    updateSessions(tx, manager, edit),
+  );
   return { peopleToCall: callList.length };
 }
 

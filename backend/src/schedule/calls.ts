@@ -1,10 +1,9 @@
 import { found } from "@studiolo/contract/Refusal";
 import type { Call } from "@studiolo/contract/schedule/routes";
-import type { Day } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { and, eq, gte, sql } from "drizzle-orm";
 import { type PageWish, pageBySeq } from "../db/paging";
-import { arg, namedStatement, preparedSql } from "../db/prepared";
+import { arg, preparedSql } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
@@ -14,19 +13,6 @@ const isOpenCall = and(eq(calls.studioId, arg("studioId")), gte(calls.until, arg
 
 /** How many people are on the call list. Needs the values `studioId` and `today`. */
 export const openCallCount = sql<number>`(select count(distinct client_id)::int from ${calls} where ${isOpenCall})`;
-
-const insertCalls = namedStatement(sql`
-  with outdated as (delete from ${calls} where studio_id = ${arg("studioId")} and until < ${arg("today")})
-  insert into ${calls} (studio_id, client_id, news, until)
-  select ${arg("studioId")}, "clientId", news, until
-  from json_to_recordset(${arg("added")}) as added("clientId" uuid, news text, until date)`);
-
-export function addCalls(
-  { send, studio, today }: StudioTx,
-  added: { clientId: string; news: string; until: Day }[],
-): void {
-  if (added.length > 0) send(insertCalls({ studioId: studio.id, today, added: JSON.stringify(added) }));
-}
 
 const openCalls = preparedSql<Call & { seq: number }>(sql`
   select ${clients.id}, ${clients.name}, ${clients.phone}, page.seq,

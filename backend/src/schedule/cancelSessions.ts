@@ -11,6 +11,7 @@ import { sessions as sessionsTable } from "../db/tables/schedule";
 import { together } from "../db/together";
 import type { NoticeDraft } from "../notices/notify";
 import type { Actor } from "../platform/actor";
+import { awaitedLater } from "../platform/awaitedLater";
 import { sessionText } from "../sessions/findSession";
 import { describeEffect } from "./describeEffect";
 import { findPlaces, type Place, type PlaceNews } from "./findPlaces";
@@ -45,7 +46,7 @@ export function cancellationNews(
   return sessions.flatMap((session) => {
     if (hasEnded(session, context.now)) return [];
     const text = sessionText(context, session);
-    return placesIn.get(session.id)?.map((place) => ({ ...place, text, until: session.date })) ?? [];
+    return placesIn.get(session.id)?.map((place) => ({ text, until: session.date, ...place })) ?? [];
   });
 }
 
@@ -75,22 +76,19 @@ export async function tellOfCalledOff(
   { sessions, places }: CalledOff,
   cause: CancelCause,
 ): Promise<ChangeEffect> {
-  reportToStaff(tx, actor, cause, {
-    happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
-    sessions,
-    describe: (session) => sessionText(tx, session),
-  });
   const usualNotice = ({ list, count }: Digest): NoticeDraft => ({
     kind: "session_cancelled",
     title: `${count === 1 ? tx.words.Session : tx.words.Sessions} cancelled`,
     body: messageBody(list, "There is no charge.", cause.note),
   });
-  const callList = await tellPeople(
-    tx,
-    cancellationNews(tx, sessions, places),
-    cause.closureNotice ?? usualNotice,
-  );
-  return describeEffect(sessions, places, callList);
+  const news = cancellationNews(tx, sessions, places);
+  const telling = awaitedLater(tellPeople(tx, news, cause.closureNotice ?? usualNotice));
+  reportToStaff(tx, actor, cause, {
+    happened: cause.closureNotice ? "Cancelled as the studio is closed" : "Cancelled",
+    sessions,
+    describe: (session) => sessionText(tx, session),
+  });
+  return describeEffect(sessions, places, await telling);
 }
 
 /** Closes the waitlists, cancels the bookings free of charge and tells everyone, in a fixed number of queries. */
@@ -101,6 +99,9 @@ export async function cancelSessions(
   cause: Cause = {},
 ): Promise<ChangeEffect> {
   if (sessions.length === 0) return describeEffect([], [], []);
-  const [places] = await together(findPlaces(tx, sessions), callOffSessions(tx, actor, sessions));
-  return tellOfCalledOff(tx, actor, { sessions, places }, cause);
+  const [effect] = await together(
+    findPlaces(tx, sessions).then((places) => tellOfCalledOff(tx, actor, { sessions, places }, cause)),
+    callOffSessions(tx, actor, sessions),
+  );
+  return effect;
 }

@@ -44,6 +44,6 @@ export function changeNews(context: StudioContext, changes: SessionChange[], pla
     if (hasEnded(before, context.now) && hasEnded(after, context.now)) return [];
     const text = changeText(context, change);
     const until = after.date > before.date ? after.date : before.date;
-    return placesIn.get(after.id)?.map((place) => ({ ...place, text, until })) ?? [];
+    return placesIn.get(after.id)?.map((place) => ({ text, until, ...place })) ?? [];
   });
 }

@@ -3,12 +3,14 @@ import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions } from "../db/tables/schedule";
+import { together } from "../db/together";
 import type { PersonToCall } from "../notices/peopleToCall";
 import { returnLapsedVisits } from "../passes/returnLapsedVisits";
 import type { Actor } from "../platform/actor";
+import { awaitedLater } from "../platform/awaitedLater";
 import { sessionText } from "../sessions/findSession";
 import { changeNews, changeText, concernsClients, type SessionChange } from "./changeNews";
-import { findPlaces } from "./findPlaces";
+import type { Place } from "./findPlaces";
 import { messageBody } from "./messageBody";
 import { reportToStaff, tellTrainers, type Cause } from "./reportToStaff";
 import type { StoredSession } from "./storedSessions";
@@ -26,13 +28,19 @@ const saveSessions = namedStatement(sql`
   )
   where ${sessions.id} = saved.id`);
 
-async function tellClients(tx: StudioTx, changes: SessionChange[], { note }: Cause): Promise<PersonToCall[]> {
-  if (changes.length === 0) return [];
-  const places = await findPlaces(
-    tx,
-    changes.map(({ after }) => after),
-  );
-  for (const { bookingId, sessionId, clientId } of places) {
+interface CheckedChanges {
+  changes: SessionChange[];
+  /** Of these sessions, and perhaps of others. */
+  places: Place[];
+}
+
+function tellClients(
+  tx: StudioTx,
+  { changes, places }: CheckedChanges,
+  { note }: Cause,
+): Promise<PersonToCall[]> {
+  const concerned = new Set(changes.filter(concernsClients).map(({ after }) => after.id));
+  for (const { bookingId, sessionId, clientId } of places.filter((place) => concerned.has(place.sessionId))) {
     const holder = { clientIds: [clientId] };
     if (bookingId) tx.emit({ type: "booking.changed", bookingId, sessionId }, holder);
     else tx.emit({ type: "studio.changed", topics: ["bookings"] }, holder);
@@ -77,24 +85,22 @@ async function judgePassesAgain(tx: StudioTx, changes: SessionChange[]): Promise
 export async function changeSessions(
   tx: StudioTx,
   actor: Actor,
-  checked: SessionChange[],
+  { changes: checked, places }: CheckedChanges,
   cause: Cause = {},
 ): Promise<PersonToCall[]> {
   const changes = checked.filter(
     (change) => concernsClients(change) || change.after.capacity !== change.before.capacity,
   );
   if (changes.length === 0) return [];
-  const saved = changes.map((change) => ({ ...change.after, isRevised: concernsClients(change) }));
+  const saved = changes.map((change) => ({ isRevised: concernsClients(change), ...change.after }));
+  // Its answer is the one to wait for, so it goes first.
+  const telling = awaitedLater(tellClients(tx, { changes, places }, cause));
   tx.send(saveSessions({ saved: JSON.stringify(saved) }));
-  await judgePassesAgain(tx, changes);
-
-  const callList = await tellClients(tx, changes.filter(concernsClients), cause);
   tellStaff(tx, actor, changes, cause);
-  const enlarged = changes.filter(({ before, after }) => after.capacity > before.capacity);
-  if (enlarged.length > 0)
-    await promoteWaitlist(
-      tx,
-      enlarged.map(({ after }) => after.id),
-    );
+
+  const enlargedIds = changes
+    .filter(({ before, after }) => after.capacity > before.capacity)
+    .map(({ after }) => after.id);
+  const [callList] = await together(telling, judgePassesAgain(tx, changes), promoteWaitlist(tx, enlargedIds));
   return callList;
 }

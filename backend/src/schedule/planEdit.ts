@@ -9,7 +9,7 @@ import { findStaffMember } from "../staff/listStaff";
 import type { SessionChange } from "./changeNews";
 import { clashRefusal, findClashes, type Clashes } from "./findClashes";
 import { followingDay, seriesDay } from "./followingDay";
-import { selectSessions, type Selection, type StoredSession } from "./storedSessions";
+import type { Selected, Selection, StoredSession } from "./storedSessions";
 
 export type Edit = SessionUpdate & Selection;
 type Dating = Pick<StoredSession, "date" | "movedFrom">;
@@ -83,8 +83,11 @@ async function withoutClashes(
 }
 
 /** Each session that the edit reaches, before and after. Refuses what cannot be done, and changes nothing. */
-export async function planEdit(context: StudioContext, edit: Edit): Promise<SessionChange[]> {
-  const { named, reached } = await selectSessions(context, edit);
+export async function planEdit(
+  context: StudioContext,
+  { named, reached }: Selected,
+  edit: Edit,
+): Promise<SessionChange[]> {
   const names = await newNames(context, reached, edit);
   const dating = await newDating(context, named, edit);
   const wanted = reached.map((before) => ({

@@ -59,10 +59,15 @@ export interface Selection {
 }
 
 /** The session that was named, and those that a change to it reaches. */
+export interface Selected {
+  named: StoredSession;
+  reached: StoredSession[];
+}
+
 export async function selectSessions(
   context: StudioContext,
   { sessionId, scope, askedBy }: Selection,
-): Promise<{ named: StoredSession; reached: StoredSession[] }> {
+): Promise<Selected> {
   const isInReach = ({ trainerId }: StoredSession): boolean => !askedBy || trainerId === askedBy;
   const rows = await sessionsWithIds(context, { sessionIds: [sessionId] });
   const named = found(rows.find(isInReach), context.words.session);

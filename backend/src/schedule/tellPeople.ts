@@ -4,7 +4,6 @@ import type { StudioTx } from "../db/studioTransaction";
 import { notifyAndListUnreached, type NoticeDraft } from "../notices/notify";
 import type { PersonToCall } from "../notices/peopleToCall";
 import { peopleToCall } from "../notices/peopleToCall";
-import { addCalls } from "./calls";
 import type { PlaceNews } from "./findPlaces";
 import { shortList } from "./messageBody";
 
@@ -36,27 +35,17 @@ function digestsOf(news: PlaceNews[]): Digest[] {
 }
 
 /** Sends one message a person. Those whom it cannot reach go on the call list, and are returned. */
-export async function tellPeople(
+export function tellPeople(
   tx: StudioTx,
   news: PlaceNews[],
   compose: (digest: Digest) => NoticeDraft,
 ): Promise<PersonToCall[]> {
-  const messages = digestsOf(news).map((digest) => {
+  const drafts = digestsOf(news).map((digest) => {
     const { clientId, bookingId, until } = digest;
     const subject = bookingId ? ({ type: "booking", id: bookingId } as const) : undefined;
-    return { draft: { ...compose(digest), clientId, subject }, until };
+    return { clientId, subject, until, ...compose(digest) };
   });
-  const callList = await notifyAndListUnreached(
-    tx,
-    messages.map(({ draft }) => draft),
-  );
-
-  const unreached = new Set(callList.map(({ id }) => id));
-  const calls = messages
-    .filter(({ draft }) => unreached.has(draft.clientId))
-    .map(({ draft, until }) => ({ clientId: draft.clientId, news: `${draft.title}\n${draft.body}`, until }));
-  addCalls(tx, calls);
-  return callList;
+  return notifyAndListUnreached(tx, drafts);
 }
 
 /** The call list that `tellPeople` would give now, if it were called with each batch in turn. */

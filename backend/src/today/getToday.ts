@@ -1,4 +1,6 @@
+import type { StaffRole } from "@studiolo/contract/route";
 import type { StudioDay } from "@studiolo/contract/today/routes";
+import type { WaitingKind } from "@studiolo/contract/today/waiting";
 import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
@@ -11,7 +13,7 @@ import { listSessions } from "../sessions/listSessions";
 import { uncoveredSessionCount } from "../sessions/needsCover";
 import { isSessionInScope, sessionScope } from "../sessions/sessionScope";
 import { setupProgress } from "./setupProgress";
-import { waitingQueues } from "./waitingQueues";
+import { selectLines, waitingQueues, type Queue } from "./waitingQueues";
 
 type Overview = Omit<StudioDay, "date" | "sessions"> & { unmarkedBySession: Record<string, number> | null };
 
@@ -25,35 +27,42 @@ const unmarkedBySession = sql`(
 const forManagers = (count: SQL): SQL =>
   sql`case when ${arg("scopeTrainerId")}::uuid is null then ${count} else 0 end`;
 
-const { unconfirmed, unmarked, unpaid, refunds, ending } = waitingQueues;
+function countAndFirstLines(queue: Queue): SQL {
+  const first = selectLines({ ...queue, lines: sql`table line` }, sql`limit ${shownLines}`);
+  return sql`(
+    with line as materialized (${queue.lines})
+    select json_build_object(
+      'count', count(*), 'items', (select coalesce(json_agg(item), '[]') from (${first}) as item) ${queue.totals}
+    )
+    from line
+  )`;
+}
 
 /** In parts of about equal cost, which run side by side. */
-const overviewColumns: Record<string, SQL>[] = [
-  { ending },
-  { unconfirmed, refunds, unmarked, unmarkedBySession },
-  {
-    unpaid,
-    pendingRequests: pendingRequestCount,
-    uncoveredSessions: forManagers(uncoveredSessionCount),
-    peopleToCall: forManagers(openCallCount),
-    setup: setupProgress,
-  },
-];
-const overviewParts = overviewColumns.map((columns) =>
-  preparedSql<Partial<Overview>>(sql`select ${selectList(columns)}`),
-);
+function overviewFor(role: StaffRole): ReturnType<typeof preparedSql<Partial<Overview>>>[] {
+  const queues = (...kinds: WaitingKind[]): Record<string, SQL> =>
+    Object.fromEntries(kinds.map((kind) => [kind, countAndFirstLines(waitingQueues(role)[kind])]));
+  const parts = [
+    queues("ending"),
+    { ...queues("unconfirmed", "refunds", "unmarked"), unmarkedBySession },
+    {
+      ...queues("unpaid"),
+      pendingRequests: pendingRequestCount,
+      uncoveredSessions: forManagers(uncoveredSessionCount),
+      peopleToCall: forManagers(openCallCount),
+      setup: setupProgress,
+    },
+  ];
+  return parts.map((columns) => preparedSql(sql`select ${selectList(columns)}`));
+}
+
+const overviewParts = { manager: overviewFor("manager"), trainer: overviewFor("trainer") };
 
 export async function getToday(context: StudioContext, actor: StaffActor): Promise<StudioDay> {
   const { db, now, today, studio } = context;
-  const values = {
-    ...sessionScope(context, actor),
-    now,
-    today,
-    registeredAt: studio.createdAt,
-    lines: shownLines,
-  };
+  const values = { now, today, registeredAt: studio.createdAt, ...sessionScope(context, actor) };
   const [parts, schedule] = await Promise.all([
-    Promise.all(overviewParts.map((part) => part(db, values))),
+    Promise.all(overviewParts[actor.role].map((part) => part(db, values))),
     listSessions(context, actor, { from: today, to: today }),
   ]);
   const { unmarkedBySession: counts, ...waiting }: Overview = Object.assign({}, ...parts.map(only));

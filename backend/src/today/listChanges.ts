@@ -3,6 +3,7 @@ import type { List } from "@studiolo/contract/values";
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
 import { isSharedLineOf } from "../db/logChanges";
+import { readPage } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList, isoText } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -52,8 +53,10 @@ export async function listChanges(
   if (clientId) await findCard(context, actor, clientId);
   const ofEveryone = about ? ofSubject : ofStudio;
   const before = Number(after ?? Number.MAX_SAFE_INTEGER);
-  const values = { studioId: context.studio.id, clientId, about, before, limit: limit + 1 };
-  const rows = await (clientId ? ofCard : ofEveryone)(context.db, values);
-  const items = rows.slice(0, limit);
-  return { items, next: rows.length > limit ? String(items.at(-1)?.seq) : undefined };
+  const query = clientId ? ofCard : ofEveryone;
+  return readPage(
+    limit,
+    (rows) => query(context.db, { studioId: context.studio.id, clientId, about, before, limit: rows }),
+    ({ seq }) => String(seq),
+  );
 }

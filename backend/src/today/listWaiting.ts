@@ -1,30 +1,25 @@
-import { limits } from "@studiolo/contract/limits";
-import type { Waiting, WaitingKind } from "@studiolo/contract/today/waiting";
+import type { WaitingKind, WaitingLine } from "@studiolo/contract/today/waiting";
+import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
+import { pageByOffset, type PageWish } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
-import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { waitingQueues } from "./waitingQueues";
+import { selectLines, waitingQueues } from "./waitingQueues";
 
-const branches = Object.entries(waitingQueues).map(([kind, queue]) => sql`when ${kind}::text then ${queue}`);
-const queueOfKind = preparedSql<{ queue: Waiting[WaitingKind] }>(
-  sql`select case ${arg("kind")}::text ${sql.join(branches, sql` `)} end as queue`,
-);
+const onePage = sql`offset ${arg("skipped")} limit ${arg("limit")}`;
+const pages = new Map<string, ReturnType<typeof preparedSql<WaitingLine>>>();
 
-export async function listWaiting(
+export function listWaiting(
   context: StudioContext,
   actor: StaffActor,
-  { kind }: { kind: WaitingKind },
-): Promise<Partial<Waiting>> {
+  { kind, ...wish }: PageWish & { kind: WaitingKind },
+): Promise<List<WaitingLine>> {
   const { db, now, today } = context;
-  const rows = await queueOfKind(db, {
-    ...sessionScope(context, actor),
-    kind,
-    now,
-    today,
-    lines: limits.pageRows,
-  });
-  return { [kind]: only(rows).queue };
+  const key = `${actor.role} ${kind}`;
+  const page =
+    pages.get(key) ?? preparedSql<WaitingLine>(selectLines(waitingQueues(actor.role)[kind], onePage));
+  pages.set(key, page);
+  return pageByOffset(wish, (bounds) => page(db, { now, today, ...sessionScope(context, actor), ...bounds }));
 }

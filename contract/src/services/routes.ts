@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { limits } from "../limits";
 import { managers, roles, route } from "../route";
 import { serviceColourCount } from "../tokens";
 import { amount, capacity, durationMin, id, listOf, longText, name, wholeNumber } from "../values";
@@ -9,7 +10,7 @@ const essentials = z.object({ name, durationMin, capacity, price: amount });
 const options = z.object({
   kind: z.enum(serviceKinds),
   description: longText,
-  cleanupMin: wholeNumber(0, 240),
+  cleanupMin: wholeNumber(0, limits.longestCleanupMin),
   stepMin: wholeNumber(5, 240),
   colour: wholeNumber(0, serviceColourCount - 1),
   /** Who offers it. Empty means all staff. */

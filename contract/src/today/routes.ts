@@ -1,9 +1,10 @@
 import { z } from "zod";
+import { limits } from "../limits";
 import { managers, route, staffRoles } from "../route";
 import { listedSession } from "../schedule/shapes";
-import { day, listOf } from "../values";
+import { day, listOf, paging } from "../values";
 import { changeFilter, loggedChange } from "./changes";
-import { waiting, waitingKind } from "./waiting";
+import { waiting, waitingKind, waitingLine } from "./waiting";
 
 const sessionOfToday = listedSession.extend({ unmarked: z.int() });
 export type SessionOfToday = z.infer<typeof sessionOfToday>;
@@ -44,10 +45,10 @@ export const todayRoutes = {
   listWaiting: route({
     method: "GET",
     path: "/studios/:studioId/waiting",
-    summary: "One kind of what is waiting, with up to 200 lines",
+    summary: "The lines of one kind of what is waiting",
     access: staffRoles,
-    input: z.object({ kind: waitingKind }),
-    output: waiting.partial(),
+    input: z.object({ kind: waitingKind, ...paging, limit: paging.limit.default(limits.pageRows) }),
+    output: listOf(waitingLine),
     topics: waitingTopics,
   }),
   listChanges: route({

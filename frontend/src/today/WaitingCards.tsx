@@ -1,9 +1,10 @@
 import { waitingKind, type Waiting } from "@studiolo/contract/today/waiting";
 import type { ReactNode } from "react";
 import { Card } from "../components/Card";
+import { RowList } from "../components/ListRow";
 import { goTo } from "../navigation/goTo";
 import { useDeskActions } from "./useDeskActions";
-import { WaitingRows } from "./WaitingRows";
+import { keyOfLine, WaitingRow } from "./WaitingRow";
 import { waitingWording } from "./waitingWording";
 
 /** A card for each kind that has something waiting, with its first lines. */
@@ -20,7 +21,11 @@ export function WaitingCards({ waiting }: { waiting: Waiting }): ReactNode {
     if (count === 0) return null;
     return (
       <Card key={kind} title={title} link={count > items.length ? seeAll : undefined}>
-        <WaitingRows waiting={{ [kind]: waiting[kind] }} actions={actions} />
+        <RowList>
+          {items.map((line) => (
+            <WaitingRow key={keyOfLine(line)} line={line} actions={actions} />
+          ))}
+        </RowList>
       </Card>
     );
   });

@@ -3,5 +3,5 @@ import { definePages } from "../api/definePages";
 import { defineRead } from "../api/defineRead";
 
 export const useToday = defineRead(todayRoutes.getToday);
-export const useWaiting = defineRead(todayRoutes.listWaiting);
+export const useWaiting = definePages(todayRoutes.listWaiting);
 export const useChanges = definePages(todayRoutes.listChanges);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { together } from "../../db/together";
 import { callVk, vkVersion, type VkParameters } from "./callVk";
 import { MessengerFault, type BotClient, type BotIdentity, type BotMessage, type Webhook } from "./Messenger";
 
@@ -27,6 +28,12 @@ export function vkClient(apiRoot: string, token: string): BotClient {
     await callVk(vk, method, parameters, z.unknown());
   }
 
+  async function checkRights(): Promise<void> {
+    const { permissions } = await callVk(vk, "groups.getTokenPermissions", {}, answers.rights);
+    const hasRights = neededRights.every((right) => permissions.some(({ name }) => name === right));
+    if (!hasRights) throw new MessengerFault("lacks_rights");
+  }
+
   async function ownServers(bot: BotIdentity, { url }: Webhook): Promise<{ id: number; status: string }[]> {
     const { items } = await callVk(
       vk,
@@ -47,16 +54,19 @@ export function vkClient(apiRoot: string, token: string): BotClient {
   return {
     removeWebhook,
     async identify() {
-      const { permissions } = await callVk(vk, "groups.getTokenPermissions", {}, answers.rights);
-      const hasRights = neededRights.every((right) => permissions.some(({ name }) => name === right));
-      if (!hasRights) throw new MessengerFault("lacks_rights");
-      const [community] = (await callVk(vk, "groups.getById", {}, answers.community)).groups;
+      const [, { groups }] = await together(
+        checkRights(),
+        callVk(vk, "groups.getById", {}, answers.community),
+      );
+      const [community] = groups;
       return { externalId: String(community.id), username: community.screen_name };
     },
     async addWebhook(bot, webhook) {
       const group = { group_id: bot.externalId };
-      await order("groups.setSettings", { ...group, ...botFeatures });
-      const { code } = await callVk(vk, "groups.getCallbackConfirmationCode", group, answers.confirmation);
+      const [, { code }] = await together(
+        order("groups.setSettings", { ...group, ...botFeatures }),
+        callVk(vk, "groups.getCallbackConfirmationCode", group, answers.confirmation),
+      );
       // VK asks for the code before the bot is stored, so the address itself carries it.
       const server = { url: `${webhook.url}/${code}`, title: "Studiolo", secret_key: webhook.secret };
       const added = await callVk(vk, "groups.addCallbackServer", { ...group, ...server }, answers.newServer);

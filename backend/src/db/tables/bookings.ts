@@ -27,6 +27,8 @@ const cardInSession = () => ({
   createdAt: instant().notNull(),
 });
 
+export const oneActiveBooking = "bookings_one_active";
+
 export const bookings = pgTable(
   "bookings",
   {
@@ -61,7 +63,7 @@ export const bookings = pgTable(
     index("bookings_by_moved_to")
       .on(table.movedToId)
       .where(sql`moved_to_id is not null`),
-    uniqueIndex("bookings_one_active")
+    uniqueIndex(oneActiveBooking)
       .on(table.sessionId, table.clientId)
       .where(sql`status <> 'cancelled'`),
     index("bookings_by_session").on(table.sessionId),
@@ -74,7 +76,7 @@ export const bookings = pgTable(
       .where(sql`pass_id is not null`),
     index("bookings_by_studio").on(table.studioId, table.seq),
     index("bookings_pending")
-      .on(table.studioId)
+      .on(table.studioId, table.sessionId)
       .where(sql`status = 'pending'`),
     index("bookings_attended")
       .on(table.sessionId, table.passShare, table.price)
@@ -84,6 +86,9 @@ export const bookings = pgTable(
       .where(sql`cannot_come_at is not null and status in ('pending', 'confirmed')`),
     index("bookings_owed")
       .on(table.studioId, table.clientId, table.owed, table.sessionId)
+      .where(sql`owed > 0`),
+    index("bookings_owed_by_session")
+      .on(table.sessionId, table.clientId, table.owed)
       .where(sql`owed > 0`),
     index("bookings_to_refund")
       .on(table.studioId, table.clientId)

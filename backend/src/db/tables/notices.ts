@@ -90,6 +90,9 @@ export const deliveries = pgTable(
       .on(table.studioId, table.countsOn)
       .where(sql`counts_on is not null`),
     index("deliveries_by_notice").on(table.noticeId),
+    index("deliveries_by_bot")
+      .on(table.botId)
+      .where(sql`bot_id is not null`),
   ],
 );
 export type DeliveryRow = typeof deliveries.$inferSelect;

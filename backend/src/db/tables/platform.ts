@@ -20,7 +20,7 @@ export const idempotencyKeys = pgTable(
   ],
 );
 
-/** The shape that rate-limiter-flexible expects. */
+/** The shape that rate-limiter-flexible expects. A migration makes it unlogged, so counting waits for no disk. */
 export const rateLimits = pgTable("rate_limits", {
   key: varchar({ length: 255 }).primaryKey(),
   points: integer().notNull().default(0),

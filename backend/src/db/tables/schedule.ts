@@ -39,11 +39,13 @@ export const sessions = pgTable(
     capacity: integer().notNull(),
     status: text({ enum: sessionStatuses }).notNull().default("scheduled"),
     isAppointment: boolean().notNull().default(false),
-    /** Kept by triggers on bookings (the migration `count_bookings`), and written by nothing else. */
+    /** Kept by triggers on bookings (the migration `count_booking_changes`), and written by nothing else. */
     takenCount: integer().notNull().default(0),
     unmarkedCount: integer().notNull().default(0),
     attendedCount: integer().notNull().default(0),
     bookedClientIds: uuid().array().notNull().default([]),
+    /** It has bookings, and none of them is unmarked. */
+    isAllMarked: boolean().notNull().default(false),
     /** Rises whenever anything but the capacity changes; calendars need it. */
     revision: integer().notNull().default(0),
     /** Its day in the series, once it has been moved away from that on its own. */
@@ -57,6 +59,10 @@ export const sessions = pgTable(
     sameStudioKey("sessions_trainer", table, table.trainerId, staff),
     sameStudioKey("sessions_series", table, table.seriesId, series),
     index("sessions_by_day").on(table.studioId, table.date, table.start),
+    // With a count in its condition, each booking would have to rewrite all of the session's index entries.
+    index("sessions_to_mark")
+      .on(table.studioId, table.date)
+      .where(sql`status = 'scheduled' and not is_all_marked`),
     index("sessions_by_service").on(table.serviceId),
     index("sessions_by_trainer").on(table.trainerId, table.date),
     index("sessions_by_series")

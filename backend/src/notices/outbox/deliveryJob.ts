@@ -8,7 +8,7 @@ import {
   scheduleNextRound,
   type Delivery,
 } from "./outbox";
-import { deliveryJobPrefix } from "./wakeChannels";
+import { deliveryJobPrefix } from "./outboxStatement";
 
 /** `refused` is for good. `held` waits for the end of the bot's pause or problem. Throwing tries again later. */
 export type SendResult = "sent" | "refused" | "held";

@@ -7,7 +7,7 @@ import { deliveries, notices, type DeliveryRow } from "../../db/tables/notices";
 import { studios } from "../../db/tables/studios";
 import { isStillTheirs } from "../noticeScope";
 import { isReminderStillTrue } from "../reminderKey";
-import { deliveryJobPrefix } from "./wakeChannels";
+import { deliveryJobPrefix } from "./outboxStatement";
 
 export interface OutgoingNotice extends PushPayload {
   kind: NoticeKind;

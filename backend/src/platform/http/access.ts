@@ -10,7 +10,7 @@ import { findCaller, type CallerInStudio } from "../findCaller";
 /** The role in which the caller acts for this request. Refuses a role that the route does not declare. */
 export function actorFor(declared: Route, request: Request, caller: Caller, seat: StaffSeat | null): Actor {
   const actsAsStaff = seat !== null && caller.onlyStudioId === null && request.query.as !== "client";
-  const actor: Actor = actsAsStaff ? { ...caller, role: seat.role, staffId: seat.id } : clientActor(caller);
+  const actor: Actor = actsAsStaff ? { role: seat.role, staffId: seat.id, ...caller } : clientActor(caller);
   if (typeof declared.access === "string" || !declared.access.includes(actor.role)) {
     throw new Refusal(caller.onlyStudioId ? "confirm_by_email" : "forbidden");
   }

@@ -62,7 +62,7 @@ export async function actOnce<Answer>(
 
   try {
     return await act((send, answer) => {
-      send(saveAnswer({ ...stored, answer: JSON.stringify(answer) }));
+      send(saveAnswer({ answer: JSON.stringify(answer), ...stored }));
       return answer;
     });
   } catch (error) {

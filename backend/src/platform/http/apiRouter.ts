@@ -7,13 +7,13 @@ import { vocabulary } from "@studiolo/contract/vocabulary";
 import { Router, type Request, type RequestHandler, type Response } from "express";
 import type { Db } from "../../db/connection";
 import { JsonText } from "../../db/JsonText";
+import type { Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
 import type { CallerInStudio } from "../findCaller";
 import type { Runtime } from "../runtime";
 import { admit } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
-import type { Confirm } from "./startEarly";
 
 const stalledDownloadMs = 60_000;
 

@@ -5,12 +5,13 @@ import type { JsonText } from "../../db/JsonText";
 import { studioContext, type StaffSeat, type StudioContext } from "../../db/studioContext";
 import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
 import type { StudioRow } from "../../db/tables/studios";
+import type { Confirm } from "../../db/writeExpecting";
 import type { Actor, Caller, StaffActor } from "../actor";
 import type { Runtime } from "../runtime";
 import { actorFor } from "./access";
 import { actOnce } from "./actOnce";
 import { inReadLane } from "./inReadLane";
-import { type Confirm, type EarlyStart, readEarly, writeEarly } from "./startEarly";
+import { type EarlyStart, readEarly, writeEarly } from "./startEarly";
 
 /** The answer of a route that declares `download`. */
 export interface Download {

@@ -53,5 +53,5 @@ export async function readInput(declared: Route, request: Request, response: Res
   const params = Object.fromEntries(Object.entries(request.params).map(readPathParameter));
   if (hasBody(declared)) await readBody(declared, request, response);
   const given: unknown = hasBody(declared) ? (request.body ?? {}) : request.query;
-  return { ...(declared.input && parseOrRefuse(declared.input, given)), ...params };
+  return Object.assign({}, declared.input && parseOrRefuse(declared.input, given), params);
 }

@@ -3,11 +3,9 @@ import { isDeepStrictEqual } from "node:util";
 import type { Request } from "express";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../../db/connection";
+import { writeExpecting, type Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
 import type { CallerInStudio } from "../findCaller";
-
-/** Checks on the transaction's own handle that a write's caller and studio are as expected, and rejects if not. */
-export type Confirm = (db: Db) => Promise<void>;
 
 interface Steps<Answer> {
   admit(db?: Db): Promise<CallerInStudio | null>;
@@ -48,20 +46,13 @@ export const readEarly: EarlyStart = async (request, { admit, run }) => {
   return earlyAnswer && isDeepStrictEqual(admitted, expected) ? earlyAnswer : run(admitted);
 };
 
-/** An unconfirmed write never commits, so running it again cannot act twice. */
-export const writeEarly: EarlyStart = async (request, { admit, run }) => {
+export function writeEarly<Answer>(request: Request, { admit, run }: Steps<Answer>): Promise<Answer> {
   const expected = lastAdmitted.get(keyOf(request));
-  let isConfirmed = false;
-
-  async function confirm(db: Db): Promise<void> {
-    isConfirmed = isDeepStrictEqual(await admit(db), expected);
-    if (!isConfirmed) throw new Error("The caller or their studio has changed");
-  }
-
-  if (expected) {
-    const outcome = run(expected, confirm);
-    await Promise.allSettled([outcome]);
-    if (isConfirmed) return outcome;
-  }
-  return run(await remember(keyOf(request), admit()));
-};
+  const startOver = async (): Promise<Answer> => run(await remember(keyOf(request), admit()));
+  if (!expected) return startOver();
+  return writeExpecting(expected, {
+    readAgain: admit,
+    write: (confirm) => run(expected, confirm),
+    startOver,
+  });
+}

@@ -12,15 +12,15 @@ import type { Reply } from "../web/servePage";
 import { advanceSignIn } from "../web/signIn";
 import { BookPage } from "./BookPage";
 import { bookingChoices, checkChildIsNamed, grantWish } from "./grantWish";
-import { readWish } from "./readWish";
+import { readWanted, readWish, type Wanted } from "./readWish";
 import { choseMeUnseen } from "./WhoField";
 
 const choicesWithName = bookingChoices.extend({ name });
 const newcomerDetails = choicesWithName.extend({ email });
 
-async function bookPage(site: Site, request: Request, form: FormState): Promise<ReactNode> {
+async function bookPage(site: Site, wanted: Wanted, form: FormState): Promise<ReactNode> {
   const [wish, family] = await Promise.all([
-    readWish(site, request),
+    readWish(site, wanted),
     site.visitor && listFamily(site, site.visitor),
   ]);
   return <BookPage wish={wish} family={family?.items ?? []} form={form} />;
@@ -39,14 +39,16 @@ async function holdsOtherCards(site: Site, visitor: ClientActor): Promise<boolea
 }
 
 export async function showBookPage(site: Site, request: Request): Promise<Reply> {
-  return { page: await bookPage(site, request, blankForm) };
+  return { page: await bookPage(site, readWanted(request), blankForm) };
 }
 
 /** Every step of booking posts here: the details, the code, and a known visitor's one tap. */
 export async function book(site: Site, request: Request, response: Response): Promise<Reply> {
-  const wish = await readWish(site, request);
+  const wanted = readWanted(request);
+  // Nobody is sent a code for something that does not exist.
+  if (!site.visitor) await readWish(site, wanted);
   const values = postedValues(request);
-  const show = (form: FormState): Promise<ReactNode> => bookPage(site, request, form);
+  const show = (form: FormState): Promise<ReactNode> => bookPage(site, wanted, form);
   const askFurther = async (): Promise<Reply> => ({ page: await show({ values, errors: {} }) });
 
   async function takeStep(): Promise<Reply> {
@@ -56,7 +58,7 @@ export async function book(site: Site, request: Request, response: Response): Pr
     if (!visitor) return askFurther();
     site.visitor = await named(site, visitor, values);
     if (choseMeUnseen(values) && (await holdsOtherCards(site, site.visitor))) return askFurther();
-    return { redirect: await grantWish(site, site.visitor, wish, choices) };
+    return { redirect: await grantWish(site, site.visitor, wanted, choices) };
   }
   return submitForm(site, values, takeStep, show);
 }

@@ -1,19 +1,22 @@
+import type { Topic } from "@studiolo/contract/events";
 import { invalidField } from "@studiolo/contract/Refusal";
 import { id, name, wholeNumber } from "@studiolo/contract/values";
 import { z } from "zod";
+import { bookAppointment } from "../../appointments/bookAppointment";
+import { bookSession } from "../../bookings/bookSession";
 import { joinWaitlist } from "../../bookings/joinWaitlist";
-import { readUnbilledBooking } from "../../bookings/myBookings";
 import { isSameName } from "../../cards/ownCard";
+import { loadStudio, type StudioWithSeat } from "../../db/studioContext";
 import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
+import { writeExpecting } from "../../db/writeExpecting";
 import { addChild } from "../../families/addChild";
 import { listFamily } from "../../families/listFamily";
 import { updateFamilyMember } from "../../families/updateFamilyMember";
-import { queueMail } from "../../notices/queueMail";
 import type { ClientActor } from "../../platform/actor";
 import type { Site } from "../web/enterSite";
 import { bookingPath } from "./bookingLink";
 import { confirmationMail } from "./confirmationMail";
-import type { Wish } from "./readWish";
+import type { Wanted } from "./readWish";
 
 export const bookingChoices = z.object({
   who: z.union([z.enum(["me", "child"]), id]).default("me"),
@@ -46,28 +49,42 @@ async function chosenCardId(
   return undefined;
 }
 
+/** Starts with the studio as the request has just read it. */
+function writeFromSite<Result>(
+  { runtime, studio }: Site,
+  topics: Topic[],
+  work: (tx: StudioTx) => Promise<Result>,
+): Promise<Result> {
+  const studioId = studio.id;
+  const known = { studio, seat: null };
+  return writeExpecting<StudioWithSeat, Result>(known, {
+    readAgain: (db) => loadStudio(db, studioId),
+    write: (confirm) =>
+      studioTransaction(runtime, { studioId, topics, expected: { confirm, ...known } }, work),
+    startOver: () => studioTransaction(runtime, { studioId, topics }, work),
+  });
+}
+
 /** Books or joins the waitlist, and gives the path of the page that shows the outcome. */
 export function grantWish(
   site: Site,
   visitor: ClientActor,
-  wish: Wish,
+  wanted: Wanted,
   choices: BookingChoices,
 ): Promise<string> {
-  const write = { studioId: site.studio.id, topics: ["bookings", "schedule", "clients"] } as const;
-  return studioTransaction(site.runtime, write, async (tx) => {
+  return writeFromSite(site, ["bookings", "schedule", "clients"], async (tx) => {
     const clientId = await chosenCardId(tx, visitor, choices);
     const { noticeHours } = choices;
-    if (wish.session && noticeHours !== undefined) {
-      await joinWaitlist(tx, visitor, { sessionId: wish.session.id, clientId, noticeHours });
+    const isSession = "sessionId" in wanted;
+    if (isSession && noticeHours !== undefined) {
+      await joinWaitlist(tx, visitor, { clientId, noticeHours, ...wanted });
       return `${site.home}/bookings?joined`;
     }
-    const { id: bookingId } = await wish.book(tx, visitor, clientId);
-    const path = bookingPath(site, bookingId, visitor.userId);
-    await queueMail(
-      tx,
-      confirmationMail(site, visitor.email, await readUnbilledBooking(tx, bookingId), path),
-      "proved",
-    );
-    return `${path}?new`;
+    const { id: bookingId } = await (isSession
+      ? bookSession(tx, visitor, { clientId, ...wanted })
+      : bookAppointment(tx, visitor, { clientId, ...wanted }));
+    const { userId } = visitor;
+    tx.send(confirmationMail.enqueue(tx.db, [{ studioId: tx.studio.id, bookingId, userId }]));
+    return `${bookingPath(tx, bookingId, userId)}?new`;
   });
 }

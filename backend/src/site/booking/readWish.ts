@@ -1,16 +1,11 @@
 import { newAppointment } from "@studiolo/contract/appointments/routes";
 import { timesOn } from "@studiolo/contract/appointments/timesOn";
-import type { Booking } from "@studiolo/contract/bookings/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { toInstant, type Instant } from "@studiolo/contract/time";
 import { id } from "@studiolo/contract/values";
 import type { Request } from "express";
 import { z } from "zod";
-import { bookAppointment } from "../../appointments/bookAppointment";
 import { listSlots } from "../../appointments/listSlots";
-import { bookSession } from "../../bookings/bookSession";
-import type { StudioTx } from "../../db/studioTransaction";
-import type { Actor } from "../../platform/actor";
 import { findSession } from "../../sessions/findSession";
 import { offeredServices, pageQuery, presentTeam } from "../offer/offerSql";
 import type { Link } from "../parts/LinkChips";
@@ -36,12 +31,13 @@ export interface Wish extends Visit {
   session?: { id: string; freePlaces: number };
   /** Why it cannot be had any more. */
   obstacle?: string;
-  book(tx: StudioTx, actor: Actor, clientId?: string): Promise<Booking>;
 }
 
 const sessionAddress = z.object({ sessionId: id });
 const { serviceId, trainerId, date, time } = newAppointment.shape;
 const appointmentAddress = z.object({ serviceId, trainerId, date, time });
+
+export type Wanted = z.infer<typeof sessionAddress | typeof appointmentAddress>;
 
 const loadNames = pageQuery({ services: offeredServices, team: presentTeam });
 
@@ -57,7 +53,6 @@ async function sessionWish(site: Site, { sessionId }: z.infer<typeof sessionAddr
     path: `${site.home}/book/${sessionId}`,
     otherTimes: { label: "Timetable", href: withQuery(`${site.home}/book`, { date: session.date }) },
     obstacle: refusal?.toBody(site.words).message,
-    book: (tx, actor, clientId) => bookSession(tx, actor, { sessionId, clientId }),
   };
 }
 
@@ -83,12 +78,14 @@ async function appointmentWish(site: Site, wanted: z.infer<typeof appointmentAdd
       href: withQuery(`${site.home}/times`, { ...wanted, time: undefined }),
     },
     obstacle: isFree ? undefined : "This time is no longer free.",
-    book: (tx, actor, clientId) => bookAppointment(tx, actor, { ...wanted, clientId }),
   };
 }
 
-export function readWish(site: Site, request: Request): Promise<Wish> {
-  return request.params.sessionId
-    ? sessionWish(site, readAddress(sessionAddress, request))
-    : appointmentWish(site, readAddress(appointmentAddress, request));
+/** What a booking page's address names. */
+export function readWanted(request: Request): Wanted {
+  return readAddress(request.params.sessionId ? sessionAddress : appointmentAddress, request);
+}
+
+export function readWish(site: Site, wanted: Wanted): Promise<Wish> {
+  return "sessionId" in wanted ? sessionWish(site, wanted) : appointmentWish(site, wanted);
 }

@@ -1,9 +1,9 @@
-import type { Waiting, WaitingKind, WaitingLine } from "@studiolo/contract/today/waiting";
+import type { WaitingKind, WaitingLine } from "@studiolo/contract/today/waiting";
 import { countText, momentText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { endingPassText } from "../clients/listWording";
 import { Button } from "../components/Button";
-import { ListRow, RowList } from "../components/ListRow";
+import { ListRow } from "../components/ListRow";
 import { StatusPill } from "../components/StatusPill";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
@@ -110,32 +110,24 @@ function EndingRow({ line, actions }: RowProps<"ending">): ReactNode {
   );
 }
 
-/** The lines of whichever kinds are given, each with its action. */
-export function WaitingRows({
-  waiting,
-  actions,
-}: {
-  waiting: Partial<Waiting>;
-  actions: DeskActions;
-}): ReactNode {
-  const { unconfirmed, unmarked, unpaid, refunds, ending } = waiting;
-  return (
-    <RowList>
-      {unconfirmed?.items.map((line) => (
-        <UnconfirmedRow key={line.bookingIds[0]} line={line} actions={actions} />
-      ))}
-      {unmarked?.items.map((line) => (
-        <UnmarkedRow key={line.sessionId} line={line} />
-      ))}
-      {unpaid?.items.map((line) => (
-        <UnpaidRow key={line.clientId} line={line} actions={actions} />
-      ))}
-      {refunds?.items.map((line) => (
-        <RefundRow key={line.bookingId} line={line} actions={actions} />
-      ))}
-      {ending?.items.map((line) => (
-        <EndingRow key={line.passId} line={line} actions={actions} />
-      ))}
-    </RowList>
-  );
+export function keyOfLine(line: WaitingLine): string {
+  if (line.kind === "unconfirmed") return `${line.clientId} ${line.sessionId}`;
+  if (line.kind === "unmarked") return line.sessionId;
+  return line.kind === "refunds" ? line.bookingId : line.clientId;
+}
+
+/** A line of any kind, with its action. */
+export function WaitingRow({ line, actions }: RowProps<WaitingKind>): ReactNode {
+  switch (line.kind) {
+    case "unconfirmed":
+      return <UnconfirmedRow line={line} actions={actions} />;
+    case "unmarked":
+      return <UnmarkedRow line={line} />;
+    case "unpaid":
+      return <UnpaidRow line={line} actions={actions} />;
+    case "refunds":
+      return <RefundRow line={line} actions={actions} />;
+    case "ending":
+      return <EndingRow line={line} actions={actions} />;
+  }
 }

@@ -1,10 +1,8 @@
 import { groupBy } from "@studiolo/contract/groupBy";
 import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
-import type { StaffActor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
 import type { FoundBooking } from "./findBooking";
-import { setBookingStatuses } from "./setBookingStatus";
 
 /** One notice for each card, so that confirming a whole term does not send fifteen. */
 function confirmations(tx: StudioTx, places: FoundBooking[]): ClientNoticeDraft[] {
@@ -22,7 +20,6 @@ function confirmations(tx: StudioTx, places: FoundBooking[]): ClientNoticeDraft[
   });
 }
 
-export function confirmBookings(tx: StudioTx, actor: StaffActor, pending: FoundBooking[]): void {
-  notifyClients(tx, confirmations(tx, pending));
-  setBookingStatuses(tx, actor, pending, "confirmed");
+export function tellOfConfirmations(tx: StudioTx, confirmed: FoundBooking[]): void {
+  notifyClients(tx, confirmations(tx, confirmed));
 }
