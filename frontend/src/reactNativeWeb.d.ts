@@ -1,6 +1,9 @@
 declare module "react-native-web" {
   /** A browser's element that takes React Native's styles. */
-  export function unstable_createElement(tag: string, props: object): import("react").ReactElement;
+  export function unstable_createElement(
+    tag: string,
+    props: object,
+  ): import("react").ReactElement<{ className: string }>;
 
   /** Takes CSS that phones do not have. */
   export const StyleSheet: { create<Styles extends Record<string, object>>(styles: Styles): Styles };

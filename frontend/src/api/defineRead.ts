@@ -24,7 +24,6 @@ export interface ReadOptions {
 }
 
 export interface ReadCache<R extends Route> {
-  prefetch(request: AppRequest<R>): void;
   /** Changes a cached answer ahead of the server. Returns the function that takes the change back. */
   edit(request: AppRequest<R>, change: (answer: OutputOf<R>) => void): () => void;
 }
@@ -75,7 +74,6 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
     return useMemo(() => {
       const complete = (request: object): object => inActiveStudio(route, request, membership);
       return {
-        prefetch: (request) => dispatch(api.util.prefetch(name, complete(request), {})),
         edit(request, change) {
           const update = api.util.updateQueryData(
             name,

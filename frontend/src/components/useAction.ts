@@ -1,17 +1,16 @@
-import { useCallback, useInsertionEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { isFailure, toFailure } from "../api/failure";
 import { showToast } from "./overlays/overlayState";
+import { useSteady } from "./useSteady";
 
 /** Runs a press handler once at a time, so that a double tap acts once. A failed request becomes a toast. */
 export function useAction(action: (() => unknown) | undefined): { run(): Promise<void>; isBusy: boolean } {
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
-  const latest = useRef(action);
-  useInsertionEffect(() => void (latest.current = action));
 
-  const run = useCallback(async (): Promise<void> => {
+  const run = useSteady(async (): Promise<void> => {
     if (isRunning.current) return;
-    const outcome = latest.current?.();
+    const outcome = action?.();
     if (!(outcome instanceof Promise)) return;
     isRunning.current = true;
     setIsBusy(true);
@@ -24,7 +23,7 @@ export function useAction(action: (() => unknown) | undefined): { run(): Promise
       isRunning.current = false;
       setIsBusy(false);
     }
-  }, []);
+  });
 
   return { run, isBusy };
 }

@@ -1,6 +1,6 @@
 import { addDays, calendarDay, type Day } from "@studiolo/contract/time";
 import { dayText, rangeText } from "@studiolo/contract/wording";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../components/Button";
 import { IconButton } from "../components/IconButton";
@@ -10,6 +10,7 @@ import { Segments } from "../components/Segments";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
 import { useLayout } from "../components/useLayout";
+import { useSteady } from "../components/useSteady";
 import { useStudio } from "../store/hooks";
 import { corner, palette } from "../theme";
 import { MonthPicker } from "./MonthPicker";
@@ -19,6 +20,10 @@ const views = [
   { value: "week", label: "Week" },
   { value: "day", label: "Day" },
 ];
+
+// Turning the week changes the dates alone.
+const Arrow = memo(IconButton);
+const ViewChoice = memo(Segments<string>);
 
 export function ScheduleToolbar({ position }: { position: SchedulePosition }): ReactNode {
   const { today } = useStudio();
@@ -32,6 +37,12 @@ export function ScheduleToolbar({ position }: { position: SchedulePosition }): R
   const label = day ? dayText(day) : weekLabel;
   const firstDayShown = week.from <= today && today <= week.to ? today : from;
 
+  const goBack = useSteady(() => position.step(-1));
+  const goOn = useSteady(() => position.step(1));
+  const chooseView = useSteady((chosen: string) =>
+    chosen === "day" ? position.showDay(day ?? firstDayShown) : position.showWeek(),
+  );
+
   function startAt(first: Day): void {
     setIsPicking(false);
     position.startAt(first);
@@ -41,12 +52,7 @@ export function ScheduleToolbar({ position }: { position: SchedulePosition }): R
     <Row spread>
       <Row grow>
         <Row gap="none" style={styles.pager}>
-          <IconButton
-            icon="chevron-left"
-            spoken={`Previous ${view}`}
-            bare
-            onPress={() => position.step(-1)}
-          />
+          <Arrow icon="chevron-left" spoken={`Previous ${view}`} bare onPress={goBack} />
           <Tappable
             spoken={`${label}, choose a date`}
             onPress={() => setIsPicking(true)}
@@ -56,18 +62,13 @@ export function ScheduleToolbar({ position }: { position: SchedulePosition }): R
               {label}
             </Text>
           </Tappable>
-          <IconButton icon="chevron-right" spoken={`Next ${view}`} bare onPress={() => position.step(1)} />
+          <Arrow icon="chevron-right" spoken={`Next ${view}`} bare onPress={goOn} />
         </Row>
         {!isPhone && (
           <Button label="Today" spoken="Go to today" kind="secondary" small onPress={() => startAt(today)} />
         )}
       </Row>
-      <Segments
-        spoken="View"
-        options={views}
-        value={view}
-        onChange={(next) => (next === "day" ? position.showDay(day ?? firstDayShown) : position.showWeek())}
-      />
+      <ViewChoice spoken="View" options={views} value={view} onChange={chooseView} />
       {isPicking && (
         <Sheet title={day ? "Go to a day" : "Start the week on"} onClose={() => setIsPicking(false)}>
           <MonthPicker chosen={day ? { from: day, to: day } : week} onPick={startAt} />

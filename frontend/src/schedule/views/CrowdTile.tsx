@@ -2,13 +2,13 @@ import { dayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Row } from "../../components/layout";
-import { Text } from "../../components/Text";
+import { Text, textKinds } from "../../components/Text";
 import { ServiceStripe } from "../../services/ServiceStripe";
 import { palette } from "../../theme";
 import { clockText, type CrowdEntry } from "./planDays";
 import { coverWarning } from "./SessionTile";
 import { tileStyle, type TileProps } from "./tile";
-import { TileButton } from "./TileParts";
+import { TileBox, TileButton, TileText } from "./TileParts";
 
 const linesInAnHour = 5;
 
@@ -35,12 +35,10 @@ export function CrowdTile({ entry, onOpen, ...shape }: TileProps<CrowdEntry>): R
         </Row>
       ))}
       {more > 0 && (
-        <Row gap="none">
+        <TileBox style={styles.lastLine}>
           {uncovered.some((other) => !named.includes(other)) && coverWarning}
-          <Text kind="label" ink="navy">
-            {shape.isNarrow ? `+${more}` : `+${more} more`}
-          </Text>
-        </Row>
+          <TileText style={styles.more}>{shape.isNarrow ? `+${more}` : `+${more} more`}</TileText>
+        </TileBox>
       )}
     </TileButton>
   );
@@ -48,5 +46,7 @@ export function CrowdTile({ entry, onOpen, ...shape }: TileProps<CrowdEntry>): R
 
 const styles = StyleSheet.create({
   crowd: { gap: 3, borderColor: palette.navyTint, backgroundColor: palette.navyWash },
+  lastLine: { flexDirection: "row", alignItems: "center" },
+  more: { ...textKinds.label, color: palette.navy },
   countOnly: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,11 +1,11 @@
-import { calendarDay, type Day } from "@studiolo/contract/time";
-import { longDayText } from "@studiolo/contract/wording";
+import { type Day } from "@studiolo/contract/time";
+import { dayText, longDayText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Tappable } from "../../components/Tappable";
-import { Text } from "../../components/Text";
-import { corner, palette, space } from "../../theme";
+import { textKinds } from "../../components/Text";
+import { corner, minTarget, palette, space } from "../../theme";
 import type { DayPlan } from "./planDays";
+import { TileBox, TileButton, TileText } from "./TileParts";
 
 export interface Week {
   plans: DayPlan[];
@@ -26,20 +26,15 @@ export function DayHead({ day, week }: { day: Day; week: Week }): ReactNode {
   const plan = week.plans.find(({ date }) => date === day);
   const isChosen = day === week.chosen;
   const isToday = day === week.today;
-  const accent = isToday ? "action" : undefined;
+  const accent = isToday && styles.accent;
   const style = [styles.day, isToday && styles.today, isChosen && styles.chosen];
+  const [weekday, dayOfMonth] = dayText(day).split(" ");
   const content = (
     <>
-      <Text kind="tiny" ink={isChosen ? "onNavy" : accent}>
-        {calendarDay(day).format("ddd")}
-      </Text>
-      <Text kind="heading" ink={isChosen ? "white" : accent}>
-        {calendarDay(day).date()}
-      </Text>
+      <TileText style={[textKinds.tiny, isChosen ? styles.onChosen : accent]}>{weekday}</TileText>
+      <TileText style={[textKinds.heading, isChosen ? styles.chosenDate : accent]}>{dayOfMonth}</TileText>
       {plan?.shut && (
-        <Text kind="tiny" ink={isChosen ? "onNavy" : "danger"} numberOfLines={1}>
-          {plan.shut}
-        </Text>
+        <TileText style={[textKinds.tiny, isChosen ? styles.onChosen : styles.shut]}>{plan.shut}</TileText>
       )}
     </>
   );
@@ -52,19 +47,19 @@ export function DayHead({ day, week }: { day: Day; week: Week }): ReactNode {
   }
   const spoken = [longDayText(day), plan.shut].filter(Boolean).join(", ");
   return (
-    <Tappable spoken={spoken} isChosen={isChosen} onPress={() => week.onChoose(day)} style={style}>
+    <TileButton spoken={spoken} isChosen={isChosen} onPress={() => week.onChoose(day)} style={style}>
       {content}
-    </Tappable>
+    </TileButton>
   );
 }
 
 export function DayHeads({ week, inset = 0 }: { week: Week; inset?: number }): ReactNode {
   return (
     <View style={[styles.row, { paddingLeft: inset }]}>
-      {week.plans.map(({ date }) => (
-        <View key={date} style={styles.column}>
+      {week.plans.map(({ date }, column) => (
+        <TileBox key={column} style={styles.column}>
           <DayHead day={date} week={week} />
-        </View>
+        </TileBox>
       ))}
     </View>
   );
@@ -72,14 +67,21 @@ export function DayHeads({ week, inset = 0 }: { week: Week; inset?: number }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  column: { flex: 1 },
+  column: { flex: 1, minWidth: 0 },
   day: {
     flexGrow: 1,
     alignSelf: "stretch",
     alignItems: "center",
+    minWidth: minTarget,
+    paddingHorizontal: 0,
     paddingVertical: space.hair,
+    borderWidth: 0,
     borderRadius: corner.control,
   },
   today: { backgroundColor: palette.actionTint },
   chosen: { backgroundColor: palette.navy },
+  accent: { color: palette.action },
+  onChosen: { color: palette.onNavy },
+  chosenDate: { color: palette.white },
+  shut: { color: palette.danger },
 });

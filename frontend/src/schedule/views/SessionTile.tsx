@@ -9,7 +9,7 @@ import { bookedText } from "../../sessions/sessionWording";
 import { font, palette, serviceColour, space } from "../../theme";
 import { clockText, type SessionEntry } from "./planDays";
 import { tileStyle, type TileProps, type TileShape } from "./tile";
-import { TileButton, TileText } from "./TileParts";
+import { TileButton, TileLines, TileText } from "./TileParts";
 
 /** From these lengths, a tile on a timeline has room for these on lines of their own. */
 const roomFromMin = { name: 28, person: 40, longName: 55 };
@@ -49,16 +49,20 @@ function tileLines({ session, from, to }: SessionEntry, { isNarrow, isToScale }:
     );
   }
   if (isNarrow) {
+    const name = isToScale ? [serviceName] : inTwoLines(serviceName);
+    const warnsAtTime = needsCover && !hasPersonLine;
+    const warnsAtPlaces = needsCover && hasPersonLine;
+    const lines = [
+      { text: clockText(from), style: styles.figure, isShown: !warnsAtTime },
+      ...name.map((text) => ({ text, style: styles.narrowName, isShown: true })),
+      { text: people.replace(/\s.*/s, ""), style: styles.person, isShown: hasPersonLine },
+      { text: places, style: styles.figure, isShown: hasPersonLine && !needsCover && places !== "" },
+    ];
     return (
       <>
-        <Figure text={clockText(from)} warns={needsCover && !hasPersonLine} />
-        {(isToScale ? [serviceName] : inTwoLines(serviceName)).map((line, index) => (
-          <TileText key={index} style={styles.narrowName}>
-            {line}
-          </TileText>
-        ))}
-        {hasPersonLine && <TileText style={styles.person}>{people.split(" ")[0]}</TileText>}
-        {hasPersonLine && <Figure text={places} warns={needsCover} />}
+        {warnsAtTime && <Figure text={clockText(from)} warns />}
+        <TileLines lines={lines.filter(({ isShown }) => isShown)} />
+        {warnsAtPlaces && <Figure text={places} warns />}
       </>
     );
   }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { minTarget, space } from "../../theme";
 import { EntryTile } from "./EntryTile";
 import type { DayPlan, Entry } from "./planDays";
+import { TileBox } from "./TileParts";
 import { weekBands, type Band } from "./weekBands";
 
 export interface DaysViewProps {
@@ -35,11 +36,11 @@ const Cells = memo(function Cells({
   onOpen,
 }: Pick<Band, "cells"> & Pick<DaysViewProps, "onOpen">): ReactNode {
   return cells.map((cell, day) => (
-    <View key={day} style={styles.cell}>
+    <TileBox key={day} style={styles.cell}>
       {cell.map((entry, position) => (
         <EntryTile key={position} entry={entry} isNarrow onOpen={onOpen} />
       ))}
-    </View>
+    </TileBox>
   ));
 });
 

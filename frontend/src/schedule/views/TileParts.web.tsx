@@ -1,33 +1,64 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, unstable_createElement as createElement } from "react-native-web";
 import type { TappableProps } from "../../components/Tappable";
 import { minTarget } from "../../theme";
-import type { TileTextProps } from "./tile";
+import type { TileBoxProps, TileLinesProps, TileTextProps } from "./tile";
+
+// A week has hundreds of these, and the browser's own elements draw several times faster than Pressable and Text.
+
+const classesOfEach = weakMapMemoize(
+  (...style: unknown[]) => createElement("div", { style }).props.className,
+);
+
+/** Takes entries of style sheets only. */
+const classesOf = (...style: unknown[]): string => classesOfEach(...style.flat(2));
 
 /** The timeline wraps each tile in an unnamed control of its own, which would be a second stop for the keyboard. */
 function skipWrapper(button: HTMLElement | null): void {
   if (button?.parentElement?.tabIndex === 0) button.parentElement.tabIndex = -1;
 }
 
-// A week has hundreds of these, and the browser's own elements draw several times faster than Pressable and Text.
+export function TileButton({ spoken, isChosen, onPress, style, testID, children }: TappableProps): ReactNode {
+  return (
+    <button
+      ref={skipWrapper}
+      type="button"
+      aria-label={spoken}
+      aria-current={isChosen || undefined}
+      data-dims=""
+      data-testid={testID}
+      className={classesOf(styles.box, styles.button, style)}
+      onClick={onPress}
+    >
+      {children}
+    </button>
+  );
+}
 
-export function TileButton({ spoken, onPress, style, testID, children }: TappableProps): ReactNode {
-  const button = { type: "button", "aria-label": spoken, onClick: onPress, dataSet: { dims: "" }, testID };
-  return createElement("button", { ...button, ref: skipWrapper, style: [styles.button, style], children });
+export function TileBox({ style, children }: TileBoxProps): ReactNode {
+  return <div className={classesOf(styles.box, style)}>{children}</div>;
 }
 
 export const TileText = memo(function TileText({ lines = 1, style, children }: TileTextProps): ReactNode {
-  return createElement("span", {
-    style: [styles.text, lines === 1 ? styles.oneLine : styles.twoLines, style],
-    children,
-  });
+  const fit = lines === 1 ? styles.oneLine : styles.twoLines;
+  return <span className={classesOf(styles.text, fit, style)}>{children}</span>;
 });
 
+/** One block, as each clipped one costs the browser a layer of its own. */
+export function TileLines({ lines }: TileLinesProps): ReactNode {
+  return (
+    <span className={classesOf(styles.text, styles.asTyped, lines[0]?.style)}>
+      {lines.map(({ text, style }, index) => (
+        <span key={index} className={classesOf(style)}>{`${text}\n`}</span>
+      ))}
+    </span>
+  );
+}
+
 const styles = StyleSheet.create({
+  box: { display: "flex", flexDirection: "column", alignItems: "stretch", boxSizing: "border-box" },
   button: {
-    display: "flex",
-    flexDirection: "column",
-    alignItems: "stretch",
     minHeight: minTarget,
     margin: 0,
     borderStyle: "solid",
@@ -37,6 +68,7 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: "100%", overflow: "clip", textOverflow: "ellipsis", unicodeBidi: "plaintext" },
   oneLine: { whiteSpace: "nowrap" },
+  asTyped: { whiteSpace: "pre" },
   twoLines: {
     display: "-webkit-box",
     WebkitBoxOrient: "vertical",

@@ -36,6 +36,7 @@ interface Sources {
 }
 
 const shortestSlotMin = 15;
+const fullHours = Array.from({ length: 24 }, (_, hour) => hour * 60);
 
 export const hourOf = (minute: number): number => Math.floor(minute / 60);
 
@@ -64,18 +65,22 @@ function sessionEntries(sessions: ListedSession[], zone: string): SessionEntry[]
 
 /** Where someone is free and nothing else is drawn, cut at each full hour so that a tap names a time. */
 function freeEntries(date: Day, people: FreeDay[], taken: Pick<Stretch, "from" | "to">[]): FreeEntry[] {
-  const whoIsFree = new Array<string | null>(minutesPerDay).fill(null);
-  for (const { trainerId, free } of [...people].reverse()) {
-    for (const { from, to } of free) whoIsFree.fill(trainerId, minuteOfDay(from), minuteOfDay(to));
-  }
-  for (const { from, to } of taken) whoIsFree.fill(null, from, to);
+  const ranges = people.flatMap(({ trainerId, free }) =>
+    free.map(({ from, to }) => ({ trainerId, from: minuteOfDay(from), to: minuteOfDay(to) })),
+  );
+  const edges = new Set(fullHours);
+  for (const { from, to } of [...ranges, ...taken]) edges.add(from).add(to);
+  const inOrder = [...edges].sort((one, other) => one - other);
 
   const slots: FreeEntry[] = [];
-  whoIsFree.forEach((trainerId, minute) => {
+  inOrder.forEach((from, index) => {
+    const holdsIt = (range: Pick<Stretch, "from" | "to">): boolean => range.from <= from && from < range.to;
+    const trainerId = !taken.some(holdsIt) && ranges.find(holdsIt)?.trainerId;
     if (!trainerId) return;
+    const to = inOrder[index + 1] ?? minutesPerDay;
     const last = slots.at(-1);
-    if (last?.to === minute && minute % 60 !== 0) last.to = minute + 1;
-    else slots.push({ kind: "free", date, from: minute, to: minute + 1, trainerId });
+    if (last?.to === from && from % 60 !== 0) last.to = to;
+    else slots.push({ kind: "free", date, from, to, trainerId });
   });
   return slots.filter(({ from, to }) => to - from >= shortestSlotMin);
 }

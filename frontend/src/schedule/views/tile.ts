@@ -21,6 +21,15 @@ export interface TileTextProps {
   children: ReactNode;
 }
 
+export interface TileLinesProps {
+  lines: { text: string; style: StyleProp<TextStyle> }[];
+}
+
+export interface TileBoxProps {
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 export function tileStyle({ isNarrow, isToScale }: TileShape): StyleProp<ViewStyle> {
   return [styles.tile, isNarrow && styles.narrow, isToScale && styles.toScale];
 }
@@ -29,12 +38,11 @@ const styles = StyleSheet.create({
   tile: {
     alignSelf: "stretch",
     minWidth: 0,
-    overflow: "hidden",
     paddingHorizontal: space.tight,
     paddingVertical: space.hair,
     borderRadius: corner.small,
     borderWidth: 1,
   },
   narrow: { flexGrow: 1, paddingLeft: 3, paddingRight: 1 },
-  toScale: { flex: 1, minHeight: 0 },
+  toScale: { flex: 1, minHeight: 0, overflow: "hidden" },
 });
