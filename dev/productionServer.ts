@@ -13,7 +13,7 @@ export interface ProductionServer {
 }
 
 async function freePort(): Promise<number> {
-  const probe = await listenOn(0);
+  const probe = await listenOn(0, "127.0.0.1");
   const { port } = probe.address() as AddressInfo;
   await new Promise((resolve) => probe.close(resolve));
   return port;
@@ -31,6 +31,7 @@ export async function startProductionServer(
     ...process.env,
     DATABASE_URL: databaseUrl,
     PORT: String(port),
+    LISTEN_ADDRESS: "127.0.0.1",
     PUBLIC_URL: url,
     SMTP_URL: smtpUrl,
     MAIL_FROM: "hello@example.com",

@@ -1,2 +1,2 @@
--- Counting a request then waits for no disk. Only a crash of PostgreSQL starts the counts again.
+-- Counting a request then waits for no disk. A crash of PostgreSQL, or a failover, starts the counts again.
 ALTER TABLE rate_limits SET UNLOGGED;

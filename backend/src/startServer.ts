@@ -34,7 +34,10 @@ export async function listenOn(port: number, host?: string): Promise<Server> {
   const server = createServer({ keepAliveTimeout: 95_000 }).listen(port, host);
   try {
     await once(server, "listening");
-  } catch {
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === "EADDRNOTAVAIL") {
+      throw new StartupError(`${host} is not an address of this machine: correct LISTEN_ADDRESS.`);
+    }
     throw new StartupError(
       `Port ${port} is taken or not allowed: stop what uses it, or set PORT to another.`,
     );

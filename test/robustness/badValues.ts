@@ -12,6 +12,16 @@ const byType = {
 };
 const cursors = ["99999999999999999999999", "-1", "[1,2]", "W10", "2027-02-30T00:00:00.000Z 1"];
 
+const neverValid = ["a\0b", "seven", 1e300, "perhaps", "nested", "2027-02-30", "0000-01-01", "tomorrow"];
+
+/** The other values lie at the edge of what is allowed, and some routes rightly take them. */
+export function mustBeRefused(request, foreignIds) {
+  const text = JSON.stringify(request);
+  return [...neverValid, ...foreignIds].some((value) => text.includes(JSON.stringify(value)));
+}
+
+export const badTexts = [...byType.string, ...byType.integer, ...byType.date, ...byType.uuid].map(String);
+
 function* badVersions(schema, valid, foreignIds) {
   for (const option of schema.anyOf ?? schema.oneOf ?? []) yield* badVersions(option, valid, foreignIds);
   yield* byType[schema.format] ?? byType[schema.type] ?? [];

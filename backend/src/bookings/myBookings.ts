@@ -2,9 +2,10 @@ import type { MyBooking, MyBookingsPage } from "@studiolo/contract/bookings/myBo
 import { found } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { sql, type SQL } from "drizzle-orm";
+import type { Db } from "../db/connection";
 import { pageById } from "../db/paging";
 import { arg, preparedSql } from "../db/prepared";
-import { isoText, only, selectList } from "../db/sqlParts";
+import { isoText, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { bookings, isActiveBooking, isFlaggedBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
@@ -73,13 +74,14 @@ export async function readBooking({ db, studio }: StudioContext, bookingId: stri
 export type UnbilledBooking = Omit<MyBooking, "bill">;
 
 const unbilledBooking = preparedSql<UnbilledBooking>(
-  sql`select ${selectList(columns)} from ${withCardAndSession(bookings)} where ${isAskedInStudio}`,
+  sql`select ${selectList(columns)} from ${withCardAndSession(bookings)} where ${isAsked} and ${isHeld}`,
 );
 
-/** As `readBooking`, without the work of finding its cover. */
-export async function readUnbilledBooking(
-  { db, studio }: StudioContext,
+/** As `getMyBooking`, without the work of finding its cover. */
+export async function findHeldBooking(
+  db: Db,
+  userId: string,
   bookingId: string,
-): Promise<UnbilledBooking> {
-  return only(await unbilledBooking(db, { studioId: studio.id, bookingId }));
+): Promise<UnbilledBooking | undefined> {
+  return (await unbilledBooking(db, { userId, onlyStudioId: null, bookingId }))[0];
 }

@@ -1,9 +1,8 @@
 import type { Booking } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
-import type { DatabaseError } from "pg";
 import { makeId } from "../db/columns";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, namedStatement } from "../db/prepared";
 import { isOneOf, only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, oneActiveBooking, waitlistEntries } from "../db/tables/bookings";
@@ -13,7 +12,7 @@ type SessionPrice = Pick<PricedSession, "id" | "price">;
 type StartingStatus = "pending" | "confirmed";
 type Card = { id: string; name: string };
 
-const insertBookings = preparedSql(sql`
+const insertBookings = namedStatement(sql`
   with closed_entries as (
     delete from ${waitlistEntries}
     where client_id = ${arg("clientId")} and ${isOneOf(waitlistEntries.sessionId, arg("sessionIds"))}
@@ -37,16 +36,16 @@ export function takePlaces<Session extends SessionPrice>(
     session,
     booking: { id: makeId(), sessionId: session.id, price: session.price, ...common },
   }));
-  const insertion = insertBookings(tx.db, {
+  const insertion = insertBookings({
     studioId: tx.studio.id,
     ids: places.map(({ booking }) => booking.id),
     sessionIds: sessions.map(({ id }) => id),
     prices: sessions.map(({ price }) => price),
     ...common,
-  }).catch((error: DatabaseError) => {
+  });
+  tx.send(insertion, (error) => {
     throw error.constraint === oneActiveBooking ? new Refusal("already_booked", { name: card.name }) : error;
   });
-  tx.send(insertion);
   return places;
 }
 

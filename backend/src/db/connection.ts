@@ -25,7 +25,8 @@ export function openPool(databaseUrl: string, log: Logger, size: number = poolSi
     connectionTimeoutMillis: 10_000,
     // Prepared statements live on the connection, so an idle one is worth keeping.
     idleTimeoutMillis: 300_000,
-    options: sessionSettings.map((setting) => `-c ${setting}`).join(" "),
+    // PgBouncer would refuse them as start-up options.
+    onConnect: (client) => client.query(sessionSettings.map((setting) => `set ${setting}`).join("; ")),
   });
   const report = (error: Error): void => log.warn({ err: error }, "database connection lost");
   pool.on("error", report);

@@ -6,10 +6,13 @@ import { dbOn, type Db } from "./connection";
 const queue = new AsyncLock({ maxPending: Infinity });
 
 /**
- * Sends a statement, or takes over one that is under way, without waiting for it.
- * Later statements see its effect, and its failure fails the write.
+ * Sends a statement that need not be waited for. Later statements see its effect, and its failure fails the write,
+ * with the error that `explain` makes of it.
  */
-export type Send = (statement: pg.QueryConfig | Promise<unknown>) => void;
+export type Send = <Row extends pg.QueryResultRow>(
+  statement: pg.QueryConfig,
+  explain?: (error: pg.DatabaseError) => never,
+) => Promise<pg.QueryResult<Row>>;
 
 type Work<Result> = (db: Db, send: Send) => Promise<Result>;
 
@@ -24,8 +27,11 @@ async function transact<Result>(
   work: Work<Result>,
 ): Promise<Result> {
   const sent: Promise<unknown>[] = [];
-  const send: Send = (statement) =>
-    sent.push(awaitedLater(statement instanceof Promise ? statement : client.query(statement)));
+  const send: Send = (statement, explain) => {
+    const outcome = awaitedLater(client.query(statement).catch(explain));
+    sent.push(outcome);
+    return outcome;
+  };
   // The lock is a statement of its own: what follows must see everything committed while it waited.
   send({
     text: `begin isolation level read committed;

@@ -1,5 +1,7 @@
 import type { NewEnquiry } from "@studiolo/contract/inbox/routes";
-import { only } from "../db/sqlParts";
+import { sql } from "drizzle-orm";
+import { makeId } from "../db/columns";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
 import { notifyStaff } from "../notices/notify";
@@ -9,14 +11,16 @@ import { listConversations } from "./conversations";
 import { excerpt } from "./excerpt";
 import { listThreadMessages } from "./listMessages";
 
-/** Adds what an enquirer wrote. A form without JavaScript cannot stop a double tap, so a repeat is dropped here. */
-export async function continueEnquiry(
-  tx: StudioTx,
-  { id, name }: { id: string; name: string },
-  text: string,
-): Promise<void> {
-  const [latest] = (await listThreadMessages(tx, { conversationId: id, limit: 1 })).items;
-  if (latest?.sender === "client" && latest.text === text) return;
+interface Thread {
+  id: string;
+  name: string;
+}
+
+const insertThread = namedStatement(sql`
+  insert into ${conversations} (id, studio_id, source, name, email, phone, last_at)
+  values (${arg("id")}, ${arg("studioId")}, 'website', ${arg("name")}, ${arg("email")}, ${arg("phone")}, ${arg("now")})`);
+
+async function addAndTell(tx: StudioTx, { id, name }: Thread, text: string): Promise<void> {
   await addToThread(tx, { conversationId: id, text });
   notifyStaff(tx, null, {
     kind: "new_enquiry",
@@ -24,6 +28,12 @@ export async function continueEnquiry(
     body: excerpt(text),
     subject: { type: "conversation", id },
   });
+}
+
+/** Adds what an enquirer wrote. A form without JavaScript cannot stop a double tap, so a repeat is dropped here. */
+export async function continueEnquiry(tx: StudioTx, thread: Thread, text: string): Promise<void> {
+  const [latest] = (await listThreadMessages(tx, { conversationId: thread.id, limit: 1 })).items;
+  if (latest?.sender !== "client" || latest.text !== text) await addAndTell(tx, thread, text);
 }
 
 export async function receiveEnquiry(tx: StudioTx, enquiry: NewEnquiry): Promise<void> {
@@ -34,9 +44,7 @@ export async function receiveEnquiry(tx: StudioTx, enquiry: NewEnquiry): Promise
   if (isSameSender && latest.source === "website" && latest.lastSender === "client") {
     return continueEnquiry(tx, latest, text);
   }
-  const rows = await tx.db
-    .insert(conversations)
-    .values({ studioId: tx.studio.id, source: "website", name, email, phone, lastAt: tx.now })
-    .returning({ id: conversations.id });
-  return continueEnquiry(tx, { ...only(rows), name }, text);
+  const id = makeId();
+  tx.send(insertThread({ id, studioId: tx.studio.id, name, email, phone, now: tx.now }));
+  return addAndTell(tx, { id, name }, text);
 }

@@ -50,7 +50,7 @@ function asJson(drafts: NoticeDraft[]): string {
 
 /** Tells each card's holder, or mails a card that has none. */
 export function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): void {
-  if (drafts.length > 0) tx.send(writeToClients(tx, { drafts: asJson(drafts) }));
+  if (drafts.length > 0) void writeToClients(tx, { drafts: asJson(drafts) });
 }
 
 /** As `notifyClients`. Those who cannot be reached are returned, and stay on the call list `until` that day. */
@@ -69,7 +69,7 @@ export function notifyStaff(
   { trainerId, ...draft }: NoticeDraft & { trainerId?: string },
 ): void {
   const toTrainer = { ...draft, staffId: trainerId };
-  tx.send(writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) }));
+  void writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) });
 }
 
 /** Tells single members of staff, but never the person who acted. */
@@ -79,5 +79,5 @@ export function notifyStaffMembers(
   drafts: (NoticeDraft & { staffId: string })[],
 ): void {
   if (drafts.length === 0) return;
-  tx.send(writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) }));
+  void writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
 }

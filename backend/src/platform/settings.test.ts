@@ -21,6 +21,7 @@ test.each([
   [{ DATABASE_URL: undefined }, "DATABASE_URL"],
   [{ SECRET_KEY: "short" }, "SECRET_KEY"],
   [{ PORT: "http" }, "PORT"],
+  [{ LISTEN_ADDRESS: "example.com" }, "LISTEN_ADDRESS"],
   [{ PUBLIC_URL: "example.com" }, "PUBLIC_URL"],
   [{ PUBLIC_URL: "https://example.com" }, "TRUST_PROXY"],
   [{ SMTP_URL: "" }, "SMTP_URL"],

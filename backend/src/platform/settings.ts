@@ -30,6 +30,7 @@ const webAddress = z.url({ protocol: /^https?$/, abort: true });
 const advice = {
   DATABASE_URL: "your PostgreSQL address, like postgres://user:password@host/studiolo",
   PORT: "a port number from 1 to 65535",
+  LISTEN_ADDRESS: "one of this machine's IP addresses, like 127.0.0.1, or leave it unset",
   PUBLIC_URL: "the address that people reach, with no path, like https://studiolo.example.com",
   TRUST_PROXY: "the number of proxies in front of the server, like 1",
   SMTP_URL: "your mail server, like smtp://user:password@host:587",
@@ -44,6 +45,7 @@ const environment = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
     PORT: z.coerce.number().int().min(1).max(65535).default(4000),
+    LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()]).optional(),
     PUBLIC_URL: webAddress.refine((url) => new URL(url).pathname === "/"),
     TRUST_PROXY: z.coerce.number().int().min(0).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -70,6 +72,7 @@ export function readSettings(
   return {
     databaseUrl: env.DATABASE_URL,
     port: env.PORT,
+    host: env.LISTEN_ADDRESS,
     publicUrl: new URL(env.PUBLIC_URL).origin,
     trustProxy: env.TRUST_PROXY ?? 0,
     secretKey: env.SECRET_KEY,

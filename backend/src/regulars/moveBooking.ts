@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { reserveTime } from "../appointments/reserveTime";
 import { startingStatus } from "../bookings/bookSession";
 import { checkCancelDeadline } from "../bookings/cancelBooking";
-import { findUnmarkedBooking } from "../bookings/findBooking";
+import { findUnmarkedBooking, type FoundBooking } from "../bookings/findBooking";
 import { findOpenSession } from "../bookings/findOpenSession";
 import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
@@ -25,6 +25,19 @@ const pointToNewBooking = namedStatement(
   sql`update ${bookings} set moved_to_id = ${arg("movedToId")} where id = ${arg("bookingId")}`,
 );
 
+async function findMovableBooking(
+  tx: StudioTx,
+  actor: Actor,
+  bookingId: string,
+  targetId?: string,
+): Promise<FoundBooking> {
+  const old = await findUnmarkedBooking(tx, actor, bookingId);
+  checkCancelDeadline(tx, actor, old.session.start);
+  if (targetId === old.session.id) throw new Refusal("already_booked", { name: old.card.name });
+  checkIsServed(old.card);
+  return old;
+}
+
 /** Takes the new place and frees the old one, or does neither. Within one service the booking keeps its price. */
 export async function moveBooking(
   tx: StudioTx,
@@ -32,12 +45,9 @@ export async function moveBooking(
   { bookingId, sessionId, appointment }: MoveTarget & { bookingId: string },
 ): Promise<Booking> {
   const [old, scheduled] = await together(
-    findUnmarkedBooking(tx, actor, bookingId),
+    findMovableBooking(tx, actor, bookingId, sessionId),
     sessionId ? findOpenSession(tx, actor, sessionId) : undefined,
   );
-  checkCancelDeadline(tx, actor, old.session.start);
-  if (sessionId === old.session.id) throw new Refusal("already_booked", { name: old.card.name });
-  checkIsServed(old.card);
 
   // Freed first, so that an appointment can move to a time that overlaps its own.
   const { waitedForIds } = await releaseBookings(tx, actor, [bookingId], { happened: "Moved from" });

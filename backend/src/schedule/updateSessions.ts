@@ -1,4 +1,4 @@
-import { session, type Session, type UpdatedSessions } from "@studiolo/contract/schedule/routes";
+import { type Session, type UpdatedSessions } from "@studiolo/contract/schedule/routes";
 import type { StudioTx } from "../db/studioTransaction";
 import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
@@ -11,7 +11,10 @@ import { readAgain, selectSessions, type StoredSession } from "./storedSessions"
 
 function asAnswer(changed: StoredSession[]): Session[] {
   return changed
-    .map((stored) => session.parse(stored))
+    .map(
+      ({ serviceName: _service, trainerName: _trainer, cleanupMin: _cleanup, movedFrom: _day, ...session }) =>
+        session,
+    )
     .sort((one, other) => one.start.localeCompare(other.start));
 }
 

@@ -3,14 +3,15 @@ import { findBooking } from "../bookings/findBooking";
 import { readBooking } from "../bookings/myBookings";
 import type { Feature } from "../platform/feature";
 import { read, write } from "../platform/http/handlers";
-import { confirmationMail } from "./booking/confirmationMail";
+import { deliverConfirmations } from "./booking/confirmationMail";
 import { bookingEvent, eventFileName } from "./bookingEvent";
 import { siteRouter } from "./siteRouter";
+import { endOldVisits } from "./web/endOldVisits";
 import { getWebsite, updateWebsite } from "./websiteText";
 
 export const siteFeature: Feature = {
   pages: siteRouter,
-  jobs: [confirmationMail],
+  jobs: [deliverConfirmations, endOldVisits],
   handlers: [
     read(siteRoutes.getWebsite, getWebsite),
     write(siteRoutes.updateWebsite, (tx, _actor, changes) => updateWebsite(tx, changes)),

@@ -25,10 +25,12 @@ export interface Queue {
 }
 
 export function selectLines({ lines, order, shown }: Queue, bounds: SQL): SQL {
-  return sql`select ${shown} from (select * from (${lines}) as line order by ${order} ${bounds}) as line`;
+  return sql`select ${shown} from (select * from (${lines}) as line order by ${order} ${bounds}) as line
+    order by ${order}`;
 }
 
 const today = sql`${arg("today")}::date`;
+const isWithinAWeek = sql`date between ${today} - 7 and ${today} + 7`;
 const person = sql`client_id as "clientId", (select name from ${clients} where id = line.client_id) as name`;
 const inSession = sql`session_id as "sessionId", ${isoText(sql`start`)} as start,
   (select name from ${services} where id = line.service_id) as "serviceName"`;
@@ -58,7 +60,7 @@ const sources = {
     isTheirsToRefund: sql`false`,
     passesNearTheEnd: sql`
       select * from (
-        ${passesWhere(sql`client_id = any(array(${cardsOfTrainer} and date between ${today} - 7 and ${today} + 7))`)}
+        ${passesWhere(sql`client_id = any(array(${cardsOfTrainer} and ${isWithinAWeek}))`)}
         offset 0
       ) as ${passes} where ${or(...waysToBeNearTheEnd)}`,
   },
@@ -80,7 +82,7 @@ export function waitingQueues(role: StaffRole): Record<WaitingKind, Queue> {
             rows between unbounded preceding and unbounded following
           )
         ) as pending where is_first`,
-      order: sql`start, seq`,
+      order: sql`line.start, seq`,
       shown: sql`'unconfirmed' as kind, ids as "bookingIds", ${person}, ${inSession}`,
     },
     unmarked: {
@@ -88,7 +90,7 @@ export function waitingQueues(role: StaffRole): Record<WaitingKind, Queue> {
         select id as session_id, service_id, trainer_id, start, unmarked_count as unmarked from ${sessions}
         where ${isSessionInScope} and status = 'scheduled' and not is_all_marked and unmarked_count > 0
           and ends_at <= ${arg("now")} and date between ${today} - ${unmarkedDays}::int and ${today}`,
-      order: sql`start desc, session_id`,
+      order: sql`line.start desc, session_id`,
       shown: sql`'unmarked' as kind, ${inSession}, unmarked as bookings,
         (select name from ${staff} where id = line.trainer_id) as "trainerName"`,
     },
@@ -102,7 +104,7 @@ export function waitingQueues(role: StaffRole): Record<WaitingKind, Queue> {
       lines: sql`
         select ${bookingFacts}, ${bookingToRefund} as amount
         from ${bookingsThenSessions} where ${isInStudio} and ${isTheirsToRefund}`,
-      order: sql`start, seq`,
+      order: sql`line.start, seq`,
       shown: sql`'refunds' as kind, id as "bookingId", ${person}, ${inSession}, amount`,
     },
     ending: {

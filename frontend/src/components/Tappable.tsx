@@ -12,6 +12,8 @@ import { useAction } from "./useAction";
 
 type KeyDownEvent = NativeSyntheticEvent<{ key: string; repeat: boolean }>;
 
+const chosenState = Platform.OS === "web" ? { "aria-current": true } : { "aria-selected": true };
+
 export interface TappableProps {
   /** What a screen reader says. */
   spoken: string;
@@ -35,7 +37,7 @@ export function Tappable({
 }: TappableProps): ReactNode {
   const { run } = useAction(onPress);
   const isChoice = role !== "button" && role !== "link";
-  const state = isChoice ? { "aria-checked": Boolean(isChosen) } : isChosen && { "aria-current": true };
+  const state = isChoice ? { "aria-checked": Boolean(isChosen) } : isChosen && chosenState;
 
   // A browser presses only buttons with Space, and only its own anchors with Enter.
   function pressByKey(event: KeyDownEvent): void {

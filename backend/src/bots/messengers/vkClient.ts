@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { together } from "../../db/together";
 import { callVk, vkVersion, type VkParameters } from "./callVk";
 import { MessengerFault, type BotClient, type BotIdentity, type BotMessage, type Webhook } from "./Messenger";
 
@@ -54,19 +53,19 @@ export function vkClient(apiRoot: string, token: string): BotClient {
   return {
     removeWebhook,
     async identify() {
-      const [, { groups }] = await together(
+      const [, { groups }] = await Promise.all([
         checkRights(),
         callVk(vk, "groups.getById", {}, answers.community),
-      );
+      ]);
       const [community] = groups;
       return { externalId: String(community.id), username: community.screen_name };
     },
     async addWebhook(bot, webhook) {
       const group = { group_id: bot.externalId };
-      const [, { code }] = await together(
+      const [, { code }] = await Promise.all([
         order("groups.setSettings", { ...group, ...botFeatures }),
         callVk(vk, "groups.getCallbackConfirmationCode", group, answers.confirmation),
-      );
+      ]);
       // VK asks for the code before the bot is stored, so the address itself carries it.
       const server = { url: `${webhook.url}/${code}`, title: "Studiolo", secret_key: webhook.secret };
       const added = await callVk(vk, "groups.addCallbackServer", { ...group, ...server }, answers.newServer);

@@ -60,7 +60,8 @@ export const deliveries = pgTable(
   {
     seq: sequence().primaryKey(),
     studioId: owningStudio(),
-    channel: text({ enum: ["push", "mail", ...botPlatforms] }).notNull(),
+    /** A `confirmation` is the mail for a booking on the website. */
+    channel: text({ enum: ["push", "mail", "confirmation", ...botPlatforms] }).notNull(),
     /** An account id for push, an e-mail address or a chat id. */
     address: text().notNull(),
     botId: owningBot(),

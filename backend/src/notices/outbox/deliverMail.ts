@@ -1,6 +1,7 @@
 import { MailRejected, type Mail } from "../../platform/mail";
+import type { Runtime } from "../../platform/runtime";
 import type { Settings } from "../../platform/settings";
-import { deliveryJob } from "./deliveryJob";
+import { deliveryJob, type SendResult } from "./deliveryJob";
 import { noticeLink } from "./noticeLink";
 import type { Delivery } from "./outbox";
 
@@ -12,12 +13,16 @@ function letterOf(settings: Settings, { studio, notice, content }: Delivery<Lett
   return { subject: `${studio.name}: ${notice.title}`, text: `${notice.body}\n\n${studio.name}\n${link}` };
 }
 
-export const deliverMail = deliveryJob<Letter>("mail", async ({ mailer, settings }, delivery) => {
+export async function sendMail({ mailer }: Runtime, mail: Mail): Promise<SendResult> {
   try {
-    await mailer.send({ ...letterOf(settings, delivery), to: delivery.address });
+    await mailer.send(mail);
     return "sent";
   } catch (error) {
     if (error instanceof MailRejected) return "refused";
     throw error;
   }
-});
+}
+
+export const deliverMail = deliveryJob<Letter>("mail", (runtime, delivery) =>
+  sendMail(runtime, { ...letterOf(runtime.settings, delivery), to: delivery.address }),
+);

@@ -11,7 +11,7 @@ import {
 import { deliveryJobPrefix } from "./outboxStatement";
 
 /** `refused` is for good. `held` waits for the end of the bot's pause or problem. Throwing tries again later. */
-export type SendResult = "sent" | "refused" | "held";
+export type SendResult = "sent" | "refused" | "outdated" | "held";
 type Send<Content> = (runtime: Runtime, delivery: Delivery<Content>) => Promise<SendResult>;
 
 const longestDelaySeconds = 300;

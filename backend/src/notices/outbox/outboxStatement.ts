@@ -1,5 +1,6 @@
+import { awaitedLater } from "../../platform/awaitedLater";
 import { sql, type SQL } from "drizzle-orm";
-import { preparedSql } from "../../db/prepared";
+import { namedStatement } from "../../db/prepared";
 import { only } from "../../db/sqlParts";
 import type { StudioTx } from "../../db/studioTransaction";
 
@@ -11,15 +12,21 @@ export const queuedChannels = sql`array(select distinct channel from queued) as 
 
 /**
  * A statement that fills the outbox and selects `queuedChannels`, whose jobs are woken after the commit.
- * It may use the values `studioId`, `now` and `today`.
+ * It may use the values `studioId`, `now` and `today`. Like any sent statement, it need not be waited for.
  */
 export function outboxStatement<Row extends object>(
   statement: SQL,
 ): (tx: StudioTx, values: object) => Promise<Row & { channels: string[] }> {
-  const write = preparedSql<Row & { channels: string[] }>(statement);
-  return async ({ db, studio, now, today, jobsToWake }, values) => {
-    const row = only(await write(db, { studioId: studio.id, now, today, ...values }));
-    for (const channel of row.channels) jobsToWake.add(deliveryJobPrefix + channel);
-    return row;
+  const withValues = namedStatement(statement);
+  return ({ send, studio, now, today, jobsToWake }, values) => {
+    const sent = send<Row & { channels: string[] }>(
+      withValues({ studioId: studio.id, now, today, ...values }),
+    );
+    return awaitedLater(
+      sent.then(({ rows }) => {
+        for (const channel of only(rows).channels) jobsToWake.add(deliveryJobPrefix + channel);
+        return only(rows);
+      }),
+    );
   };
 }

@@ -3,6 +3,7 @@ import { apiClient } from "../../../../dev/apiClient";
 import { uniqueEmail } from "../../../../test/support/driver";
 import { linkIn, siteVisitor } from "../../../../test/support/siteVisitor";
 import { testServer } from "../../../../test/support/testServer";
+import { endOldVisits } from "../web/endOldVisits";
 
 const server = testServer();
 
@@ -110,6 +111,21 @@ test("the mailed link follows a booking that was moved", async () => {
   const [{ id: bookingId }] = (await register()).bookings;
   await manager.moveBooking({ bookingId, sessionId: (await addSession({ date: "2027-03-05" })).id });
   expect((await visitor.get(linkIn(await confirmationTo(jana)))).html).toContain("Friday 5 March");
+});
+
+test("a visitor's sign-in ends with its cookie, after a year", async () => {
+  const { visitor, jana, manager } = await scene();
+  await visitor.postWithCode("/bookings", jana);
+  const asksForCode = async (now) => {
+    await server.setNow(now);
+    await endOldVisits.run(server.runtime);
+    return (await visitor.get("/bookings")).html.includes("Send me a code");
+  };
+  expect([await asksForCode("2028-02-28 09:00"), await asksForCode("2028-03-02 09:00")]).toEqual([
+    false,
+    true,
+  ]);
+  expect((await manager.send("getMe")).status).toBe(200);
 });
 
 test("a place lost while the code was on its way leads to the waitlist", async () => {

@@ -1,15 +1,17 @@
+import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { deadlineText } from "@studiolo/contract/bookings/wording";
-import { Refusal } from "@studiolo/contract/Refusal";
 import { durationText } from "@studiolo/contract/wording";
-import { eq } from "drizzle-orm";
-import { readUnbilledBooking, type UnbilledBooking } from "../../bookings/myBookings";
-import { arg, prepared } from "../../db/prepared";
-import type { StudioContext } from "../../db/studioContext";
-import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
-import { users } from "../../db/tables/accounts";
-import { together } from "../../db/together";
-import { queueMail } from "../../notices/queueMail";
-import { defineJob } from "../../platform/jobs";
+import { sql } from "drizzle-orm";
+import { findHeldBooking, type UnbilledBooking } from "../../bookings/myBookings";
+import type { Db } from "../../db/connection";
+import { arg } from "../../db/prepared";
+import { loadStudio, studioContext, type StudioContext } from "../../db/studioContext";
+import { type StudioTx } from "../../db/studioTransaction";
+import { deliveries } from "../../db/tables/notices";
+import { sendMail } from "../../notices/outbox/deliverMail";
+import { deliveryJob } from "../../notices/outbox/deliveryJob";
+import { outboxStatement } from "../../notices/outbox/outboxStatement";
+import type { ClientActor } from "../../platform/actor";
 import type { Mail } from "../../platform/mail";
 import { sessionText } from "../../sessions/findSession";
 import { bookingEvent, eventFileName } from "../bookingEvent";
@@ -24,12 +26,16 @@ interface MadeBooking {
   userId: string;
 }
 
-const accountById = prepared((db) =>
-  db
-    .select({ id: users.id, email: users.email })
-    .from(users)
-    .where(eq(users.id, arg("userId"))),
-);
+const insertRow = outboxStatement(sql`
+  insert into ${deliveries} (studio_id, channel, address, content)
+  values (${arg("studioId")}, 'confirmation', ${arg("email")}, ${arg("content")})
+  returning array[channel] as channels`);
+
+/** The mail is written as it leaves the outbox, so that the visitor does not wait for its calendar file. */
+export function queueConfirmation(tx: StudioTx, { userId, email }: ClientActor, bookingId: string): void {
+  const made: MadeBooking = { studioId: tx.studio.id, bookingId, userId };
+  void insertRow(tx, { email, content: JSON.stringify(made) });
+}
 
 function letterOf(
   context: StudioContext,
@@ -63,27 +69,21 @@ function letterOf(
   };
 }
 
-async function queueLetter(tx: StudioTx, { bookingId, userId }: MadeBooking): Promise<void> {
-  const [booking, [account], { address }] = await together(
-    readUnbilledBooking(tx, bookingId),
-    accountById(tx.db).execute({ userId }),
-    getWebsite(tx),
-  );
-  if (!account || booking.status === "cancelled") return;
-  await queueMail(tx, letterOf(tx, account, booking, address), "proved");
+async function presentBooking(
+  db: Db,
+  { userId, bookingId }: MadeBooking,
+): Promise<UnbilledBooking | undefined> {
+  let booking = await findHeldBooking(db, userId, bookingId);
+  while (booking?.movedToId) booking = await findHeldBooking(db, userId, booking.movedToId);
+  return booking;
 }
 
-/** A job writes it, so that the visitor does not wait for the calendar file. */
-export const confirmationMail = defineJob<MadeBooking>({
-  name: "confirmationMail",
-  async run(runtime, made) {
-    try {
-      await studioTransaction(runtime, { studioId: made.studioId, topics: [] }, (tx) =>
-        queueLetter(tx, made),
-      );
-    } catch (error) {
-      const isStudioDeleted = error instanceof Refusal && error.code === "not_found";
-      if (!isStudioDeleted) throw error;
-    }
-  },
+export const deliverConfirmations = deliveryJob<MadeBooking>("confirmation", async (runtime, delivery) => {
+  const { address: email, content: made } = delivery;
+  const booking = made && (await presentBooking(runtime.db, made));
+  if (!booking || !isUnmarked(booking.status)) return "outdated";
+
+  const context = studioContext(runtime, (await loadStudio(runtime.db, made.studioId)).studio);
+  const { address } = await getWebsite(context);
+  return sendMail(runtime, letterOf(context, { id: made.userId, email }, booking, address));
 });

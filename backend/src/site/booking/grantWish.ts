@@ -1,4 +1,3 @@
-import type { Topic } from "@studiolo/contract/events";
 import { invalidField } from "@studiolo/contract/Refusal";
 import { id, name, wholeNumber } from "@studiolo/contract/values";
 import { z } from "zod";
@@ -6,16 +5,15 @@ import { bookAppointment } from "../../appointments/bookAppointment";
 import { bookSession } from "../../bookings/bookSession";
 import { joinWaitlist } from "../../bookings/joinWaitlist";
 import { isSameName } from "../../cards/ownCard";
-import { loadStudio, type StudioWithSeat } from "../../db/studioContext";
-import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
-import { writeExpecting } from "../../db/writeExpecting";
+import { type StudioTx } from "../../db/studioTransaction";
 import { addChild } from "../../families/addChild";
 import { listFamily } from "../../families/listFamily";
 import { updateFamilyMember } from "../../families/updateFamilyMember";
 import type { ClientActor } from "../../platform/actor";
 import type { Site } from "../web/enterSite";
+import { writeFromSite } from "../web/writeFromSite";
 import { bookingPath } from "./bookingLink";
-import { confirmationMail } from "./confirmationMail";
+import { queueConfirmation } from "./confirmationMail";
 import type { Wanted } from "./readWish";
 
 export const bookingChoices = z.object({
@@ -49,22 +47,6 @@ async function chosenCardId(
   return undefined;
 }
 
-/** Starts with the studio as the request has just read it. */
-function writeFromSite<Result>(
-  { runtime, studio }: Site,
-  topics: Topic[],
-  work: (tx: StudioTx) => Promise<Result>,
-): Promise<Result> {
-  const studioId = studio.id;
-  const known = { studio, seat: null };
-  return writeExpecting<StudioWithSeat, Result>(known, {
-    readAgain: (db) => loadStudio(db, studioId),
-    write: (confirm) =>
-      studioTransaction(runtime, { studioId, topics, expected: { confirm, ...known } }, work),
-    startOver: () => studioTransaction(runtime, { studioId, topics }, work),
-  });
-}
-
 /** Books or joins the waitlist, and gives the path of the page that shows the outcome. */
 export function grantWish(
   site: Site,
@@ -83,8 +65,7 @@ export function grantWish(
     const { id: bookingId } = await (isSession
       ? bookSession(tx, visitor, { clientId, ...wanted })
       : bookAppointment(tx, visitor, { clientId, ...wanted }));
-    const { userId } = visitor;
-    tx.send(confirmationMail.enqueue(tx.db, [{ studioId: tx.studio.id, bookingId, userId }]));
-    return `${bookingPath(tx, bookingId, userId)}?new`;
+    queueConfirmation(tx, visitor, bookingId);
+    return `${bookingPath(tx, bookingId, visitor.userId)}?new`;
   });
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 import { cancelBooking } from "../../bookings/cancelBooking";
 import { readBooking } from "../../bookings/myBookings";
-import { studioTransaction } from "../../db/studioTransaction";
+import { arg, prepared } from "../../db/prepared";
 import { users } from "../../db/tables/accounts";
 import { bookings } from "../../db/tables/bookings";
 import { clients } from "../../db/tables/clients";
@@ -17,6 +17,7 @@ import { personColumns, type Site } from "../web/enterSite";
 import { postedValues, readAddress, submitForm, type FormState } from "../web/forms";
 import { checkLinkKey, mailedLink } from "../web/mailedLinks";
 import type { Reply } from "../web/servePage";
+import { writeFromSite } from "../web/writeFromSite";
 import { bookingKey, bookingPath } from "./bookingLink";
 import { ManagePage } from "./ManagePage";
 
@@ -30,14 +31,18 @@ interface LinkedBooking {
   holder: ClientActor;
 }
 
-async function openLink(site: Site, request: Request): Promise<LinkedBooking> {
-  const { id, key } = readAddress(mailedLink, request);
-  const [person] = await site.db
+const holderOfBooking = prepared((db) =>
+  db
     .select(personColumns)
     .from(bookings)
     .innerJoin(clients, eq(clients.id, bookings.clientId))
     .innerJoin(users, eq(users.id, clients.userId))
-    .where(and(eq(bookings.id, id), eq(bookings.studioId, site.studio.id)));
+    .where(and(eq(bookings.id, arg("id")), eq(bookings.studioId, arg("studioId")))),
+);
+
+async function openLink(site: Site, request: Request): Promise<LinkedBooking> {
+  const { id, key } = readAddress(mailedLink, request);
+  const [person] = await holderOfBooking(site.db).execute({ id, studioId: site.studio.id });
   const holder = clientActor(found(person, "page"));
   checkLinkKey(key, bookingKey(site, id, holder.userId));
   return { id, holder, path: bookingPath(site, id, holder.userId) };
@@ -66,8 +71,7 @@ export async function changeBooking(site: Site, request: Request): Promise<Reply
 
   async function change(): Promise<Reply> {
     const useCase = changes[parseOrRefuse(wantedChange, values).change];
-    const write = { studioId: site.studio.id, topics: ["bookings", "schedule"] } as const;
-    await studioTransaction<unknown>(site.runtime, write, (tx) => useCase(tx, holder, id));
+    await writeFromSite<unknown>(site, ["bookings", "schedule"], (tx) => useCase(tx, holder, id));
     return { redirect: path };
   }
 

@@ -6,7 +6,6 @@ import { z } from "zod";
 import { leaveWaitlist } from "../../bookings/leaveWaitlist";
 import { listMyWaitlist } from "../../bookings/listMyWaitlist";
 import { listMyBookings } from "../../bookings/myBookings";
-import { studioTransaction } from "../../db/studioTransaction";
 import { EmailField } from "../parts/Field";
 import { InnerPage } from "../parts/InnerPage";
 import { Note } from "../parts/Note";
@@ -15,6 +14,7 @@ import type { Site } from "../web/enterSite";
 import { blankForm, postedValues, readAddress, submitForm, type FormState } from "../web/forms";
 import type { Reply } from "../web/servePage";
 import { advanceSignIn, isAwaitingCode } from "../web/signIn";
+import { writeFromSite } from "../web/writeFromSite";
 import { OwnBookingsPage } from "./OwnBookingsPage";
 
 const entryAddress = z.object({ entryId: id });
@@ -64,12 +64,9 @@ export function signInForBookings(site: Site, request: Request, response: Respon
   return submitForm(site, values, takeStep, (form) => <SignInPage form={form} />);
 }
 
-export async function stopWaiting(
-  { runtime, studio, visitor, home }: Site,
-  request: Request,
-): Promise<Reply> {
+export async function stopWaiting(site: Site, request: Request): Promise<Reply> {
+  const { visitor, home } = site;
   const { entryId } = readAddress(entryAddress, request);
-  const write = { studioId: studio.id, topics: ["bookings"] } as const;
-  if (visitor) await studioTransaction(runtime, write, (tx) => leaveWaitlist(tx, visitor, entryId));
+  if (visitor) await writeFromSite(site, ["bookings"], (tx) => leaveWaitlist(tx, visitor, entryId));
   return { redirect: `${home}/bookings` };
 }

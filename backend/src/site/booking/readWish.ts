@@ -28,7 +28,7 @@ export interface Wish extends Visit {
   path: string;
   otherTimes: Link;
   /** Absent for an appointment, which has no waitlist. */
-  session?: { id: string; freePlaces: number };
+  session?: { freePlaces: number };
   /** Why it cannot be had any more. */
   obstacle?: string;
 }

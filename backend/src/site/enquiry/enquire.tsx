@@ -1,7 +1,7 @@
 import { newEnquiry } from "@studiolo/contract/inbox/routes";
 import type { Request } from "express";
 import type { ReactNode } from "react";
-import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
+import { type StudioTx } from "../../db/studioTransaction";
 import { receiveEnquiry } from "../../inbox/receiveEnquiry";
 import { parseOrRefuse } from "../../platform/http/readInput";
 import { spendQuota } from "../../platform/quotas";
@@ -11,6 +11,7 @@ import { Vacancy } from "../parts/Vacancy";
 import type { Site } from "../web/enterSite";
 import { postedValues, submitForm, type FormState } from "../web/forms";
 import type { Reply } from "../web/servePage";
+import { writeFromSite } from "../web/writeFromSite";
 import { Contacts } from "./Contacts";
 import { EnquiryForm } from "./EnquiryForm";
 
@@ -25,12 +26,12 @@ function ContactPage({ refused }: { refused?: FormState }): ReactNode {
 
 /** Anyone may write, so each message counts against its network address. */
 export async function writeToInbox(
-  { runtime, studio }: Site,
+  site: Site,
   request: Request,
   write: (tx: StudioTx) => Promise<void>,
 ): Promise<void> {
-  await spendQuota(runtime, "enquiriesPerNetwork", request.ip ?? "");
-  await studioTransaction(runtime, { studioId: studio.id, topics: [] }, write);
+  await spendQuota(site.runtime, "enquiriesPerNetwork", request.ip ?? "");
+  await writeFromSite(site, [], write);
 }
 
 export async function showContactPage(): Promise<Reply> {

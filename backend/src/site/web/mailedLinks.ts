@@ -2,6 +2,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import { id } from "@studiolo/contract/values";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
+import { arg, prepared } from "../../db/prepared";
 import type { bookings } from "../../db/tables/bookings";
 import type { conversations } from "../../db/tables/inbox";
 import { studios } from "../../db/tables/studios";
@@ -16,14 +17,15 @@ export function checkLinkKey(given: string, right: string): void {
 }
 
 export function slugOfLinked(table: typeof bookings | typeof conversations): SlugFinder {
-  return async ({ db }, request) => {
-    const link = mailedLink.safeParse(request.params).data;
-    if (!link) return undefined;
-    const [studio] = await db
+  const studioOfRow = prepared((db) =>
+    db
       .select({ slug: studios.slug })
       .from(studios)
       .innerJoin(table, eq(table.studioId, studios.id))
-      .where(eq(table.id, link.id));
-    return studio?.slug;
+      .where(eq(table.id, arg("id"))),
+  );
+  return async ({ db }, request) => {
+    const link = mailedLink.safeParse(request.params).data;
+    return link && (await studioOfRow(db).execute(link))[0]?.slug;
   };
 }

@@ -3,7 +3,7 @@ import type { CookieOptions, Request, Response } from "express";
 import type { Settings } from "../../platform/settings";
 
 const cookieName = "studiolo_visitor";
-const lifetimeMs = 365 * 24 * 60 * 60 * 1000;
+export const cookieLifetimeMin = 365 * 24 * 60;
 
 function cookieOptions({ publicUrl }: Settings): CookieOptions {
   return { httpOnly: true, sameSite: "lax", secure: publicUrl.startsWith("https:"), path: "/s" };
@@ -14,7 +14,7 @@ export function readSiteCookie(request: Request): string | undefined {
 }
 
 export function setSiteCookie(settings: Settings, response: Response, token: string): void {
-  response.cookie(cookieName, token, { ...cookieOptions(settings), maxAge: lifetimeMs });
+  response.cookie(cookieName, token, { ...cookieOptions(settings), maxAge: cookieLifetimeMin * 60_000 });
 }
 
 export function clearSiteCookie(settings: Settings, response: Response): void {

@@ -1,5 +1,5 @@
 import { addDays } from "@studiolo/contract/time";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Timeline, type TimelineEventProps } from "react-native-calendars";
 import calendarConstants from "react-native-calendars/src/commons/constants";
 import { font, palette } from "../../theme";
@@ -37,11 +37,7 @@ export function DaysTimeline({ plans, focus, onOpen, width }: DaysViewProps & { 
     timelineEntries(plan, hours, lanes).map((entry) => toEvent(entry, column)),
   );
   const firstStarts = plans.flatMap(({ sessions }) => sessions[0]?.from ?? []);
-  const wantedTop = focus ?? (firstStarts.length > 0 ? Math.min(...firstStarts) : (hours.first + 1) * 60);
-  const [top, setTop] = useState(wantedTop);
-  // Weeks are compared at the same hours, so turning one does not scroll.
-  const keepsItsHours = plans.length > 1 && focus === undefined;
-  if (top !== wantedTop && !keepsItsHours) setTop(wantedTop);
+  const top = focus ?? (firstStarts.length > 0 ? Math.min(...firstStarts) : (hours.first + 1) * 60);
 
   return withTimelineWidth(
     width,

@@ -19,7 +19,14 @@ function skipWrapper(button: HTMLElement | null): void {
   if (button?.parentElement?.tabIndex === 0) button.parentElement.tabIndex = -1;
 }
 
-export function TileButton({ spoken, isChosen, onPress, style, testID, children }: TappableProps): ReactNode {
+export function TileButton({
+  spoken,
+  isChosen,
+  onPress,
+  style,
+  testID,
+  children,
+}: Omit<TappableProps, "role" | "disabled">): ReactNode {
   return (
     <button
       ref={skipWrapper}

@@ -26,7 +26,7 @@ export interface DayPlan {
   shut: "Closed" | "Time off" | null;
 }
 
-interface Sources {
+export interface Sources {
   sessions: ListedSession[];
   /** Missing while it loads, and offline. */
   freeTime?: TeamFreeTime;
