@@ -61,10 +61,10 @@ export class LocalBot {
     return true;
   }
 
-  /** Posts an update to a webhook, with the secret where this platform puts it. Resolves to the answer. */
-  async post({ url, secret }: Webhook, update: object): Promise<string> {
+  /** The call of a webhook, with the secret where this platform puts it. */
+  requestTo({ url, secret }: Webhook, update: object): Request {
     const isTelegram = this.platform === "telegram";
-    const response = await fetch(url, {
+    return new Request(url, {
       method: "POST",
       headers: {
         "Content-Type": "application/json",
@@ -72,6 +72,11 @@ export class LocalBot {
       },
       body: JSON.stringify(isTelegram ? update : { ...update, group_id: this.id, v: "5.199", secret }),
     });
+  }
+
+  /** Resolves to the webhook's answer. */
+  async post(webhook: Webhook, update: object): Promise<string> {
+    const response = await fetch(this.requestTo(webhook, update));
     if (!response.ok) throw new Error(`The webhook answered ${response.status}`);
     return response.text();
   }

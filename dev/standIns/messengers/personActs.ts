@@ -23,7 +23,7 @@ export const chatActions = [
 ] as const;
 export type ChatAction = (typeof chatActions)[number];
 
-const shapes = { telegram: telegramUpdates, vk: vkUpdates };
+export const updateShapes = { telegram: telegramUpdates, vk: vkUpdates };
 
 /** Does on the platform's side what a person, or the bot's owner, would. Saying a deep link opens it. */
 export async function personActs(
@@ -33,7 +33,7 @@ export async function personActs(
   value: string,
 ): Promise<void> {
   const chat = bot.openChat(String(chatId));
-  const shape = shapes[bot.platform];
+  const shape = updateShapes[bot.platform];
   switch (action) {
     case "say": {
       const payload = /^https:\/\/(?:t|vk)\.me\/\w+\?(?:start|ref)=([\w-]{1,64})$/.exec(value)?.[1];
