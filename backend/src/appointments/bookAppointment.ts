@@ -9,7 +9,9 @@ import { cardToServe } from "../cards/findCard";
 import { arg, prepared } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
+import type { CardRow } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
+import { together } from "../db/together";
 import type { Actor } from "../platform/actor";
 import { reserveTime } from "./reserveTime";
 
@@ -39,14 +41,18 @@ async function hasSameVisit(
   return visits.length > 0;
 }
 
-/** Makes a one-place session and its booking together. */
-export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppointment): Promise<Booking> {
+async function cardFor(tx: StudioTx, actor: Actor, wish: NewAppointment): Promise<CardRow> {
   const card = await cardToServe(tx, actor, wish.clientId);
   // Asking twice for "anyone" would otherwise book a second master for the same visit.
   if (!wish.trainerId && (await hasSameVisit(tx, card.id, wish))) {
     throw new Refusal("already_booked", { name: card.name });
   }
-  const session = await reserveTime(tx, actor, wish);
+  return card;
+}
+
+/** Makes a one-place session and its booking together. */
+export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppointment): Promise<Booking> {
+  const [card, session] = await together(cardFor(tx, actor, wish), reserveTime(tx, actor, wish));
   const booking = takePlace(tx, session, card, startingStatus(tx, actor));
   announceBooking(tx, actor, { booking, session, card });
   return booking;

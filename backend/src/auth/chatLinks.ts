@@ -1,5 +1,6 @@
 import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { arg, prepared } from "../db/prepared";
 import { users } from "../db/tables/accounts";
 import { botLinks } from "../db/tables/bots";
 import { signIns } from "../db/tables/signIn";
@@ -24,15 +25,19 @@ export function codeSubjectOf({ botId, chatId }: BotChat): string {
   return `chat ${botId} ${chatId}`;
 }
 
+const ownerOfChat = prepared((db) =>
+  db
+    .select({ userId: users.id, name: users.name, email: users.email, phone: users.phone })
+    .from(botLinks)
+    .innerJoin(users, eq(users.id, botLinks.userId))
+    .where(and(eq(botLinks.botId, arg("botId")), eq(botLinks.chatId, arg("chatId")))),
+);
+
 export async function findChatOwner(
   db: Db,
   chat: BotChat,
 ): Promise<Pick<Caller, "userId" | "name" | "email" | "phone"> | undefined> {
-  const [owner] = await db
-    .select({ userId: users.id, name: users.name, email: users.email, phone: users.phone })
-    .from(botLinks)
-    .innerJoin(users, eq(users.id, botLinks.userId))
-    .where(isLinkOf(chat));
+  const [owner] = await ownerOfChat(db).execute({ ...chat });
   return owner;
 }
 

@@ -37,6 +37,6 @@ export function actOnUpdate(runtime: Runtime, bot: BotRow, update: BotUpdate): P
       updateId: update.updateId,
       now: tx.now,
     });
-    if (isNew) await queueReplies(tx, bot, update.chatId, await repliesTo(tx, bot, update));
+    if (isNew) queueReplies(tx, bot, update.chatId, await repliesTo(tx, bot, update));
   });
 }

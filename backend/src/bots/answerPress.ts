@@ -1,11 +1,11 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { id } from "@studiolo/contract/values";
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { findChatOwner, type BotChat } from "../auth/chatLinks";
 import { cancelBooking } from "../bookings/cancelBooking";
 import { findBooking } from "../bookings/findBooking";
 import type { StudioTx } from "../db/studioTransaction";
+import { together } from "../db/together";
 import { clientActor, type ClientActor } from "../platform/actor";
 import { sayCannotCome } from "../regulars/cannotCome";
 import { sessionText } from "../sessions/findSession";
@@ -29,8 +29,10 @@ export function buttonFor(action: Action, bookingId: string): BotMessage["button
 }
 
 async function act(tx: StudioTx, actor: ClientActor, action: Action, bookingId: string): Promise<BotReply> {
-  const { card, session } = await findBooking(tx, actor, bookingId);
-  await actions[action].perform(tx, actor, bookingId);
+  const [{ card, session }] = await together(
+    findBooking(tx, actor, bookingId),
+    actions[action].perform(tx, actor, bookingId),
+  );
   tx.emit({ type: "studio.changed", topics: ["bookings", "schedule"] }, { staff: "all" });
   return say(`${actions[action].outcome}\n${card.name}: ${sessionText(tx, session)}`);
 }
@@ -44,12 +46,12 @@ export async function answerPress(tx: StudioTx, chat: BotChat, data: string): Pr
   const [action, bookingId] = pressed.data;
 
   // A refusal undoes the use case alone: the update still counts as seen, and its answer goes out.
-  await tx.db.execute(sql`savepoint press`);
+  tx.send({ text: "savepoint press" });
   try {
     return await act(tx, clientActor(owner), action, bookingId);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await tx.db.execute(sql`rollback to savepoint press`);
+    tx.send({ text: "rollback to savepoint press" });
     const wayOut = error.code === "cancel_too_late" ? buttonFor("absent", bookingId) : undefined;
     return say(error.toBody(tx.words).message, wayOut);
   }

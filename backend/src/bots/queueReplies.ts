@@ -26,11 +26,6 @@ const insertReplies = outboxStatement(sql`
   )
   select ${queuedChannels}`);
 
-export async function queueReplies(
-  tx: StudioTx,
-  bot: BotRow,
-  chatId: string,
-  replies: BotReply[],
-): Promise<void> {
-  if (replies.length > 0) await insertReplies(tx, { ...bot, chatId, replies: JSON.stringify(replies) });
+export function queueReplies(tx: StudioTx, bot: BotRow, chatId: string, replies: BotReply[]): void {
+  if (replies.length > 0) void insertReplies(tx, { chatId, replies: JSON.stringify(replies), ...bot });
 }

@@ -43,10 +43,20 @@ export function namedStatement(statement: SQL): (values: Record<string, unknown>
   return (values) => ({ name, ...withValues(values), types: apiTypes });
 }
 
+// The driver's own way of naming the cells takes several times as long.
+function named(cells: unknown[], fields: pg.FieldDef[]): object {
+  const row: Record<string, unknown> = {};
+  fields.forEach(({ name }, index) => (row[name] = cells[index]));
+  return row;
+}
+
 /** A prepared query written in SQL, for what the query builder cannot say. */
 export function preparedSql<Row extends object>(
   statement: SQL,
 ): (db: Db, values: Record<string, unknown>) => Promise<Row[]> {
   const withValues = namedStatement(statement);
-  return async (db, values) => (await db.$client.query<Row>(withValues(values))).rows;
+  return async (db, values) => {
+    const { rows, fields } = await db.$client.query({ rowMode: "array", ...withValues(values) });
+    return rows.map((cells) => named(cells, fields) as Row);
+  };
 }

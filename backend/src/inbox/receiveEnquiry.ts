@@ -5,6 +5,7 @@ import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
 import { notifyStaff } from "../notices/notify";
+import { awaitedLater } from "../platform/awaitedLater";
 import { phoneOrRefuse } from "../platform/phones";
 import { addToThread } from "./addMessage";
 import { listConversations } from "./conversations";
@@ -21,13 +22,14 @@ const insertThread = namedStatement(sql`
   values (${arg("id")}, ${arg("studioId")}, 'website', ${arg("name")}, ${arg("email")}, ${arg("phone")}, ${arg("now")})`);
 
 async function addAndTell(tx: StudioTx, { id, name }: Thread, text: string): Promise<void> {
-  await addToThread(tx, { conversationId: id, text });
+  const adding = awaitedLater(addToThread(tx, { conversationId: id, text }));
   notifyStaff(tx, null, {
     kind: "new_enquiry",
     title: `Enquiry from ${name}`,
     body: excerpt(text),
     subject: { type: "conversation", id },
   });
+  await adding;
 }
 
 /** Adds what an enquirer wrote. A form without JavaScript cannot stop a double tap, so a repeat is dropped here. */

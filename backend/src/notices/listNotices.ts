@@ -38,10 +38,12 @@ function newestFirst(before: SQL, condition: SQL = sql`true`): SQL {
     order by user_id desc, seq desc`;
 }
 
+// As a plain join, it is planned as a scan of every studio.
+const itsStudio = sql`lateral (select * from ${studios} where id = ${notices.studioId} offset 0) as ${studios}`;
+
 const selectPage = preparedSql<Notice & { seq: number }>(sql`
   select ${noticeColumns}, ${notices.seq}
-  from (${newestFirst(arg("before"))} limit ${arg("limit")}) as notices
-  join ${studios} on ${studios.id} = ${notices.studioId}
+  from (${newestFirst(arg("before"))} limit ${arg("limit")}) as notices, ${itsStudio}
   order by ${notices.seq} desc`);
 
 const selectUnread = preparedSql<Notice & { count: number }>(sql`
@@ -50,8 +52,7 @@ const selectUnread = preparedSql<Notice & { count: number }>(sql`
     select *, count(*) over () as count
     from (${newestFirst(sql`${Number.MAX_SAFE_INTEGER}`, sql`not is_read`)} limit 100) as unread
     order by seq desc limit 3
-  ) as notices
-  join ${studios} on ${studios.id} = ${notices.studioId}
+  ) as notices, ${itsStudio}
   order by ${notices.seq} desc`);
 
 export function listNotices(db: Db, { userId, onlyStudioId }: Caller, wish: PageWish): Promise<List<Notice>> {

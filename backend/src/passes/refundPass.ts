@@ -22,7 +22,8 @@ const setRefunded = namedStatement(
 
 const lastEnding = preparedSql<{ visits: number; refundIds: string[] }>(sql`
   select visits, array(
-    select id from ${payments} where pass_id = ${arg("passId")} and refund_of_id is not null and voided_at is null
+    select id from (select * from ${payments} where pass_id = ${arg("passId")} offset 0) as own
+    where refund_of_id is not null and voided_at is null
   ) as "refundIds"
   from ${passLedger} where pass_id = ${arg("passId")} and kind = 'refunded' order by seq desc limit 1`);
 

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from "node:crypto";
+import { createHmac, hash, randomBytes } from "node:crypto";
 
 /** 256 random bits, safe in URLs and in messengers' deep links. */
 export function randomSecret(): string {
@@ -6,7 +6,7 @@ export function randomSecret(): string {
 }
 
 export function digest(value: string | Buffer): string {
-  return createHash("sha256").update(value).digest("base64url");
+  return hash("sha256", value, "base64url");
 }
 
 /** For values that are short enough to guess, and for links that must not be forged. */

@@ -13,7 +13,7 @@ import { webAppRouter } from "./webAppRouter";
 export function createHttpApp(runtime: Runtime, features: Feature[], entryRoutes?: Router): Express {
   const { settings, folders } = runtime;
   const app = express().set("trust proxy", settings.trustProxy).set("etag", false);
-  let description: object | undefined;
+  let description: Buffer | undefined;
 
   app.use(securityHeaders(settings), compression({ threshold: "8kb" }));
   if (entryRoutes) app.use(entryRoutes);
@@ -22,8 +22,8 @@ export function createHttpApp(runtime: Runtime, features: Feature[], entryRoutes
     response.json({ ok: true });
   });
   app.get("/openapi.json", (_request, response) => {
-    description ??= openApiDocument(settings.publicUrl);
-    response.json(description);
+    description ??= Buffer.from(JSON.stringify(openApiDocument(settings.publicUrl)));
+    response.type("json").send(description);
   });
   app.use(
     paceFloods(),

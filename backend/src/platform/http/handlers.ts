@@ -52,7 +52,12 @@ export interface Handler {
 
 /** A route outside any one studio, or one that arranges its own transactions. */
 export function handle<R extends Route>(route: R, run: (call: Call<R>) => Promise<Answer<R>>): Handler {
-  return { route, run: (call) => run(call as unknown as Call<R>) };
+  const onlyReads = route.method === "GET" && route.access !== "public" && !route.download;
+  return {
+    route,
+    startEarly: onlyReads ? readEarly : undefined,
+    run: (call) => run(call as unknown as Call<R>),
+  };
 }
 
 function enterStudio<R extends Route>(route: R, call: Call<Route>): [StudioContext, ActorOf<R>, InputOf<R>] {

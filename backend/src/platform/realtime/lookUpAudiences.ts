@@ -21,8 +21,9 @@ const staffAndHolders = preparedSql<Member>(sql`
   select id, studio_id as "studioId", user_id as "userId", role from ${staff}
   where studio_id = any(${arg("studioIds")}::uuid[]) and removed_at is null and user_id is not null
   union all
-  select id, studio_id, user_id, 'client' from ${clients}
-  where id = any(${arg("clientIds")}::uuid[]) and user_id is not null`);
+  select id, studio_id, user_id, 'client'
+  from (select * from ${clients} where id = any(${arg("clientIds")}::uuid[]) offset 0) as card
+  where user_id is not null`);
 
 function isChosen(
   seat: Member,

@@ -4,6 +4,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from "express";
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
+import { awaitedLater } from "../../platform/awaitedLater";
 import type { Runtime } from "../../platform/runtime";
 import { BareProblemPage, ProblemPage } from "../parts/ProblemPage";
 import { SiteContext } from "../parts/useSite";
@@ -33,8 +34,10 @@ function explainRefusal({ words }: Site, error: unknown): Shown {
 /** With `findSlug`, a mailed link finds its studio even after the website's address has changed. */
 export function servePage(runtime: Runtime, handler: PageHandler, findSlug?: SlugFinder): RequestHandler {
   return async (request, response) => {
-    const slug = (await findSlug?.(runtime, request)) ?? request.params.slug;
-    const site = await enterSite(runtime, slug, readSiteCookie(request));
+    const enter = (slug: unknown): Promise<Site> => enterSite(runtime, slug, readSiteCookie(request));
+    const asAddressed = awaitedLater(enter(request.params.slug));
+    const linkedSlug = await findSlug?.(runtime, request);
+    const site = await (linkedSlug && linkedSlug !== request.params.slug ? enter(linkedSlug) : asAddressed);
     const reply = await handler(site, request, response).catch((error) => explainRefusal(site, error));
 
     response.set("Cache-Control", site.visitor || findSlug ? "no-store" : "private, no-cache");
