@@ -19,6 +19,8 @@ type ItemOf<R extends Route> = OutputOf<R> extends List<infer Item> ? Item : nev
 /** The hook that reads a paged list: `data` holds the items of every page loaded so far. */
 export function definePages<R extends Route>(
   route: R,
+  /** For a list that can run to thousands, whose first page is kept short. */
+  laterPages: { limit?: number } = {},
 ): (request: AppRequest<R> | null, options?: ReadOptions) => PagedReading<ItemOf<R>> {
   const name = endpointName(route, "pages") as "pages";
   const { useInfiniteQuery } = serverApi.injectEndpoints({
@@ -28,7 +30,7 @@ export function definePages<R extends Route>(
         infiniteQueryOptions: { initialPageParam: "", getNextPageParam: (page) => page.next },
         query: ({ queryArg, pageParam }) => ({
           route,
-          request: { ...queryArg, after: pageParam || undefined },
+          request: pageParam ? { ...queryArg, ...laterPages, after: pageParam } : queryArg,
         }),
         providesTags: route.topics,
       }),

@@ -1,5 +1,10 @@
-import { absenceDays, clientFilters, type ClientFilter } from "@studiolo/contract/clients/search";
-import { useEffect, useState, type ReactNode } from "react";
+import {
+  absenceDays,
+  clientFilters,
+  type ClientFilter,
+  type FoundClient,
+} from "@studiolo/contract/clients/search";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useClientPages } from "../cards/api";
 import { Chips, type Option } from "../components/Chip";
 import { Column, Row } from "../components/layout";
@@ -32,14 +37,37 @@ function ClientSearchBox({ onSettled }: { onSettled(query: string): void }): Rea
   return <SearchBox label="Name or phone" value={typed} onChange={setTyped} />;
 }
 
+const tableRow = (client: FoundClient): ReactElement => <ClientTableRow client={client} />;
+const listRow = (client: FoundClient): ReactElement => <ClientRow client={client} />;
+
+interface FoundClientsProps {
+  query: string;
+  filter?: ClientFilter;
+  onAdd(): void;
+}
+
+function FoundClients({ query, filter, onAdd }: FoundClientsProps): ReactNode {
+  const { hasSidebar } = useLayout();
+  const pages = useClientPages({ query, filter }, { keepPrevious: true });
+  return (
+    <PagedList
+      subject={`${filter} ${query}`}
+      pages={pages}
+      keyOf={({ id }) => id}
+      head={hasSidebar && <ClientTableHead />}
+      row={hasSidebar ? tableRow : listRow}
+      blank={<NoClients isSearching={query !== ""} filter={filter} onAdd={onAdd} />}
+    />
+  );
+}
+
 export function ClientsScreen(): ReactNode {
   const { words, role } = useStudio();
-  const { hasSidebar, isPhone } = useLayout();
+  const { isPhone } = useLayout();
   const params = useParams<"Clients">();
   const filter = clientFilters.find((known) => known === params.filter);
   const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
-  const pages = useClientPages({ query, filter }, { keepPrevious: true });
   const isManager = role === "manager";
   const addLabel = `Add ${words.client}`;
   const add = (): void => setIsAdding(true);
@@ -66,15 +94,7 @@ export function ClientsScreen(): ReactNode {
           scrolls
         />
       </Column>
-      <PagedList
-        key={`${filter} ${query}`}
-        pages={pages}
-        keyOf={({ id }) => id}
-        head={hasSidebar && <ClientTableHead />}
-        row={(client) => (hasSidebar ? <ClientTableRow client={client} /> : <ClientRow client={client} />)}
-
-        blank={<NoClients isSearching={query !== ""} filter={filter} onAdd={add} />}
-      />
+      <FoundClients query={query} filter={filter} onAdd={add} />
       {isAdding && <AddClientSheet query={query} onClose={() => setIsAdding(false)} />}
     </Page>
   );

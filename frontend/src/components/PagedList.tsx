@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { PagedReading } from "../api/definePages";
 import { corner, palette, space } from "../theme";
@@ -14,6 +14,8 @@ interface PagedListProps<Item> {
   /** Stays above the rows, as a table's head does. */
   head?: ReactNode;
   blank: ReactNode;
+  /** A new one takes the list back to its top. Unlike a new key, it lets the drawn rows be reused. */
+  subject?: string;
 }
 
 function Divider(): ReactNode {
@@ -21,8 +23,18 @@ function Divider(): ReactNode {
 }
 
 /** A virtualised list in a card, which fills a `fixed` page and loads more as it is scrolled. */
-export function PagedList<Item>({ pages, keyOf, row, head, blank }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({
+  pages,
+  keyOf,
+  row,
+  head,
+  blank,
+  subject,
+}: PagedListProps<Item>): ReactNode {
   const refresh = useAction(pages.refetch);
+  const list = useRef<FlashListRef<Item>>(null);
+  const renderItem = useCallback(({ item }: { item: Item }) => row(item), [row]);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
   return (
     <Loaded reading={pages}>
       {(items) =>
@@ -32,9 +44,10 @@ export function PagedList<Item>({ pages, keyOf, row, head, blank }: PagedListPro
           <View style={styles.frame}>
             {Boolean(head) && <View style={styles.head}>{head}</View>}
             <FlashList
+              ref={list}
               data={items}
               keyExtractor={keyOf}
-              renderItem={({ item }) => row(item)}
+              renderItem={renderItem}
               ItemSeparatorComponent={Divider}
               ListFooterComponent={
                 pages.hasMore && !pages.failure ? <Waiting /> : <View style={styles.foot} />

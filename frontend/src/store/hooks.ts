@@ -1,12 +1,12 @@
 import type { Me, Membership } from "@studiolo/contract/auth/routes";
 import { moneyText } from "@studiolo/contract/currency";
-import { dayOf, type Day, type Instant } from "@studiolo/contract/time";
+import { type Day, type Instant } from "@studiolo/contract/time";
 import { vocabulary, type Words } from "@studiolo/contract/vocabulary";
 import { useMemo, useSyncExternalStore } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { activeMembership } from "./account";
 import type { AppDispatch, RootState } from "./createAppStore";
-import { presentMinute, watchClock } from "./minuteClock";
+import { presentDay, presentMinute, watchClock } from "./minuteClock";
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
@@ -41,7 +41,7 @@ export function useStudio(): ActiveStudio {
   const membership = useMembership();
   if (!membership) throw new Error("This screen needs a studio");
   const { timeZone, field, currency } = membership.studio;
-  const today = useSyncExternalStore(watchClock, () => dayOf(presentMinute(), timeZone));
+  const today = useSyncExternalStore(watchClock, () => presentDay(timeZone));
   return useMemo(
     () => ({
       ...membership,

@@ -1,9 +1,9 @@
 import type { Route } from "@studiolo/contract/route";
-import { dayOf, type Day } from "@studiolo/contract/time";
+import { type Day } from "@studiolo/contract/time";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useAppSelector, useMembership } from "../../store/hooks";
-import { presentMinute } from "../../store/minuteClock";
+import { presentDay } from "../../store/minuteClock";
 import { isFailure } from "../failure";
 import { copiedRoutes } from "./copiedRoutes";
 import { copyKeys } from "./copyKeys";
@@ -29,5 +29,5 @@ export function useSavedCopy(route: Route, request: object | null, lastError: un
   const answer = useMemo(() => answerFrom(route, texts), [route, texts]);
   const timeZone = useMembership()?.studio.timeZone;
   if (!answer || !rule?.isOfOneDay || !timeZone) return answer;
-  return (answer as { date: Day }).date === dayOf(presentMinute(), timeZone) ? answer : undefined;
+  return (answer as { date: Day }).date === presentDay(timeZone) ? answer : undefined;
 }
