@@ -1,5 +1,6 @@
 import type { NewClient } from "@studiolo/contract/clients/routes";
 import { sql, type SQL } from "drizzle-orm";
+import { arg, prepared } from "../db/prepared";
 import { searchKey } from "../db/searchKey";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
@@ -8,9 +9,26 @@ import { clients, type CardRow } from "../db/tables/clients";
 import { phoneOrRefuse } from "../platform/phones";
 
 /** An account exists only once its address has been proved by a code. */
-export function accountThatProved(email: string | null | undefined): SQL | null {
+export function accountThatProved(email: string | SQL | null | undefined): SQL | null {
   return email ? sql`(select id from ${users} where email = ${email})` : null;
 }
+
+const insertCard = prepared((db) =>
+  db
+    .insert(clients)
+    .values({
+      studioId: arg("studioId"),
+      name: arg("name"),
+      searchKey: arg("searchKey"),
+      phone: arg("phone"),
+      email: arg("email"),
+      note: arg("note"),
+      userId: accountThatProved(arg("email")),
+      madeByStaff: true,
+      createdAt: arg("now"),
+    })
+    .returning(),
+);
 
 /** A card made by staff. It attaches at once to an account that has already proved its e-mail. */
 export async function createCard(tx: StudioTx, { name, phone, email, note }: NewClient): Promise<CardRow> {
@@ -20,12 +38,10 @@ export async function createCard(tx: StudioTx, { name, phone, email, note }: New
     searchKey: searchKey(name),
     phone: phoneOrRefuse(phone, tx.studio.country),
     email,
-    note,
-    userId: accountThatProved(email),
-    madeByStaff: true,
-    createdAt: tx.now,
+    note: note ?? "",
+    now: tx.now,
   };
-  const card = only(await tx.db.insert(clients).values(values).returning());
+  const card = only(await insertCard(tx.db).execute(values));
   if (card.userId) tx.emit({ type: "membership.changed" }, { userIds: [card.userId] });
   return card;
 }

@@ -6,11 +6,13 @@ import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
-import { allDebtors, debtOf } from "../money/balances";
+import { allDebtors, debtOf, wholeDebtOf } from "../money/balances";
 import { isPassEnding } from "../passes/passColumns";
 import { bookingsOfCard } from "./cardBookings";
 
 interface CardFilter {
+  /** Selected for each card that is looked at, so that the condition and the column can share it. */
+  fact?: SQL;
   condition: SQL;
   /** Added to the select list, to show why the card is listed. */
   column?: SQL;
@@ -33,13 +35,15 @@ const ownEndingPasses = sql`
 const hasEndingPass = sql`case when search_key <= ${lastOfFirstNames(800)} then exists (select from ${ownEndingPasses})
   else id in (select client_id from ${passes} where studio_id = ${arg("studioId")} and ${isPassEnding}) end`;
 
+const owesTheStudio = sql`case when search_key <= ${lastOfFirstNames(400)} then ${wholeDebtOf(clients.id)} > 0
+  else id in (select client_id from (${allDebtors}) as debtor) end`;
+
 export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
   none: { condition: sql`not archived` },
   archived: { condition: sql`archived` },
   // Archiving a card does not settle what it owes.
   debt: {
-    condition: sql`case when id in (select client_id from (${allDebtors}) as debtor)
-      then ${isUnscoped} or ${debtOf(clients.id)} > 0 else false end`,
+    condition: sql`case when ${owesTheStudio} then ${isUnscoped} or ${debtOf(clients.id)} > 0 else false end`,
   },
   ending: {
     condition: sql`not archived and ${hasEndingPass}`,
@@ -49,11 +53,15 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
     ) as "endingPass"`,
   },
   absent: {
-    condition: sql`not archived and case when ${latestBookedVisit} > ${longAgo} then false else coalesce(
-      (select max(${sessions.date}) from ${visits}) <= ${longAgo},
+    fact: sql`, coalesce(
+      (select date from ${latestBookedVisit} as latest where date > ${longAgo}),
+      (select max(${sessions.date}) from ${visits})
+    ) as seen_on`,
+    condition: sql`not archived and coalesce(
+      seen_on <= ${longAgo},
       (select created_at from ${clients} as card where card.id = ${clients.id})
         <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
-    ) end`,
-    column: sql`, (select max(${sessions.date}) from ${visits}) as "lastVisit"`,
+    )`,
+    column: sql`, seen_on as "lastVisit"`,
   },
 };

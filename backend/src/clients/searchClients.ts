@@ -1,16 +1,15 @@
 import type { ClientSearch, FoundClient } from "@studiolo/contract/clients/search";
 import type { List } from "@studiolo/contract/values";
 import { pageById } from "../db/paging";
-import { preparedSql } from "../db/prepared";
+import { preparedByShape } from "../db/prepared";
 import type { StudioContext } from "../db/studioContext";
 import type { StaffActor } from "../platform/actor";
 import { readPhone } from "../platform/phones";
 import { sessionScope } from "../sessions/sessionScope";
 import { readQuery } from "./readQuery";
-import { searchStatement } from "./searchStatement";
+import { searchStatement, type SearchShape } from "./searchStatement";
 
-/** Each shape of search has its own statement, and so its own plan. */
-const searches = new Map<string, ReturnType<typeof preparedSql<FoundClient>>>();
+const searchOfShape = preparedByShape<SearchShape, FoundClient>(searchStatement);
 
 export function searchClients(
   context: StudioContext,
@@ -25,9 +24,7 @@ export function searchClients(
     isTrainer: actor.role === "trainer",
     isFirstPage: !wish.after,
   };
-  const key = JSON.stringify(shape);
-  const search = searches.get(key) ?? preparedSql<FoundClient>(searchStatement(shape));
-  searches.set(key, search);
+  const search = searchOfShape(shape);
 
   const wholePhone =
     shape.isTrainer && shape.kind === "phone" ? readPhone(patterns.key, studio.country) : null;

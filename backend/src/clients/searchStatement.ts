@@ -7,7 +7,7 @@ import { debtOf, wholeDebtOf } from "../money/balances";
 import { cardFilters, lastOfFirstNames } from "./cardFilters";
 import { wordBreak, type QueryKind } from "./readQuery";
 
-interface SearchShape {
+export interface SearchShape {
   kind: QueryKind;
   filter?: ClientFilter;
   isTrainer: boolean;
@@ -25,37 +25,40 @@ const beginsAsDialled = sql`phone between ${arg("numberStart")} and ${arg("numbe
 /** No limit, but the planner cannot tell, and so it favours the plan that gives its first rows soonest. */
 const readLazily = sql`limit (select null::int)`;
 
-const inNameOrder = (condition: SQL): SQL => sql`(
-  select id, search_key, archived from ${clients} where ${isInStudio} and ${condition}
-  order by search_key, id ${readLazily})`;
-
 /** Names that begin with the text come first. */
 const position = sql`not (${beginsAsTyped}), search_key, id`;
-
-const sorted = (condition: SQL): SQL => sql`
-  select id, search_key, archived from ${clients} where ${condition} order by ${position}`;
 
 const hasWordsFurtherIn = sql`${hasWords} and not (${beginsAsTyped})`;
 
 // A pair of letters that the first names do not fill a page with is rare. With any letter before it, it is a trigram.
-const lastWalked = lastOfFirstNames(400);
+const lastWalked = lastOfFirstNames(250);
 const holdsPair = sql`search_key ~ ('[ -~]' || ${arg("key")})`;
 
 /**
  * The second half of a union is read only if the first leaves room on the page. Text too short for the trigram index
  * walks the names in order; without `coalesce` the planner would expect few matches, and read them all.
  */
-const matches: Record<QueryKind, SQL> = {
-  empty: inNameOrder(sql`true`),
-  short: sql`${inNameOrder(beginsAsTyped)} union all ${inNameOrder(sql`coalesce(${hasWordsFurtherIn}, false)`)}`,
-  pair: sql`${inNameOrder(beginsAsTyped)}
-    union all ${inNameOrder(sql`search_key <= ${lastWalked} and coalesce(${hasWordsFurtherIn}, false)`)}
-    union all (${sorted(sql`${byTrigramIndex} and ${holdsPair} and search_key > ${lastWalked} and not (${beginsAsTyped})`)})`,
-  name: sql`${inNameOrder(beginsAsTyped)} union all (${sorted(sql`${byTrigramIndex} and ${hasWordsFurtherIn}`)})`,
-  phone: sorted(
-    sql`(${byTrigramIndex} and (${hasDigits} or ${hasWords})) or (${isInStudio} and ${beginsAsDialled})`,
-  ),
-};
+function matches(columns: SQL): Record<QueryKind | "archived", SQL> {
+  const inNameOrder = (condition: SQL): SQL => sql`(
+    select ${columns} from ${clients} where ${isInStudio} and ${condition} order by search_key, id ${readLazily})`;
+  const sorted = (condition: SQL): SQL =>
+    sql`(select ${columns} from ${clients} where ${condition} order by ${position})`;
+  const beginnings = inNameOrder(beginsAsTyped);
+  return {
+    empty: inNameOrder(sql`true`),
+    archived: inNameOrder(sql`archived`),
+    short: sql`${beginnings} union all ${inNameOrder(sql`coalesce(${hasWordsFurtherIn}, false)`)}`,
+    pair: sql`${beginnings}
+      union all ${inNameOrder(sql`search_key <= ${lastWalked} and coalesce(${hasWordsFurtherIn}, false)`)}
+      union all ${sorted(sql`${byTrigramIndex} and ${holdsPair} and search_key > ${lastWalked} and not (${beginsAsTyped})`)}`,
+    name: sql`${beginnings} union all ${sorted(sql`${byTrigramIndex} and ${hasWordsFurtherIn}`)}`,
+    phone: sorted(
+      sql`(${byTrigramIndex} and (${hasDigits} or ${hasWords})) or (${isInStudio} and ${beginsAsDialled})`,
+    ),
+  };
+}
+
+const indexedColumns = sql`id, search_key, archived`;
 
 const nameWords = sql`regexp_split_to_array(search_key, ${wordBreak})`;
 const isNamedInFull = sql`(
@@ -67,9 +70,20 @@ const followsPreviousPage = sql`(${position}) > (
   select ${position} from ${clients} where id = ${arg("after")} and ${isInStudio}
 )`;
 
+/** Where hardly a match is passed over, reading each card at once makes for a smaller plan. */
+function plainSearch(kind: QueryKind): SQL {
+  return sql`
+    select id, name, archived, false as "nameOnly", phone, email, ${wholeDebtOf(clients.id)} as debt
+    from (${matches(sql`${indexedColumns}, name, phone, email`)[kind]}) as ${clients}
+    where not archived limit ${arg("limit")}`;
+}
+
 export function searchStatement({ kind, filter, isTrainer, isFirstPage }: SearchShape): SQL {
-  const { condition, column = sql.empty() } = cardFilters[filter ?? "none"];
-  const found = kind === "empty" && filter === "archived" ? inNameOrder(condition) : matches[kind];
+  const walksTheNames = kind === "short" || kind === "pair";
+  if (isFirstPage && !filter && !isTrainer && !walksTheNames) return plainSearch(kind);
+
+  const { condition, fact = sql.empty(), column = sql.empty() } = cardFilters[filter ?? "none"];
+  const found = matches(indexedColumns)[kind === "empty" && filter === "archived" ? filter : kind];
   const conditions = [condition];
   if (!isFirstPage) conditions.unshift(followsPreviousPage);
   // A filter would tell a trainer more about a walk-in than the name.
@@ -82,7 +96,7 @@ export function searchStatement({ kind, filter, isTrainer, isFirstPage }: Search
       ${column}
     from (
       select * from (
-        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open from (${found}) as clients offset 0
+        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open ${fact} from (${found}) as clients offset 0
       ) as clients
       where ${sql.join(conditions, sql` and `)}
       limit ${arg("limit")}

@@ -60,3 +60,16 @@ export function preparedSql<Row extends object>(
     return rows.map((cells) => named(cells, fields) as Row);
   };
 }
+
+/** For a query that has a few shapes. Each gets its own statement, and so its own plan. */
+export function preparedByShape<Shape, Row extends object>(
+  build: (shape: Shape) => SQL,
+): (shape: Shape) => ReturnType<typeof preparedSql<Row>> {
+  const queries = new Map<string, ReturnType<typeof preparedSql<Row>>>();
+  return (shape) => {
+    const key = JSON.stringify(shape);
+    const query = queries.get(key) ?? preparedSql<Row>(build(shape));
+    queries.set(key, query);
+    return query;
+  };
+}

@@ -1,30 +1,32 @@
 import type { Conversation } from "@studiolo/contract/inbox/routes";
-import { and, eq, like, or } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { createCard } from "../cards/createCard";
 import { isSameName } from "../cards/ownCard";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
 import { containing, searchKey } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
-import { clients, type CardRow } from "../db/tables/clients";
+import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
-import { getConversation, isThread } from "./conversations";
+import { getConversation } from "./conversations";
+
+const cardsWithContact = preparedSql<{ id: string; name: string }>(sql`
+  select id, name from ${clients}
+  where studio_id::text = ${arg("studioId")} and search_key like ${arg("longestWord")}
+    and (email = ${arg("email")} or phone = ${arg("phone")})`);
+
+const attachCard = namedStatement(sql`
+  update ${conversations} set client_id = ${arg("clientId")} where id = ${arg("conversationId")}`);
 
 /** A family shares its phone and e-mail, so the name has to agree too. */
 async function cardOfEnquirer(
   tx: StudioTx,
   { name, email, phone }: Conversation,
-): Promise<CardRow | undefined> {
-  const hasSameContact = or(
-    email ? eq(clients.email, email) : undefined,
-    phone ? eq(clients.phone, phone) : undefined,
-  );
-  const hasEachWord = searchKey(name)
+): Promise<{ id: string } | undefined> {
+  const [longest = ""] = searchKey(name)
     .split(" ")
-    .map((word) => like(clients.searchKey, containing(word)));
-  const candidates = await tx.db
-    .select()
-    .from(clients)
-    .where(and(eq(clients.studioId, tx.studio.id), hasSameContact, ...hasEachWord));
-  return candidates.find((card) => isSameName(card.name, name));
+    .sort((one, other) => other.length - one.length);
+  const wanted = { studioId: tx.studio.id, longestWord: containing(longest), email, phone };
+  return (await cardsWithContact(tx.db, wanted)).find((card) => isSameName(card.name, name));
 }
 
 export async function makeClientOfEnquiry(tx: StudioTx, conversationId: string): Promise<Conversation> {
@@ -32,6 +34,6 @@ export async function makeClientOfEnquiry(tx: StudioTx, conversationId: string):
   if (thread.clientId) return thread;
   const { name, email, phone } = thread;
   const card = (await cardOfEnquirer(tx, thread)) ?? (await createCard(tx, { name, email, phone }));
-  await tx.db.update(conversations).set({ clientId: card.id }).where(isThread(tx, conversationId));
+  tx.send(attachCard({ clientId: card.id, conversationId }));
   return { ...thread, clientId: card.id };
 }

@@ -1,22 +1,26 @@
+import type { BalanceLine, Payment } from "@studiolo/contract/money/shapes";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
+import type { Db } from "../db/connection";
+import { preparedByShape } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
 import { openingBalances, takingsByMethod, takingsByStaff } from "../db/tables/money";
 import { passes } from "../db/tables/passes";
 import { paymentColumns } from "./paymentColumns";
 
-const settle = (table: PgTable): SQL => sql`
-  update ${table} as line set paid = line.paid + share.amount, waived = line.waived + share.waived
-  from share where line.id = share.id and line.id = any(array(select id from share))`;
+export type LineKind = BalanceLine["kind"];
 
-/**
- * Ends a statement that has defined `entry`, a payment's row, and `share (id, amount, waived)`, with one row
- * for each line. Every stored total moves here, in the same statement as the entry.
- */
-export const postToBooks = sql`
-  visits as (${settle(bookings)}),
-  sold_passes as (${settle(passes)}),
-  balances as (${settle(openingBalances)}),
+const tables = { visit: bookings, pass: passes, opening: openingBalances } satisfies Record<
+  LineKind,
+  PgTable
+>;
+const everyKind = Object.keys(tables) as LineKind[];
+
+const settle = (kind: LineKind): SQL => sql`${sql.identifier(`settled_${kind}`)} as (
+  update ${tables[kind]} as line set paid = line.paid + share.amount, waived = line.waived + share.waived
+  from share where line.id = share.id and line.id = any(array(select id from share)))`;
+
+const addToTakings = sql`
   by_method as (
     insert into ${takingsByMethod} as total (studio_id, date, method, amount)
     select studio_id, date, method, (select sum(amount) from share) from entry
@@ -26,5 +30,19 @@ export const postToBooks = sql`
     insert into ${takingsByStaff} as total (studio_id, date, staff_id, amount)
     select studio_id, date, taken_by_id, (select sum(amount) from share) from entry where taken_by_id is not null
     on conflict (studio_id, date, staff_id) do update set amount = total.amount + excluded.amount
-  )
-  select ${paymentColumns} from entry as payments`;
+  )`;
+
+/**
+ * Takes common table expressions that define `entry`, a payment's row, and `share (id, amount, waived)`, with one row
+ * for each line. Every stored total moves in the same statement. Naming the lines' kinds spares the other tables.
+ */
+export function postToBooks(
+  entryWithShares: SQL,
+): (db: Db, values: Record<string, unknown>, kinds?: LineKind[]) => Promise<Payment[]> {
+  const statementFor = preparedByShape<LineKind[], Payment>((kinds) => {
+    const steps = [entryWithShares, ...kinds.map(settle), addToTakings];
+    return sql`with ${sql.join(steps, sql`, `)} select ${paymentColumns} from entry as payments`;
+  });
+  return (db, values, kinds = everyKind) =>
+    statementFor(everyKind.filter((kind) => kinds.includes(kind)))(db, values);
+}

@@ -2,7 +2,7 @@ import { moneyText } from "@studiolo/contract/currency";
 import { totalOf, type BalanceLine, type Payment, type PaymentMethod } from "@studiolo/contract/money/shapes";
 import { sql } from "drizzle-orm";
 import { logChanges } from "../db/logChanges";
-import { arg, preparedSql } from "../db/prepared";
+import { arg } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { payments, paymentShares } from "../db/tables/money";
@@ -24,8 +24,8 @@ export interface Entry {
   reason?: string;
 }
 
-const insertEntry = preparedSql<Payment>(sql`
-  with entry as (
+const insertEntry = postToBooks(sql`
+  entry as (
     insert into ${payments}
       (studio_id, client_id, amount, method, purpose, booking_id, pass_id, refund_of_id, reason, taken_by_id, at, date)
     values (${arg("studioId")}, ${arg("clientId")}, ${arg("amount")}, ${arg("method")}, ${arg("purpose")},
@@ -40,7 +40,7 @@ const insertEntry = preparedSql<Payment>(sql`
     select entry.studio_id, entry.id, case kind when 'visit' then share.id end, case kind when 'pass' then share.id end,
       case kind when 'opening' then share.id end, share.amount, share.waived
     from entry, share
-  ), ${postToBooks}`);
+  )`);
 
 export function announceEntry(
   tx: StudioTx,
@@ -56,7 +56,8 @@ export function announceEntry(
 /** Writes a payment or refund whose shares the caller has checked. A null actor is an online purchase. */
 export async function recordPayment(tx: StudioTx, actor: StaffActor | null, entry: Entry): Promise<Payment> {
   const { clientId, method, shares, bookingId, passId, refundOfId, reason } = entry;
-  const rows = await insertEntry(tx.db, {
+  const kinds = shares.map(({ kind }) => kind);
+  const values = {
     studioId: tx.studio.id,
     clientId,
     amount: totalOf(shares),
@@ -70,7 +71,8 @@ export async function recordPayment(tx: StudioTx, actor: StaffActor | null, entr
     now: tx.now,
     today: tx.today,
     shares: JSON.stringify(shares),
-  });
+  };
+  const rows = await insertEntry(tx.db, values, kinds);
   announceEntry(tx, actor, refundOfId ? "Refunded" : "Took", only(rows));
   return only(rows);
 }

@@ -2,14 +2,14 @@ import type { Payment } from "@studiolo/contract/money/shapes";
 import { voidObstacle } from "@studiolo/contract/money/voidObstacle";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
+import { arg } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { payments, paymentShares } from "../db/tables/money";
 import type { StaffActor } from "../platform/actor";
 import { findPayment } from "./findPayment";
 import { lineOfShare } from "./lines";
-import { postToBooks } from "./postToBooks";
+import { postToBooks, type LineKind } from "./postToBooks";
 import { announceEntry } from "./recordPayment";
 
 interface VoidWish {
@@ -17,8 +17,8 @@ interface VoidWish {
   reason: string;
 }
 
-const markVoided = preparedSql<Payment>(sql`
-  with entry as (
+const markVoided = postToBooks(sql`
+  entry as (
     update ${payments}
     set voided_at = ${arg("now")}, voided_by_id = ${arg("staffId")}, void_reason = ${arg("reason")}
     where ${payments.id} = ${arg("paymentId")}
@@ -26,11 +26,16 @@ const markVoided = preparedSql<Payment>(sql`
   ), share as (
     select ${lineOfShare}, -sum(amount)::int as amount, -sum(waived)::int as waived
     from ${paymentShares} where ${paymentShares.paymentId} = ${arg("paymentId")} group by 1, 2
-  ), ${postToBooks}`);
+  )`);
 
 /** For an entry that the caller knows to be voidable. */
-export async function voidEntry(tx: StudioTx, actor: StaffActor, wish: VoidWish): Promise<Payment> {
-  const voided = only(await markVoided(tx.db, { staffId: actor.staffId, now: tx.now, ...wish }));
+export async function voidEntry(
+  tx: StudioTx,
+  actor: StaffActor,
+  wish: VoidWish,
+  kinds?: LineKind[],
+): Promise<Payment> {
+  const voided = only(await markVoided(tx.db, { staffId: actor.staffId, now: tx.now, ...wish }, kinds));
   announceEntry(tx, actor, `Voided a ${voided.refundOfId ? "refund" : "payment"} of`, voided);
   return voided;
 }

@@ -8,30 +8,32 @@ import { outboxStatement, queuedChannels } from "./outbox/outboxStatement";
 import type { PersonToCall } from "./peopleToCall";
 
 // A notice that is switched off is stored as read, so it is listed but raises nothing.
+const inOrder = sql`
+  select *, (select count(*) > 0 from ${mutedNotices} where user_id = addressed.user_id and "group" = addressed."group")
+    as is_read
+  from addressed order by position`;
+
 const storeNotices = sql`
   insert into ${notices}
     (id, studio_id, user_id, staff_id, needs_manager, kind, title, body, subject, once_key, is_read, at)
-  select id, ${arg("studioId")}, user_id, staff_id, needs_manager, kind, title, body, subject, "onceKey",
-    (select count(*) > 0 from ${mutedNotices} where user_id = addressed.user_id and "group" = addressed."group"),
+  select id, ${arg("studioId")}, user_id, staff_id, needs_manager, kind, title, body, subject, "onceKey", is_read,
     ${arg("now")}
-  from addressed order by position
-  returning id, seq, user_id, is_read`;
+  from notice`;
 
 const queueDeliveries = sql`
   insert into ${deliveries} (studio_id, notice_id, channel, address, bot_id, counts_on)
-  select ${arg("studioId")}, stored.id, way.*
-  from stored join addressed using (id), lateral (
-    select 'mail', mail_to, null::uuid, case when stored.user_id is null then ${arg("today")}::date end
+  select ${arg("studioId")}, notice.id, way.*
+  from notice, lateral (
+    select 'mail', mail_to, null::uuid, case when notice.user_id is null then ${arg("today")}::date end
     where mail_to is not null
     union all
-    select 'push', stored.user_id::text, null, null
-    where ${arg("hasPush")} and not is_read and exists (select from ${pushTokens} where user_id = stored.user_id)
+    select 'push', notice.user_id::text, null, null
+    where ${arg("hasPush")} and not is_read and exists (select from ${pushTokens} where user_id = notice.user_id)
     union all
     select bot.platform, link.chat_id, bot.id, null
     from ${botLinks} as link join ${bots} as bot on bot.id = link.bot_id
-    where link.user_id = stored.user_id and bot.studio_id = ${arg("studioId")} and not link.is_blocked and not is_read
+    where link.user_id = notice.user_id and bot.studio_id = ${arg("studioId")} and not link.is_blocked and not is_read
   ) as way
-  order by stored.seq
   returning channel`;
 
 const recipient = {
@@ -40,7 +42,7 @@ const recipient = {
 };
 
 const tellSockets = sql`(
-  select count(${emitInSql("notice.new", { noticeId: sql`id` }, recipient)}) from addressed where user_id is not null
+  select count(${emitInSql("notice.new", { noticeId: sql`id` }, recipient)}) from notice where user_id is not null
 )`;
 
 /**
@@ -58,7 +60,7 @@ export function noticeWriter(
         position int, "clientId" uuid, "staffId" uuid, kind text, "group" text, "byMail" boolean,
         title text, body text, subject jsonb, "onceKey" text, until date
       )
-    ), ${addressing}, stored as (${storeNotices}), queued as (${queueDeliveries})
+    ), ${addressing}, notice as (${inOrder}), stored as (${storeNotices}), queued as (${queueDeliveries})
     select ${toCall} as "toCall", ${tellSockets}, ${queuedChannels}`);
 
   return (tx, values) => write(tx, { hasPush: tx.runtime.push !== undefined, ...values });

@@ -5,6 +5,7 @@ import { newId } from "../db/columns";
 import { arg } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { users } from "../db/tables/accounts";
+import { clients } from "../db/tables/clients";
 import { staff } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
 import { noticeWriter } from "./noticeWriter";
@@ -31,6 +32,13 @@ const toClients = sql`reach as (${cardsInReach}), addressed as (
 )`;
 
 const writeToClients = noticeWriter(toClients);
+const writeToHolders = noticeWriter(sql`addressed as (
+  select draft.*, ${newId} as id, user_id, null::uuid as staff_id, false as needs_manager, null as mail_to
+  from draft, lateral (
+    select user_id from ${clients} where id = "clientId" and studio_id = ${arg("studioId")} limit 1
+  ) as card
+  where user_id is not null
+)`);
 const writeOrListForCall = noticeWriter(sql`${toClients}, ${fillCallList}`, cardsToCall);
 
 const writeToStaff = noticeWriter(sql`addressed as (
@@ -50,7 +58,8 @@ function asJson(drafts: NoticeDraft[]): string {
 
 /** Tells each card's holder, or mails a card that has none. */
 export function notifyClients(tx: StudioTx, drafts: ClientNoticeDraft[]): void {
-  if (drafts.length > 0) void writeToClients(tx, { drafts: asJson(drafts) });
+  const write = drafts.some(({ kind }) => noticeKinds[kind].byMail) ? writeToClients : writeToHolders;
+  if (drafts.length > 0) void write(tx, { drafts: asJson(drafts) });
 }
 
 /** As `notifyClients`. Those who cannot be reached are returned, and stay on the call list `until` that day. */
@@ -78,6 +87,6 @@ export function notifyStaffMembers(
   actor: Actor | null,
   drafts: (NoticeDraft & { staffId: string })[],
 ): void {
-  if (drafts.length === 0) return;
+  if (drafts.every(({ staffId }) => staffId === actor?.staffId)) return;
   void writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
 }

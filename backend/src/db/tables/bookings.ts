@@ -68,6 +68,9 @@ export const bookings = pgTable(
       .where(sql`status <> 'cancelled'`),
     index("bookings_by_session").on(table.sessionId),
     index("bookings_by_client").on(table.clientId, table.studioId),
+    index("bookings_unmarked")
+      .on(table.clientId)
+      .where(sql`status in ('pending', 'confirmed')`),
     index("bookings_visits")
       .on(table.clientId, table.seq, table.sessionId)
       .where(sql`status = 'attended'`),

@@ -1,14 +1,14 @@
-import { awaitedLater } from "../../platform/awaitedLater";
 import { sql, type SQL } from "drizzle-orm";
 import { namedStatement } from "../../db/prepared";
 import { only } from "../../db/sqlParts";
 import type { StudioTx } from "../../db/studioTransaction";
+import { awaitedLater } from "../../platform/awaitedLater";
 
 /** With a channel's name after it, the name of the job that sends for that channel. */
 export const deliveryJobPrefix = "deliver:";
 
 /** Selects the `channels` in `queued (channel)`. */
-export const queuedChannels = sql`array(select distinct channel from queued) as channels`;
+export const queuedChannels = sql`to_json(array(select channel from queued)) as channels`;
 
 /**
  * A statement that fills the outbox and selects `queuedChannels`, whose jobs are woken after the commit.

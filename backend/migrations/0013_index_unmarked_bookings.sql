@@ -1,0 +1,1 @@
+CREATE INDEX "bookings_unmarked" ON "bookings" USING btree ("client_id") WHERE status in ('pending', 'confirmed');
