@@ -87,7 +87,7 @@ test.each(Object.keys(routes).filter(takesInput))(
 );
 
 test("the website's addresses and forms answer bad input without a 500, and a refusal changes nothing", async () => {
-  const { studio, client } = await buildScene(server, neighbour);
+  const { studio, client, trainer } = await buildScene(server, neighbour);
   const visitor = siteVisitor(server, studio);
   await visitor.postWithCode("/bookings", { email: client.email });
   const { id: sessionId } = await studio.addSession({ date: "2027-03-05" });
@@ -99,7 +99,7 @@ test("the website's addresses and forms answer bad input without a 500, and a re
   };
   const valid = [
     ["get", "/book", { date: visit.date, serviceId: studio.service.id }],
-    ["get", "/times", { ...visit, trainerId: "" }],
+    ["get", "/times", { ...visit, trainerId: trainer.staffId }],
     ["get", "/book/appointment", visit],
     ["get", "/reviews", { after: "1", limit: "1" }],
     ["post", "/enquiry", { name: "Jana", email: "jana@example.com", phone: "", text: "Hello" }],
@@ -107,13 +107,13 @@ test("the website's addresses and forms answer bad input without a 500, and a re
     ["post", `/book/${sessionId}`, { who: "child", childName: "Mia", noticeHours: "" }],
   ];
   for (const [method, path, fields] of valid) {
+    const send = (values) =>
+      method === "get" ? visitor.get(`${path}?${new URLSearchParams(values)}`) : visitor.post(path, values);
+    if (method === "get") expect((await send(fields)).status).toBe(200);
     for (const name of Object.keys(fields)) {
       for (const value of [...badTexts, foreignIds[name] ?? foreignIds.clientId]) {
-        const spoilt = { ...fields, [name]: value };
         const before = await recordsOf(studio);
-        const { status } = await (method === "get"
-          ? visitor.get(`${path}?${new URLSearchParams(spoilt)}`)
-          : visitor.post(path, spoilt));
+        const { status } = await send({ ...fields, [name]: value });
         expect(status, `${path} ${name}`).toBeLessThan(500);
         if (status >= 400 || method === "get") expect(await recordsOf(studio)).toBe(before);
       }

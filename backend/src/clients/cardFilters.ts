@@ -11,7 +11,7 @@ import { isPassEnding } from "../passes/passColumns";
 import { bookingsOfCard } from "./cardBookings";
 
 interface CardFilter {
-  /** Selected for each card that is looked at, so that the condition and the column can share it. */
+  /** Worked out once for each card that is looked at. The condition and the column read it as `fact`. */
   fact?: SQL;
   condition: SQL;
   /** Added to the select list, to show why the card is listed. */
@@ -53,15 +53,15 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
     ) as "endingPass"`,
   },
   absent: {
-    fact: sql`, coalesce(
+    fact: sql`coalesce(
       (select date from ${latestBookedVisit} as latest where date > ${longAgo}),
       (select max(${sessions.date}) from ${visits})
-    ) as seen_on`,
+    )`,
     condition: sql`not archived and coalesce(
-      seen_on <= ${longAgo},
+      fact <= ${longAgo},
       (select created_at from ${clients} as card where card.id = ${clients.id})
         <= ${arg("now")}::timestamptz - make_interval(days => ${absenceDays})
     )`,
-    column: sql`, seen_on as "lastVisit"`,
+    column: sql`, fact as "lastVisit"`,
   },
 };

@@ -82,25 +82,25 @@ export function searchStatement({ kind, filter, isTrainer, isFirstPage }: Search
   const walksTheNames = kind === "short" || kind === "pair";
   if (isFirstPage && !filter && !isTrainer && !walksTheNames) return plainSearch(kind);
 
-  const { condition, fact = sql.empty(), column = sql.empty() } = cardFilters[filter ?? "none"];
+  const { condition, fact, column = sql.empty() } = cardFilters[filter ?? "none"];
   const found = matches(indexedColumns)[kind === "empty" && filter === "archived" ? filter : kind];
-  const conditions = [condition];
+  const conditions = [sql`true`];
   if (!isFirstPage) conditions.unshift(followsPreviousPage);
   // A filter would tell a trainer more about a walk-in than the name.
   if (isTrainer) conditions.unshift(filter ? sql`is_open` : sql`(is_open or ${isNamedInFull})`);
+  const candidates = sql`
+    (select *, ${isTrainer ? isCardInScope : sql`true`} as is_open from (${found}) as clients offset 0) as clients
+    where ${sql.join(conditions, sql` and `)}`;
+  const lookedAt = fact
+    ? sql`select *, ${fact} as fact from ${candidates} offset 0`
+    : sql`select * from ${candidates}`;
   return sql`
     select id, name, archived, not is_open as "nameOnly",
       case when is_open then phone end as phone,
       case when is_open then email end as email,
       ${isTrainer ? debtOf(clients.id) : wholeDebtOf(clients.id)} as debt
       ${column}
-    from (
-      select * from (
-        select *, ${isTrainer ? isCardInScope : sql`true`} as is_open ${fact} from (${found}) as clients offset 0
-      ) as clients
-      where ${sql.join(conditions, sql` and `)}
-      limit ${arg("limit")}
-    ) as clients,
+    from (select * from (${lookedAt}) as clients where ${condition} limit ${arg("limit")}) as clients,
     lateral (select name, phone, email from ${clients} as card where card.id = ${clients.id} offset 0) as card
     order by ${position}`;
 }

@@ -11,23 +11,19 @@ const insertMail = outboxStatement(sql`
   with queued as (
     insert into ${deliveries} (studio_id, channel, address, content, counts_on, is_invitation)
     select ${arg("studioId")}, 'mail', ${arg("to")}, ${arg("content")},
-      case when kind <> 'proved' then ${arg("today")}::date end, kind = 'invitation'
+      ${arg("today")}::date, kind = 'invitation'
     from (select ${arg("kind")}::text as kind) as mail
-    where (kind = 'proved' or ${mailAllowance("typed")} > 0)
+    where ${mailAllowance("typed")} > 0
       and (kind <> 'invitation' or ${mailAllowance("invitation")} > 0)
     returning channel
   )
   select ${queuedChannels}`);
 
 /**
- * Sends the mail once the write has committed, with retries. Unless its owner has proved the address,
- * it counts against the studio's daily limit, past which nothing is queued and the answer is false.
+ * Sends the mail once the write has committed, with retries.
+ * It counts against the studio's daily limit, past which nothing is queued and the answer is false.
  */
-export async function queueMail(
-  tx: StudioTx,
-  { to, ...content }: Mail,
-  kind: "proved" | LimitedMail,
-): Promise<boolean> {
+export async function queueMail(tx: StudioTx, { to, ...content }: Mail, kind: LimitedMail): Promise<boolean> {
   const { channels } = await insertMail(tx, { kind, to, content: JSON.stringify(content) });
   return channels.length > 0;
 }

@@ -53,7 +53,6 @@ function FoundClients({ query, filter, onAdd }: FoundClientsProps): ReactNode {
     <PagedList
       subject={`${filter} ${query}`}
       pages={pages}
-      keyOf={({ id }) => id}
       head={hasSidebar && <ClientTableHead />}
       row={hasSidebar ? tableRow : listRow}
       blank={<NoClients isSearching={query !== ""} filter={filter} onAdd={onAdd} />}

@@ -9,7 +9,8 @@ import { useAction } from "./useAction";
 
 interface PagedListProps<Item> {
   pages: PagedReading<Item>;
-  keyOf(item: Item): string;
+  /** Without it each place keeps its row, so a browser still reads them in order after a search has resorted them. */
+  keyOf?(item: Item): string;
   row(item: Item): ReactElement;
   /** Stays above the rows, as a table's head does. */
   head?: ReactNode;

@@ -1,6 +1,7 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { apiClient } from "../../../../dev/apiClient";
 import { uniqueEmail } from "../../../../test/support/driver";
+import { outboxOf } from "../../../../test/support/outbox";
 import { linkIn, siteVisitor } from "../../../../test/support/siteVisitor";
 import { testServer } from "../../../../test/support/testServer";
 import { endOldVisits } from "../web/endOldVisits";
@@ -108,9 +109,37 @@ test("the mailed link opens one booking, under the client's deadline", async () 
 test("the mailed link follows a booking that was moved", async () => {
   const { visitor, path, jana, register, manager, addSession } = await scene();
   await visitor.postWithCode(path, jana);
+  const link = linkIn(await confirmationTo(jana));
   const [{ id: bookingId }] = (await register()).bookings;
   await manager.moveBooking({ bookingId, sessionId: (await addSession({ date: "2027-03-05" })).id });
-  expect((await visitor.get(linkIn(await confirmationTo(jana)))).html).toContain("Friday 5 March");
+  expect((await visitor.get(link)).html).toContain("Friday 5 March");
+});
+
+test("a mail that was held up follows a move, and is dropped after a cancellation", async ({
+  onTestFinished,
+}) => {
+  const studio = await scene();
+  const { visitor, path, jana, register, manager, addSession } = studio;
+  const { send } = server.runtime.mailer;
+  const mailer = vi.spyOn(server.runtime.mailer, "send").mockImplementation(async (mail) => {
+    if (mail.subject.includes("Wed 3 Mar")) throw new Error("Try later");
+    return send(mail);
+  });
+  onTestFinished(() => mailer.mockRestore());
+  const heldId = async () => (await register()).bookings.find(({ status }) => status === "pending").id;
+
+  await visitor.postWithCode(path, jana);
+  await manager.updateBooking({ bookingId: await heldId(), status: "cancelled" });
+  await visitor.post(path);
+  await manager.moveBooking({
+    bookingId: await heldId(),
+    sessionId: (await addSession({ date: "2027-03-05" })).id,
+  });
+
+  const confirmations = async () =>
+    (await outboxOf(server, studio)).filter(({ channel }) => channel === "confirmation");
+  await expect.poll(confirmations).toMatchObject([{ outcome: "outdated" }, { outcome: "sent" }]);
+  expect((await confirmationTo(jana)).subject).toContain("Fri 5 Mar");
 });
 
 test("a visitor's sign-in ends with its cookie, after a year", async () => {
