@@ -3,14 +3,18 @@ import AsyncLock from "async-lock";
 import type { RequestHandler } from "express";
 
 const mostAtOnce = 16;
-const pauseMs = 8;
+const pauseMs = 12;
+// Another studio still counts between two of its requests.
+const companyMs = 100;
 
 /** While other studios are being served, one that has many requests under way gets further ones in at a slow pace. */
 export function paceFloods(): RequestHandler {
   const underWay = new Map<string, number>();
   const queues = new AsyncLock({ maxPending: Infinity });
+  let lastCompanyAt = -Infinity;
 
   function count(studio: string, change: 1 | -1): number {
+    if (underWay.size > 1) lastCompanyAt = performance.now();
     const total = (underWay.get(studio) ?? 0) + change;
     if (total === 0) underWay.delete(studio);
     else underWay.set(studio, total);
@@ -21,7 +25,8 @@ export function paceFloods(): RequestHandler {
     const studio = /^\/(?:studios|s)\/([^/?]+)/.exec(request.url)?.[1];
     if (!studio) return next();
     response.once("close", () => count(studio, -1));
-    if (count(studio, 1) <= mostAtOnce || underWay.size === 1) return next();
+    const isFlooding = count(studio, 1) > mostAtOnce;
+    if (!isFlooding || performance.now() - lastCompanyAt > companyMs) return next();
     // The form of a visitor who has hung up cannot be read any more, and would count as empty.
     void queues.acquire(studio, () => sleep(pauseMs)).then(() => request.socket.readable && next());
   };
