@@ -76,7 +76,7 @@ function startRunner(runtime: Runtime, jobs: JobDefinition<never>[]): Promise<Ru
   });
 }
 
-/** Resolves to the function that stops the jobs. A runner that gives up in a long outage is started again. */
+/** Resolves to the function that stops the jobs. A runner that gives up after a database fault is started again. */
 export async function startJobs(
   runtime: Runtime,
   jobs: JobDefinition<never>[],
@@ -86,7 +86,15 @@ export async function startJobs(
 
   async function keepRunning(): Promise<void> {
     for (;;) {
-      await runner.promise.catch((error: unknown) => runtime.log.error({ err: error }, "jobs have stopped"));
+      // Workers that cannot record a job's end shut down, and may never settle the runner's promise.
+      const shutdown = new Promise((resolve) => runner.events.once("pool:gracefulShutdown", resolve));
+      const error = await Promise.race([runner.promise, shutdown]).then(
+        () => undefined,
+        (fault: unknown) => fault,
+      );
+      if (isStopped) return;
+      runtime.log.error({ err: error }, "jobs have stopped, and will be started again");
+      runner.stop().catch(() => undefined);
       await sleep(restartDelayMs, undefined, { ref: false });
       if (isStopped) return;
       runner = await startRunner(runtime, jobs).catch(() => runner);
