@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
+import { GatheringClient } from "./GatheringClient";
 
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
@@ -22,6 +23,7 @@ export function openPool(databaseUrl: string, log: Logger, size: number = poolSi
     connectionString: databaseUrl,
     max: size,
     pipeline: true,
+    Client: GatheringClient,
     connectionTimeoutMillis: 10_000,
     // Prepared statements live on the connection, so an idle one is worth keeping.
     idleTimeoutMillis: 300_000,

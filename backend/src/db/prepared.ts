@@ -61,15 +61,19 @@ export function preparedSql<Row extends object>(
   };
 }
 
-/** For a query that has a few shapes. Each gets its own statement, and so its own plan. */
+/** Builds a statement that has a few shapes once for each, so that each gets its own plan. */
+export function byShape<Shape, Statement>(build: (shape: Shape) => Statement): (shape: Shape) => Statement {
+  const statements = new Map<string, Statement>();
+  return (shape) => {
+    const key = JSON.stringify(shape);
+    const statement = statements.get(key) ?? build(shape);
+    statements.set(key, statement);
+    return statement;
+  };
+}
+
 export function preparedByShape<Shape, Row extends object>(
   build: (shape: Shape) => SQL,
 ): (shape: Shape) => ReturnType<typeof preparedSql<Row>> {
-  const queries = new Map<string, ReturnType<typeof preparedSql<Row>>>();
-  return (shape) => {
-    const key = JSON.stringify(shape);
-    const query = queries.get(key) ?? preparedSql<Row>(build(shape));
-    queries.set(key, query);
-    return query;
-  };
+  return byShape((shape: Shape) => preparedSql<Row>(build(shape)));
 }

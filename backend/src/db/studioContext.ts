@@ -36,13 +36,17 @@ export function studioContext(runtime: Runtime, studio: StudioRow, db: Db = runt
 
 export const studioJson = jsonObject({ ...getTableColumns(studios), createdAt: isoText(studios.createdAt) });
 
+/** Follows `from`: the account's staff record in the studio of the value `studioId`. */
+export function seatOf(userId: SQLWrapper): SQL {
+  return sql`${staff}
+    where ${staff.studioId} = ${arg("studioId")} and ${staff.userId} = ${userId} and ${staff.removedAt} is null`;
+}
+
 /** Selects the `studio` of the value `studioId`, and the account's `seat` in it. */
 export function studioWithSeatOf(userId: SQLWrapper): SQL {
   return sql`
-    select ${studioJson} as studio, (
-      select ${jsonObject({ id: staff.id, role: staff.role })} from ${staff}
-      where ${staff.studioId} = ${studios.id} and ${staff.userId} = ${userId} and ${staff.removedAt} is null
-    ) as seat
+    select ${studioJson} as studio,
+      (select ${jsonObject({ id: staff.id, role: staff.role })} from ${seatOf(userId)}) as seat
     from ${studios} where ${studios.id} = ${arg("studioId")}`;
 }
 

@@ -1,20 +1,14 @@
 import type { StudioEvent, Topic } from "@studiolo/contract/events";
 import { sql } from "drizzle-orm";
-import type { QueryConfig } from "pg";
 import { awaitedLater } from "../platform/awaitedLater";
 import { wakeJobs } from "../platform/jobs";
-import {
-  asPayloads,
-  broadcastStatement,
-  notifyEach,
-  type Audience,
-  type Broadcast,
-} from "../platform/realtime/broadcast";
+import { asPayloads, notifyEach, type Audience, type Broadcast } from "../platform/realtime/broadcast";
 import type { Runtime } from "../platform/runtime";
 import type { Db } from "./connection";
 import { lockedTransaction, type Send } from "./lockedTransaction";
 import { type LogLine, insertLogLines } from "./logChanges";
-import { namedStatement } from "./prepared";
+import { byShape, namedStatement } from "./prepared";
+import { insertAnswer, type RequestKey } from "./saveAnswer";
 import {
   loadStudio,
   studioContext,
@@ -42,18 +36,26 @@ interface StudioWrite {
   userId?: string;
   /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
   expected?: StudioWithSeat & { confirm: Confirm };
+  /** Stored with the work's result as its answer. */
+  key?: RequestKey;
 }
 
-const logAndBroadcast = namedStatement(sql`with logged as (${insertLogLines}) ${notifyEach}`);
+const closingStatement = byShape(({ hasLines, hasKey }: { hasLines: boolean; hasKey: boolean }) => {
+  const nothing = sql`select`;
+  return namedStatement(sql`
+    with logged as (${hasLines ? insertLogLines : nothing}), remembered as (${hasKey ? insertAnswer : nothing})
+    ${notifyEach}`);
+});
 
-function closingStatement({ studio, now, logLines }: StudioTx, outgoing: Broadcast[]): QueryConfig {
-  if (logLines.length === 0) return broadcastStatement(outgoing);
-  return logAndBroadcast({
-    studioId: studio.id,
-    now,
-    lines: JSON.stringify(logLines),
-    payloads: asPayloads(outgoing),
-  });
+/** The change log, the request's key and the events, in one statement. */
+function closeWrite(
+  { send, studio, now, logLines }: StudioTx,
+  outgoing: Broadcast[],
+  answered?: RequestKey & { answer: string },
+): void {
+  const withValues = closingStatement({ hasLines: logLines.length > 0, hasKey: answered !== undefined });
+  const lines = JSON.stringify(logLines);
+  send(withValues({ studioId: studio.id, now, lines, payloads: asPayloads(outgoing), ...answered }));
 }
 
 /**
@@ -62,7 +64,7 @@ function closingStatement({ studio, now, logLines }: StudioTx, outgoing: Broadca
  */
 export async function studioTransaction<Result>(
   runtime: Runtime,
-  { studioId, topics, userId, expected }: StudioWrite,
+  { studioId, topics, userId, expected, key }: StudioWrite,
   work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
 ): Promise<Result> {
   const jobsToWake = new Set<string>();
@@ -77,7 +79,7 @@ export async function studioTransaction<Result>(
     const tx = { emit, send, jobsToWake, logLines: [], ...studioContext(runtime, studio, db) };
     const result = await work(tx, seat).finally(() => confirmation);
     if (topics.length > 0) emit({ type: "studio.changed", topics }, { staff: "all" });
-    send(closingStatement(tx, outgoing));
+    closeWrite(tx, outgoing, key && { answer: JSON.stringify(result), ...key });
     return result;
   }
 

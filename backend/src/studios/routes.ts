@@ -1,5 +1,6 @@
 import { studiosRoutes } from "@studiolo/contract/studios/routes";
 import { lockedTransaction } from "../db/lockedTransaction";
+import { saveAnswer } from "../db/saveAnswer";
 import type { Feature } from "../platform/feature";
 import { actOnce } from "../platform/http/actOnce";
 import { handle, read, write } from "../platform/http/handlers";
@@ -14,10 +15,12 @@ export const studiosFeature: Feature = {
     handle(studiosRoutes.registerStudio, (call) => {
       const { runtime, caller, input } = call;
       // There is no studio to lock yet, so a retry waits on its owner.
-      return actOnce(call, (remember) =>
+      return actOnce(call, (key) =>
         lockedTransaction(runtime.pool, `account ${caller.userId}`, async (db, send) => {
           const studio = await registerStudio({ db, now: runtime.clock.now() }, caller, input);
-          return remember(send, describeStudio(runtime.settings, studio));
+          const answer = describeStudio(runtime.settings, studio);
+          if (key) send(saveAnswer({ answer: JSON.stringify(answer), ...key }));
+          return answer;
         }),
       );
     }),

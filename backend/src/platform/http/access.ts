@@ -5,7 +5,7 @@ import type { Request } from "express";
 import type { Db } from "../../db/connection";
 import type { StaffSeat } from "../../db/studioContext";
 import { clientActor, type Actor, type Caller } from "../actor";
-import { findCaller, type CallerInStudio } from "../findCaller";
+import { findCaller, type CallerInStudio, type FoundCaller } from "../findCaller";
 
 /** The role in which the caller acts for this request. Refuses a role that the route does not declare. */
 export function actorFor(declared: Route, request: Request, caller: Caller, seat: StaffSeat | null): Actor {
@@ -17,21 +17,25 @@ export function actorFor(declared: Route, request: Request, caller: Caller, seat
   return actor;
 }
 
-/** Checks the declared access. Null for a public route. */
-export async function admit(db: Db, declared: Route, request: Request): Promise<CallerInStudio | null> {
-  if (declared.access === "public") return null;
+export async function findSender(db: Db, request: Request): Promise<FoundCaller> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  const admitted = token && (await findCaller(db, token, id.safeParse(request.params.studioId).data));
-  if (!admitted) throw new Refusal("signed_out");
-  if (declared.access === "signedIn") return admitted;
+  const sender = token && (await findCaller(db, token, id.safeParse(request.params.studioId).data));
+  if (!sender) throw new Refusal("signed_out");
+  return sender;
+}
 
-  const { caller, studio, seat } = admitted;
+/** Refuses a sender whom the route does not declare. */
+export function checkAccess(
+  declared: Route,
+  request: Request,
+  { caller, studio, seat }: CallerInStudio,
+): void {
+  if (declared.access === "signedIn") return;
   if (declared.access === "account") {
     if (caller.onlyStudioId) throw new Refusal("confirm_by_email");
-    return admitted;
+    return;
   }
   if (!studio) throw new Refusal("not_found", { what: "studio" });
   if (caller.onlyStudioId && caller.onlyStudioId !== studio.id) throw new Refusal("confirm_by_email");
   actorFor(declared, request, caller, seat);
-  return admitted;
 }

@@ -5,13 +5,12 @@ import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
 import { vocabulary } from "@studiolo/contract/vocabulary";
 import { Router, type Request, type RequestHandler, type Response } from "express";
-import type { Db } from "../../db/connection";
 import { JsonText } from "../../db/JsonText";
 import type { Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
 import type { CallerInStudio } from "../findCaller";
 import type { Runtime } from "../runtime";
-import { admit } from "./access";
+import { checkAccess, findSender } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
 
@@ -30,18 +29,15 @@ async function answerOf(
     ? null
     : awaitedLater(timeToRead.then(() => readInput(route, request, response)));
 
-  async function admitCaller(db: Db = runtime.db): Promise<CallerInStudio | null> {
-    const admitted = await admit(db, route, request);
-    response.locals.words = admitted?.studio ? vocabulary[admitted.studio.field] : undefined;
-    return admitted;
-  }
-
-  async function run(admitted: CallerInStudio | null, confirm?: Confirm): Promise<object> {
+  async function run(sender: CallerInStudio | null, confirm?: Confirm): Promise<object> {
+    if (sender) checkAccess(route, request, sender);
+    response.locals.words = sender?.studio ? vocabulary[sender.studio.field] : undefined;
     const input = await (smallInput ?? readInput(route, request, response));
-    return (await handler.run({ runtime, request, input, confirm, ...admitted } as Call<Route>)) as object;
+    return (await handler.run({ runtime, request, input, confirm, ...sender } as Call<Route>)) as object;
   }
 
-  return handler.startEarly?.(request, { admit: admitCaller, run }) ?? run(await admitCaller());
+  if (route.access === "public") return run(null);
+  return handler.startEarly?.(runtime.db, request, run) ?? run(await findSender(runtime.db, request));
 }
 
 function serve(runtime: Runtime, handler: Handler): RequestHandler {

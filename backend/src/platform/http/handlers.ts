@@ -79,11 +79,11 @@ function commit<R extends Route, Input>(
     userId: call.caller.userId,
     expected: call.confirm && { studio, seat: call.seat ?? null, confirm: call.confirm },
   };
-  return actOnce(call, async (remember) => {
+  return actOnce(call, async (key) => {
     const input = await prepare();
-    return studioTransaction(call.runtime, studioWrite, async (tx, seat) => {
+    return studioTransaction(call.runtime, { key, ...studioWrite }, async (tx, seat) => {
       const actor = actorFor(route, call.request, call.caller, seat) as ActorOf<R>;
-      return remember(tx.send, await perform(tx, actor, input));
+      return perform(tx, actor, input);
     });
   });
 }

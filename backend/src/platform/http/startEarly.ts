@@ -1,58 +1,51 @@
 import { setImmediate } from "node:timers/promises";
-import { isDeepStrictEqual } from "node:util";
 import type { Request } from "express";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../../db/connection";
 import { writeExpecting, type Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
-import type { CallerInStudio } from "../findCaller";
-
-interface Steps<Answer> {
-  admit(db?: Db): Promise<CallerInStudio | null>;
-  run(admitted: CallerInStudio | null, confirm?: Confirm): Promise<Answer>;
-}
+import type { CallerInStudio, FoundCaller } from "../findCaller";
+import { findSender } from "./access";
 
 /**
- * Starts a request for the caller as they last were, and checks who they are now meanwhile, which saves waiting.
- * Its outcome counts only if nothing about them or their studio has changed.
+ * Starts a request for its sender as they last were, and checks who they are now meanwhile, which saves waiting.
+ * Its outcome, a refusal too, counts only if nothing about them or their studio has changed.
  */
-export type EarlyStart = <Answer>(request: Request, steps: Steps<Answer>) => Promise<Answer>;
+export type EarlyStart = <Answer>(
+  db: Db,
+  request: Request,
+  run: (sender: CallerInStudio, confirm?: Confirm) => Promise<Answer>,
+) => Promise<Answer>;
 
-const lastAdmitted = new LRUCache<string, CallerInStudio>({ max: 5000 });
+const lastSeen = new LRUCache<string, FoundCaller>({ max: 5000 });
 
 const keyOf = ({ headers, params }: Request): string => `${headers.authorization} ${params.studioId}`;
 
-async function remember(
-  key: string,
-  admission: Promise<CallerInStudio | null>,
-): Promise<CallerInStudio | null> {
-  try {
-    const admitted = await admission;
-    if (admitted) lastAdmitted.set(key, admitted);
-    return admitted;
-  } catch (error) {
-    lastAdmitted.delete(key);
-    throw error;
-  }
+async function findAfresh(db: Db, request: Request): Promise<FoundCaller> {
+  lastSeen.delete(keyOf(request));
+  const sender = await findSender(db, request);
+  lastSeen.set(keyOf(request), sender);
+  return sender;
 }
 
-export const readEarly: EarlyStart = async (request, { admit, run }) => {
-  const expected = lastAdmitted.get(keyOf(request));
-  const earlyAnswer = expected && awaitedLater(run(expected));
-  // The read's query takes longer, so it leaves first.
-  if (earlyAnswer) await setImmediate();
-
-  const admitted = await remember(keyOf(request), admit());
-  return earlyAnswer && isDeepStrictEqual(admitted, expected) ? earlyAnswer : run(admitted);
+export const readEarly: EarlyStart = async (db, request, run) => {
+  const expected = lastSeen.get(keyOf(request));
+  if (expected) {
+    const earlyAnswer = awaitedLater(run(expected));
+    // The read's query takes longer, so it leaves first.
+    await setImmediate();
+    if (await expected.isUnchanged(db)) return earlyAnswer;
+  }
+  return run(await findAfresh(db, request));
 };
 
-export function writeEarly<Answer>(request: Request, { admit, run }: Steps<Answer>): Promise<Answer> {
-  const expected = lastAdmitted.get(keyOf(request));
-  const startOver = async (): Promise<Answer> => run(await remember(keyOf(request), admit()));
+export const writeEarly: EarlyStart = (db, request, run) => {
+  const expected = lastSeen.get(keyOf(request));
+  const startOver = (): ReturnType<typeof run> => findAfresh(db, request).then(run);
   if (!expected) return startOver();
-  return writeExpecting(expected, {
-    readAgain: admit,
+  return writeExpecting({
+    isUnchanged: expected.isUnchanged,
     write: (confirm) => run(expected, confirm),
     startOver,
   });
-}
+};

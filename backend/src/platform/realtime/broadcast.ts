@@ -1,8 +1,7 @@
 import type { SocketEvent } from "@studiolo/contract/events";
 import { sql, type SQL } from "drizzle-orm";
-import type { QueryConfig } from "pg";
 import type { Db } from "../../db/connection";
-import { arg, namedStatement } from "../../db/prepared";
+import { arg, preparedSql } from "../../db/prepared";
 import { jsonObject } from "../../db/sqlParts";
 
 export const channel = "studiolo";
@@ -44,11 +43,7 @@ export function asPayloads(messages: Broadcast[]): string {
 export const notifyEach = sql`
   select count(pg_notify(${channel}, payload)) from string_to_table(${arg("payloads")}, chr(10)) as payload`;
 
-const notifyAll = namedStatement(notifyEach);
-
-export function broadcastStatement(messages: Broadcast[]): QueryConfig {
-  return notifyAll({ payloads: asPayloads(messages) });
-}
+const notifyAll = preparedSql(notifyEach);
 
 /** For a statement that finds the audience itself: evaluating this emits the event. Needs the value `studioId`. */
 export function emitInSql(
@@ -62,5 +57,5 @@ export function emitInSql(
 
 /** Tells every server process. Inside a transaction, PostgreSQL holds it back until the commit. */
 export async function broadcast(db: Db, messages: Broadcast[]): Promise<void> {
-  if (messages.length > 0) await db.$client.query(broadcastStatement(messages));
+  if (messages.length > 0) await notifyAll(db, { payloads: asPayloads(messages) });
 }

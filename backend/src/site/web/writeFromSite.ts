@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Topic } from "@studiolo/contract/events";
-import { loadStudio, type StudioWithSeat } from "../../db/studioContext";
+import { loadStudio } from "../../db/studioContext";
 import { studioTransaction, type StudioTx } from "../../db/studioTransaction";
 import { writeExpecting } from "../../db/writeExpecting";
 import type { Site } from "./enterSite";
@@ -12,8 +13,8 @@ export function writeFromSite<Result>(
 ): Promise<Result> {
   const studioId = studio.id;
   const known = { studio, seat: null };
-  return writeExpecting<StudioWithSeat, Result>(known, {
-    readAgain: (db) => loadStudio(db, studioId),
+  return writeExpecting({
+    isUnchanged: async (db) => isDeepStrictEqual(await loadStudio(db, studioId), known),
     write: (confirm) =>
       studioTransaction(runtime, { studioId, topics, expected: { confirm, ...known } }, work),
     startOver: () => studioTransaction(runtime, { studioId, topics }, work),
