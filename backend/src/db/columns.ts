@@ -4,10 +4,12 @@ import {
   bigint,
   customType,
   foreignKey,
+  index,
   integer,
   uuid,
   type AnyPgColumn,
   type ForeignKeyBuilder,
+  type IndexBuilder,
 } from "drizzle-orm/pg-core";
 
 /** A `timestamptz` that reads as the API writes it, so rows need no conversion on the way out. */
@@ -55,4 +57,9 @@ export function sameStudioKey(
     columns: [column, table.studioId],
     foreignColumns: [target.id, target.studioId],
   });
+}
+
+/** For a table that has no other index by studio. Exporting or deleting one studio would read the rows of all. */
+export function studioIndex(name: string, table: StudioRow): IndexBuilder {
+  return index(`${name}_by_studio`).on(table.studioId);
 }

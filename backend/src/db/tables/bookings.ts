@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
 import { clients } from "./clients";
 import { passes } from "./passes";
 import { sessions } from "./schedule";
@@ -119,6 +119,7 @@ export const waitlistEntries = pgTable(
     sameStudioKey("waitlist_session", table, table.sessionId, sessions),
     sameStudioKey("waitlist_client", table, table.clientId, clients),
     unique("waitlist_once").on(table.sessionId, table.clientId),
+    studioIndex("waitlist_entries", table),
     index("waitlist_by_client").on(table.clientId),
   ],
 );

@@ -1,7 +1,7 @@
 import { ledgerKinds } from "@studiolo/contract/passes/shapes";
 import { sql } from "drizzle-orm";
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
 import { bookings } from "./bookings";
 import { passes } from "./passes";
 import { owningStudio } from "./studios";
@@ -25,6 +25,7 @@ export const passLedger = pgTable(
     sameStudioKey("pass_ledger_pass", table, table.passId, passes).onDelete("cascade"),
     sameStudioKey("pass_ledger_booking", table, table.bookingId, bookings),
     primaryKey({ columns: [table.passId, table.seq] }),
+    studioIndex("pass_ledger", table),
     index("pass_ledger_by_booking")
       .on(table.bookingId)
       .where(sql`booking_id is not null`),

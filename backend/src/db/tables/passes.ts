@@ -1,7 +1,7 @@
 import { orderStatuses } from "@studiolo/contract/orders/routes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence } from "../columns";
+import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
 import { clients } from "./clients";
 import { owningStudio } from "./studios";
 
@@ -87,6 +87,7 @@ export const passFreezes = pgTable(
   },
   (table) => [
     sameStudioKey("pass_freezes_pass", table, table.passId, passes).onDelete("cascade"),
+    studioIndex("pass_freezes", table),
     index("pass_freezes_by_pass").on(table.passId),
     check("pass_freezes_order", sql`"from" <= "to"`),
   ],
@@ -112,6 +113,7 @@ export const orders = pgTable(
     sameStudioKey("orders_client", table, table.clientId, clients),
     sameStudioKey("orders_type", table, table.typeId, passTypes),
     sameStudioKey("orders_pass", table, table.passId, passes),
+    studioIndex("orders", table),
     index("orders_by_client").on(table.clientId),
     index("orders_by_type").on(table.typeId),
     index("orders_by_pass").on(table.passId),

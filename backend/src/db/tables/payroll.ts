@@ -14,7 +14,7 @@ import {
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
 import { owningStudio, staff } from "./studios";
 
 const ofStaffMember = () => ({ studioId: owningStudio(), staffId: uuid().notNull() });
@@ -32,6 +32,7 @@ export const payRates = pgTable(
   (table) => [
     sameStudioKey("pay_rates_staff", table, table.staffId, staff),
     unique("pay_rates_one_a_day").on(table.staffId, table.from),
+    studioIndex("pay_rates", table),
     check("pay_rates_range", sql`rate >= 0 and (rate_type <> 'percent' or rate <= 100)`),
   ],
 );
@@ -51,6 +52,7 @@ export const payEntries = pgTable(
   },
   (table) => [
     sameStudioKey("pay_entries_staff", table, table.staffId, staff),
+    studioIndex("pay_entries", table),
     index("pay_entries_by_staff").on(table.staffId, table.date),
     index("pay_entries_adjustments")
       .on(table.staffId)
@@ -72,6 +74,7 @@ export const payouts = pgTable(
   },
   (table) => [
     sameStudioKey("payouts_staff", table, table.staffId, staff),
+    studioIndex("payouts", table),
     index("payouts_by_staff").on(table.staffId, table.month),
     check("payouts_amount", sql`amount > 0`),
   ],
@@ -92,6 +95,7 @@ export const knownEarnings = pgTable(
   },
   (table) => [
     primaryKey({ name: "known_earnings_month", columns: [table.staffId, table.month] }),
+    studioIndex("known_earnings", table),
     sameStudioKey("known_earnings_staff", table, table.staffId, staff),
   ],
 );

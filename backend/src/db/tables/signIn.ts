@@ -24,6 +24,9 @@ export const signIns = pgTable(
     index("sign_ins_bot")
       .on(table.botId)
       .where(sql`bot_id is not null`),
+    index("sign_ins_studio")
+      .on(table.studioId)
+      .where(sql`studio_id is not null`),
     check("sign_ins_bot_has_studio", sql`(kind = 'bot') = (studio_id is not null)`),
   ],
 );

@@ -70,6 +70,7 @@ export const staff = pgTable(
     uniqueIndex("staff_account")
       .on(table.userId, table.studioId)
       .where(sql`removed_at is null`),
+    index("staff_user").on(table.userId),
     index("staff_studio").on(table.studioId),
   ],
 );
