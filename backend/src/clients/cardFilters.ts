@@ -1,5 +1,6 @@
 import { absenceDays, type ClientFilter } from "@studiolo/contract/clients/search";
 import { sql, type SQL } from "drizzle-orm";
+import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
 import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
@@ -8,7 +9,6 @@ import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { allDebtors, debtOf, wholeDebtOf } from "../money/balances";
 import { isPassEnding } from "../passes/passColumns";
-import { bookingsOfCard } from "./cardBookings";
 
 interface CardFilter {
   /** Worked out once for each card that is looked at. The condition and the column read it as `fact`. */
@@ -18,7 +18,9 @@ interface CardFilter {
   column?: SQL;
 }
 
-const visits = sql`${bookingsOfCard} and ${bookings.status} = 'attended'`;
+const visits = sql`${bookingsThenSessions}
+  where ${bookings.clientId} = ${clients.id} and ${bookings.status} = 'attended'
+    and (${isUnscoped} or ${sessions.trainerId} = ${arg("scopeTrainerId")})`;
 const longAgo = sql`${arg("today")}::date - ${absenceDays}::int`;
 // This one visit clears most regulars, without a look at their history.
 const latestBookedVisit = sql`(select ${sessions.date} from ${visits} order by ${bookings.seq} desc limit 1)`;

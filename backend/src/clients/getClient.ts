@@ -1,69 +1,30 @@
-import type { CardBooking, ClientCard } from "@studiolo/contract/clients/card";
+import type { ClientCard } from "@studiolo/contract/clients/card";
 import { totalOf } from "@studiolo/contract/money/shapes";
-import { found } from "@studiolo/contract/Refusal";
+import type { Instant } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
-import { coverAdder } from "../attendance/billedBookingColumns";
-import { isCardInScope } from "../cards/cardScope";
 import { arg, preparedSql } from "../db/prepared";
-import { only, selectList } from "../db/sqlParts";
+import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
-import { clients } from "../db/tables/clients";
-import { debtLinesJson, isSettled, refundLinesJson } from "../money/balances";
-import { coverFacts, type CoverFacts } from "../passes/bills";
-import { passesJson } from "../passes/passColumns";
+import { debtLinesJson, refundLinesJson } from "../money/balances";
 import type { StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { cardBookingsJson, selectCardBookings, theCard } from "./cardBookings";
-import { cardDetailColumns } from "./cardDetails";
+import type { HistoryLine } from "./historyLines";
+import { readCardFile } from "./readCardFile";
 
 const shownAhead = 5;
 const shownBehind = 10;
-const isAhead = sql`(start > ${arg("now")} and ${isUnmarkedBooking})`;
-
-type History = Pick<ClientCard, "bookingCount" | "visits" | "noShows" | "lastVisit" | "bookings">;
-type Balance = Pick<ClientCard, "debtLines" | "refundLines">;
-type Standing = Omit<ClientCard, keyof History | keyof Balance | "debt"> & { isSettled: boolean };
-
-const isShown = sql`
-  row_number() over (partition by ${isAhead} order by case when ${isAhead} then start end, start desc, seq desc)
-  <= case when ${isAhead} then ${shownAhead}::int else ${shownBehind}::int end`;
-
-const historyOfCard = preparedSql<History>(sql`
-  select count(*) as "bookingCount",
-    count(*) filter (where status = 'attended') as visits,
-    count(*) filter (where status = 'noshow') as "noShows",
-    max(date) filter (where status = 'attended') as "lastVisit",
-    ${cardBookingsJson(sql`is_shown`)} as bookings
-  from (
-    select ${bookings}.*, ${isShown} as is_shown from (select ${arg("clientId")}::uuid as id) as ${clients},
-      lateral (${selectCardBookings} and ${bookings.studioId} = ${arg("studioId")}) as ${bookings}
-  ) as ${bookings}`);
-
-const standingOfCard = preparedSql<Standing>(sql`
-  select ${selectList(cardDetailColumns)},
-    ${isSettled(clients.id)} as "isSettled",
-    ${passesJson(clients.id)} as passes
-  from ${theCard} and ${isCardInScope}`);
-
-const coverOfCard = preparedSql<{ facts: CoverFacts }>(sql`
-  select ${coverFacts(sql`array[${arg("clientId")}::uuid]`)} as facts`);
+const shownPasses = 50;
 
 // Most cards have no such lines, and are spared this query's large plan.
-const balanceOfCard = preparedSql<Balance>(sql`
+const balanceOfCard = preparedSql<Pick<ClientCard, "debtLines" | "refundLines">>(sql`
   select ${debtLinesJson(arg("clientId"))} as "debtLines", ${refundLinesJson(arg("clientId"))} as "refundLines"`);
 
-const latestFirst = (one: CardBooking, other: CardBooking): number => other.start.localeCompare(one.start);
-
-async function readStanding(
-  { db, words }: StudioContext,
-  values: Record<string, unknown>,
-): Promise<[Standing, Balance]> {
-  const standing = found((await standingOfCard(db, values))[0], words.client);
-  return [
-    standing,
-    standing.isSettled ? { debtLines: [], refundLines: [] } : only(await balanceOfCard(db, values)),
-  ];
+function nearestLines(history: HistoryLine[], now: Instant): HistoryLine[] {
+  const isAhead = ({ start, status }: HistoryLine): boolean =>
+    start > now && (status === "pending" || status === "confirmed");
+  const ahead = history.filter(isAhead).slice(-shownAhead);
+  const behind = history.filter((line) => !isAhead(line)).slice(0, shownBehind);
+  return history.filter((line) => ahead.includes(line) || behind.includes(line));
 }
 
 export async function getClient(
@@ -71,20 +32,22 @@ export async function getClient(
   actor: StaffActor,
   { clientId }: { clientId: string },
 ): Promise<ClientCard> {
-  const { db, now, today } = context;
-  const values = { clientId, now, today, ...sessionScope(context, actor) };
-  const [histories, [standing, balance], { facts }] = await Promise.all([
-    historyOfCard(db, values),
-    readStanding(context, values),
-    coverOfCard(db, values).then(only),
-  ]);
-  const { isSettled: _isSettled, ...card } = standing;
-  const history = only(histories);
+  const { details, owes, passes, history, describe } = await readCardFile(context, actor, clientId);
+  const { debtLines, refundLines } =
+    owes || history.some(({ toRefund }) => toRefund > 0)
+      ? only(await balanceOfCard(context.db, { clientId, ...sessionScope(context, actor) }))
+      : { debtLines: [], refundLines: [] };
+  const visits = history.filter(({ status }) => status === "attended");
   return {
-    debt: totalOf(balance.debtLines),
-    ...card,
-    ...history,
-    ...balance,
-    bookings: history.bookings.sort(latestFirst).map(coverAdder(facts)),
+    debt: totalOf(debtLines),
+    debtLines,
+    refundLines,
+    passes: passes.slice(0, shownPasses),
+    bookings: nearestLines(history, context.now).map(describe),
+    bookingCount: history.length,
+    visits: visits.length,
+    noShows: history.filter(({ status }) => status === "noshow").length,
+    lastVisit: visits[0]?.date ?? null,
+    ...details,
   };
 }

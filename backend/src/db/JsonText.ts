@@ -54,3 +54,8 @@ export function objectText<Name extends string>(
 ): SQL {
   return membersText(columns, spellingOf, ["{", "}"]);
 }
+
+/** An aggregate of JSON texts, as a JSON list. */
+export function listText(item: SQLWrapper, order?: SQL): SQL {
+  return sql`concat('[', string_agg(${item}, ',' ${order && sql`order by ${order}`}), ']')`;
+}

@@ -82,9 +82,3 @@ export function refundLinesJson(clientId: SQLWrapper): SQL<BalanceLine[]> {
   const surplus = amountsOf("visit", bookings, bookingToRefund, sql`${isToRefund} and ${isVisitInScope}`);
   return linesJson(sql`select * from (${surplus}) as surplus where surplus.client_id = ${clientId}`);
 }
-
-/** The card owes nothing, and is owed nothing. */
-export function isSettled(clientId: SQLWrapper): SQL<boolean> {
-  return sql`(${wholeDebtOf(clientId)} = 0 and not exists (
-    select from ${bookings} where studio_id = ${arg("studioId")} and client_id = ${clientId} and ${isToRefund}))`;
-}

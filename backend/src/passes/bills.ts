@@ -24,12 +24,15 @@ const usedPassText = objectText(
 );
 const usedPass = sql`(select ${usedPassText} from ${passes} as used where used.id = ${bookings.passId})`;
 
-/** The bill of the `bookings` row in scope, before `forecastCover`. */
-export const billText = objectText(
+const billText = objectText(
   { paid: bookings.paid, due: bookingDue, toRefund: bookingToRefund, cover: usedPass },
   { paid: "number", due: "number", toRefund: "number", cover: "json" },
 );
+
+/** The bill of the `bookings` row in scope, before `forecastCover`. */
 export const billJson = sql<Bill>`${billText}::json`;
+
+export const waitsForVisit = sql`(${isUnmarkedBooking} and ${bookings.passId} is null and not ${hasPayment})`;
 
 /** What `forecastCover` needs for a `uuid[]` of cards. Relatives count too, as they draw on shared passes. */
 export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
@@ -42,8 +45,7 @@ export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
     ),
     waiting as (
       select ${selectList(visitColumns)} from ${bookingsWithSessions}
-      where ${bookings.clientId} = any(${family})
-        and ${isUnmarkedBooking} and ${bookings.passId} is null and not ${hasPayment}
+      where ${bookings.clientId} = any(${family}) and ${waitsForVisit}
       order by ${sessions.start}, ${bookings.seq}
     )
     select json_build_object(

@@ -1,8 +1,6 @@
 import type { Pass, PassStatus } from "@studiolo/contract/passes/shapes";
 import { or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
-import { selectList } from "../db/sqlParts";
 import { clients } from "../db/tables/clients";
 import { passes, passFreezes } from "../db/tables/passes";
 import { passDue } from "../money/balances";
@@ -82,13 +80,4 @@ export function isPassOf(cardIds: SQL): SQL {
 
 export function liveFirst(day: SQL): SQL {
   return sql`case when ${isLiveOn(day)} then ${passes.expiresAt} end, ${passes.seq} desc`;
-}
-
-export function passesJson(clientId: SQLWrapper): SQL<Pass[]> {
-  const due = sql`case when ${isUnscoped} then ${passDue} else 0 end`;
-  return sql`(
-    select coalesce(json_agg(held), '[]') from (
-      select ${selectList({ ...passColumns, due })} from ${passes}
-      where ${isPassOf(sql`array[${clientId}::uuid]`)} order by ${liveFirst(today)} limit 50
-    ) as held)`;
 }
