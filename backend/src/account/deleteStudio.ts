@@ -1,9 +1,8 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { eq } from "drizzle-orm";
 import { endSignIns } from "../auth/signOut";
-import { releaseWebhook } from "../bots/botClient";
+import { releaseWebhook } from "../bots/releaseWebhook";
 import { searchKey } from "../db/searchKey";
-import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { bots } from "../db/tables/bots";
 import { clients } from "../db/tables/clients";
@@ -24,27 +23,13 @@ async function tellMembers(tx: StudioTx): Promise<void> {
   }
 }
 
-function checkMayDelete({ studio }: StudioContext, actor: StaffActor, typedName: string): void {
+export async function deleteStudio(tx: StudioTx, actor: StaffActor, typedName: string): Promise<void> {
+  const { db, studio } = tx;
   if (actor.userId !== studio.ownerId) throw new Refusal("only_owner_deletes_studio");
   if (searchKey(typedName) !== searchKey(studio.name)) throw new Refusal("studio_name_differs");
-}
-
-/** The calls to the messengers, which come before the studio is locked. */
-export async function unregisterStudioBots(
-  context: StudioContext,
-  actor: StaffActor,
-  typedName: string,
-): Promise<void> {
-  const { db, studio, runtime } = context;
-  checkMayDelete(context, actor, typedName);
-  const connected = await db.select().from(bots).where(eq(bots.studioId, studio.id));
-  await Promise.all(connected.map((bot) => releaseWebhook(runtime, bot)));
-}
-
-export async function deleteStudio(tx: StudioTx, actor: StaffActor, typedName: string): Promise<void> {
-  checkMayDelete(tx, actor, typedName);
   await tellMembers(tx);
   await queueFarewells(tx);
-  await endSignIns(tx.db, eq(signIns.studioId, tx.studio.id));
-  await tx.db.delete(studios).where(eq(studios.id, tx.studio.id));
+  await releaseWebhook.enqueue(db, await db.select().from(bots).where(eq(bots.studioId, studio.id)));
+  await endSignIns(db, eq(signIns.studioId, studio.id));
+  await db.delete(studios).where(eq(studios.id, studio.id));
 }

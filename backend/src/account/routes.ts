@@ -2,9 +2,9 @@ import { accountRoutes } from "@studiolo/contract/account/routes";
 import { spendCode } from "../auth/codes";
 import { sendEmailCode } from "../auth/sendEmailCode";
 import type { Feature } from "../platform/feature";
-import { handle, prepareThenWrite } from "../platform/http/handlers";
+import { handle, write } from "../platform/http/handlers";
 import { deleteAccount } from "./deleteAccount";
-import { deleteStudio, unregisterStudioBots } from "./deleteStudio";
+import { deleteStudio } from "./deleteStudio";
 import { exportMyData } from "./exportMyData";
 import { farewellMail } from "./farewellMail";
 
@@ -23,17 +23,10 @@ export const accountFeature: Feature = {
       await deleteAccount(runtime, caller);
       return {};
     }),
-    prepareThenWrite(
-      accountRoutes.deleteStudio,
-      async (context, actor, { name }) => {
-        await unregisterStudioBots(context, actor, name);
-        return name;
-      },
-      async (tx, actor, name) => {
-        await deleteStudio(tx, actor, name);
-        return {};
-      },
-    ),
+    write(accountRoutes.deleteStudio, async (tx, actor, { name }) => {
+      await deleteStudio(tx, actor, name);
+      return {};
+    }),
   ],
   jobs: [farewellMail],
 };

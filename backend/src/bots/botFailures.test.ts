@@ -100,7 +100,7 @@ describe.each(botPlatforms)("%s", (platform) => {
 
     await manager.connectBot({ platform, token: sampleBotToken(platform, bot.username) });
     expect(await titlesIn(chat, 2)).toEqual(["First", "Second"]);
-    expect((await chat.read()).webhooks).toHaveLength(1);
+    await expect.poll(async () => (await chat.read()).webhooks).toHaveLength(1);
   });
 
   test("the hourly check finds a lost webhook and a revoked token, and forgives an outage", async () => {

@@ -1,18 +1,21 @@
 import type { BotPlatform } from "@studiolo/contract/bots/platforms";
 import type { StudioBot } from "@studiolo/contract/bots/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { endSignIns } from "../auth/signOut";
-import { only } from "../db/sqlParts";
+import { arg, prepared, preparedSql } from "../db/prepared";
+import { only, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { botHandshakes, bots, type BotRow } from "../db/tables/bots";
 import { signIns } from "../db/tables/signIn";
-import { scheduleNextRound } from "../notices/outbox/outbox";
-import { clientWithToken, messengers, releaseWebhook } from "./botClient";
+import { deliveryJobPrefix } from "../notices/outbox/outboxStatement";
+import { clientWithToken, messengers } from "./botClient";
 import { hookFor, sealToken, webhookOf } from "./botSecrets";
+import { disconnectBot } from "./disconnectBot";
 import { studioBotColumns } from "./listBots";
 import { MessengerFault } from "./messengers/Messenger";
+import { releaseWebhook } from "./releaseWebhook";
 
 type CheckedBot = Pick<BotRow, "platform" | "externalId" | "username" | "sealedToken" | "hook">;
 
@@ -28,13 +31,25 @@ function refuseAs(
   };
 }
 
-async function presentBot({ db, studio }: StudioContext, platform: BotPlatform): Promise<BotRow | undefined> {
-  const [bot] = await db
+const botOfAnotherStudio = preparedSql(sql`
+  select from ${bots}
+  where platform = ${arg("platform")} and external_id = ${arg("externalId")} and studio_id <> ${arg("studioId")}`);
+
+const presentBot = prepared((db) =>
+  db
     .select()
     .from(bots)
-    .where(and(eq(bots.studioId, studio.id), eq(bots.platform, platform)));
-  return bot;
-}
+    .where(and(eq(bots.studioId, arg("studioId")), eq(bots.platform, arg("platform")))),
+);
+
+const storeBot = preparedSql<StudioBot>(sql`
+  insert into ${bots} (studio_id, platform, external_id, username, sealed_token, hook, checked_at)
+  values (${arg("studioId")}, ${arg("platform")}, ${arg("externalId")}, ${arg("username")},
+    ${arg("sealedToken")}, ${arg("hook")}, ${arg("now")})
+  on conflict (studio_id, platform) do update
+  set username = excluded.username, sealed_token = excluded.sealed_token, hook = excluded.hook,
+    checked_at = excluded.checked_at, problem = null, paused_until = null
+  returning ${selectList(studioBotColumns)}`);
 
 /** Checks the token and registers the webhook. Nothing is stored yet, so a failure leaves the present bot as it is. */
 export async function registerBot(
@@ -47,38 +62,29 @@ export async function registerBot(
   const client = clientWithToken(runtime, platform, token);
   const identity = await client.identify().catch(refuseAs("bot_token_refused", platform));
 
-  const isSameBot = and(eq(bots.platform, platform), eq(bots.externalId, identity.externalId));
-  if ((await db.$count(bots, and(isSameBot, ne(bots.studioId, studio.id)))) > 0)
-    throw new Refusal("bot_taken");
+  const [taken] = await botOfAnotherStudio(db, { studioId: studio.id, platform, ...identity });
+  if (taken) throw new Refusal("bot_taken");
 
   const hook = hookFor(runtime.settings, studio.id, token);
   await client
     .addWebhook(identity, webhookOf(runtime.settings, { platform, hook }))
     .catch(refuseAs("bot_webhook_refused", platform));
-
-  const former = await presentBot(context, platform);
-  if (former && former.hook !== hook) {
-    await releaseWebhook(runtime, former, former.externalId === identity.externalId ? client : undefined);
-  }
   return { ...identity, platform, hook, sealedToken: sealToken(runtime.settings, studio.id, token) };
 }
 
 /** A new token for the same bot keeps its links. Sign-ins end either way, as the old token could forge them. */
+async function retire(tx: StudioTx, former: BotRow, successor: CheckedBot): Promise<void> {
+  if (former.externalId !== successor.externalId) return disconnectBot(tx, former.id);
+  await endSignIns(tx.db, eq(signIns.botId, former.id));
+  await tx.db.delete(botHandshakes).where(eq(botHandshakes.botId, former.id));
+  if (former.hook !== successor.hook) await releaseWebhook.enqueue(tx.db, [former]);
+}
+
 export async function saveBot(tx: StudioTx, checked: CheckedBot): Promise<StudioBot> {
-  const { db, studio, now } = tx;
-  const former = await presentBot(tx, checked.platform);
-  if (former) {
-    await endSignIns(db, eq(signIns.botId, former.id));
-    await db.delete(botHandshakes).where(eq(botHandshakes.botId, former.id));
-    if (former.externalId !== checked.externalId) await db.delete(bots).where(eq(bots.id, former.id));
-  }
-  const state = { ...checked, problem: null, pausedUntil: null, checkedAt: now };
-  const saved = await db
-    .insert(bots)
-    .values({ ...state, studioId: studio.id })
-    .onConflictDoUpdate({ target: [bots.studioId, bots.platform], set: state })
-    .returning(studioBotColumns);
+  const values = { studioId: tx.studio.id, now: tx.now, ...checked };
+  const [former] = await presentBot(tx.db).execute(values);
+  if (former) await retire(tx, former, checked);
   // What waited while the bot was stopped goes out now.
-  await scheduleNextRound(db, { channel: checked.platform });
-  return only(saved);
+  tx.jobsToWake.add(deliveryJobPrefix + checked.platform);
+  return only(await storeBot(tx.db, values));
 }

@@ -1,30 +1,23 @@
 import { found } from "@studiolo/contract/Refusal";
-import { and, eq, sql } from "drizzle-orm";
-import { arg, prepared, preparedSql } from "../db/prepared";
-import type { StudioContext } from "../db/studioContext";
+import { getTableColumns, sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
+import { selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
-import { bots } from "../db/tables/bots";
+import { bots, type BotRow } from "../db/tables/bots";
 import { signIns } from "../db/tables/signIn";
+import { together } from "../db/together";
 import { broadcast } from "../platform/realtime/broadcast";
-import { releaseWebhook } from "./botClient";
+import { releaseWebhook } from "./releaseWebhook";
 
-const isStudiosBot = and(eq(bots.id, arg("botId")), eq(bots.studioId, arg("studioId")));
-const studioBot = prepared((db) => db.select().from(bots).where(isStudiosBot));
-
-const deleteBot = preparedSql<{ userIds: string[] }>(sql`
-  delete from ${bots} where ${isStudiosBot}
-  returning array(select distinct user_id from ${signIns} where bot_id = ${bots.id}) as "userIds"`);
-
-/** The call to the platform, which comes before the studio is locked. */
-export async function unregisterBot(context: StudioContext, botId: string): Promise<string> {
-  const [bot] = await studioBot(context.db).execute({ botId, studioId: context.studio.id });
-  if (bot) await releaseWebhook(context.runtime, bot);
-  return botId;
-}
+const deleteBot = preparedSql<BotRow & { userIds: string[] }>(sql`
+  delete from ${bots} where id = ${arg("botId")} and studio_id = ${arg("studioId")}
+  returning ${selectList(getTableColumns(bots))},
+    array(select distinct user_id from ${signIns} where bot_id = ${bots.id}) as "userIds"`);
 
 /** Its sign-ins, links and waiting messages go with it. */
-export async function removeBot(tx: StudioTx, botId: string): Promise<void> {
-  const [deleted] = await deleteBot(tx.db, { botId, studioId: tx.studio.id });
-  const signedOut = found(deleted, "bot").userIds.map((signedOutUserId) => ({ signedOutUserId }));
-  await broadcast(tx.db, signedOut);
+export async function disconnectBot({ db, studio }: StudioTx, botId: string): Promise<void> {
+  const [deleted] = await deleteBot(db, { botId, studioId: studio.id });
+  const { userIds, ...bot } = found(deleted, "bot");
+  const signedOut = userIds.map((signedOutUserId) => ({ signedOutUserId }));
+  await together(broadcast(db, signedOut), releaseWebhook.enqueue(db, [bot]));
 }

@@ -2,17 +2,18 @@ import { botsRoutes } from "@studiolo/contract/bots/routes";
 import { startHandshake } from "../auth/botHandshakes";
 import { isLinkOfAccount, removeLinks } from "../auth/chatLinks";
 import type { Feature } from "../platform/feature";
-import { handle, prepareThenWrite, read } from "../platform/http/handlers";
+import { handle, prepareThenWrite, read, write } from "../platform/http/handlers";
 import { registerBot, saveBot } from "./connectBot";
 import { botDeliveryJobs } from "./deliverByBot";
-import { removeBot, unregisterBot } from "./disconnectBot";
+import { disconnectBot } from "./disconnectBot";
 import { findBots, listBots, listMyBots } from "./listBots";
+import { releaseWebhook } from "./releaseWebhook";
 import { checkBots, forgetOldBotRows } from "./upkeepJobs";
 import { webhooks } from "./webhooks";
 
 export const botsFeature: Feature = {
   pages: webhooks,
-  jobs: [...botDeliveryJobs, checkBots, forgetOldBotRows],
+  jobs: [...botDeliveryJobs, releaseWebhook, checkBots, forgetOldBotRows],
   handlers: [
     read(botsRoutes.listBots, listBots),
     prepareThenWrite(
@@ -20,14 +21,10 @@ export const botsFeature: Feature = {
       (context, _manager, input) => registerBot(context, input),
       (tx, _manager, checked) => saveBot(tx, checked),
     ),
-    prepareThenWrite(
-      botsRoutes.disconnectBot,
-      (context, _manager, { botId }) => unregisterBot(context, botId),
-      async (tx, _manager, botId) => {
-        await removeBot(tx, botId);
-        return {};
-      },
-    ),
+    write(botsRoutes.disconnectBot, async (tx, _manager, { botId }) => {
+      await disconnectBot(tx, botId);
+      return {};
+    }),
     handle(botsRoutes.findBots, ({ runtime, input }) => findBots(runtime, input.query)),
     handle(botsRoutes.listMyBots, ({ runtime, caller }) => listMyBots(runtime.db, caller.userId)),
     handle(botsRoutes.startBotLink, ({ runtime, caller, input }) =>
