@@ -1,6 +1,5 @@
 import { absenceDays, type ClientFilter } from "@studiolo/contract/clients/search";
 import { sql, type SQL } from "drizzle-orm";
-import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
 import { isUnscoped } from "../cards/cardScope";
 import { arg } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
@@ -18,12 +17,16 @@ interface CardFilter {
   column?: SQL;
 }
 
-const visits = sql`${bookingsThenSessions}
-  where ${bookings.clientId} = ${clients.id} and ${bookings.status} = 'attended'
-    and (${isUnscoped} or ${sessions.trainerId} = ${arg("scopeTrainerId")})`;
 const longAgo = sql`${arg("today")}::date - ${absenceDays}::int`;
-// This one visit clears most regulars, without a look at their history.
-const latestBookedVisit = sql`(select ${sessions.date} from ${visits} order by ${bookings.seq} desc limit 1)`;
+const attendedSessions = sql`select session_id from ${bookings} where client_id = ${clients.id} and status = 'attended'`;
+const sessionsInScope = sql`${sessions} where trainer_id = coalesce(${arg("scopeTrainerId")}, trainer_id)`;
+
+// The visit that was booked last clears most regulars, without a look at their history.
+const recentOrLastVisit = sql`coalesce(
+  (select case when date > ${longAgo} then date end
+    from ${sessionsInScope} and id = (${attendedSessions} order by seq desc limit 1)),
+  (select max(date) from ${sessionsInScope} and id = any(array(${attendedSessions})))
+)`;
 
 /** Up to this name, cards are looked at one by one. What fills no page by then is rare, and is found by an index. */
 export function lastOfFirstNames(count: number): SQL {
@@ -55,10 +58,7 @@ export const cardFilters: Record<ClientFilter | "none", CardFilter> = {
     ) as "endingPass"`,
   },
   absent: {
-    fact: sql`coalesce(
-      (select date from ${latestBookedVisit} as latest where date > ${longAgo}),
-      (select max(${sessions.date}) from ${visits})
-    )`,
+    fact: recentOrLastVisit,
     condition: sql`not archived and coalesce(
       fact <= ${longAgo},
       (select created_at from ${clients} as card where card.id = ${clients.id})

@@ -55,6 +55,39 @@ test("the card holds the nearest bookings with their cover, and the pages hold t
   expect(second.next).toBeUndefined();
 });
 
+test("a relative's card shows a shared pass and whom its visit covers, but nothing else of theirs", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const parent = await studio.addClient("Petra Lang");
+  const { id: clientId } = await parent.addChild({ name: "Mia Lang" });
+  const { id: passId } = await sellPass(studio, parent.clientId, 3, { shared: true });
+  await sellPass(studio, parent.clientId, 8);
+  await attend(studio, clientId, { date: "2027-03-01", time: "08:00" });
+  for (const [date, who] of [
+    ["2027-03-04", clientId],
+    ["2027-03-03", parent.clientId],
+    ["2027-03-02", clientId],
+  ]) {
+    await parent.bookSession({ sessionId: (await studio.addSession({ date })).id, clientId: who });
+  }
+  const usedVisit = { bill: { cover: { passId, name: "3-visit pass", visitsLeft: 2, used: true } } };
+
+  expect(await manager.getClient({ clientId })).toMatchObject({
+    passes: [{ id: passId }],
+    bookings: [
+      { bill: { cover: null, due: 800 } },
+      { bill: { cover: { passId, used: false }, due: 0 } },
+      usedVisit,
+    ],
+    bookingCount: 3,
+  });
+  await manager.unlinkClient({ clientId });
+  expect(await manager.getClient({ clientId })).toMatchObject({
+    passes: [],
+    bookings: [{ bill: { cover: null } }, { bill: { cover: null } }, usedVisit],
+  });
+});
+
 test("an edit changes only what it names, and only in this studio", async () => {
   const [studio, other] = await Promise.all([server.openStudio(), server.openStudio()]);
   const clara = await studio.addClient("Clara Brandt");

@@ -1,5 +1,5 @@
 import { AsYouType, isSupportedCountry } from "libphonenumber-js/max";
-import { containing, searchKey } from "../db/searchKey";
+import { containing, searchKey, wordsLongestFirst } from "../db/searchKey";
 
 export type QueryKind = "empty" | "short" | "pair" | "name" | "phone";
 
@@ -15,7 +15,6 @@ interface ClientQuery {
   numberStart?: string;
 }
 
-export const wordBreak = "[ ,-]+";
 const fewestDigits = 3;
 const readers = new Map<string, AsYouType>();
 
@@ -30,10 +29,7 @@ function startOfNumber(typed: string, country: string): string | undefined {
 /** What someone typed into the search box, as the patterns that find it. */
 export function readQuery(typed: string, country: string): ClientQuery {
   const key = searchKey(typed);
-  const [longestWord = key, ...otherWords] = key
-    .split(new RegExp(wordBreak))
-    .filter(Boolean)
-    .sort((one, other) => other.length - one.length);
+  const [longestWord = key, ...otherWords] = wordsLongestFirst(key);
   const words = [longestWord, ...otherWords];
   const byName = {
     key,

@@ -2,10 +2,11 @@ import type { ClientFilter } from "@studiolo/contract/clients/search";
 import { sql, type SQL } from "drizzle-orm";
 import { isCardInScope } from "../cards/cardScope";
 import { arg } from "../db/prepared";
+import { wordBreak } from "../db/searchKey";
 import { clients } from "../db/tables/clients";
 import { debtOf, wholeDebtOf } from "../money/balances";
 import { cardFilters, lastOfFirstNames } from "./cardFilters";
-import { wordBreak, type QueryKind } from "./readQuery";
+import type { QueryKind } from "./readQuery";
 
 export interface SearchShape {
   kind: QueryKind;

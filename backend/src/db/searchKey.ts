@@ -9,3 +9,13 @@ export function searchKey(text: string): string {
 export function containing(text: string): string {
   return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 }
+
+export const wordBreak = "[ ,-]+";
+
+/** The longest word is the best one for the trigram index. */
+export function wordsLongestFirst(key: string): string[] {
+  return key
+    .split(new RegExp(wordBreak))
+    .filter(Boolean)
+    .sort((one, other) => other.length - one.length);
+}

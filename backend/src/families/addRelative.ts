@@ -5,6 +5,7 @@ import { findCard } from "../cards/findCard";
 import { logChanges } from "../db/logChanges";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
+import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { getCardFamily } from "./getCardFamily";
 
@@ -23,10 +24,12 @@ export async function addRelative(
   actor: StaffActor,
   { clientId, relativeId }: { clientId: string; relativeId: string },
 ): Promise<NamedCard> {
-  const card = await findCard(tx, actor, clientId);
-  const relative = await findCard(tx, actor, relativeId);
+  const [card, relative, { items, tie }] = await together(
+    findCard(tx, actor, clientId),
+    findCard(tx, actor, relativeId),
+    getCardFamily(tx, clientId),
+  );
   const { id, name } = relative;
-  const { items, tie } = await getCardFamily(tx, clientId);
   if (items.some((member) => member.id === id)) return { id, name };
   if (!tie) throw new Refusal("family_needs_email", { name: card.name });
   if (items.length >= familySize) throw new Refusal("family_too_large", { limit: familySize });

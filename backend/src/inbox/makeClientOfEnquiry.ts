@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { createCard } from "../cards/createCard";
 import { isSameName } from "../cards/ownCard";
 import { arg, namedStatement, preparedSql } from "../db/prepared";
-import { containing, searchKey } from "../db/searchKey";
+import { containing, searchKey, wordsLongestFirst } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
@@ -22,9 +22,7 @@ async function cardOfEnquirer(
   tx: StudioTx,
   { name, email, phone }: Conversation,
 ): Promise<{ id: string } | undefined> {
-  const [longest = ""] = searchKey(name)
-    .split(" ")
-    .sort((one, other) => other.length - one.length);
+  const [longest = ""] = wordsLongestFirst(searchKey(name));
   const wanted = { studioId: tx.studio.id, longestWord: containing(longest), email, phone };
   return (await cardsWithContact(tx.db, wanted)).find((card) => isSameName(card.name, name));
 }

@@ -1,11 +1,25 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { slugLength } from "@studiolo/contract/studios/routes";
-import { like, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { arg, preparedSql } from "../db/prepared";
 import { searchKey } from "../db/searchKey";
+import { only } from "../db/sqlParts";
 import { studios } from "../db/tables/studios";
+import { together } from "../db/together";
 
 const roomForNumber = 6;
+
+const firstFreeSlug = preparedSql<{ suggestion: string }>(sql`
+  with recursive tried (number, suggestion) as (
+    select 1, ${arg("slug")}::text
+    union all
+    select number + 1, ${arg("stem")} || '-' || number + 1 from tried
+    where exists (select from ${studios} where slug = suggestion offset 0)
+  )
+  select suggestion from tried order by number desc limit 1`);
+
+const takeLock = preparedSql(sql`select pg_advisory_xact_lock(hashtextextended(${arg("name")}, 0))`);
 
 function slugOf(text: string, length: number): string {
   const words = searchKey(text)
@@ -18,19 +32,15 @@ function slugOf(text: string, length: number): string {
 export async function checkSlug(db: Db, wanted: string): Promise<{ available: boolean; suggestion: string }> {
   const slug = slugOf(wanted, slugLength);
   const stem = slugOf(wanted, slugLength - roomForNumber);
-  const similar = await db
-    .select({ slug: studios.slug })
-    .from(studios)
-    .where(like(studios.slug, `${stem}%`));
-  const taken = new Set(similar.map((row) => row.slug));
-  let suggestion = slug;
-  for (let number = 2; taken.has(suggestion); number++) suggestion = `${stem}-${number}`;
+  const { suggestion } = only(await firstFreeSlug(db, { slug, stem }));
   return { available: suggestion === slug, suggestion };
 }
 
 /** Holds a free slug until the transaction ends, so that two studios cannot race for it. */
 export async function reserveSlug(db: Db, slug: string): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`slug ${slug}`}, 0))`);
-  const { available, suggestion } = await checkSlug(db, slug);
+  const [, { available, suggestion }] = await together(
+    takeLock(db, { name: `slug ${slug}` }),
+    checkSlug(db, slug),
+  );
   if (!available) throw new Refusal("slug_taken", { suggestion });
 }

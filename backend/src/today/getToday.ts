@@ -24,9 +24,6 @@ const unmarkedBySession = sql`(
   from ${sessions} where ${isSessionInScope} and date = ${arg("today")}
 )`;
 
-const forManagers = (count: SQL): SQL =>
-  sql`case when ${arg("scopeTrainerId")}::uuid is null then ${count} else 0 end`;
-
 function countAndFirstLines(queue: Queue): SQL {
   const first = selectLines({ ...queue, lines: sql`table line` }, sql`limit ${shownLines}`);
   return sql`(
@@ -42,6 +39,7 @@ function countAndFirstLines(queue: Queue): SQL {
 function overviewFor(role: StaffRole): ReturnType<typeof preparedSql<Partial<Overview>>>[] {
   const queues = (...kinds: WaitingKind[]): Record<string, SQL> =>
     Object.fromEntries(kinds.map((kind) => [kind, countAndFirstLines(waitingQueues(role)[kind])]));
+  const forManagers = (count: SQL): SQL => (role === "manager" ? count : sql`0`);
   const parts = [
     queues("ending"),
     { ...queues("unconfirmed", "refunds", "unmarked"), unmarkedBySession },
