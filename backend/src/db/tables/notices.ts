@@ -87,9 +87,7 @@ export const deliveries = pgTable(
     index("deliveries_in_line")
       .on(table.address, table.seq)
       .where(sql`outcome is null`),
-    index("deliveries_counted")
-      .on(table.studioId, table.countsOn)
-      .where(sql`counts_on is not null`),
+    index("deliveries_by_studio").on(table.studioId, table.countsOn),
     index("deliveries_by_notice").on(table.noticeId),
     index("deliveries_by_bot")
       .on(table.botId)
