@@ -63,3 +63,9 @@ export function sameStudioKey(
 export function studioIndex(name: string, table: StudioRow): IndexBuilder {
   return index(`${name}_by_studio`).on(table.studioId);
 }
+
+/**
+ * For an index whose keys repeat, on rows that change often. With the repeats packed, PostgreSQL sorts a full page's
+ * thousand entries for each new row version, which makes an update four times as slow.
+ */
+export const unpacked = { deduplicate_items: "off" };

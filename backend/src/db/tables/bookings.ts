@@ -12,7 +12,16 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
+import {
+  idInStudio,
+  instant,
+  owedWhen,
+  primaryId,
+  sameStudioKey,
+  sequence,
+  studioIndex,
+  unpacked,
+} from "../columns";
 import { clients } from "./clients";
 import { passes } from "./passes";
 import { sessions } from "./schedule";
@@ -66,10 +75,11 @@ export const bookings = pgTable(
     uniqueIndex(oneActiveBooking)
       .on(table.sessionId, table.clientId)
       .where(sql`status <> 'cancelled'`),
-    index("bookings_by_session").on(table.sessionId),
-    index("bookings_by_client").on(table.clientId, table.studioId),
+    index("bookings_by_session").on(table.sessionId).with(unpacked),
+    index("bookings_by_client").on(table.clientId, table.studioId).with(unpacked),
     index("bookings_unmarked")
       .on(table.clientId)
+      .with(unpacked)
       .where(sql`status in ('pending', 'confirmed')`),
     index("bookings_visits")
       .on(table.clientId, table.seq, table.sessionId)

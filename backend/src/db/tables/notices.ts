@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence, unpacked } from "../columns";
 import { users } from "./accounts";
 import { owningBot } from "./bots";
 import { signIns } from "./signIn";
@@ -87,7 +87,7 @@ export const deliveries = pgTable(
     index("deliveries_in_line")
       .on(table.address, table.seq)
       .where(sql`outcome is null`),
-    index("deliveries_by_studio").on(table.studioId, table.countsOn),
+    index("deliveries_by_studio").on(table.studioId, table.countsOn).with(unpacked),
     index("deliveries_by_notice").on(table.noticeId),
     index("deliveries_by_bot")
       .on(table.botId)

@@ -1,7 +1,16 @@
 import { orderStatuses } from "@studiolo/contract/orders/routes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { idInStudio, instant, owedWhen, primaryId, sameStudioKey, sequence, studioIndex } from "../columns";
+import {
+  idInStudio,
+  instant,
+  owedWhen,
+  primaryId,
+  sameStudioKey,
+  sequence,
+  studioIndex,
+  unpacked,
+} from "../columns";
 import { clients } from "./clients";
 import { owningStudio } from "./studios";
 
@@ -59,9 +68,9 @@ export const passes = pgTable(
     unique("passes_in_studio").on(table.id, table.studioId),
     sameStudioKey("passes_client", table, table.clientId, clients),
     sameStudioKey("passes_type", table, table.typeId, passTypes),
-    index("passes_by_client").on(table.clientId),
+    index("passes_by_client").on(table.clientId).with(unpacked),
     // With the type, it also shows whether one has ever been sold.
-    index("passes_by_expiry").on(table.studioId, table.expiresAt, table.typeId),
+    index("passes_by_expiry").on(table.studioId, table.expiresAt, table.typeId).with(unpacked),
     index("passes_last_visit")
       .on(table.studioId, table.expiresAt)
       .where(sql`visits_left = 1`),

@@ -2,7 +2,7 @@ import { repeatRules } from "@studiolo/contract/schedule/repeatDays";
 import { sessionStatuses } from "@studiolo/contract/schedule/shapes";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, sameStudioKey, sequence } from "../columns";
+import { instant, primaryId, sameStudioKey, sequence, unpacked } from "../columns";
 import { clients } from "./clients";
 import { owningStudio, services, staff } from "./studios";
 
@@ -63,7 +63,7 @@ export const sessions = pgTable(
     index("sessions_to_mark")
       .on(table.studioId, table.date)
       .where(sql`status = 'scheduled' and not is_all_marked`),
-    index("sessions_by_service").on(table.serviceId),
+    index("sessions_by_service").on(table.serviceId).with(unpacked),
     index("sessions_by_trainer").on(table.trainerId, table.date),
     index("sessions_by_series")
       .on(table.seriesId, table.date)
