@@ -34,12 +34,9 @@ export async function refundPass(
   request: RefundRequest & { passId: string },
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
-  const [{ visitsLeft }, held] = await together(
-    findUnrefundedPass(tx, passId),
-    heldForPass(tx.db, { passId }),
-  );
+  const { visitsLeft } = await findUnrefundedPass(tx, passId);
   tx.send(setRefunded({ passId, refunded: true }));
-  await refundFrom(tx, actor, held, request);
+  await refundFrom(tx, actor, await heldForPass(tx.db, { passId }), request);
 
   const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
   return changePass(tx, actor, amount > 0 ? "refunded" : "ended", line);
