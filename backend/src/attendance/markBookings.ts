@@ -45,17 +45,18 @@ async function saveMarks(
 ): Promise<UsedPasses> {
   const changing = markings.filter((marking) => passWishOf(marking) !== marking.booking.passId);
   const used: UsedPasses = new Map(markings.map(({ booking }) => [booking.id, booking.passId]));
-  const statuses = Object.fromEntries(
+  let unsavedStatuses = Object.fromEntries(
     markings.filter(changesStatus).map(({ booking, mark }) => [booking.id, mark.status]),
   );
-  if (changing.length === 0) writeLedger(tx, [], statuses);
-  for (const [index, [wish, group]] of [...groupBy(changing, passWishOf)].entries()) {
+  for (const [wish, group] of groupBy(changing, passWishOf)) {
     const bookingIds = new Set(group.map(({ booking }) => booking.id));
     const { visits, wallet } = readAhead ?? (await loadVisits(tx, [...bookingIds], wish));
     const unsettled = visits.filter(({ bookingId }) => bookingIds.has(bookingId));
-    const settled = settleVisits(tx, { visits: unsettled, wallet }, wish, index === 0 ? statuses : {});
+    const settled = settleVisits(tx, { visits: unsettled, wallet }, wish, unsavedStatuses);
     settled.forEach((passId, bookingId) => used.set(bookingId, passId));
+    unsavedStatuses = {};
   }
+  writeLedger(tx, [], unsavedStatuses);
   const inSameState = changing.filter((marking) => !changesStatus(marking));
   recordBookingChanges(tx, actor, "Pass changed", inSameState);
   return used;

@@ -1,11 +1,15 @@
 import type { Order } from "@studiolo/contract/orders/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { orders } from "../db/tables/passes";
 import type { Actor } from "../platform/actor";
 import { checkOrder } from "./checkOrder";
 import { ownOrder } from "./findOrders";
+
+const storeReceipt = namedStatement(sql`
+  update ${orders} set status = 'pending', receipt = ${arg("receipt")} where id = ${arg("orderId")}`);
 
 /** Stores the receipt before anyone is asked about it, so that no crash or closed app can lose a payment. */
 export async function submitReceipt(
@@ -19,7 +23,7 @@ export async function submitReceipt(
   if (isPending && earlier !== receipt) throw new Refusal("order_being_checked");
   if (order.status === "paid" || (!isPending && earlier === receipt)) return order;
 
-  await tx.db.update(orders).set({ status: "pending", receipt }).where(eq(orders.id, orderId));
+  tx.send(storeReceipt({ orderId, receipt }));
   await checkOrder.enqueue(tx.db, [{ orderId }]);
   return { ...order, status: "pending" };
 }
