@@ -1,9 +1,9 @@
 import type { BookingStatus } from "@studiolo/contract/bookings/routes";
 import type { LedgerKind } from "@studiolo/contract/passes/shapes";
 import type { Day } from "@studiolo/contract/time";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { newId } from "../db/columns";
-import { arg, namedStatement } from "../db/prepared";
+import { arg, byShape, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { passes } from "../db/tables/passes";
@@ -23,7 +23,17 @@ export type NewStatuses = Record<string, Exclude<BookingStatus, "cancelled">>;
 
 const statuses = sql`${arg("statuses")}::jsonb`;
 
-const postLines = namedStatement(sql`
+const markAndCover = sql`
+  update ${bookings}
+  set status = coalesce(${statuses} ->> id::text, status), (pass_id, pass_share) = (
+    select pass_id, (select price::numeric / visits from ${passes} where id = line.pass_id and type_id is not null)
+    from line where booking_id = ${bookings.id} and kind = 'visit'
+    union all
+    select pass_id, pass_share where not exists (select from line where booking_id = ${bookings.id})
+  )
+  where ${bookings.id} = any(array(select booking_id from line) || ${arg("markedIds")}::uuid[])`;
+
+const linesStatement = (touchesBookings: boolean): SQL => sql`
   with line as (
     select "passId" as pass_id, kind, coalesce(visits, 0) as visits, coalesce(days, 0) as days,
       "bookingId" as booking_id, coalesce(note, '') as note
@@ -33,18 +43,11 @@ const postLines = namedStatement(sql`
     update ${passes} set visits_left = visits_left + total.visits, expires_at = expires_at + total.days
     from (select pass_id, sum(visits)::int as visits, sum(days)::int as days from line group by pass_id) as total
     where ${passes.id} = total.pass_id and ${passes.id} = any(array(select pass_id from line))
-  ), covered as (
-    update ${bookings}
-    set status = coalesce(${statuses} ->> id::text, status), (pass_id, pass_share) = (
-      select pass_id, (select price::numeric / visits from ${passes} where id = line.pass_id and type_id is not null)
-      from line where booking_id = ${bookings.id} and kind = 'visit'
-      union all
-      select pass_id, pass_share where not exists (select from line where booking_id = ${bookings.id})
-    )
-    where ${bookings.id} = any(array(select booking_id from line) || ${arg("markedIds")}::uuid[])
-  )
+  ), covered as (${touchesBookings ? markAndCover : sql`select`})
   insert into ${passLedger} (studio_id, at, pass_id, kind, visits, days, booking_id, note)
-  select ${arg("studioId")}, ${arg("now")}, pass_id, kind, visits, days, booking_id, note from line`);
+  select ${arg("studioId")}, ${arg("now")}, pass_id, kind, visits, days, booking_id, note from line`;
+
+const postLines = byShape((touchesBookings: boolean) => namedStatement(linesStatement(touchesBookings)));
 
 /**
  * Only this file changes a pass's visits or expiry, or which pass a booking has used: the lines are the change.
@@ -54,7 +57,8 @@ export function writeLedger(tx: StudioTx, lines: NewLine[], marks: NewStatuses =
   const markedIds = Object.keys(marks);
   if (lines.length + markedIds.length === 0) return;
   const changes = { lines: JSON.stringify(lines), statuses: JSON.stringify(marks), markedIds };
-  tx.send(postLines({ studioId: tx.studio.id, now: tx.now, ...changes }));
+  const touchesBookings = markedIds.length > 0 || lines.some(({ bookingId }) => bookingId);
+  tx.send(postLines(touchesBookings)({ studioId: tx.studio.id, now: tx.now, ...changes }));
 }
 
 interface ClosureLine {

@@ -36,10 +36,13 @@ export async function refundPass(
   const { passId, amount, reason } = request;
   const { visitsLeft } = await findUnrefundedPass(tx, passId);
   tx.send(setRefunded({ passId, refunded: true }));
-  await refundFrom(tx, actor, await heldForPass(tx.db, { passId }), request);
-
   const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
-  return changePass(tx, actor, amount > 0 ? "refunded" : "ended", line);
+  const [held, ended] = await together(
+    heldForPass(tx.db, { passId }),
+    changePass(tx, actor, amount > 0 ? "refunded" : "ended", line),
+  );
+  await refundFrom(tx, actor, held, request);
+  return ended;
 }
 
 /** Undoes a mistaken `refundPass`. */
