@@ -22,9 +22,6 @@
         display: flex;
         flex: 1;
       }
-      [data-dims]:active {
-        opacity: 0.6;
-      }
     </style>
   </head>
   <body>

@@ -5,6 +5,11 @@ declare module "react-native-web" {
     props: object,
   ): import("react").ReactElement<{ className: string }>;
 
+  /** Takes a browser's events and attributes too. */
+  export const View: import("react").ComponentType<
+    Omit<import("react").HTMLAttributes<HTMLElement>, "style"> & { style: unknown; dataSet: object }
+  >;
+
   /** Takes CSS that phones do not have. */
   export const StyleSheet: { create<Styles extends Record<string, object>>(styles: Styles): Styles };
 }

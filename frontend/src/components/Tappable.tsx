@@ -1,18 +1,7 @@
 import type { ReactNode } from "react";
-import {
-  Platform,
-  Pressable,
-  type NativeSyntheticEvent,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { minTarget } from "../theme";
 import { useAction } from "./useAction";
-
-type KeyDownEvent = NativeSyntheticEvent<{ key: string; repeat: boolean }>;
-
-const chosenState = Platform.OS === "web" ? { "aria-current": true } : { "aria-selected": true };
 
 export interface TappableProps {
   /** What a screen reader says. */
@@ -37,20 +26,12 @@ export function Tappable({
 }: TappableProps): ReactNode {
   const { run } = useAction(onPress);
   const isChoice = role !== "button" && role !== "link";
-  const state = isChoice ? { "aria-checked": Boolean(isChosen) } : isChosen && chosenState;
-
-  // A browser presses only buttons with Space, and only its own anchors with Enter.
-  function pressByKey(event: KeyDownEvent): void {
-    if (event.nativeEvent.key !== (isChoice ? " " : "Enter") || rest.disabled) return;
-    event.preventDefault();
-    if (!event.nativeEvent.repeat) run();
-  }
+  const state = isChoice ? { "aria-checked": Boolean(isChosen) } : isChosen && { "aria-selected": true };
 
   return (
     <Pressable
       {...rest}
       {...state}
-      {...(Platform.OS === "web" && role !== "button" && { onKeyDown: pressByKey })}
       role={role}
       aria-label={spoken}
       onPress={run}

@@ -1,3 +1,4 @@
+import "../../components/pressed.css";
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, unstable_createElement as createElement } from "react-native-web";

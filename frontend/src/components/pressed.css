@@ -1,0 +1,3 @@
+[data-dims]:active {
+  opacity: 0.6;
+}
