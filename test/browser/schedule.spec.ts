@@ -2,7 +2,8 @@ import { expect, test } from "../support/browserTest";
 import { button, choose, expectAccessible, field, see, sheet, tap } from "../support/screen";
 
 const wide = { viewport: { width: 1280, height: 800 } };
-const tiles = (page) => page.getByTestId("session-tile").filter({ visible: true });
+const tiles = (page) => page.getByTestId("session-tile").and(page.getByRole("button"));
+const drawnAhead = (page, day) => page.locator(`[inert] [data-testid="session-tile"][aria-label*="${day}"]`);
 
 for (const [studioField, one, many, options] of [
   ["sport", "class", "classes", {}],
@@ -91,4 +92,59 @@ test("next week is there before it is asked for, by trainer and by day, even wit
   await tap(page, "Tuesday 9 March");
   await expect(tiles(page)).toHaveAccessibleName(/Tue 9 Mar/);
   await expect(tiles(page)).toBeInViewport();
+});
+
+for (const [layout, options] of [
+  ["phone", {}],
+  ["desk", wide],
+]) {
+  test(`turning the week on a ${layout} stays at the same hour @extra`, async ({ server, open }) => {
+    const { manager, addSession } = await server.openStudio();
+    for (const date of ["2027-03-02", "2027-03-09", "2027-03-16"]) {
+      for (let hour = 10; hour < 22; hour++) await addSession({ date, time: `${hour}:00` });
+    }
+    // The timeline of that week begins earlier.
+    if (layout === "desk") await addSession({ date: "2027-03-10", time: "05:00" });
+    const page = await open(manager, "/app/schedule", options);
+    const tile = (day, time) => button(page, new RegExp(`^Yoga, Tue ${day} Mar, ${time}`));
+    const topOf = async (day, time) => Math.round((await tile(day, time).boundingBox()).y);
+    await expect(drawnAhead(page, "Tue 9 Mar").first()).toBeAttached();
+    await expect(drawnAhead(page, "Tue 9 Mar").first()).not.toBeInViewport();
+
+    for (const [from, turn, to, time] of [
+      [2, "Next week", 9, "10:00"],
+      [9, "Next week", 16, "20:00"],
+      [16, "Previous week", 9, "20:00"],
+      [9, "Previous week", 2, "20:00"],
+      [2, "Next week", 9, "10:00"],
+    ]) {
+      await tile(from, time).click({ trial: true });
+      const top = await topOf(from, time);
+      await tap(page, turn);
+      await expect(tile(to, time)).toBeInViewport();
+      await expect.poll(() => topOf(to, time)).toBe(top);
+    }
+    await expectAccessible(page);
+  });
+}
+
+test("the late hours of a full week come as it is scrolled, or at once by a link @extra", async ({
+  server,
+  open,
+}) => {
+  const { manager, addSession, addStaff } = await server.openStudio();
+  const { staffId } = await addStaff("Tomas Novak");
+  for (let hour = 10; hour < 23; hour++) {
+    await addSession({ time: `${hour}:00` });
+    await addSession({ time: `${hour}:00`, trainerId: staffId });
+  }
+  const lastTile = (page) => button(page, /^Yoga, Wed 3 Mar, 22:00, Tomas/);
+  const page = await open(manager, "/app/schedule");
+  await tiles(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(lastTile(page)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await expect(lastTile(await open(manager, "/app/schedule?time=22:00"))).toBeInViewport();
 });

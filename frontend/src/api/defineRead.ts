@@ -21,6 +21,8 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** Makes `isFetching` true during a refetch too, and not only until the first answer. */
   watchRefetch?: boolean;
+  /** Nobody waits for it yet, so its saved copy is opened only if the server fails. */
+  isAhead?: boolean;
 }
 
 export interface ReadCache<R extends Route> {
@@ -50,7 +52,7 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
 
   function useRead(
     request: AppRequest<R> | null,
-    { keepPrevious, watchRefetch }: ReadOptions = {},
+    { keepPrevious, watchRefetch, isAhead }: ReadOptions = {},
   ): Reading<OutputOf<R>> {
     const membership = useMembership();
     const complete = request && inActiveStudio(route, request, membership);
@@ -58,7 +60,7 @@ export function defineRead<R extends Route>(route: R): ReadHook<R> {
     const result = useQuery(complete ?? skipToken, {
       selectFromResult: (state) => shownState(state, watchRefetch || isOffline),
     });
-    const copy = useSavedCopy(route, result.currentData ? null : complete, result.error);
+    const copy = useSavedCopy(route, result.currentData ? null : complete, result.error, isAhead);
     const previous = keepPrevious && result.isFetching ? result.data : undefined;
     return {
       data: (result.currentData ?? copy ?? previous) as OutputOf<R> | undefined,

@@ -36,13 +36,13 @@ export function useSchedulePosition(): SchedulePosition {
   });
   const day = dayView && (dayView.from === from ? dayView.day : from);
 
-  // A new address redraws the navigators, so it follows the new week.
+  // A new address redraws the navigators, so it follows the new week or day.
   useEffect(() => {
     if (!turnedTo) return;
     return afterPaint(() => navigation.setParams({ from: turnedTo, time: undefined }));
   }, [turnedTo, navigation]);
   useEffect(() => {
-    if (day !== params.day) navigation.setParams({ day });
+    if (day !== params.day) return afterPaint(() => navigation.setParams({ day }));
   }, [day, params.day, navigation]);
   if (turnedTo && turnedTo === params.from && !params.time) setTurnedTo(undefined);
 

@@ -1,55 +1,76 @@
 import { useIsFocused } from "@react-navigation/native";
-import { lruMemoize } from "@reduxjs/toolkit";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
-import { addDays, eachDay, type Day, type DayRange } from "@studiolo/contract/time";
+import { addDays, eachDay, type Day } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
-import { useDeferredValue, useState } from "react";
-import { shallowEqual } from "react-redux";
+import { useMemo, useState } from "react";
 import type { Reading } from "../api/defineRead";
 import { useFreeTime } from "../availability/api";
+import { useAfterPaint } from "../components/useAfterPaint";
 import { useSessions } from "../sessions/api";
 import { useNow, useStudio } from "../store/hooks";
-import { planDays, type DayPlan, type Sources } from "./views/planDays";
+import { planDays, type DayPlan } from "./views/planDays";
 
-interface WeekPlans {
+export interface WeekPlans {
+  from: Day;
   plans: DayPlan[];
   reading: Reading<List<ListedSession>>;
+  /** Whether there is enough to draw it ahead. */
+  isReady: boolean;
 }
 
-const noSessions: ListedSession[] = [];
-const sevenDays = (from: Day): DayRange => ({ from, to: addDays(from, 6) });
+const weekMs = 7 * 24 * 60 * 60_000;
 
-type WeekSources = Sources & { from: Day };
+const isAwaited = ({ data, isFetching }: Reading<unknown>): boolean => isFetching && !data;
 
-/** It remembers the last few weeks, so that a week keeps its drawn tiles as it becomes the middle one. */
-function weekPlanner(): (sources: WeekSources) => DayPlan[] {
-  return lruMemoize((sources: WeekSources) => planDays(eachDay(sevenDays(sources.from)), sources), {
-    equalityCheck: shallowEqual,
-    maxSize: 6,
-  });
+interface Outlook {
+  shownFrom: Day;
+  looksAhead: boolean;
+  trainerId?: string;
 }
 
-function useOneWeek(from: Day, isWanted: boolean, plan: (sources: WeekSources) => DayPlan[]): WeekPlans {
+function useOneWeek(from: Day, { shownFrom, looksAhead, trainerId }: Outlook): WeekPlans {
   const zone = useStudio().studio.timeZone;
   const now = useNow();
-  const days = isWanted ? sevenDays(from) : null;
-  const reading = useSessions(days, { watchRefetch: true });
-  const freeTime = useFreeTime(days).data;
-  return { reading, plans: plan({ from, sessions: reading.data?.items ?? noSessions, freeTime, now, zone }) };
+  const days = useMemo(() => ({ from, to: addDays(from, 6) }), [from]);
+  const isAhead = from !== shownFrom;
+  const request = isAhead && !looksAhead ? null : days;
+  const reading = useSessions(request, { isAhead });
+  const freeReading = useFreeTime(request, { isAhead });
+  // A hidden week waits for both answers, so that it is planned and drawn once.
+  const isReady = reading.data !== undefined && !isAwaited(freeReading);
+  const [sessions, freeTime] = isAhead && !isReady ? [] : [reading.data?.items, freeReading.data];
+  const plans = useMemo(
+    () => planDays(eachDay(days), { sessions: sessions ?? [], freeTime, trainerId, now, zone }),
+    [days, sessions, freeTime, trainerId, now, zone],
+  );
+  return { from, plans, reading, isReady };
 }
 
-/** The week's sessions and free slots. The weeks on either side are made ready ahead, so that turning only draws. */
-export function useWeekPlans(from: Day, trainerId?: string): WeekPlans {
-  const turnedFrom = useDeferredValue(from);
-  const middle = [addDays(from, -7), addDays(from, 7)].includes(turnedFrom) ? turnedFrom : from;
-  const [planWeek] = useState(weekPlanner);
-  const plan = (sources: WeekSources): DayPlan[] => planWeek({ ...sources, trainerId });
+/** A week and its neighbours, in an order in which a turn replaces one and leaves two in their places. */
+function weeksAround(middle: Day): Day[] {
+  const placeOf = (from: Day): number => Math.floor(Date.parse(from) / weekMs) % 3;
+  return [addDays(middle, -7), middle, addDays(middle, 7)].sort(
+    (one, other) => placeOf(one) - placeOf(other),
+  );
+}
 
-  const week = useOneWeek(middle, true, plan);
-  const isSettled = !week.reading.isFetching && !week.reading.failure;
-  const looksAhead = useDeferredValue(useIsFocused() && isSettled, false);
-  const earlier = useOneWeek(addDays(middle, -7), looksAhead || from < middle, plan);
-  const later = useOneWeek(addDays(middle, 7), looksAhead || from > middle, plan);
-  if (from === middle) return week;
-  return from < middle ? earlier : later;
+/** The week's sessions and free slots. `nearby` adds the weeks on either side, which are fetched after it. */
+export function useWeekPlans(from: Day, trainerId?: string): { week: WeekPlans; nearby: WeekPlans[] } {
+  const beforeTheTurn = weeksAround(useAfterPaint(from));
+  const [first = from, second = from, third = from] = beforeTheTurn.includes(from)
+    ? beforeTheTurn
+    : weeksAround(from);
+  const [isAnswered, setIsAnswered] = useState(false);
+  const looksAhead = useAfterPaint(useIsFocused() && isAnswered);
+  const outlook = { shownFrom: from, looksAhead, trainerId };
+
+  const nearby: [WeekPlans, ...WeekPlans[]] = [
+    useOneWeek(first, outlook),
+    useOneWeek(second, outlook),
+    useOneWeek(third, outlook),
+  ];
+  const week = nearby.find((one) => one.from === from) ?? nearby[0];
+  const hasAnswer = !week.reading.isFetching && !week.reading.failure;
+  if (hasAnswer !== isAnswered) setIsAnswered(hasAnswer);
+  return { week, nearby };
 }

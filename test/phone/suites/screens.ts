@@ -14,6 +14,11 @@ describe("the main screens", () => {
     await press("Back");
     await press("Schedule");
     await seeControl(/^Vinyasa, Wed 3 Mar, 19:00/);
+    await press("Next week");
+    await screen.findByLabelText(/^8.Mar – 14.Mar/);
+    expect(screen.queryByLabelText(/^Vinyasa, Wed 3 Mar/)).toBeNull();
+    await press("Previous week");
+    await seeControl(/^Vinyasa, Wed 3 Mar, 19:00/);
     await press("Clients");
     await see("Clara Brandt");
     await press("Inbox");

@@ -17,13 +17,18 @@ function answerFrom(route: Route, texts: (string | undefined)[]): unknown {
 }
 
 /** What the device has kept for a request that the server has not answered. A null request needs nothing. */
-export function useSavedCopy(route: Route, request: object | null, lastError: unknown): unknown {
+export function useSavedCopy(
+  route: Route,
+  request: object | null,
+  lastError: unknown,
+  isAhead: boolean = false,
+): unknown {
   const rule = copiedRoutes.get(route);
   const wasRefused = isFailure(lastError) && lastError.kind === "refused";
   const wanted = rule && request && !wasRefused ? JSON.stringify(request) : null;
   const keys = useMemo(() => (wanted ? copyKeys(route, JSON.parse(wanted) as object) : []), [route, wanted]);
   const texts = useAppSelector(({ connection, copies }) => {
-    const mayShow = rule?.drawsAtOnce || connection.isOffline || lastError !== undefined;
+    const mayShow = (rule?.drawsAtOnce && !isAhead) || connection.isOffline || lastError !== undefined;
     return mayShow ? keys.map((key) => copies.byKey[key]?.json) : [];
   }, shallowEqual);
   const answer = useMemo(() => answerFrom(route, texts), [route, texts]);

@@ -1,15 +1,19 @@
 import { addDays } from "@studiolo/contract/time";
-import type { ReactNode } from "react";
-import { Timeline, type TimelineEventProps } from "react-native-calendars";
+import { useEffect, type ReactNode } from "react";
+import type { TimelineEventProps } from "react-native-calendars";
 import calendarConstants from "react-native-calendars/src/commons/constants";
+import { useSteady } from "../../components/useSteady";
 import { font, palette } from "../../theme";
 import { EntryTile } from "./EntryTile";
 import { clockText, type Entry } from "./planDays";
+import { ScrolledTimeline } from "./ScrolledTimeline";
 import type { DaysViewProps } from "./StackedWeek";
 import { hoursAround, timelineEntries } from "./timelineEntries";
 
 export const hourLabelWidth = 56;
 const hourHeight = 100;
+const minuteHeight = hourHeight / 60;
+const headroomMin = 15;
 const narrowestLane = 60;
 const narrowUnder = 96;
 
@@ -30,25 +34,38 @@ function toEvent(entry: Entry, column: number): EntryEvent {
 }
 
 /** One day, or on wide screens seven, drawn to scale. */
-export function DaysTimeline({ plans, focus, onOpen, width }: DaysViewProps & { width: number }): ReactNode {
+export function DaysTimeline({
+  plans,
+  focus,
+  top,
+  onScrolled,
+  onOpen,
+  width,
+}: DaysViewProps & { width: number }): ReactNode {
   const hours = hoursAround(plans);
   const lanes = Math.max(Math.floor((width - hourLabelWidth) / plans.length / narrowestLane), 1);
   const events = plans.flatMap((plan, column) =>
     timelineEntries(plan, hours, lanes).map((entry) => toEvent(entry, column)),
   );
   const firstStarts = plans.flatMap(({ sessions }) => sessions[0]?.from ?? []);
-  const top = focus ?? (firstStarts.length > 0 ? Math.min(...firstStarts) : (hours.first + 1) * 60);
+  const firstMinute = hours.first * 60;
+  const firstStart = firstStarts.length > 0 ? Math.min(...firstStarts) : firstMinute + 60;
+  const topMinute = focus === undefined ? (top ?? firstStart - headroomMin) : focus - headroomMin;
+  useEffect(() => onScrolled(topMinute), [onScrolled, topMinute]);
+  // The timeline keeps the first handler that it is given.
+  const reportOffset = useSteady((offset: number) => onScrolled(firstMinute + offset / minuteHeight));
 
   return withTimelineWidth(
     width,
-    <Timeline
+    <ScrolledTimeline
       key={[width, plans.length, hours.first, hours.last].join()}
       date={plans.map((_, column) => plainDay(column))}
       numberOfDays={plans.length}
       events={events}
       start={hours.first}
       end={hours.last}
-      scrollOffset={Math.max((top / 60 - hours.first - 0.25) * hourHeight, 0)}
+      scrollOffset={Math.max(topMinute - firstMinute, 0) * minuteHeight}
+      onChangeOffset={reportOffset}
       timelineLeftInset={hourLabelWidth}
       theme={theme}
       onEventPress={(event) => onOpen((event as EntryEvent).entry)}
@@ -67,7 +84,7 @@ export function DaysTimeline({ plans, focus, onOpen, width }: DaysViewProps & { 
 const theme = {
   calendarBackground: palette.white,
   line: { minWidth: "100%", backgroundColor: palette.navyWash },
-  verticalLine: { backgroundColor: palette.navyWash },
+  verticalLine: { maxHeight: "100%", backgroundColor: palette.navyWash },
   timeLabel: {
     paddingLeft: 4,
     fontFamily: font.semibold,

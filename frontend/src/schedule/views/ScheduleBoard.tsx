@@ -1,39 +1,30 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ListedSession } from "@studiolo/contract/schedule/shapes";
-import type { List } from "@studiolo/contract/values";
 import { longDayText } from "@studiolo/contract/wording";
-import { memo, useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Reading } from "../../api/defineRead";
 import { IsOnSurface } from "../../components/Card";
 import { RowList } from "../../components/ListRow";
-import { Loaded } from "../../components/Loaded";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useLayout } from "../../components/useLayout";
 import { goTo } from "../../navigation/goTo";
 import { SessionRow } from "../../sessions/SessionRow";
 import { useStudio } from "../../store/hooks";
 import { corner, palette, space } from "../../theme";
-import { CancelledSessions } from "../CancelledSessions";
 import type { SchedulePosition } from "../useSchedulePosition";
+import { useWeekPlans } from "../useWeekPlans";
+import { BoardPages } from "./BoardPages";
 import { DayHeads } from "./DayHeads";
-import { DaysTimeline, hourLabelWidth } from "./DaysTimeline";
-import { clockText, type CrowdEntry, type DayPlan, type Entry } from "./planDays";
-import { StackedWeek } from "./StackedWeek";
+import { hourLabelWidth } from "./DaysTimeline";
+import { clockText, type CrowdEntry, type Entry } from "./planDays";
 import { useWidth } from "./useWidth";
 import { WeekPager } from "./WeekPager";
 
-// A refetch or an opened sheet must not redraw hundreds of tiles.
-const SteadyWeek = memo(StackedWeek);
-const SteadyTimeline = memo(DaysTimeline);
-
 interface ScheduleBoardProps {
   position: SchedulePosition;
-  plans: DayPlan[];
-  reading: Reading<List<ListedSession>>;
+  trainerId?: string;
 }
 
-export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps): ReactNode {
+export function ScheduleBoard({ position, trainerId }: ScheduleBoardProps): ReactNode {
   const { today } = useStudio();
   const { isPhone, gutter } = useLayout();
   const [width, onLayout] = useWidth();
@@ -41,6 +32,8 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
   // A browser cannot scroll a hidden screen, so the focus waits until it shows.
   const isShowing = useIsFocused();
   const { day, from } = position;
+  const { week: shown, nearby } = useWeekPlans(from, trainerId);
+  const isStacked = isPhone && !day;
 
   const open = useCallback((entry: Entry): void => {
     setCrowd(entry.kind === "crowd" ? entry : null);
@@ -50,12 +43,7 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
     }
   }, []);
 
-  const week = { plans, today, chosen: day, onChoose: position.showDay };
-  const shown = {
-    plans: useMemo(() => plans.filter(({ date }) => !day || date === day), [plans, day]),
-    focus: isShowing ? position.focus : undefined,
-    onOpen: open,
-  };
+  const week = { plans: shown.plans, today, chosen: day, onChoose: position.showDay };
   return (
     <View style={[styles.board, isPhone ? { marginHorizontal: -gutter } : styles.card]}>
       <View style={styles.inside} onLayout={onLayout}>
@@ -67,17 +55,18 @@ export function ScheduleBoard({ position, plans, reading }: ScheduleBoardProps):
           )}
         </View>
         <IsOnSurface value>
-          <Loaded reading={reading}>
-            {() =>
-              isPhone && !day ? (
-                <SteadyWeek {...shown} />
-              ) : (
-                width > 0 && <SteadyTimeline {...shown} width={width} />
-              )
-            }
-          </Loaded>
+          {(isStacked || width > 0) && (
+            <BoardPages
+              key={day ? "days" : `weeks ${isStacked}`}
+              weeks={nearby}
+              from={from}
+              day={day}
+              focus={isShowing ? position.focus : undefined}
+              timelineWidth={isStacked ? undefined : width}
+              onOpen={open}
+            />
+          )}
         </IsOnSurface>
-        <CancelledSessions sessions={shown.plans.flatMap(({ cancelled }) => cancelled)} />
       </View>
       {crowd && (
         <Sheet

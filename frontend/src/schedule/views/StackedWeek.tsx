@@ -1,5 +1,5 @@
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { minTarget, space } from "../../theme";
 import { EntryTile } from "./EntryTile";
 import type { DayPlan, Entry } from "./planDays";
@@ -10,25 +10,30 @@ export interface DaysViewProps {
   plans: DayPlan[];
   /** The minute of the day to scroll to. */
   focus?: number;
+  /** Where to scroll to without a focus: a value that `onScrolled` gave. */
+  top?: number;
+  onScrolled(top: number): void;
   onOpen(entry: Entry): void;
 }
 
 const lowestSessionTile = 64;
 const scrollStep = 200;
 
+function lowestHeight({ cells }: Band): number {
+  const isClass = (entry: Entry): boolean => entry.kind === "session" && !entry.session.isAppointment;
+  const heightOf = (cell: Entry[]): number =>
+    cell.reduce((height, entry) => height + (isClass(entry) ? lowestSessionTile : minTarget), 0);
+  return Math.max(...cells.map(heightOf));
+}
+
 /** How many bands can begin above this point, at most. */
 function bandsWithin(height: number, bands: Band[]): number {
   let top = 0;
-  return bands.filter(({ cells }) => {
+  return bands.filter((band) => {
     const begins = top < height;
-    top += Math.max(...cells.map(lowestHeight));
+    top += lowestHeight(band);
     return begins;
   }).length;
-}
-
-function lowestHeight(cell: Entry[]): number {
-  const isClass = (entry: Entry): boolean => entry.kind === "session" && !entry.session.isAppointment;
-  return cell.reduce((height, entry) => height + (isClass(entry) ? lowestSessionTile : minTarget), 0);
 }
 
 const Cells = memo(function Cells({
@@ -45,35 +50,33 @@ const Cells = memo(function Cells({
 });
 
 /** The phone's week. Sessions at one time stand above each other, where a timeline would squeeze them. */
-export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode {
+export function StackedWeek({ plans, focus, top = 0, onScrolled, onOpen }: DaysViewProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [heights, setHeights] = useState<Record<number, number>>({});
-  const [height, setHeight] = useState(Infinity);
-  const [scrolled, setScrolled] = useState(0);
-  const latest = useMemo(() => weekBands(plans), [plans]);
-  const earlier = useDeferredValue(latest);
-  // What is in view changes first, and the rows below it follow in spare time.
-  const inView = latest.slice(0, bandsWithin(scrolled + height, latest));
-  const bands = [
-    ...inView,
-    ...earlier.filter(({ from }) => from >= (latest[inView.length]?.from ?? Infinity)),
-  ];
+  const { height } = useWindowDimensions();
+  const [furthest, setFurthest] = useState(0);
+  const bands = useMemo(() => weekBands(plans), [plans]);
   const above = bands.filter(({ to }) => to <= (focus ?? 0));
-  const focusTop = above.reduce((top, { from }) => top + (heights[from] ?? 0), 0);
-  useEffect(() => scroller.current?.scrollTo({ y: focusTop, animated: false }), [focusTop]);
+  const y = focus === undefined ? top : above.reduce((sum, { from }) => sum + (heights[from] ?? 0), 0);
+  useLayoutEffect(() => scroller.current?.scrollTo({ y, animated: false }), [y]);
+  // Rows far below are drawn as the scrolling nears them.
+  const drawnCount = bandsWithin(Math.max(y, furthest) + height, bands);
+  const undrawnHeight = bands.slice(drawnCount).reduce((sum, band) => sum + lowestHeight(band), 0);
+
+  function follow(offset: number): void {
+    onScrolled(offset);
+    if (offset > Math.max(y, furthest)) setFurthest(offset + scrollStep);
+  }
 
   return (
     <ScrollView
       ref={scroller}
       key={focus}
       contentContainerStyle={styles.week}
-      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || Infinity)}
-      onScroll={({ nativeEvent: { contentOffset } }) =>
-        setScrolled(Math.ceil(contentOffset.y / scrollStep) * scrollStep)
-      }
-      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+      scrollEventThrottle={1}
     >
-      {bands.map(({ from, cells }, index) => (
+      {bands.slice(0, drawnCount).map(({ from, cells }, index) => (
         <View
           key={from}
           style={[styles.band, !cells.flat().some(({ kind }) => kind === "session") && styles.freeBand]}
@@ -86,6 +89,7 @@ export function StackedWeek({ plans, focus, onOpen }: DaysViewProps): ReactNode 
           <Cells cells={cells} onOpen={onOpen} />
         </View>
       ))}
+      <View style={{ height: undrawnHeight }} />
     </ScrollView>
   );
 }

@@ -1,0 +1,1 @@
+export { Timeline as ScrolledTimeline } from "react-native-calendars";
