@@ -4,7 +4,7 @@ import {
   type ClientFilter,
   type FoundClient,
 } from "@studiolo/contract/clients/search";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useClientPages } from "../cards/api";
 import { Chips, type Option } from "../components/Chip";
 import { Column, Row } from "../components/layout";
@@ -37,6 +37,19 @@ function ClientSearchBox({ onSettled }: { onSettled(query: string): void }): Rea
   return <SearchBox label="Name or phone" value={typed} onChange={setTyped} />;
 }
 
+const FilterChips = memo(function FilterChips({ filter }: { filter?: ClientFilter }): ReactNode {
+  const { role } = useStudio();
+  return (
+    <Chips
+      spoken="Filter"
+      options={role === "manager" ? managerFilters : everydayFilters}
+      value={filter}
+      onChange={(chosen) => goTo("Clients", { filter: chosen })}
+      scrolls
+    />
+  );
+});
+
 const tableRow = (client: FoundClient): ReactElement => <ClientTableRow client={client} />;
 const listRow = (client: FoundClient): ReactElement => <ClientRow client={client} />;
 
@@ -61,13 +74,12 @@ function FoundClients({ query, filter, onAdd }: FoundClientsProps): ReactNode {
 }
 
 export function ClientsScreen(): ReactNode {
-  const { words, role } = useStudio();
+  const { words } = useStudio();
   const { isPhone } = useLayout();
   const params = useParams<"Clients">();
   const filter = clientFilters.find((known) => known === params.filter);
   const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
-  const isManager = role === "manager";
   const addLabel = `Add ${words.client}`;
   const add = (): void => setIsAdding(true);
 
@@ -85,13 +97,7 @@ export function ClientsScreen(): ReactNode {
           </Column>
           <ExportButton kind="clients" iconOnly={isPhone} />
         </Row>
-        <Chips
-          spoken="Filter"
-          options={isManager ? managerFilters : everydayFilters}
-          value={filter}
-          onChange={(chosen) => goTo("Clients", { filter: chosen })}
-          scrolls
-        />
+        <FilterChips filter={filter} />
       </Column>
       <FoundClients query={query} filter={filter} onAdd={add} />
       {isAdding && <AddClientSheet query={query} onClose={() => setIsAdding(false)} />}

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import type { PagedReading } from "../api/definePages";
 import { corner, palette, space } from "../theme";
 import { Card } from "./Card";
 import { Loaded, Waiting } from "./Loaded";
 import { useAction } from "./useAction";
+import { useSteady } from "./useSteady";
 
 interface PagedListProps<Item> {
   pages: PagedReading<Item>;
@@ -23,6 +24,22 @@ function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
 
+function EndFoot(): ReactNode {
+  return <View style={styles.foot} />;
+}
+
+function WaitingFoot(): ReactNode {
+  return (
+    <View style={styles.waiting}>
+      <Waiting />
+    </View>
+  );
+}
+
+// The list measures its rows at each drawing, so a request that only begins must not redraw it.
+const SteadyList = memo(FlashList) as typeof FlashList;
+const neverShifts = { disabled: true };
+
 /** A virtualised list in a card, which fills a `fixed` page and loads more as it is scrolled. */
 export function PagedList<Item>({
   pages,
@@ -33,6 +50,7 @@ export function PagedList<Item>({
   subject,
 }: PagedListProps<Item>): ReactNode {
   const refresh = useAction(pages.refetch);
+  const loadMore = useSteady(pages.loadMore);
   const list = useRef<FlashListRef<Item>>(null);
   const renderItem = useCallback(({ item }: { item: Item }) => row(item), [row]);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
@@ -44,20 +62,18 @@ export function PagedList<Item>({
         ) : (
           <View style={styles.frame}>
             {Boolean(head) && <View style={styles.head}>{head}</View>}
-            <FlashList
+            <SteadyList
               ref={list}
               data={items}
               keyExtractor={keyOf}
               renderItem={renderItem}
               ItemSeparatorComponent={Divider}
-              ListFooterComponent={
-                pages.hasMore && !pages.failure ? <Waiting /> : <View style={styles.foot} />
-              }
-              onEndReached={pages.loadMore}
+              ListFooterComponent={pages.hasMore && !pages.failure ? WaitingFoot : EndFoot}
+              onEndReached={loadMore}
               onEndReachedThreshold={1}
               refreshing={refresh.isBusy}
               onRefresh={refresh.run}
-              maintainVisibleContentPosition={{ disabled: true }}
+              maintainVisibleContentPosition={neverShifts}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={head ? styles.rows : styles.wholeCard}
             />
@@ -84,5 +100,7 @@ const styles = StyleSheet.create({
   rows: { ...surface, ...roundFoot, paddingVertical: space.hair, borderTopWidth: 0 },
   wholeCard: { ...surface, paddingVertical: space.hair, borderRadius: corner.card },
   foot: { paddingVertical: space.tight },
+  // A browser would turn the spinner at every frame, even far out of view.
+  waiting: { height: 132, ...(Platform.OS === "web" && { contentVisibility: "auto" }) },
   divider: { height: 1, backgroundColor: palette.line },
 });
