@@ -1,5 +1,5 @@
 import type { Day } from "@studiolo/contract/time";
-import { useDeferredValue, useLayoutEffect, useMemo, useState, type ReactNode, type RefObject } from "react";
+import { useDeferredValue, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Loaded } from "../../components/Loaded";
 import { useAfterPaint } from "../../components/useAfterPaint";
@@ -8,6 +8,7 @@ import { CancelledSessions } from "../CancelledSessions";
 import type { WeekPlans } from "../useWeekPlans";
 import { DaysTimeline } from "./DaysTimeline";
 import { StackedWeek, type DaysViewProps } from "./StackedWeek";
+import type { ScrollPlace } from "./useScrollPlace";
 
 export interface BoardPageProps extends Pick<DaysViewProps, "focus" | "onOpen"> {
   week: WeekPlans;
@@ -16,8 +17,7 @@ export interface BoardPageProps extends Pick<DaysViewProps, "focus" | "onOpen"> 
   isShown: boolean;
   /** Without it the sessions are stacked. */
   timelineWidth?: number;
-  /** Where the shown week is scrolled to, for the next one to open there. A day opens at its first session. */
-  lastTopRef: RefObject<number | undefined>;
+  place: ScrollPlace;
 }
 
 /** The sessions of one week or day. While it is hidden, it is drawn in spare time only. */
@@ -26,14 +26,17 @@ export function BoardPage({
   day,
   isShown,
   timelineWidth,
-  lastTopRef,
+  place: { latestRef, rested, report },
   focus,
   onOpen,
 }: BoardPageProps): ReactNode {
   const [top, setTop] = useState<number>();
-  useLayoutEffect(() => setTop(lastTopRef.current), [isShown, lastTopRef]);
+  // A hidden page follows at each pause, so that a turn seldom has to scroll it.
+  const followed = isShown ? undefined : rested;
+  useLayoutEffect(() => setTop(latestRef.current), [isShown, followed, latestRef]);
   const onScrolled = useSteady((to: number): void => {
-    if (isShown && !day) lastTopRef.current = to;
+    // Each day opens at its own first session.
+    if (isShown && !day) report(to);
   });
 
   const plans = useMemo(() => week.plans.filter(({ date }) => !day || date === day), [week.plans, day]);

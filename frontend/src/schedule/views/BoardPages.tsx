@@ -1,9 +1,10 @@
 import { addDays, type Day } from "@studiolo/contract/time";
-import { useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAfterPaint } from "../../components/useAfterPaint";
 import type { WeekPlans } from "../useWeekPlans";
 import { BoardPage, type BoardPageProps } from "./BoardPage";
+import { useScrollPlace } from "./useScrollPlace";
 
 interface BoardPagesProps extends Pick<BoardPageProps, "day" | "focus" | "timelineWidth" | "onOpen"> {
   weeks: WeekPlans[];
@@ -12,7 +13,7 @@ interface BoardPagesProps extends Pick<BoardPageProps, "day" | "focus" | "timeli
 
 /** The shown week or day, with its neighbours drawn ahead and hidden, so that a turn only uncovers one. */
 export function BoardPages({ weeks, from, day, focus, ...shared }: BoardPagesProps): ReactNode {
-  const lastTopRef = useRef<number>(undefined);
+  const place = useScrollPlace();
   const middleDay = useAfterPaint(day);
   const nearDays = middleDay ? [day, addDays(middleDay, -1), middleDay, addDays(middleDay, 1)] : [];
   // A browser forgets how far a page was scrolled when it is moved, so the order never changes.
@@ -29,7 +30,7 @@ export function BoardPages({ weeks, from, day, focus, ...shared }: BoardPagesPro
         day={date}
         isShown={isShown}
         focus={isShown ? focus : undefined}
-        lastTopRef={lastTopRef}
+        place={place}
       />
     );
   }
