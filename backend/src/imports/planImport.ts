@@ -2,11 +2,12 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { ImportTotals, ListedPass, ListedPerson, RowProblem } from "@studiolo/contract/imports/routes";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
+import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { debtOf } from "../money/balances";
 import { passFingerprint } from "./GatheredPeople";
 import type { ListReading } from "./readList";
-import { PeopleIndex, type Contact } from "./samePerson";
+import { nameKey, PeopleIndex, type Contact } from "./samePerson";
 
 /** A person with only what importing would add. `cardId` is set where they already have a card. */
 export type PlannedPerson = ListedPerson & { cardId?: string };
@@ -27,8 +28,16 @@ interface Holdings {
 
 const peopleBetweenPauses = 1000;
 
-const studioCards = preparedSql<Contact & { id: string }>(sql`
-  select id, name, phone, email from clients where studio_id = ${arg("studioId")} order by seq`);
+type Card = Contact & { id: string };
+
+const namesInStudio = preparedSql<{ names: string[] }>(sql`
+  select to_json(array(select distinct name from clients where studio_id = ${arg("studioId")})) as names`);
+
+// `is true` has the names hashed. As a join, they could be walked again for each card.
+const cardsNamed = preparedSql<Card>(sql`
+  select id, name, phone, email from clients
+  where studio_id = ${arg("studioId")} and (name in (select unnest(${arg("names")}::text[]))) is true
+  order by seq`);
 
 const holdingsOfCards = preparedSql<Holdings>(sql`
   select card.id, ${debtOf(sql`card.id`)} as debt,
@@ -41,11 +50,17 @@ const holdingsOfCards = preparedSql<Holdings>(sql`
     ) as passes
   from unnest(${arg("cardIds")}::uuid[]) as card (id)`);
 
+async function namesakesOf({ db, studio }: StudioContext, people: Contact[]): Promise<Card[]> {
+  const listed = new Set(people.map(({ name }) => nameKey(name)));
+  const { names } = only(await namesInStudio(db, { studioId: studio.id }));
+  return cardsNamed(db, { studioId: studio.id, names: names.filter((name) => listed.has(nameKey(name))) });
+}
+
 /** Each card stands for one person at most, and identical details get the first pick. */
-async function withCardIds({ db, studio }: StudioContext, listed: ListedPerson[]): Promise<PlannedPerson[]> {
+async function withCardIds(context: StudioContext, listed: ListedPerson[]): Promise<PlannedPerson[]> {
   const people: PlannedPerson[] = listed.map((person) => ({ ...person }));
-  const cards = new PeopleIndex<Contact & { id: string }>();
-  for (const [index, card] of (await studioCards(db, { studioId: studio.id })).entries()) {
+  const cards = new PeopleIndex<Card>();
+  for (const [index, card] of (await namesakesOf(context, people)).entries()) {
     if (index % peopleBetweenPauses === 0) await letOthersRun();
     cards.add(card);
   }
