@@ -59,9 +59,12 @@ export function sameStudioKey(
   });
 }
 
-/** For a table that has no other index by studio. Exporting or deleting one studio would read the rows of all. */
-export function studioIndex(name: string, table: StudioRow): IndexBuilder {
-  return index(`${name}_by_studio`).on(table.studioId);
+/**
+ * For a table that has no other index by studio, where exporting or deleting one studio would read the rows of all.
+ * The check of the key to `parent` may pick this index too, and without that column would read all of the studio's.
+ */
+export function studioIndex(name: string, table: StudioRow, parent: AnyPgColumn): IndexBuilder {
+  return index(`${name}_by_studio`).on(table.studioId, parent);
 }
 
 /**

@@ -13,3 +13,12 @@ test("deleting a studio finds its rows in each table by an index", async () => {
   expect(rows).toContainEqual({ name: "pass_ledger", isIndexed: true });
   expect(rows.filter(({ isIndexed }) => !isIndexed)).toEqual([]);
 });
+
+test("no table that points at cards or passes has an index of the studio alone", async () => {
+  const { rows } = await server.runtime.pool.query(`
+    select distinct indexrelid::regclass as name, indnatts = 1 and indkey[0] = conkey[2] as "isStudioAlone"
+    from pg_constraint join pg_index on indrelid = conrelid and indpred is null
+    where confrelid in ('clients'::regclass, 'passes'::regclass)`);
+  expect(rows).toContainEqual({ name: "pass_ledger_by_studio", isStudioAlone: false });
+  expect(rows.filter(({ isStudioAlone }) => isStudioAlone)).toEqual([]);
+});

@@ -129,7 +129,7 @@ export const waitlistEntries = pgTable(
     sameStudioKey("waitlist_session", table, table.sessionId, sessions),
     sameStudioKey("waitlist_client", table, table.clientId, clients),
     unique("waitlist_once").on(table.sessionId, table.clientId),
-    studioIndex("waitlist_entries", table),
+    studioIndex("waitlist_entries", table, table.clientId),
     index("waitlist_by_client").on(table.clientId),
   ],
 );

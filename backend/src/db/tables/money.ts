@@ -42,7 +42,7 @@ export const openingBalances = pgTable(
   (table) => [
     unique("opening_balances_in_studio").on(table.id, table.studioId),
     sameStudioKey("opening_balances_client", table, table.clientId, clients),
-    studioIndex("opening_balances", table),
+    studioIndex("opening_balances", table, table.clientId),
     index("opening_balances_by_client").on(table.clientId),
     index("opening_balances_owed")
       .on(table.studioId, table.clientId)
@@ -117,7 +117,7 @@ export const paymentShares = pgTable(
     sameStudioKey("payment_shares_booking", table, table.bookingId, bookings),
     sameStudioKey("payment_shares_pass", table, table.passId, passes),
     sameStudioKey("payment_shares_balance", table, table.balanceId, openingBalances),
-    studioIndex("payment_shares", table),
+    studioIndex("payment_shares", table, table.paymentId),
     index("payment_shares_by_payment").on(table.paymentId),
     indexWhereSet("payment_shares_by_booking", table.bookingId),
     indexWhereSet("payment_shares_by_pass", table.passId),

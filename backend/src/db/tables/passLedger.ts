@@ -25,7 +25,7 @@ export const passLedger = pgTable(
     sameStudioKey("pass_ledger_pass", table, table.passId, passes).onDelete("cascade"),
     sameStudioKey("pass_ledger_booking", table, table.bookingId, bookings),
     primaryKey({ columns: [table.passId, table.seq] }),
-    studioIndex("pass_ledger", table),
+    studioIndex("pass_ledger", table, table.passId),
     index("pass_ledger_by_booking")
       .on(table.bookingId)
       .where(sql`booking_id is not null`),

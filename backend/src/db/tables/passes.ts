@@ -96,7 +96,7 @@ export const passFreezes = pgTable(
   },
   (table) => [
     sameStudioKey("pass_freezes_pass", table, table.passId, passes).onDelete("cascade"),
-    studioIndex("pass_freezes", table),
+    studioIndex("pass_freezes", table, table.passId),
     index("pass_freezes_by_pass").on(table.passId),
     check("pass_freezes_order", sql`"from" <= "to"`),
   ],
@@ -122,7 +122,7 @@ export const orders = pgTable(
     sameStudioKey("orders_client", table, table.clientId, clients),
     sameStudioKey("orders_type", table, table.typeId, passTypes),
     sameStudioKey("orders_pass", table, table.passId, passes),
-    studioIndex("orders", table),
+    studioIndex("orders", table, table.clientId),
     index("orders_by_client").on(table.clientId),
     index("orders_by_type").on(table.typeId),
     index("orders_by_pass").on(table.passId),

@@ -32,7 +32,7 @@ export const payRates = pgTable(
   (table) => [
     sameStudioKey("pay_rates_staff", table, table.staffId, staff),
     unique("pay_rates_one_a_day").on(table.staffId, table.from),
-    studioIndex("pay_rates", table),
+    studioIndex("pay_rates", table, table.staffId),
     check("pay_rates_range", sql`rate >= 0 and (rate_type <> 'percent' or rate <= 100)`),
   ],
 );
@@ -52,7 +52,7 @@ export const payEntries = pgTable(
   },
   (table) => [
     sameStudioKey("pay_entries_staff", table, table.staffId, staff),
-    studioIndex("pay_entries", table),
+    studioIndex("pay_entries", table, table.staffId),
     index("pay_entries_by_staff").on(table.staffId, table.date),
     index("pay_entries_adjustments")
       .on(table.staffId)
@@ -74,7 +74,7 @@ export const payouts = pgTable(
   },
   (table) => [
     sameStudioKey("payouts_staff", table, table.staffId, staff),
-    studioIndex("payouts", table),
+    studioIndex("payouts", table, table.staffId),
     index("payouts_by_staff").on(table.staffId, table.month),
     check("payouts_amount", sql`amount > 0`),
   ],
@@ -95,7 +95,7 @@ export const knownEarnings = pgTable(
   },
   (table) => [
     primaryKey({ name: "known_earnings_month", columns: [table.staffId, table.month] }),
-    studioIndex("known_earnings", table),
+    studioIndex("known_earnings", table, table.staffId),
     sameStudioKey("known_earnings_staff", table, table.staffId, staff),
   ],
 );
