@@ -1,3 +1,4 @@
+import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import type { ClientCard } from "@studiolo/contract/clients/card";
 import { totalOf } from "@studiolo/contract/money/shapes";
 import type { Instant } from "@studiolo/contract/time";
@@ -20,8 +21,7 @@ const balanceOfCard = preparedSql<Pick<ClientCard, "debtLines" | "refundLines">>
   select ${debtLinesJson(arg("clientId"))} as "debtLines", ${refundLinesJson(arg("clientId"))} as "refundLines"`);
 
 function nearestLines(history: HistoryLine[], now: Instant): HistoryLine[] {
-  const isAhead = ({ start, status }: HistoryLine): boolean =>
-    start > now && (status === "pending" || status === "confirmed");
+  const isAhead = ({ start, status }: HistoryLine): boolean => start > now && isUnmarked(status);
   const ahead = history.filter(isAhead).slice(-shownAhead);
   const behind = history.filter((line) => !isAhead(line)).slice(0, shownBehind);
   return history.filter((line) => ahead.includes(line) || behind.includes(line));

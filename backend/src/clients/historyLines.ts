@@ -17,7 +17,7 @@ export interface HistoryLine extends Visit, Omit<Booking, "id">, Omit<Bill, "cov
   waitsForVisit: boolean;
 }
 
-/** An aggregate of bookings with their sessions, as lines of words. JSON takes both sides twice as long. */
+/** An aggregate of bookings with their sessions, as lines of words, which cost both sides less than JSON. */
 export const historyText = sql`string_agg(concat_ws(' ',
   ${bookings.id}, session_id, client_id, service_id, trainer_id, coalesce(pass_id::text, ''),
   ${bookings.status}, date, ${isoText(sessions.start)}, ${isoText(bookings.createdAt)}, ${waitsForVisit},

@@ -35,6 +35,7 @@ export async function refundPass(
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
   const { visitsLeft } = await findUnrefundedPass(tx, passId);
+  // It goes first, as `heldForPass` counts the payments of a refunded pass as unearned.
   tx.send(setRefunded({ passId, refunded: true }));
   const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
   const [held, ended] = await together(
