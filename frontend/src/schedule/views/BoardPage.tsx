@@ -69,5 +69,6 @@ const isWeb = Platform.OS === "web";
 const styles = StyleSheet.create({
   // With these hints a browser paints the page while it is out of sight, and a turn only moves the picture.
   page: { position: "absolute", inset: 0, ...(isWeb && { contain: "strict", willChange: "transform" }) },
-  hidden: { transform: [{ translateX: "-110%" }] },
+  // Painted at a fraction of a pixel, it would be blurred once it is shown.
+  hidden: { transform: [{ translateX: "-100%" }] },
 });
