@@ -87,9 +87,12 @@ test("next week is there before it is asked for, by trainer and by day, even wit
   await tap(page, "Next week");
   await expect(tiles(page)).toHaveCount(2);
   await choose(page, "Tomas Novak");
+  await expect(tiles(page)).toHaveCount(1);
   await expect(tiles(page)).toHaveAccessibleName(/Wed 10 Mar/);
   await choose(page, "Everyone");
+  await expect(tiles(page)).toHaveCount(2);
   await tap(page, "Tuesday 9 March");
+  await expect(tiles(page)).toHaveCount(1);
   await expect(tiles(page)).toHaveAccessibleName(/Tue 9 Mar/);
   await expect(tiles(page)).toBeInViewport();
 });
