@@ -127,6 +127,7 @@ for (const [layout, options] of [
       await expect(tile(to, time)).toBeInViewport();
       await expect.poll(() => topOf(to, time)).toBe(top);
     }
+    await expect(drawnAhead(page, "Tue 2 Mar").first()).toBeAttached();
     await expectAccessible(page);
   });
 }

@@ -4,6 +4,7 @@ import { layoutFlaws } from "./layoutFlaws";
 
 const heights = { 320: 640, 390: 844, 768: 1024, 1280: 800 };
 const everyWidth = Object.keys(heights).map(Number);
+const mostLooks = 10;
 const rawValues =
   /[\da-f]{8}-[\da-f]{4}-[\da-f]{4}|\b\d{4}-\d\d-\d\d|\b(undefined|null|NaN)\b|\[object|Invalid date/g;
 
@@ -81,10 +82,20 @@ export class Inspector {
 
   private async flawsAt(width: number) {
     return [
-      ...(await this.page.evaluate(layoutFlaws)),
+      ...(await this.lastingLayoutFlaws()),
       ...(await this.wordingFlaws()),
       ...(width === this.checks.axeAt ? await accessibilityFlaws(this.page) : []),
     ];
+  }
+
+  /** A part that measures itself follows a resize some frames later, and on a busy machine after a pause. */
+  private async lastingLayoutFlaws() {
+    let flaws = await this.page.evaluate(layoutFlaws);
+    for (let look = 1; flaws.length > 0 && look < mostLooks; look++) {
+      await this.page.evaluate(comeToRest);
+      flaws = await this.page.evaluate(layoutFlaws);
+    }
+    return flaws;
   }
 
   /** What is spoken counts as much as what is written. */
