@@ -50,28 +50,36 @@ const holdingsOfCards = preparedSql<Holdings>(sql`
     ) as passes
   from unnest(${arg("cardIds")}::uuid[]) as card (id)`);
 
+async function forEachWithPauses<Item>(items: Item[], visit: (item: Item) => void): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    if (index % peopleBetweenPauses === 0) await letOthersRun();
+    visit(item);
+  }
+}
+
 async function namesakesOf({ db, studio }: StudioContext, people: Contact[]): Promise<Card[]> {
-  const listed = new Set(people.map(({ name }) => nameKey(name)));
+  const listed = new Set<string>();
+  await forEachWithPauses(people, ({ name }) => listed.add(nameKey(name)));
   const { names } = only(await namesInStudio(db, { studioId: studio.id }));
-  return cardsNamed(db, { studioId: studio.id, names: names.filter((name) => listed.has(nameKey(name))) });
+  const shared: string[] = [];
+  await forEachWithPauses(names, (name) => {
+    if (listed.has(nameKey(name))) shared.push(name);
+  });
+  return cardsNamed(db, { studioId: studio.id, names: shared });
 }
 
 /** Each card stands for one person at most, and identical details get the first pick. */
 async function withCardIds(context: StudioContext, listed: ListedPerson[]): Promise<PlannedPerson[]> {
   const people: PlannedPerson[] = listed.map((person) => ({ ...person }));
   const cards = new PeopleIndex<Card>();
-  for (const [index, card] of (await namesakesOf(context, people)).entries()) {
-    if (index % peopleBetweenPauses === 0) await letOthersRun();
-    cards.add(card);
-  }
+  await forEachWithPauses(await namesakesOf(context, people), (card) => cards.add(card));
   for (const how of ["findIdentical", "find"] as const) {
-    for (const [index, person] of people.entries()) {
-      if (index % peopleBetweenPauses === 0) await letOthersRun();
+    await forEachWithPauses(people, (person) => {
       const card = person.cardId ? undefined : cards[how](person);
-      if (!card) continue;
+      if (!card) return;
       person.cardId = card.id;
       cards.remove(card);
-    }
+    });
   }
   return people;
 }
