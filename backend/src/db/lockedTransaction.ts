@@ -1,9 +1,16 @@
 import AsyncLock from "async-lock";
-import pg from "pg";
+import { sql } from "drizzle-orm";
+import type pg from "pg";
 import { awaitedLater } from "../platform/awaitedLater";
 import { dbOn, type Db } from "./connection";
+import { arg, namedStatement } from "./prepared";
 
 const queue = new AsyncLock({ maxPending: Infinity });
+
+/** Waits for the lock of the value `lockName`, and holds it until the transaction ends. */
+export const takeLock = namedStatement(
+  sql`select pg_advisory_xact_lock(hashtextextended(${arg("lockName")}, 0))`,
+);
 
 /**
  * Sends a statement that need not be waited for. Later statements see its effect, and its failure fails the write,
@@ -32,11 +39,9 @@ async function transact<Result>(
     sent.push(outcome);
     return outcome;
   };
+  send({ text: "begin isolation level read committed" });
   // The lock is a statement of its own: what follows must see everything committed while it waited.
-  send({
-    text: `begin isolation level read committed;
-      select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(lockName)}, 0))`,
-  });
+  send(takeLock({ lockName }));
   try {
     const result = await work(dbOn(client), send);
     send({ text: "commit" });

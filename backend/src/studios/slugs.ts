@@ -2,6 +2,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import { slugLength } from "@studiolo/contract/studios/routes";
 import { sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { takeLock } from "../db/lockedTransaction";
 import { arg, preparedSql } from "../db/prepared";
 import { searchKey } from "../db/searchKey";
 import { only } from "../db/sqlParts";
@@ -18,8 +19,6 @@ const firstFreeSlug = preparedSql<{ suggestion: string }>(sql`
     where exists (select from ${studios} where slug = suggestion offset 0)
   )
   select suggestion from tried order by number desc limit 1`);
-
-const takeLock = preparedSql(sql`select pg_advisory_xact_lock(hashtextextended(${arg("name")}, 0))`);
 
 function slugOf(text: string, length: number): string {
   const words = searchKey(text)
@@ -39,7 +38,7 @@ export async function checkSlug(db: Db, wanted: string): Promise<{ available: bo
 /** Holds a free slug until the transaction ends, so that two studios cannot race for it. */
 export async function reserveSlug(db: Db, slug: string): Promise<void> {
   const [, { available, suggestion }] = await together(
-    takeLock(db, { name: `slug ${slug}` }),
+    db.$client.query(takeLock({ lockName: `slug ${slug}` })),
     checkSlug(db, slug),
   );
   if (!available) throw new Refusal("slug_taken", { suggestion });
