@@ -55,7 +55,10 @@ const openDebts = sql`(
 /** Selects `(client_id, amount)` for each card that owes the studio. */
 export const allDebtors = sql`select client_id, amount from ${cardDebts} where studio_id = ${arg("studioId")}`;
 
-/** The same for the sessions of `scopeTrainerId`. */
+/** Orders those rows as their index does. */
+export const largestDebtFirst = sql`-amount, client_id`;
+
+/** As `allDebtors`, for the sessions of `scopeTrainerId`. */
 export const trainersDebtors = sql`
   select client_id, sum(owed) as amount from ${bookings}
   where owed > 0 and session_id = any(array(

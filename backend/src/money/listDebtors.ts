@@ -6,18 +6,18 @@ import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { clients } from "../db/tables/clients";
-import { allDebtors } from "./balances";
+import { allDebtors, largestDebtFirst } from "./balances";
 
 type Debtors = List<Debtor> & { total: number; count: number };
 
 const debtorsPage = preparedSql<Debtors>(sql`
-  with owing (client_id, debt) as not materialized (${allDebtors})
-  select coalesce(sum(debt), 0) as total, count(*), (
+  with owing as not materialized (${allDebtors})
+  select coalesce(sum(amount), 0) as total, count(*), (
     select coalesce(json_agg((
-      select json_build_object('id', id, 'name', name, 'phone', phone, 'debt', page.debt)
+      select json_build_object('id', id, 'name', name, 'phone', phone, 'debt', page.amount)
       from ${clients} where id = page.client_id
     )), '[]')
-    from (select * from owing order by debt desc, client_id offset ${arg("skipped")} limit ${arg("limit")}) as page
+    from (select * from owing order by ${largestDebtFirst} offset ${arg("skipped")} limit ${arg("limit")}) as page
   ) as items
   from owing`);
 

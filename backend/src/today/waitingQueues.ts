@@ -10,7 +10,13 @@ import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { services, staff } from "../db/tables/studios";
-import { allDebtors, bookingToRefund, isToRefund, trainersDebtors } from "../money/balances";
+import {
+  allDebtors,
+  bookingToRefund,
+  isToRefund,
+  largestDebtFirst,
+  trainersDebtors,
+} from "../money/balances";
 import { hasNoSuccessor, waysToBeNearTheEnd } from "../passes/passColumns";
 import { isSessionInScope } from "../sessions/sessionScope";
 
@@ -96,7 +102,7 @@ export function waitingQueues(role: StaffRole): Record<WaitingKind, Queue> {
     },
     unpaid: {
       lines: debtors,
-      order: sql`amount desc, client_id`,
+      order: largestDebtFirst,
       shown: sql`'unpaid' as kind, ${person}, amount`,
       totals: sql`, 'total', coalesce(sum(amount), 0)`,
     },

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { bigint, index, pgTable, uuid } from "drizzle-orm/pg-core";
 import { owningStudio } from "./studios";
 
@@ -10,6 +11,8 @@ export const cardDebts = pgTable(
     amount: bigint({ mode: "number" }).notNull(),
   },
   (table) => [
-    index("card_debts_largest").on(table.studioId, table.amount.desc().nullsFirst(), table.clientId),
+    // With `amount` itself in it, totals would use this index too, and visit a page for each row.
+    index("card_debts_largest").on(table.studioId, sql`(-amount)`, table.clientId),
+    index("card_debts_by_studio").on(table.studioId),
   ],
 );
