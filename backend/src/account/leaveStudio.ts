@@ -1,6 +1,7 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { cancelBookings } from "../bookings/cancelBookings";
+import { findBookings } from "../bookings/findBooking";
 import { removeEntries } from "../bookings/removeEntries";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
@@ -27,7 +28,7 @@ async function giveUpPlaces(tx: StudioTx, actor: ClientActor, cardIds: string[])
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
     .where(and(isOneOf(bookings.clientId, cardIds), isUnmarkedBooking, gt(sessions.start, tx.now)));
-  await cancelBookings(tx, actor, idsOf(future));
+  await cancelBookings(tx, actor, await findBookings(tx, actor, idsOf(future)));
 }
 
 /** Takes an account out of one studio. Its staff record keeps its history and unpaid pay, as after a removal. */

@@ -1,36 +1,25 @@
 import type { NewAppointment } from "@studiolo/contract/appointments/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { addMinutes, toInstant } from "@studiolo/contract/time";
+import { sql } from "drizzle-orm";
 import { ClockDay } from "../availability/ClockDay";
 import type { Diary } from "../availability/diary";
 import { minuteOf, subtractSpans } from "../availability/spans";
-import { arg, prepared } from "../db/prepared";
-import { only } from "../db/sqlParts";
+import { makeId } from "../db/columns";
+import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { sessions } from "../db/tables/schedule";
 import type { Actor } from "../platform/actor";
 import type { PricedSession } from "../sessions/findSession";
-import { sessionColumns } from "../sessions/sessionColumns";
 import { loadOffer, type Offer } from "./loadOffer";
 import { nearestFreeTimes } from "./nearestFreeTimes";
 import { offeredTimes } from "./offeredTimes";
 
-const insertAppointment = prepared((db) =>
-  db
-    .insert(sessions)
-    .values({
-      studioId: arg("studioId"),
-      serviceId: arg("serviceId"),
-      trainerId: arg("trainerId"),
-      date: arg("date"),
-      start: arg("start"),
-      endsAt: arg("endsAt"),
-      durationMin: arg("durationMin"),
-      capacity: 1,
-      isAppointment: true,
-    })
-    .returning(sessionColumns),
-);
+const insertAppointment = namedStatement(sql`
+  insert into ${sessions}
+    (id, studio_id, service_id, trainer_id, date, start, ends_at, duration_min, capacity, is_appointment)
+  values (${arg("id")}, ${arg("studioId")}, ${arg("serviceId")}, ${arg("trainerId")}, ${arg("date")},
+    ${arg("start")}, ${arg("endsAt")}, ${arg("durationMin")}, ${arg("capacity")}, ${arg("isAppointment")})`);
 
 function unbookedMinutes({ busy }: Diary, day: ClockDay): number {
   const unbooked = subtractSpans(day.span({ from: "00:00", to: "24:00" }), busy);
@@ -65,15 +54,23 @@ export async function reserveTime(tx: StudioTx, actor: Actor, wish: NewAppointme
   if (!master) throw new Refusal("time_not_free", { nearest: await nearestFreeTimes(tx, actor, wish) });
 
   const { name, durationMin, price } = offer.service;
-  const start = toInstant(date, time, tx.studio.timeZone);
-  const rows = await insertAppointment(tx.db).execute({
-    studioId: tx.studio.id,
+  const session: PricedSession = {
+    id: makeId(),
     serviceId,
+    serviceName: name,
+    price,
     trainerId: master.staffId,
     date,
-    start,
-    endsAt: addMinutes(start, durationMin),
+    start: toInstant(date, time, tx.studio.timeZone),
     durationMin,
-  });
-  return { ...only(rows), serviceName: name, price };
+    capacity: 1,
+    freePlaces: 1,
+    status: "scheduled",
+    seriesId: null,
+    isAppointment: true,
+  };
+  tx.send(
+    insertAppointment({ studioId: tx.studio.id, endsAt: addMinutes(session.start, durationMin), ...session }),
+  );
+  return session;
 }

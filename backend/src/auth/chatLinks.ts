@@ -4,12 +4,17 @@ import { arg, prepared } from "../db/prepared";
 import { users } from "../db/tables/accounts";
 import { botLinks } from "../db/tables/bots";
 import { signIns } from "../db/tables/signIn";
-import type { Caller } from "../platform/actor";
+import type { Person } from "../platform/actor";
 import { endSignIns } from "./signOut";
 
 export interface BotChat {
   botId: string;
   chatId: string;
+}
+
+export interface KnownChat extends BotChat {
+  /** The account that it is linked to. */
+  owner?: Person;
 }
 
 export function isLinkOf({ botId, chatId }: BotChat): SQL | undefined {
@@ -33,10 +38,7 @@ const ownerOfChat = prepared((db) =>
     .where(and(eq(botLinks.botId, arg("botId")), eq(botLinks.chatId, arg("chatId")))),
 );
 
-export async function findChatOwner(
-  db: Db,
-  chat: BotChat,
-): Promise<Pick<Caller, "userId" | "name" | "email" | "phone"> | undefined> {
+export async function findChatOwner(db: Db, chat: BotChat): Promise<Person | undefined> {
   const [owner] = await ownerOfChat(db).execute({ ...chat });
   return owner;
 }

@@ -4,7 +4,7 @@ import { addMinutes, minutesBetween, type Instant } from "@studiolo/contract/tim
 import { desc, eq, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { lockedTransaction } from "../db/lockedTransaction";
-import { arg, prepared, preparedSql } from "../db/prepared";
+import { arg, namedStatement, prepared } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import { signInCodes, signInFailures } from "../db/tables/signIn";
 import { together } from "../db/together";
@@ -52,7 +52,7 @@ const failuresOf = prepared((db) => db.select().from(signInFailures).where(isSub
 const newestCodesOf = prepared((db) =>
   db.select().from(signInCodes).where(isSubjectsCode).orderBy(desc(signInCodes.seq)).limit(liveCodes),
 );
-const forgetSubject = preparedSql(sql`
+const forgetSubject = namedStatement(sql`
   with codes as (delete from ${signInCodes} where ${isSubjectsCode})
   delete from ${signInFailures} where ${isSubjectsTally}`);
 
@@ -64,10 +64,7 @@ async function judgeGuess(db: Db, subject: string, codeHash: string, now: Instan
   const waitMin = failures?.count === allowedFailures ? lockoutMin - minutesBetween(failures.lastAt, now) : 0;
   if (waitMin > 0) return new Refusal("locked_out", { retryAfterSeconds: Math.ceil(waitMin * 60) });
 
-  if (codes.some((code) => code.codeHash === codeHash && code.expiresAt > now)) {
-    await forgetSubject(db, { subject });
-    return null;
-  }
+  if (codes.some((code) => code.codeHash === codeHash && code.expiresAt > now)) return null;
 
   // The count starts again once a lockout has been served.
   const tally = { count: ((failures?.count ?? 0) % allowedFailures) + 1, lastAt: now };
@@ -80,11 +77,23 @@ async function judgeGuess(db: Db, subject: string, codeHash: string, now: Instan
     : new Refusal("wrong_code");
 }
 
-/** Uses up a right code, or refuses. Guesses take turns, so parallel ones get no extra tries. */
-export async function spendCode(runtime: Runtime, subject: string, code: string): Promise<void> {
-  const refusal = await lockedTransaction(runtime.pool, `code ${subject}`, (db) =>
-    judgeGuess(db, subject, hashOf(runtime, subject, code), runtime.clock.now()),
-  );
+/**
+ * Uses up a right code, or refuses. Guesses take turns, so parallel ones get no extra tries.
+ * `onRight` runs in the same transaction, so its failure leaves the code unspent.
+ */
+export async function spendCode<Result = void>(
+  runtime: Runtime,
+  subject: string,
+  code: string,
+  onRight?: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const outcome = await lockedTransaction(runtime.pool, `code ${subject}`, async (db, send) => {
+    const refusal = await judgeGuess(db, subject, hashOf(runtime, subject, code), runtime.clock.now());
+    if (refusal) return refusal;
+    send(forgetSubject({ subject }));
+    return onRight?.(db);
+  });
   // Thrown only now, or the rollback would forget the failure.
-  if (refusal) throw refusal;
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome as Result;
 }

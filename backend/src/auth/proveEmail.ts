@@ -54,8 +54,8 @@ async function claimWaitingRecords(runtime: Runtime, { id: userId, email }: User
 
 /** The account of whoever gives the right code, made on their first sign-in. */
 export async function proveEmail(runtime: Runtime, email: string, code: string): Promise<User> {
-  await spendCode(runtime, email, code);
-  const user = only(await accountFor(runtime.db).execute({ email, now: runtime.clock.now() }));
+  const values = { email, now: runtime.clock.now() };
+  const user = only(await spendCode(runtime, email, code, (db) => accountFor(db).execute(values)));
   await claimWaitingRecords(runtime, user);
   return user;
 }

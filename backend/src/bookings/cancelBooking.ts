@@ -49,6 +49,6 @@ export async function cancelBooking(tx: StudioTx, actor: Actor, bookingId: strin
   checkCancelDeadline(tx, actor, place.session.start);
   const body = `${place.card.name}: ${sessionText(tx, place.session)}`;
   tellOfCancellation(tx, actor, place, { title: "Booking cancelled", body });
-  await cancelBookings(tx, actor, [bookingId]);
+  await cancelBookings(tx, actor, [place]);
   return { ...place.booking, status: "cancelled", passId: null };
 }

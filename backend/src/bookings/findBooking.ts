@@ -11,6 +11,7 @@ import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
 import { pricedSessionColumns, type PricedSession } from "../sessions/findSession";
+import { isWaitedFor } from "./waitlistSql";
 
 /** Selects a `Booking`. */
 export const bookingColumns = {
@@ -27,6 +28,7 @@ export interface FoundBooking {
   booking: Booking;
   session: PricedSession;
   card: Pick<CardRow, "id" | "name" | "userId" | "archived">;
+  isWaitedFor: boolean;
 }
 
 const bookingsById = prepared((db) =>
@@ -35,6 +37,7 @@ const bookingsById = prepared((db) =>
       booking: bookingColumns,
       session: pricedSessionColumns,
       card: { id: clients.id, name: clients.name, userId: clients.userId, archived: clients.archived },
+      isWaitedFor,
     })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
@@ -44,7 +47,7 @@ const bookingsById = prepared((db) =>
 );
 
 /** Each booking once, in the order asked. One that is out of the actor's reach is not found. */
-async function findBookings(
+export async function findBookings(
   { db, studio }: StudioContext,
   actor: Actor,
   ids: string[],

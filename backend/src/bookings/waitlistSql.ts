@@ -48,6 +48,10 @@ export const entryColumns = {
   )`,
 };
 
+/** Whether the `sessions` row in scope has a waitlist. */
+export const isWaitedFor = sql<boolean>`exists (
+  select from ${waitlistEntries} where ${waitlistEntries.sessionId} = ${sessions.id} offset 0)`;
+
 const entriesOfSession = sql`
   ${waitlistEntries} join ${clients} on ${clients.id} = ${waitlistEntries.clientId}
   where ${waitlistEntries.sessionId} = ${sessions.id}`;

@@ -1,6 +1,8 @@
+import { findChatOwner, type KnownChat } from "../auth/chatLinks";
 import { arg, prepared } from "../db/prepared";
 import { studioTransaction, type StudioTx } from "../db/studioTransaction";
 import { botUpdates, type BotRow } from "../db/tables/bots";
+import { together } from "../db/together";
 import type { Runtime } from "../platform/runtime";
 import { answerPress } from "./answerPress";
 import { answerText } from "./answerText";
@@ -17,8 +19,7 @@ const rememberUpdate = prepared((db) =>
     .returning({ updateId: botUpdates.updateId }),
 );
 
-async function repliesTo(tx: StudioTx, bot: BotRow, update: BotUpdate): Promise<BotReply[]> {
-  const chat = { botId: bot.id, chatId: update.chatId };
+async function repliesTo(tx: StudioTx, bot: BotRow, chat: KnownChat, update: BotUpdate): Promise<BotReply[]> {
   if (update.type === "press") {
     return [{ type: "pressSeen", pressId: update.pressId }, await answerPress(tx, chat, update.data)];
   }
@@ -32,11 +33,11 @@ async function repliesTo(tx: StudioTx, bot: BotRow, update: BotUpdate): Promise<
 /** The update's id, its effect and its answer are stored together, so it acts once however often it comes. */
 export function actOnUpdate(runtime: Runtime, bot: BotRow, update: BotUpdate): Promise<void> {
   return studioTransaction(runtime, { studioId: bot.studioId, topics: [] }, async (tx) => {
-    const [isNew] = await rememberUpdate(tx.db).execute({
-      botId: bot.id,
-      updateId: update.updateId,
-      now: tx.now,
-    });
-    if (isNew) queueReplies(tx, bot, update.chatId, await repliesTo(tx, bot, update));
+    const chat = { botId: bot.id, chatId: update.chatId };
+    const [[isNew], owner] = await together(
+      rememberUpdate(tx.db).execute({ botId: bot.id, updateId: update.updateId, now: tx.now }),
+      findChatOwner(tx.db, chat),
+    );
+    if (isNew) queueReplies(tx, bot, update.chatId, await repliesTo(tx, bot, { owner, ...chat }, update));
   });
 }

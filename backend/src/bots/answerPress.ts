@@ -1,7 +1,7 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { id } from "@studiolo/contract/values";
 import { z } from "zod";
-import { findChatOwner, type BotChat } from "../auth/chatLinks";
+import type { KnownChat } from "../auth/chatLinks";
 import { cancelBooking } from "../bookings/cancelBooking";
 import { findBooking } from "../bookings/findBooking";
 import type { StudioTx } from "../db/studioTransaction";
@@ -38,8 +38,7 @@ async function act(tx: StudioTx, actor: ClientActor, action: Action, bookingId: 
 }
 
 /** A button's data can be altered, so each press goes through the app's own use case as the chat's account. */
-export async function answerPress(tx: StudioTx, chat: BotChat, data: string): Promise<BotReply> {
-  const owner = await findChatOwner(tx.db, chat);
+export async function answerPress(tx: StudioTx, { owner }: KnownChat, data: string): Promise<BotReply> {
   if (!owner) return say("This chat is not linked to an account. Link it in Studiolo's Settings.");
   const pressed = buttonData.safeParse(data.split(":"));
   if (!pressed.success) return say("This button no longer works.");

@@ -1,5 +1,5 @@
 import { claimHandshake, nonceIn } from "../auth/botHandshakes";
-import { findChatOwner, isLinkOf, linkChat, removeLinks, type BotChat } from "../auth/chatLinks";
+import { isLinkOf, linkChat, removeLinks, type KnownChat } from "../auth/chatLinks";
 import type { StudioTx } from "../db/studioTransaction";
 import { say, type BotReply } from "./queueReplies";
 
@@ -7,14 +7,14 @@ function announceLinkChange(tx: StudioTx, userId: string): void {
   tx.emit({ type: "studio.changed", topics: ["bots"] }, { userIds: [userId], staff: [] });
 }
 
-async function answerNonce(tx: StudioTx, chat: BotChat, nonce: string): Promise<BotReply> {
+async function answerNonce(tx: StudioTx, chat: KnownChat, nonce: string): Promise<BotReply> {
   const handshake = await claimHandshake(tx, chat, nonce);
   if (!handshake) return say("This link has expired or was already used. Start again in Studiolo.");
   const { userId } = handshake;
   if (!userId) return { type: "code" };
 
   // Otherwise a link passed on by someone else would take over this chat's sign-ins.
-  const owner = await findChatOwner(tx.db, chat);
+  const { owner } = chat;
   if (owner && owner.userId !== userId) {
     return say(
       "This chat is linked to another account. Send /stop to unlink it, then start again in Studiolo.",
@@ -25,8 +25,8 @@ async function answerNonce(tx: StudioTx, chat: BotChat, nonce: string): Promise<
   return say(`Linked. News from ${tx.studio.name} will arrive here. Send /stop to unlink this chat.`);
 }
 
-async function answerStop(tx: StudioTx, chat: BotChat): Promise<BotReply> {
-  const owner = await findChatOwner(tx.db, chat);
+async function answerStop(tx: StudioTx, chat: KnownChat): Promise<BotReply> {
+  const { owner } = chat;
   if (!owner) return say("This chat is not linked, so nothing is sent here.");
   await removeLinks(tx.db, isLinkOf(chat));
   announceLinkChange(tx, owner.userId);
@@ -36,7 +36,7 @@ async function answerStop(tx: StudioTx, chat: BotChat): Promise<BotReply> {
 /** Null where the message is for the studio's people to answer. */
 export async function answerText(
   tx: StudioTx,
-  chat: BotChat,
+  chat: KnownChat,
   text: string,
   isReadByStaff: boolean,
 ): Promise<BotReply | null> {

@@ -1,9 +1,9 @@
 import type { InvitedCard } from "@studiolo/contract/clients/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { Instant } from "@studiolo/contract/time";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/connection";
-import { arg, prepared } from "../db/prepared";
+import { arg, namedStatement, prepared } from "../db/prepared";
 import { studioTransaction } from "../db/studioTransaction";
 import { cardInvitations, clients, type CardRow } from "../db/tables/clients";
 import { studios } from "../db/tables/studios";
@@ -20,6 +20,9 @@ const invitationByHash = prepared((db) =>
     .innerJoin(studios, eq(studios.id, cardInvitations.studioId))
     .where(eq(cardInvitations.secretHash, arg("secretHash"))),
 );
+
+const endInvitation = namedStatement(sql`
+  update ${cardInvitations} set expires_at = ${arg("now")} where client_id = ${arg("clientId")}`);
 
 /** It stays open to the account that already holds its card, so that a retry succeeds. */
 async function findOpenInvitation(
@@ -55,10 +58,7 @@ export async function acceptInvitation(
       // Read again under the lock: someone else may have been quicker.
       const { card } = await findOpenInvitation(tx, caller, secret);
       if (card.userId) return;
-      await tx.db
-        .update(cardInvitations)
-        .set({ expiresAt: tx.now })
-        .where(eq(cardInvitations.clientId, card.id));
+      tx.send(endInvitation({ clientId: card.id, now: tx.now }));
       await saveCard(tx, clientActor(caller), card, {
         values: { userId: caller.userId, relation: null },
         summaries: ["Invitation to the app accepted"],

@@ -1,8 +1,9 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
-import { eq, isNotNull, sql } from "drizzle-orm";
-import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { isNotNull, sql } from "drizzle-orm";
+import { accountThatProved } from "../cards/createCard";
 import { logChanges } from "../db/logChanges";
-import { only } from "../db/sqlParts";
+import { arg, preparedSql } from "../db/prepared";
+import { only, selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
 import type { Actor } from "../platform/actor";
@@ -19,8 +20,18 @@ export const cardDetailColumns = {
   createdAt: clients.createdAt,
 };
 
+const updateCard = preparedSql<CardDetails & { holderId: string | null }>(sql`
+  update ${clients}
+  set name = ${arg("name")}, search_key = ${arg("searchKey")}, phone = ${arg("phone")}, email = ${arg("email")},
+    note = ${arg("note")}, archived = ${arg("archived")}, made_by_staff = ${arg("madeByStaff")},
+    created_at = ${arg("createdAt")}, relation = ${arg("relation")}, claimable = ${arg("claimable")},
+    user_id = coalesce(${arg("userId")}, ${accountThatProved(arg("offeredTo"))})
+  where id = ${arg("id")}
+  returning ${selectList({ ...cardDetailColumns, holderId: clients.userId })}`);
+
 interface CardEdit {
-  values: PgUpdateSetSource<typeof clients>;
+  /** A card without a holder goes to the account that has proved the address `offeredTo`. */
+  values: Partial<Omit<CardRow, "id" | "seq" | "studioId"> & { offeredTo: string | null }>;
   /** For the change log, one line each. */
   summaries: string[];
 }
@@ -32,13 +43,7 @@ export async function saveCard(
   card: CardRow,
   { values, summaries }: CardEdit,
 ): Promise<CardDetails> {
-  const { holderId, ...details } = only(
-    await tx.db
-      .update(clients)
-      .set(values)
-      .where(eq(clients.id, card.id))
-      .returning({ ...cardDetailColumns, holderId: clients.userId }),
-  );
+  const { holderId, ...details } = only(await updateCard(tx.db, { offeredTo: null, ...card, ...values }));
   const userIds = [card.userId, holderId].filter((userId) => userId !== null);
   if (userIds.length > 0) tx.emit({ type: "membership.changed" }, { userIds });
   logChanges(

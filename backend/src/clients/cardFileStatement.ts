@@ -1,6 +1,5 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
 import type { Pass } from "@studiolo/contract/passes/shapes";
-import type { DayRange } from "@studiolo/contract/time";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
@@ -12,11 +11,12 @@ import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
 import { services, staff } from "../db/tables/studios";
 import { passDue, wholeDebtOf } from "../money/balances";
-import { freezesJson, liveFirst, passColumns } from "../passes/passColumns";
+import { liveFirst, passColumns } from "../passes/passColumns";
+import type { StoredPass } from "../passes/standing";
 import { cardDetailColumns } from "./cardDetails";
 import { historyText } from "./historyLines";
 
-export type FamilyPass = Pass & { seq: number; freezes: DayRange[] };
+export type FamilyPass = StoredPass & { seq: number };
 
 /** A card, with the bookings and passes of its whole family, as relatives draw on shared passes. */
 export interface StoredFile {
@@ -41,9 +41,16 @@ const passText = objectText(
     ...passColumns,
     due: sql`case when ${isUnscoped} then ${passDue} else 0 end`,
     seq: passes.seq,
-    freezes: freezesJson,
   },
-  { id: "quoted", clientId: "quoted", status: "quoted", due: "number", seq: "number", freezes: "json" },
+  {
+    id: "quoted",
+    clientId: "quoted",
+    startsOn: "quoted",
+    expiresAt: "quoted",
+    due: "number",
+    seq: "number",
+    freezes: "json",
+  },
 );
 
 function namesOf(table: PgTable, ids: SQL, more: Record<string, SQL> = {}): SQL {

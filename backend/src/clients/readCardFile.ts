@@ -7,9 +7,10 @@ import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { forecastCover } from "../passes/bills";
 import type { CoverPass } from "../passes/cover";
+import { passOn } from "../passes/standing";
 import { trainerScope, type StaffActor } from "../platform/actor";
 import { sessionScope } from "../sessions/sessionScope";
-import { cardFileStatement, type FamilyPass, type StoredFile } from "./cardFileStatement";
+import { cardFileStatement, type StoredFile } from "./cardFileStatement";
 import { readHistory, type HistoryLine } from "./historyLines";
 
 interface CardFile extends Pick<StoredFile, "details" | "owes"> {
@@ -21,8 +22,6 @@ interface CardFile extends Pick<StoredFile, "details" | "owes"> {
 }
 
 const selectFile = preparedByShape<{ isTrainer: boolean }, { file: string }>(cardFileStatement);
-
-const asPass = ({ seq: _seq, freezes: _freezes, ...pass }: FamilyPass): Pass => pass;
 
 function withId<Named extends { id: string }>(list: Named[], wantedId: string): Named {
   return only(list.filter(({ id }) => id === wantedId));
@@ -78,10 +77,11 @@ export async function readCardFile(
   const stored = JSON.parse(found(row, words.client).file) as StoredFile;
   const familyHistory = readHistory(stored.history);
   const isInScope = (line: HistoryLine): boolean => trainerId === null || line.trainerId === trainerId;
+  const usablePasses = stored.passes.filter((pass) => pass.shared || pass.clientId === clientId);
   return {
     details: stored.details,
     owes: stored.owes,
-    passes: stored.passes.filter((pass) => pass.shared || pass.clientId === clientId).map(asPass),
+    passes: usablePasses.map(({ seq: _seq, ...pass }) => passOn(today, pass)),
     history: familyHistory.filter((line) => line.clientId === clientId && isInScope(line)),
     describe: describer(stored, familyHistory),
   };

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { cancelBookings } from "../bookings/cancelBookings";
+import { findBookings } from "../bookings/findBooking";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking, waitlistEntries } from "../db/tables/bookings";
@@ -52,6 +53,6 @@ export async function settleDoubles(
     else if (passId) passesToCarry.push({ bookingId: keptId, passId });
     droppedIds.push(droppedId);
   }
-  await cancelBookings(tx, actor, droppedIds);
+  await cancelBookings(tx, actor, await findBookings(tx, actor, droppedIds));
   return passesToCarry;
 }

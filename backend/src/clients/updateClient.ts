@@ -1,6 +1,5 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
 import type { ClientChanges } from "@studiolo/contract/clients/routes";
-import { accountThatProved } from "../cards/createCard";
 import { findCard } from "../cards/findCard";
 import { searchKey } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
@@ -33,7 +32,7 @@ export async function updateClient(
     typedPhone === card.phone ? card.phone : (phoneOrRefuse(typedPhone, tx.studio.country) ?? null);
   const edited = { name, phone, email, note, archived };
   const isOffered = card.userId === null && email !== card.email;
-  const claim = isOffered && { userId: accountThatProved(email), relation: null, claimable: true };
+  const claim = isOffered && { offeredTo: email, relation: null, claimable: true };
   return saveCard(tx, actor, card, {
     values: { ...edited, ...claim, searchKey: searchKey(name) },
     summaries: summariesOf(card, edited),

@@ -1,7 +1,7 @@
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { addDays } from "@studiolo/contract/time";
-import { and, eq, sql } from "drizzle-orm";
-import { arg, namedStatement } from "../db/prepared";
+import type { DayRange, Instant } from "@studiolo/contract/time";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { closures, sessions } from "../db/tables/schedule";
@@ -17,6 +17,14 @@ import { reportToStaff } from "../schedule/reportToStaff";
 import { storedSessionsWhere, type StoredSession } from "../schedule/storedSessions";
 import { type Digest, tellPeople } from "../schedule/tellPeople";
 import { sessionText } from "../sessions/findSession";
+
+const isNamed = sql`id = ${arg("closureId")} and studio_id = ${arg("studioId")}`;
+
+// The outer query still sees the closure as it was.
+const endClosure = preparedSql<DayRange & { createdAt: Instant }>(sql`
+  with removed as (delete from ${closures} where ${isNamed} and "from" >= ${arg("today")}),
+    shortened as (update ${closures} set "to" = ${arg("today")}::date - 1 where ${isNamed} and "from" < ${arg("today")})
+  select "from", "to", created_at as "createdAt" from ${closures} where ${isNamed}`);
 
 const sessionsLostToClosure = storedSessionsWhere(sql`
   ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.start} > ${arg("now")}
@@ -59,19 +67,9 @@ export async function reopenStudio(
   actor: StaffActor,
   closureId: string,
 ): Promise<{ restored: number }> {
-  const isThisClosure = and(eq(closures.id, closureId), eq(closures.studioId, tx.studio.id));
-  const [row] = await tx.db.select().from(closures).where(isThisClosure);
+  const [row] = await endClosure(tx.db, { closureId, studioId: tx.studio.id, today: tx.today });
   const closure = found(row, "closure");
   if (closure.to < tx.today) throw new Refusal("closure_is_over");
-
-  if (closure.from < tx.today) {
-    await tx.db
-      .update(closures)
-      .set({ to: addDays(tx.today, -1) })
-      .where(isThisClosure);
-  } else {
-    await tx.db.delete(closures).where(isThisClosure);
-  }
 
   const lost = await sessionsLostToClosure(tx, closure);
   // An appointment is nothing without its booking, so it stays cancelled.

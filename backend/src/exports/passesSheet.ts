@@ -1,11 +1,11 @@
 import { unlimitedVisits } from "@studiolo/contract/imports/listTitles";
-import type { Pass } from "@studiolo/contract/passes/shapes";
 import { capitalised } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
 import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { passColumns } from "../passes/passColumns";
+import { standingOn, type StoredPass } from "../passes/standing";
 import type { Sheet } from "../platform/csv";
 import { moneyCell, sheetPages } from "./sheetPages";
 
@@ -29,10 +29,10 @@ export function passesSheet(context: StudioContext): Sheet {
       "Price",
       "Still due",
     ],
-    pages: sheetPages<Pass & { price: number; holder: string }>(context, query, (pass) => [
+    pages: sheetPages<StoredPass & { price: number; holder: string }>(context, query, (pass) => [
       pass.holder,
       pass.name,
-      pass.refunded ? "Refunded" : capitalised(pass.status),
+      pass.refunded ? "Refunded" : capitalised(standingOn(context.today, pass).status),
       pass.visits ?? unlimitedVisits,
       pass.visitsLeft ?? unlimitedVisits,
       pass.startsOn,

@@ -1,10 +1,9 @@
 import { familySize, type NamedCard } from "@studiolo/contract/families/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
-import { eq } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
-import { logChanges } from "../db/logChanges";
+import { saveCard } from "../clients/cardDetails";
 import type { StudioTx } from "../db/studioTransaction";
-import { clients, type CardRow } from "../db/tables/clients";
+import type { CardRow } from "../db/tables/clients";
 import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { getCardFamily } from "./getCardFamily";
@@ -34,11 +33,9 @@ export async function addRelative(
   if (!tie) throw new Refusal("family_needs_email", { name: card.name });
   if (items.length >= familySize) throw new Refusal("family_too_large", { limit: familySize });
 
-  await tx.db
-    .update(clients)
-    .set({ ...tieTo(card, relative), relation: null, phone: relative.phone ?? card.phone })
-    .where(eq(clients.id, id));
-  logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Added to a family" }]);
-  tx.emit({ type: "membership.changed" }, { clientIds: [id] });
+  await saveCard(tx, actor, relative, {
+    values: { ...tieTo(card, relative), relation: null, phone: relative.phone ?? card.phone },
+    summaries: ["Added to a family"],
+  });
   return { id, name };
 }

@@ -1,13 +1,21 @@
 import type { MemberChanges, NamedCard } from "@studiolo/contract/families/routes";
-import { and, eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { findCard } from "../cards/findCard";
 import { heldCards } from "../cards/ownCard";
 import { logChanges } from "../db/logChanges";
+import { arg, namedStatement } from "../db/prepared";
 import { searchKey } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
 import type { Actor } from "../platform/actor";
 import { checkNameIsFree } from "./addChild";
+
+const markAllAsFamily = namedStatement(sql`
+  update ${clients} set relation = 'family' where user_id = ${arg("userId")} and studio_id = ${arg("studioId")}`);
+
+const saveMember = namedStatement(sql`
+  update ${clients} set name = ${arg("name")}, search_key = ${arg("searchKey")}, relation = ${arg("relation")}
+  where id = ${arg("id")}`);
 
 /** Renames a card, or records the answer to "Is this you?". A yes makes the account's other cards family. */
 export async function updateFamilyMember(
@@ -22,16 +30,8 @@ export async function updateFamilyMember(
     checkNameIsFree(name, others);
     logChanges(tx, actor, [{ about: "client", aboutId: id, clientId: id, summary: "Changed the name" }]);
   }
-  if (changes.relation === "own") {
-    await tx.db
-      .update(clients)
-      .set({ relation: "family" })
-      .where(and(eq(clients.userId, actor.userId), eq(clients.studioId, tx.studio.id)));
-  }
-  await tx.db
-    .update(clients)
-    .set({ name, searchKey: searchKey(name), relation })
-    .where(eq(clients.id, id));
+  if (changes.relation === "own") tx.send(markAllAsFamily({ userId: actor.userId, studioId: tx.studio.id }));
+  tx.send(saveMember({ id, name, searchKey: searchKey(name), relation }));
   tx.emit({ type: "studio.changed", topics: ["clients"] }, { clientIds: [id] });
   return { id, name };
 }

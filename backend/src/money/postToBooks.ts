@@ -1,11 +1,13 @@
 import type { BalanceLine, Payment } from "@studiolo/contract/money/shapes";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import type { Db } from "../db/connection";
-import { preparedByShape } from "../db/prepared";
+import { byShape, namedStatement } from "../db/prepared";
+import { only } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { openingBalances, takingsByMethod, takingsByStaff } from "../db/tables/money";
 import { passes } from "../db/tables/passes";
+import { awaitedLater } from "../platform/awaitedLater";
 import { paymentColumns } from "./paymentColumns";
 
 export type LineKind = BalanceLine["kind"];
@@ -35,14 +37,19 @@ const addToTakings = sql`
 /**
  * Takes common table expressions that define `entry`, a payment's row, and `share (id, amount, waived)`, with one row
  * for each line. Every stored total moves in the same statement. Naming the lines' kinds spares the other tables.
+ * Like any sent statement, it need not be waited for.
  */
 export function postToBooks(
   entryWithShares: SQL,
-): (db: Db, values: Record<string, unknown>, kinds?: LineKind[]) => Promise<Payment[]> {
-  const statementFor = preparedByShape<LineKind[], Payment>((kinds) => {
+): (tx: StudioTx, values: Record<string, unknown>, kinds?: LineKind[]) => Promise<Payment> {
+  const statementFor = byShape((kinds: LineKind[]) => {
     const steps = [entryWithShares, ...kinds.map(settle), addToTakings];
-    return sql`with ${sql.join(steps, sql`, `)} select ${paymentColumns} from entry as payments`;
+    return namedStatement(
+      sql`with ${sql.join(steps, sql`, `)} select ${paymentColumns} from entry as payments`,
+    );
   });
-  return (db, values, kinds = everyKind) =>
-    statementFor(everyKind.filter((kind) => kinds.includes(kind)))(db, values);
+  return (tx, values, kinds = everyKind) => {
+    const withValues = statementFor(everyKind.filter((kind) => kinds.includes(kind)));
+    return awaitedLater(tx.send<Payment>(withValues(values)).then(({ rows }) => only(rows)));
+  };
 }

@@ -1,9 +1,9 @@
 import { moneyText } from "@studiolo/contract/currency";
 import { totalOf, type BalanceLine, type Payment, type PaymentMethod } from "@studiolo/contract/money/shapes";
 import { sql } from "drizzle-orm";
+import { makeId } from "../db/columns";
 import { logChanges } from "../db/logChanges";
 import { arg } from "../db/prepared";
-import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { payments, paymentShares } from "../db/tables/money";
 import type { StaffActor } from "../platform/actor";
@@ -27,10 +27,10 @@ export interface Entry {
 const insertEntry = postToBooks(sql`
   entry as (
     insert into ${payments}
-      (studio_id, client_id, amount, method, purpose, booking_id, pass_id, refund_of_id, reason, taken_by_id, at, date)
-    values (${arg("studioId")}, ${arg("clientId")}, ${arg("amount")}, ${arg("method")}, ${arg("purpose")},
-      ${arg("bookingId")}, ${arg("passId")}, ${arg("refundOfId")}, ${arg("reason")}, ${arg("staffId")},
-      ${arg("now")}, ${arg("today")})
+      (id, studio_id, client_id, amount, method, purpose, booking_id, pass_id, refund_of_id, reason, taken_by_id, at, date)
+    values (${arg("id")}, ${arg("studioId")}, ${arg("clientId")}, ${arg("amount")}, ${arg("method")},
+      ${arg("purpose")}, ${arg("bookingId")}, ${arg("passId")}, ${arg("refundOfId")}, ${arg("reason")},
+      ${arg("staffId")}, ${arg("now")}, ${arg("today")})
     returning *
   ), share as (
     select kind, id, amount, coalesce(waived, 0) as waived
@@ -46,18 +46,28 @@ export function announceEntry(
   tx: StudioTx,
   actor: StaffActor | null,
   happened: string,
-  { id, clientId, amount, method, purpose }: Payment,
+  {
+    id,
+    clientId,
+    amount,
+    method,
+    purpose,
+  }: Pick<Payment, "id" | "clientId" | "amount" | "method" | "purpose">,
 ): void {
   const summary = `${happened} ${moneyText(Math.abs(amount), tx.studio.currency)} (${method}): ${purpose}`;
   logChanges(tx, actor, [{ about: "payment", aboutId: id, clientId, summary }]);
   refreshHolders(tx, [clientId]);
 }
 
-/** Writes a payment or refund whose shares the caller has checked. A null actor is an online purchase. */
-export async function recordPayment(tx: StudioTx, actor: StaffActor | null, entry: Entry): Promise<Payment> {
+/**
+ * Writes a payment or refund whose shares the caller has checked. Only a caller that needs the entry waits for it.
+ * A null actor is an online purchase.
+ */
+export function recordPayment(tx: StudioTx, actor: StaffActor | null, entry: Entry): Promise<Payment> {
   const { clientId, method, shares, bookingId, passId, refundOfId, reason } = entry;
   const kinds = shares.map(({ kind }) => kind);
   const values = {
+    id: makeId(),
     studioId: tx.studio.id,
     clientId,
     amount: totalOf(shares),
@@ -72,7 +82,7 @@ export async function recordPayment(tx: StudioTx, actor: StaffActor | null, entr
     today: tx.today,
     shares: JSON.stringify(shares),
   };
-  const rows = await insertEntry(tx.db, values, kinds);
-  announceEntry(tx, actor, refundOfId ? "Refunded" : "Took", only(rows));
-  return only(rows);
+  const posting = insertEntry(tx, values, kinds);
+  announceEntry(tx, actor, refundOfId ? "Refunded" : "Took", values);
+  return posting;
 }

@@ -1,32 +1,34 @@
 import type { RefundRequest } from "@studiolo/contract/money/routes";
 import { totalOf, type Payment } from "@studiolo/contract/money/shapes";
-import { Refusal } from "@studiolo/contract/Refusal";
+import { found, Refusal } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
-import { and, eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
+import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { findPayment } from "./findPayment";
 import { heldForVisit, heldOfPayment, type HeldShare } from "./heldShares";
 import { planRefund } from "./planRefund";
 import { recordPayment, type Entry } from "./recordPayment";
 
-export async function refundFrom(
+const bookingInStudio = preparedSql(sql`
+  select from ${bookings} where id = ${arg("bookingId")} and studio_id = ${arg("studioId")}`);
+
+export function refundFrom(
   tx: StudioTx,
   actor: StaffActor,
   held: HeldShare[],
   { amount, method, reason, bookingId, passId }: RefundRequest & Pick<Entry, "bookingId" | "passId">,
-): Promise<Payment[]> {
+): Promise<Payment>[] {
   const most = totalOf(held.map(({ line }) => line));
   if (amount > most) throw new Refusal("refund_too_large", { most, currency: tx.studio.currency });
 
-  const refunds: Payment[] = [];
-  for (const planned of planRefund(amount, held)) {
-    const entry = { ...planned, method: method ?? planned.method, reason, bookingId, passId };
-    refunds.push(await recordPayment(tx, actor, entry));
-  }
-  return refunds;
+  return planRefund(amount, held).map((planned) =>
+    recordPayment(tx, actor, { ...planned, method: method ?? planned.method, reason, bookingId, passId }),
+  );
 }
 
 export async function refundPayment(
@@ -34,9 +36,12 @@ export async function refundPayment(
   actor: StaffActor,
   { paymentId, ...request }: RefundRequest & { paymentId: string },
 ): Promise<Payment> {
-  const payment = await findPayment(tx, actor, paymentId);
+  const [payment, held] = await together(
+    findPayment(tx, actor, paymentId),
+    heldOfPayment(tx.db, { paymentId }),
+  );
   if (payment.voided) throw new Refusal("payment_voided");
-  return only(await refundFrom(tx, actor, await heldOfPayment(tx.db, { paymentId }), request));
+  return only(refundFrom(tx, actor, held, request));
 }
 
 export async function refundVisit(
@@ -45,7 +50,10 @@ export async function refundVisit(
   request: RefundRequest & { bookingId: string },
 ): Promise<List<Payment>> {
   const { bookingId } = request;
-  const isOurs = and(eq(bookings.id, bookingId), eq(bookings.studioId, tx.studio.id));
-  if (!(await tx.db.$count(bookings, isOurs))) throw new Refusal("not_found", { what: "booking" });
-  return { items: await refundFrom(tx, actor, await heldForVisit(tx.db, { bookingId }), request) };
+  const [[booking], held] = await together(
+    bookingInStudio(tx.db, { bookingId, studioId: tx.studio.id }),
+    heldForVisit(tx.db, { bookingId }),
+  );
+  found(booking, "booking");
+  return { items: await together(...refundFrom(tx, actor, held, request)) };
 }

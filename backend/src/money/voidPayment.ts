@@ -3,7 +3,6 @@ import { voidObstacle } from "@studiolo/contract/money/voidObstacle";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
 import { arg } from "../db/prepared";
-import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { payments, paymentShares } from "../db/tables/money";
 import type { StaffActor } from "../platform/actor";
@@ -35,7 +34,7 @@ export async function voidEntry(
   wish: VoidWish,
   kinds?: LineKind[],
 ): Promise<Payment> {
-  const voided = only(await markVoided(tx.db, { staffId: actor.staffId, now: tx.now, ...wish }, kinds));
+  const voided = await markVoided(tx, { staffId: actor.staffId, now: tx.now, ...wish }, kinds);
   announceEntry(tx, actor, `Voided a ${voided.refundOfId ? "refund" : "payment"} of`, voided);
   return voided;
 }

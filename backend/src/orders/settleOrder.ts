@@ -21,7 +21,7 @@ async function paysFor({ db, studio }: StudioTx, charge: Charge, order: OrderRow
 
 async function fulfil(tx: StudioTx, order: OrderRow, buyerName: string, { chargeId }: Charge): Promise<void> {
   const payment = { method: "online", amount: order.price } as const;
-  const pass = await issuePass(tx, null, { ...order, startsOn: tx.today, shared: false, payment });
+  const pass = issuePass(tx, null, { ...order, startsOn: tx.today, shared: false, payment });
   await tx.db
     .update(orders)
     .set({ status: "paid", chargeId, passId: pass.id })

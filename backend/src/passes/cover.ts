@@ -1,7 +1,7 @@
 import type { PassObstacle } from "@studiolo/contract/passes/refusals";
 import type { Pass } from "@studiolo/contract/passes/shapes";
-import { holdsDay } from "@studiolo/contract/passes/terms";
 import type { Day, DayRange } from "@studiolo/contract/time";
+import { isUsedUp, lapseOn } from "./standing";
 
 type PassFacts = Pick<
   Pass,
@@ -23,15 +23,13 @@ export interface Visit {
 
 /** Why the visit's day or service is outside the pass's terms. Staff may apply a pass before its start. */
 export function obstacleInTerms(pass: CoverPass, visit: Visit): PassObstacle | null {
-  if (pass.expiresAt < visit.date) return "expired";
-  if (pass.freezes.some((freeze) => holdsDay(freeze, visit.date))) return "frozen";
-  if (pass.serviceIds.length > 0 && !pass.serviceIds.includes(visit.serviceId)) return "service";
-  return null;
+  const coversService = pass.serviceIds.length === 0 || pass.serviceIds.includes(visit.serviceId);
+  return lapseOn(visit.date, pass) ?? (coversService ? null : "service");
 }
 
 /** Why staff cannot apply the pass to the visit. */
 export function obstacleTo(pass: CoverPass, visit: Visit): PassObstacle | null {
-  return pass.refunded || pass.visitsLeft === 0 ? "used" : obstacleInTerms(pass, visit);
+  return isUsedUp(pass) ? "used" : obstacleInTerms(pass, visit);
 }
 
 /** Counts visits off passes in memory, so that marking and the forecast of cover follow one rule. */

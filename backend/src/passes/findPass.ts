@@ -1,30 +1,30 @@
 import type { Pass, PassDetail } from "@studiolo/contract/passes/shapes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { sql, type SQLWrapper } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { passes } from "../db/tables/passes";
-import { freezesJson, passColumns } from "./passColumns";
+import { passColumns } from "./passColumns";
+import { isUsedUp, passOn, type StoredPass } from "./standing";
 
-type PassWithPauses = Pass & Pick<PassDetail, "freezes" | "closedDays">;
+type PassWithPauses = StoredPass & Pick<PassDetail, "closedDays">;
 
-export const pauseColumns = { freezes: freezesJson, closedDays: sql`to_json(${passes.closedDays})` };
+export const closedDaysJson = sql`to_json(${passes.closedDays})`;
 
-type Finder<Row> = (context: StudioContext, passId: string) => Promise<Row>;
+const passById = preparedSql<PassWithPauses>(sql`
+  select ${selectList({ ...passColumns, closedDays: closedDaysJson })} from ${passes}
+  where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}`);
 
-function finder<Row extends object>(columns: Record<string, SQLWrapper>): Finder<Row> {
-  const query = preparedSql<Row>(sql`
-    select ${selectList(columns)} from ${passes}
-    where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}`);
-  return async ({ db, studio, today }, passId) => {
-    const [row] = await query(db, { passId, studioId: studio.id, today });
-    return found(row, "pass");
-  };
+async function findWithPauses({ db, studio }: StudioContext, passId: string): Promise<PassWithPauses> {
+  const [row] = await passById(db, { passId, studioId: studio.id });
+  return found(row, "pass");
 }
 
-export const findPass = finder<Pass>(passColumns);
-const findWithPauses = finder<PassWithPauses>({ ...passColumns, ...pauseColumns });
+export async function findPass(context: StudioContext, passId: string): Promise<Pass> {
+  const { closedDays: _closedDays, ...stored } = await findWithPauses(context, passId);
+  return passOn(context.today, stored);
+}
 
 export async function findUnrefundedPass(context: StudioContext, passId: string): Promise<PassWithPauses> {
   const pass = await findWithPauses(context, passId);
@@ -35,6 +35,6 @@ export async function findUnrefundedPass(context: StudioContext, passId: string)
 /** More time is of use to an expired pass, but not to one with no visits. */
 export async function findPassWithVisits(context: StudioContext, passId: string): Promise<PassWithPauses> {
   const pass = await findUnrefundedPass(context, passId);
-  if (pass.status === "used") throw new Refusal("pass_used_up");
+  if (isUsedUp(pass)) throw new Refusal("pass_used_up");
   return pass;
 }

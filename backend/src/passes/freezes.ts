@@ -3,7 +3,7 @@ import { frozenDayCount, holdsDay, thawedDayCount } from "@studiolo/contract/pas
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { addDays, type Day, type DayRange } from "@studiolo/contract/time";
 import { dateText, rangeText } from "@studiolo/contract/wording";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { passFreezes } from "../db/tables/passes";
@@ -16,6 +16,12 @@ import { returnLapsedVisits } from "./returnLapsedVisits";
 const insertFreeze = namedStatement(sql`
   insert into ${passFreezes} (studio_id, pass_id, "from", "to")
   values (${arg("studioId")}, ${arg("passId")}, ${arg("from")}, ${arg("to")})`);
+
+const deleteFreeze = namedStatement(sql`delete from ${passFreezes} where id = ${arg("freezeId")}`);
+
+const shortenFreeze = namedStatement(
+  sql`update ${passFreezes} set "to" = ${arg("to")} where id = ${arg("freezeId")}`,
+);
 
 /** The pass is frozen on these days, returns by itself, and expires that many days later. */
 export async function freezePass(
@@ -53,10 +59,7 @@ export async function endFreeze(
   if (stranded) throw new Refusal("later_freeze_depends", stranded);
 
   const neverBegan = backOn <= freeze.from;
-  const isThisOne = eq(passFreezes.id, freezeId);
-  const lastFrozenDay = addDays(backOn, -1);
-  if (neverBegan) await tx.db.delete(passFreezes).where(isThisOne);
-  else await tx.db.update(passFreezes).set({ to: lastFrozenDay }).where(isThisOne);
+  tx.send(neverBegan ? deleteFreeze({ freezeId }) : shortenFreeze({ freezeId, to: addDays(backOn, -1) }));
 
   const note = neverBegan ? `Cancelled: ${rangeText(freeze)}` : `Back on ${dateText(backOn)}`;
   writeLedger(tx, [{ passId, kind: "unfrozen", days, note }]);

@@ -1,12 +1,11 @@
-import type { Pass, PassStatus } from "@studiolo/contract/passes/shapes";
 import { or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { arg } from "../db/prepared";
 import { clients } from "../db/tables/clients";
 import { passes, passFreezes } from "../db/tables/passes";
 import { passDue } from "../money/balances";
+import type { StoredPass } from "./standing";
 
 const today = sql`${arg("today")}::date`;
-const ownFreezes = sql`${passFreezes} where ${passFreezes.passId} = ${passes.id}`;
 
 export const hasVisits = sql`(not ${passes.refunded} and ${passes.visitsLeft} is distinct from 0)`;
 
@@ -14,13 +13,6 @@ const isLiveOn = (day: SQL): SQL => sql`(${hasVisits} and ${passes.expiresAt} >=
 
 /** Active or frozen. */
 export const isLivePass = isLiveOn(today);
-
-/** This is the only place that derives a status. */
-const statusOn = (day: SQL): SQL<PassStatus> => sql`case
-  when not ${hasVisits} then 'used'
-  when ${passes.expiresAt} < ${day} then 'expired'
-  when (select bool_or(${day} between "from" and "to") from ${ownFreezes}) then 'frozen'
-  else 'active' end`;
 
 /** In its last week, or before that on its last visit. Each has an index in the order of expiry. */
 export const waysToBeNearTheEnd = [
@@ -39,10 +31,9 @@ export const isPassEnding = sql`(${or(...waysToBeNearTheEnd)} and ${hasNoSuccess
 
 export const freezesJson = sql`(
   select coalesce(json_agg(json_build_object('id', id, 'from', "from", 'to', "to") order by "from"), '[]')
-  from ${ownFreezes})`;
+  from ${passFreezes} where ${passFreezes.passId} = ${passes.id})`;
 
-/** Selects a `Pass` as it stands on a day. */
-export const passColumnsOn = (day: SQL): Record<keyof Pass, SQLWrapper> => ({
+export const passColumns: Record<keyof StoredPass, SQLWrapper> = {
   id: passes.id,
   clientId: passes.clientId,
   typeId: passes.typeId,
@@ -52,15 +43,11 @@ export const passColumnsOn = (day: SQL): Record<keyof Pass, SQLWrapper> => ({
   serviceIds: passes.serviceIds,
   startsOn: passes.startsOn,
   expiresAt: passes.expiresAt,
-  status: statusOn(day),
-  frozenFrom: sql`(select min("from") from ${ownFreezes} and "to" >= ${day})`,
-  frozenTo: sql`(select min("to") from ${ownFreezes} and "to" >= ${day})`,
   shared: passes.shared,
   refunded: passes.refunded,
   due: passDue,
-});
-
-export const passColumns = passColumnsOn(today);
+  freezes: freezesJson,
+};
 
 /** The other cards that the same accounts hold in the same studios. Takes and gives a `uuid[]`. */
 export function relativesOf(cardIds: SQL): SQL {

@@ -1,6 +1,7 @@
 import { limits } from "@studiolo/contract/limits";
 import type { HeldPass, PassDetail } from "@studiolo/contract/passes/shapes";
 import { found } from "@studiolo/contract/Refusal";
+import { dayOf } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
@@ -16,14 +17,15 @@ import type { Actor, Caller } from "../platform/actor";
 import type { Runtime } from "../platform/runtime";
 import { studioBriefColumns } from "../studios/describeStudio";
 import { bookingsWithSessions } from "./coverSql";
-import { pauseColumns } from "./findPass";
+import { closedDaysJson } from "./findPass";
 import { linesOfPass } from "./ledger";
-import { liveFirst, passColumnsOn, relativesOf } from "./passColumns";
+import { liveFirst, passColumns, relativesOf } from "./passColumns";
+import { passOn, standingOn, type Standing, type StoredPass } from "./standing";
 
 const studiosToday = sql`(${arg("now")}::timestamptz at time zone ${studios.timeZone})::date`;
 
 const heldPassColumns = {
-  ...passColumnsOn(studiosToday),
+  ...passColumns,
   clientName: clients.name,
   studio: sql`(select to_json(brief) from (select ${selectList(studioBriefColumns)}) as brief)`,
 };
@@ -48,7 +50,7 @@ const lineColumns = { id, kind, visits, days, note, at: isoText(passLedger.at), 
 
 const detailColumns = {
   ...heldPassColumns,
-  ...pauseColumns,
+  closedDays: closedDaysJson,
   price: passes.price,
   paid: passes.paid,
   serviceNames: sql`array(
@@ -60,30 +62,33 @@ const detailColumns = {
     ) as line)`,
 };
 
-const passWithLedger = preparedSql<PassDetail>(sql`
+const passWithLedger = preparedSql<Omit<PassDetail, keyof Standing>>(sql`
   select ${selectList(detailColumns)} from ${heldPasses}
   where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}
     and (${isForStaff} or ${clients.userId} = ${arg("holderId")})`);
 
-const passesOfAccount = preparedSql<HeldPass>(sql`
+const passesOfAccount = preparedSql<StoredPass & Pick<HeldPass, "clientName" | "studio">>(sql`
   select ${selectList(heldPassColumns)} from ${heldPasses}
   where ${clients.userId} = ${arg("userId")} and ${clients.studioId} = coalesce(${arg("onlyStudioId")}, ${clients.studioId})
   order by ${liveFirst(studiosToday)} limit ${sql.raw(String(limits.pageRows))}`);
 
 /** The holder and the studio see the same ledger. */
 export async function getPass(
-  { db, studio, now }: StudioContext,
+  { db, studio, today }: StudioContext,
   actor: Actor,
   { passId }: { passId: string },
 ): Promise<PassDetail> {
   const holderId = actor.role === "client" ? actor.userId : null;
-  const [pass] = await passWithLedger(db, { passId, studioId: studio.id, holderId, now });
-  return found(pass, "pass");
+  const [row] = await passWithLedger(db, { passId, studioId: studio.id, holderId });
+  const pass = found(row, "pass");
+  return { ...pass, ...standingOn(today, pass) };
 }
 
 export async function listMyPasses(
   { db, clock }: Runtime,
   { userId, onlyStudioId }: Pick<Caller, "userId" | "onlyStudioId">,
 ): Promise<List<HeldPass>> {
-  return { items: await passesOfAccount(db, { userId, onlyStudioId, now: clock.now() }) };
+  const now = clock.now();
+  const held = await passesOfAccount(db, { userId, onlyStudioId, now });
+  return { items: held.map((pass) => passOn(dayOf(now, pass.studio.timeZone), pass)) };
 }

@@ -16,9 +16,8 @@ import type { StaffActor } from "../platform/actor";
 import { changePass } from "./changePass";
 import { findPass, findUnrefundedPass } from "./findPass";
 
-const setRefunded = namedStatement(
-  sql`update ${passes} set refunded = ${arg("refunded")} where id = ${arg("passId")}`,
-);
+const setRefunded = namedStatement(sql`
+  update ${passes} set refunded = ${arg("refunded")} where id = ${arg("passId")} and studio_id = ${arg("studioId")}`);
 
 const lastEnding = preparedSql<{ visits: number; refundIds: string[] }>(sql`
   select visits, array(
@@ -34,16 +33,13 @@ export async function refundPass(
   request: RefundRequest & { passId: string },
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
-  const { visitsLeft } = await findUnrefundedPass(tx, passId);
-  // It goes first, as `heldForPass` counts the payments of a refunded pass as unearned.
-  tx.send(setRefunded({ passId, refunded: true }));
+  const finding = findUnrefundedPass(tx, passId);
+  // It goes ahead of `heldForPass`, which counts the payments of a refunded pass as unearned.
+  tx.send(setRefunded({ passId, studioId: tx.studio.id, refunded: true }));
+  const [{ visitsLeft }, held] = await together(finding, heldForPass(tx.db, { passId }));
+  refundFrom(tx, actor, held, request);
   const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
-  const [held, ended] = await together(
-    heldForPass(tx.db, { passId }),
-    changePass(tx, actor, amount > 0 ? "refunded" : "ended", line),
-  );
-  await refundFrom(tx, actor, held, request);
-  return ended;
+  return changePass(tx, actor, amount > 0 ? "refunded" : "ended", line);
 }
 
 /** Undoes a mistaken `refundPass`. */
@@ -56,7 +52,7 @@ export async function restorePass(
   if (!pass.refunded) throw new Refusal("pass_not_refunded");
 
   const { refundIds, visits } = only(endings);
-  tx.send(setRefunded({ passId, refunded: false }));
+  tx.send(setRefunded({ passId, studioId: tx.studio.id, refunded: false }));
   const [, restored] = await together(
     together(...refundIds.map((paymentId) => voidEntry(tx, actor, { paymentId, reason }, ["pass"]))),
     changePass(tx, actor, "restored", { passId, kind: "restored", visits: -visits, note: reason }),

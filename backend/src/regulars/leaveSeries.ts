@@ -1,6 +1,7 @@
-import { Refusal } from "@studiolo/contract/Refusal";
+import { found, Refusal } from "@studiolo/contract/Refusal";
 import { tellOfCancellation } from "../bookings/cancelBooking";
 import { cancelBookings } from "../bookings/cancelBookings";
+import type { HeldPlace } from "../bookings/releaseBookings";
 import { removeEntries } from "../bookings/removeEntries";
 import { findCard } from "../cards/findCard";
 import { ownCard } from "../cards/ownCard";
@@ -8,7 +9,12 @@ import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import type { Actor } from "../platform/actor";
 import { datesText } from "./datesText";
-import { cardInSeries, mayLeave, type SeriesWish } from "./restOfSeries";
+import { cardInSeries, mayLeave, type SeriesSession, type SeriesWish } from "./restOfSeries";
+
+function placeIn(session: SeriesSession, clientId: string): HeldPlace {
+  const { id: sessionId, bookingId, passId, isWaitedFor } = session;
+  return { booking: { id: found(bookingId, "booking"), sessionId, clientId, passId }, session, isWaitedFor };
+}
 
 /** Cancels the card's bookings from this session on. Marked ones stay, as do those past a client's deadline. */
 export async function leaveSeries(
@@ -23,14 +29,13 @@ export async function leaveSeries(
   const [first, ...later] = leaving;
   if (!first) throw new Refusal("nothing_to_leave");
 
-  const bookingIds = leaving.flatMap((session) => session.bookingId ?? []);
-  const booking = { id: only(bookingIds), clientId: card.id, sessionId: first.id };
+  const places = leaving.map((session) => placeIn(session, card.id));
   const dates = datesText(tx, first, later);
   const news = { title: "Bookings cancelled", body: `${card.name}: ${dates}` };
-  tellOfCancellation(tx, actor, { booking, session: first }, news);
+  tellOfCancellation(tx, actor, only(places), news);
   // Someone who has left must not be booked back in by a promotion.
   const entryIds = rest.flatMap(({ entryId }) => entryId ?? []);
   removeEntries(tx, entryIds);
-  await cancelBookings(tx, actor, bookingIds, { happened: { inOneLine: `Left the series: ${dates}` } });
+  await cancelBookings(tx, actor, places, { happened: { inOneLine: `Left the series: ${dates}` } });
   return { cancelled: leaving.length, kept: booked.length - leaving.length };
 }

@@ -50,7 +50,7 @@ export async function moveBooking(
   );
 
   // Freed first, so that an appointment can move to a time that overlaps its own.
-  const { waitedForIds } = await releaseBookings(tx, actor, [bookingId], { happened: "Moved from" });
+  await releaseBookings(tx, actor, [old], { happened: "Moved from" });
   const session = appointment
     ? await reserveTime(tx, actor, appointment)
     : found(scheduled, tx.words.session);
@@ -64,6 +64,6 @@ export async function moveBooking(
   const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
   tellOfMove(tx, actor, old, { booking, session });
-  await promoteWaitlist(tx, waitedForIds);
+  if (old.isWaitedFor) await promoteWaitlist(tx, [old.session.id]);
   return { ...booking, passId };
 }

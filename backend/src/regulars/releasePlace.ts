@@ -8,6 +8,7 @@ import { arg, prepared } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
+import { together } from "../db/together";
 import { deductVisits } from "../passes/visits";
 import type { StaffActor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
@@ -33,9 +34,11 @@ export async function releasePlace(
   actor: StaffActor,
   { bookingId, keepVisit }: { bookingId: string; keepVisit: boolean },
 ): Promise<Booking> {
-  const place = await findUnmarkedBooking(tx, actor, bookingId);
+  const [place, { cannotComeAt, paid }] = await together(
+    findUnmarkedBooking(tx, actor, bookingId),
+    flagAndPayment(tx.db).execute({ bookingId }).then(only),
+  );
   const { booking, session, card } = place;
-  const { cannotComeAt, paid } = only(await flagAndPayment(tx.db).execute({ bookingId }));
   if (!cannotComeAt) throw new Refusal("coming_after_all", { name: card.name });
 
   const usedPasses = keepVisit ? await deductVisits(tx, [booking.id]) : undefined;
@@ -46,6 +49,6 @@ export async function releasePlace(
     body: `${card.name}: ${sessionText(tx, session)}. ${outcomeText(visitKept, passId)}`,
   });
   const happened = visitKept ? "Cancelled late, visit kept" : "Released free";
-  await cancelBookings(tx, actor, [booking.id], { happened, visitKept });
+  await cancelBookings(tx, actor, [place], { happened, visitKept });
   return { ...booking, status: "cancelled", passId };
 }

@@ -3,6 +3,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
 import { sql, type SQL } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
+import { isWaitedFor } from "../bookings/waitlistSql";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -24,23 +25,26 @@ export interface SeriesWish {
 export interface SeriesSession extends Pick<PricedSession, keyof typeof sessionFacts> {
   bookingId: string | null;
   bookingStatus: BookingStatus | null;
+  passId: string | null;
   entryId: string | null;
+  isWaitedFor: boolean;
 }
 
 const ofNamed = (column: string): SQL =>
   sql`(select ${sql.identifier(column)} from ${sessions} where id = ${arg("sessionId")})`;
 
-const { id, trainerId, date, start, serviceName, price, freePlaces } = pricedSessionColumns;
-const sessionFacts = { id, trainerId, date, start, serviceName, price, freePlaces };
+const { id, trainerId, date, start, serviceName, price, freePlaces, isAppointment } = pricedSessionColumns;
+const sessionFacts = { id, trainerId, date, start, serviceName, price, freePlaces, isAppointment };
 const cardFacts = {
   bookingId: bookings.id,
   bookingStatus: bookings.status,
+  passId: bookings.passId,
   entryId: sql`(select id from ${waitlistEntries} where session_id = ${sessions.id} and client_id = ${arg("clientId")})`,
 };
 
 // `offset 0` keeps the planner from reading the studio's sessions to check the scope.
 const sessionsFrom = preparedSql<SeriesSession>(sql`
-  select ${selectList({ ...sessionFacts, ...cardFacts })}
+  select ${selectList({ ...sessionFacts, ...cardFacts, isWaitedFor })}
   from (
     select * from ${sessions} where series_id = ${ofNamed("series_id")} and start >= ${ofNamed("start")} offset 0
   ) as ${sessions}

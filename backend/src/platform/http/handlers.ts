@@ -99,9 +99,11 @@ export function read<R extends Route>(route: R, perform: UseCase<R, StudioContex
 
 /** A studio route that runs in the studio transaction and honours `Idempotency-Key`. */
 export function write<R extends Route>(route: R, perform: UseCase<R, StudioTx>): Handler {
+  // These outdate what an early start expects, and often come several in a row.
+  const changesTheSender = route.topics.includes("studio") || route.topics.includes("me");
   return {
     route,
-    startEarly: route.upload ? undefined : writeEarly,
+    startEarly: route.upload || changesTheSender ? undefined : writeEarly,
     run: (call) => commit(route, call, perform, async () => call.input as InputOf<R>),
   };
 }
