@@ -2,6 +2,7 @@ import type { InvitedCard } from "@studiolo/contract/clients/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { Instant } from "@studiolo/contract/time";
 import { eq, sql } from "drizzle-orm";
+import { saveCard } from "../cards/cardDetails";
 import type { Db } from "../db/connection";
 import { arg, namedStatement, prepared } from "../db/prepared";
 import { studioTransaction } from "../db/studioTransaction";
@@ -10,7 +11,6 @@ import { studios } from "../db/tables/studios";
 import { clientActor, type Caller } from "../platform/actor";
 import type { Runtime } from "../platform/runtime";
 import { digest } from "../platform/secrets";
-import { saveCard } from "./cardDetails";
 
 const invitationByHash = prepared((db) =>
   db

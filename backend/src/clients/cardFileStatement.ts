@@ -3,6 +3,7 @@ import type { Pass } from "@studiolo/contract/passes/shapes";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { bookingsThenSessions } from "../attendance/bookingsThenSessions";
+import { cardDetailColumns } from "../cards/cardDetails";
 import { isCardInScope, isUnscoped } from "../cards/cardScope";
 import { listText, objectText } from "../db/JsonText";
 import { arg } from "../db/prepared";
@@ -13,7 +14,6 @@ import { services, staff } from "../db/tables/studios";
 import { passDue, wholeDebtOf } from "../money/balances";
 import { liveFirst, passColumns } from "../passes/passColumns";
 import type { StoredPass } from "../passes/standing";
-import { cardDetailColumns } from "./cardDetails";
 import { historyText } from "./historyLines";
 
 export type FamilyPass = StoredPass & { seq: number };

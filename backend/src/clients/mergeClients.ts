@@ -2,12 +2,12 @@ import type { CardDetails } from "@studiolo/contract/clients/card";
 import { limits } from "@studiolo/contract/limits";
 import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import { eq } from "drizzle-orm";
+import { saveCard } from "../cards/cardDetails";
 import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
 import { carryPass } from "../passes/carryPass";
 import type { StaffActor } from "../platform/actor";
-import { saveCard } from "./cardDetails";
 import { moveCardRecords } from "./moveCardRecords";
 import { settleDoubles } from "./settleDoubles";
 

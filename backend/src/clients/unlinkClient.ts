@@ -1,11 +1,11 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
 import { eq } from "drizzle-orm";
+import { saveCard } from "../cards/cardDetails";
 import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import { cardInvitations } from "../db/tables/clients";
 import { returnLapsedVisits } from "../passes/returnLapsedVisits";
 import type { StaffActor } from "../platform/actor";
-import { saveCard } from "./cardDetails";
 
 /** Neither the card's present e-mail nor an earlier invitation takes it back afterwards. */
 export async function unlinkClient(

@@ -1,12 +1,12 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
 import type { ClientChanges } from "@studiolo/contract/clients/routes";
+import { saveCard } from "../cards/cardDetails";
 import { findCard } from "../cards/findCard";
 import { searchKey } from "../db/searchKey";
 import type { StudioTx } from "../db/studioTransaction";
 import type { CardRow } from "../db/tables/clients";
 import type { StaffActor } from "../platform/actor";
 import { phoneOrRefuse } from "../platform/phones";
-import { saveCard } from "./cardDetails";
 
 const fieldNames = { name: "name", phone: "phone", email: "e-mail", note: "note" };
 type Edited = Pick<CardRow, keyof typeof fieldNames | "archived">;

@@ -1,7 +1,7 @@
 import { familySize, type NamedCard } from "@studiolo/contract/families/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
+import { saveCard } from "../cards/cardDetails";
 import { findCard } from "../cards/findCard";
-import { saveCard } from "../clients/cardDetails";
 import type { StudioTx } from "../db/studioTransaction";
 import type { CardRow } from "../db/tables/clients";
 import { together } from "../db/together";

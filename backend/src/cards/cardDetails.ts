@@ -1,12 +1,12 @@
 import type { CardDetails } from "@studiolo/contract/clients/card";
 import { isNotNull, sql } from "drizzle-orm";
-import { accountThatProved } from "../cards/createCard";
 import { logChanges } from "../db/logChanges";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
 import type { Actor } from "../platform/actor";
+import { accountThatProved } from "./createCard";
 
 /** Selects `CardDetails`. */
 export const cardDetailColumns = {
