@@ -1,18 +1,27 @@
-const formats = new Map<string, Intl.NumberFormat>();
-
-function formatFor(currency: string): Intl.NumberFormat {
-  const format = formats.get(currency) ?? new Intl.NumberFormat("en", { style: "currency", currency });
-  formats.set(currency, format);
-  return format;
+interface Spelling {
+  format: Intl.NumberFormat;
+  digits: number;
 }
 
+const spellings = new Map<string, Spelling>();
+
+function learnSpelling(currency: string): Spelling {
+  const format = new Intl.NumberFormat("en", { style: "currency", currency });
+  const spelling = { format, digits: format.resolvedOptions().maximumFractionDigits ?? 2 };
+  spellings.set(currency, spelling);
+  return spelling;
+}
+
+const spellingOf = (currency: string): Spelling => spellings.get(currency) ?? learnSpelling(currency);
+
 export function minorDigits(currency: string): number {
-  return formatFor(currency).resolvedOptions().maximumFractionDigits ?? 2;
+  return spellingOf(currency).digits;
 }
 
 /** 1250 in EUR is "€12.50". */
 export function moneyText(amount: number, currency: string): string {
-  return formatFor(currency).format(amount / 10 ** minorDigits(currency));
+  const { format, digits } = spellingOf(currency);
+  return format.format(amount / 10 ** digits);
 }
 
 /** 1250 in EUR is "12.50", for inputs and exports. */
