@@ -8,6 +8,7 @@ import { tabNames, type ScreenEntry } from "../src/navigation/screenEntry";
 import { useMembership } from "../src/store/hooks";
 import { SwitcherButton } from "../src/studios/SwitcherButton";
 import { palette, space } from "../src/theme";
+import { Coverable, pagePresentation } from "./Coverable";
 import { NoticesBell } from "./NoticesBell";
 import { ScreenFrame } from "./ScreenFrame";
 import { screens } from "./screens";
@@ -15,6 +16,7 @@ import { TabBar } from "./TabBar";
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
+const withoutHeader = { headerShown: false };
 
 function useRoleScreens(): ScreenEntry[] {
   const role = useMembership()?.role ?? "client";
@@ -36,11 +38,11 @@ function Tabs(): ReactNode {
   const available = useRoleScreens();
   const tabs = tabNames.flatMap((name) => available.filter((entry) => entry.name === name));
   return (
-    <>
+    <Coverable>
       <TopBar />
       <Tab.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={withoutHeader}
         tabBar={(props) => <TabBar {...props} />}
       >
         {tabs.map((entry) => (
@@ -49,7 +51,7 @@ function Tabs(): ReactNode {
           </Tab.Screen>
         ))}
       </Tab.Navigator>
-    </>
+    </Coverable>
   );
 }
 
@@ -58,13 +60,15 @@ export function Navigators(): ReactNode {
   useAnnounceSwitch();
   const pages = useRoleScreens().filter(({ name }) => !tabNames.includes(name));
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={withoutHeader}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {pages.map((entry) => (
-        <Stack.Screen key={entry.name} name={entry.name}>
-          {() => <ScreenFrame entry={entry} />}
-        </Stack.Screen>
-      ))}
+      <Stack.Group screenOptions={{ presentation: pagePresentation }}>
+        {pages.map((entry) => (
+          <Stack.Screen key={entry.name} name={entry.name}>
+            {() => <ScreenFrame entry={entry} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,12 @@
-import { useIsFocused, useNavigationState } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { useNavigationState } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
 import { IsTopLevel } from "../src/components/PageHeader";
 import { useLayout } from "../src/components/useLayout";
 import { goHome } from "../src/navigation/goTo";
 import { tabNames, type ScreenEntry } from "../src/navigation/screenEntry";
 import { useMembership } from "../src/store/hooks";
 import { NoStudioScreen } from "../src/studios/NoStudioScreen";
+import { Coverable } from "./Coverable";
 import { CrashGuard } from "./CrashGuard";
 import { useMenu } from "./menu";
 
@@ -18,25 +18,19 @@ function useIsTopLevel({ name }: ScreenEntry): boolean {
   return tabNames.includes(name) || (hasSidebar && isInMenu && isFirstPage);
 }
 
-export function ScreenFrame({ entry }: { entry: ScreenEntry }): ReactNode {
+export const ScreenFrame = memo(function ScreenFrame({ entry }: { entry: ScreenEntry }): ReactNode {
   const membership = useMembership();
   const isTopLevel = useIsTopLevel(entry);
-  // A browser would let the keyboard reach the screens underneath.
-  const isHidden = !useIsFocused() && Platform.OS === "web";
   const Screen = membership || entry.worksWithoutStudio ? entry.component : NoStudioScreen;
   // Nothing typed or chosen for one studio carries over to the next.
   const studioKey = entry.worksWithoutStudio ? undefined : membership?.studio.id;
-  const screen = useMemo(() => <Screen key={studioKey} />, [Screen, studioKey]);
   return (
-    <View style={[styles.screen, isHidden && styles.hidden]}>
+    <Coverable>
       <IsTopLevel value={isTopLevel}>
-        <CrashGuard onLeave={goHome}>{screen}</CrashGuard>
+        <CrashGuard onLeave={goHome}>
+          <Screen key={studioKey} />
+        </CrashGuard>
       </IsTopLevel>
-    </View>
+    </Coverable>
   );
-}
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  hidden: { display: "none" },
 });

@@ -11,33 +11,34 @@ import { CopyKeeper } from "../src/offline/CopyKeeper";
 import { OfflineBanner } from "../src/offline/OfflineBanner";
 import { QuickActions } from "../src/shortcuts/QuickActions";
 import { navigationTheme } from "../src/theme";
-import { openScreens } from "./currentMenuItem";
 import { linking } from "./linking";
 import { Navigators } from "./Navigators";
 import { SideMenu } from "./SideMenu";
 
-// These elements are made once, so that a change of the current screen redraws the side menu alone.
+function BackgroundWork(): ReactNode {
+  return (
+    <>
+      <NoticeListener />
+      <QuickActions />
+      <CalendarKeeper />
+      <CopyKeeper />
+    </>
+  );
+}
+
+// Made once, so that a redraw of the shell spares the screens.
 const content = (
   <>
     <OfflineBanner />
     <Navigators />
   </>
 );
-const backgroundWork = (
-  <>
-    <NoticeListener />
-    <QuickActions />
-    <CalendarKeeper />
-    <CopyKeeper />
-  </>
-);
 
 export function Shell(): ReactNode {
   const { serverUrl } = useAppServices();
   const { hasSidebar } = useLayout();
-  const [trail, setTrail] = useState<string[]>([]);
+  const [isReady, setIsReady] = useState(false);
   const links = useMemo(() => linking(serverUrl), [serverUrl]);
-  const followRoute = (): void => setTrail(openScreens());
 
   return (
     <NavigationContainer
@@ -47,14 +48,13 @@ export function Shell(): ReactNode {
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · Studiolo` : "Studiolo"),
       }}
-      onReady={followRoute}
-      onStateChange={followRoute}
+      onReady={() => setIsReady(true)}
     >
       <SafeAreaView edges={["top", "left", "right"]} style={styles.shell}>
-        {hasSidebar && <SideMenu trail={trail} />}
+        {hasSidebar && <SideMenu />}
         <View style={styles.content}>{content}</View>
       </SafeAreaView>
-      {trail.length > 0 && backgroundWork}
+      {isReady && <BackgroundWork />}
     </NavigationContainer>
   );
 }

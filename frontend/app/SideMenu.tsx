@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Icon } from "../src/components/Icon";
 import { Column, Row } from "../src/components/layout";
@@ -8,12 +8,18 @@ import { Text } from "../src/components/Text";
 import { startFrom } from "../src/navigation/goTo";
 import { SwitcherButton } from "../src/studios/SwitcherButton";
 import { corner, palette, space } from "../src/theme";
-import { currentMenuItem } from "./currentMenuItem";
+import { useCurrentMenuItem } from "./useCurrentMenuItem";
 import { useMenu, type MenuItem } from "./menu";
 import { NoticesBell } from "./NoticesBell";
 import { WaitingBadge } from "./WaitingBadge";
 
-function SidebarItem({ item, isChosen }: { item: MenuItem; isChosen: boolean }): ReactNode {
+const SidebarItem = memo(function SidebarItem({
+  item,
+  isChosen,
+}: {
+  item: MenuItem;
+  isChosen: boolean;
+}): ReactNode {
   const ink = isChosen ? "text" : "onNavy";
   return (
     <Tappable
@@ -29,14 +35,11 @@ function SidebarItem({ item, isChosen }: { item: MenuItem; isChosen: boolean }):
       <WaitingBadge items={[item]} />
     </Tappable>
   );
-}
+});
 
-export function SideMenu({ trail }: { trail: string[] }): ReactNode {
+export function SideMenu(): ReactNode {
   const menu = useMenu();
-  const current = currentMenuItem(
-    menu.flatMap(({ items }) => items),
-    trail,
-  );
+  const current = useCurrentMenuItem(menu.flatMap(({ items }) => items));
   return (
     <View role="navigation" style={styles.sidebar}>
       <Column gap="base" style={styles.head}>

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../src/components/Icon";
 import { Tappable } from "../src/components/Tappable";
@@ -14,36 +14,47 @@ import { WaitingBadge } from "./WaitingBadge";
 
 const menuTab: MenuItem = { screen: "Menu", label: "Menu", icon: "menu" };
 
-export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+const isTab = ({ screen }: MenuItem): boolean => tabNames.includes(screen);
+
+const TabBadge = memo(function TabBadge({ item }: { item: MenuItem }): ReactNode {
   const everything = useMenu().flatMap(({ items }) => items);
-  const tabs = everything.filter(({ screen }) => tabNames.includes(screen));
   // Notifications are counted on the bell.
-  const behindMenu = everything.filter((item) => !tabs.includes(item) && item.screen !== "Notices");
+  const behindMenu = everything.filter((other) => !isTab(other) && other.screen !== "Notices");
+  return (
+    <View style={styles.badge}>
+      <WaitingBadge items={item === menuTab ? behindMenu : [item]} />
+    </View>
+  );
+});
+
+const TabButton = memo(function TabButton({
+  item,
+  isChosen,
+}: {
+  item: MenuItem;
+  isChosen: boolean;
+}): ReactNode {
+  const ink = isChosen ? "action" : "faint";
+  return (
+    <Tappable spoken={item.label} isChosen={isChosen} onPress={() => goTo(item.screen)} style={styles.tab}>
+      <Icon name={item.icon} size={22} ink={ink} />
+      <Text kind="tiny" ink={ink} maxFontSizeMultiplier={1.3}>
+        {item.label}
+      </Text>
+      <TabBadge item={item} />
+    </Tappable>
+  );
+});
+
+export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+  const tabs = useMenu().flatMap(({ items }) => items.filter(isTab));
   const isKeyboardOpen = useIsKeyboardOpen();
   if (useLayout().hasSidebar || isKeyboardOpen) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {[...tabs, menuTab].map((item) => {
-        const isChosen = state.routes[state.index]?.name === item.screen;
-        const ink = isChosen ? "action" : "faint";
-        return (
-          <Tappable
-            key={item.screen}
-            spoken={item.label}
-            isChosen={isChosen}
-            onPress={() => goTo(item.screen)}
-            style={styles.tab}
-          >
-            <Icon name={item.icon} size={22} ink={ink} />
-            <Text kind="tiny" ink={ink} maxFontSizeMultiplier={1.3}>
-              {item.label}
-            </Text>
-            <View style={styles.badge}>
-              <WaitingBadge items={item === menuTab ? behindMenu : [item]} />
-            </View>
-          </Tappable>
-        );
-      })}
+      {[...tabs, menuTab].map((item) => (
+        <TabButton key={item.screen} item={item} isChosen={state.routes[state.index]?.name === item.screen} />
+      ))}
     </View>
   );
 }

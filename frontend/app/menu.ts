@@ -1,4 +1,6 @@
+import type { Membership } from "@studiolo/contract/auth/routes";
 import { vocabulary, type Words } from "@studiolo/contract/vocabulary";
+import { useMemo } from "react";
 import type { IconName } from "../src/components/Icon";
 import type { ScreenEntry, ScreenName } from "../src/navigation/screenEntry";
 import { useMembership } from "../src/store/hooks";
@@ -72,9 +74,8 @@ function wholeMenu(words: Words): MenuGroup[] {
   ];
 }
 
-/** The menu of the active mode. An item shows where its screen exists for that role. */
-export function useMenu(): MenuGroup[] {
-  const membership = useMembership();
+/** An item shows where its screen exists for the role. */
+function menuOf(membership: Membership | null): MenuGroup[] {
   const role = membership?.role ?? "client";
 
   function shown(item: MenuItem): MenuItem[] {
@@ -91,4 +92,10 @@ export function useMenu(): MenuGroup[] {
   return wholeMenu(vocabulary[membership?.studio.field ?? "sport"])
     .map(({ title, items }) => ({ title, items: items.flatMap(shown) }))
     .filter(({ items }) => items.length > 0);
+}
+
+/** The menu of the active mode. */
+export function useMenu(): MenuGroup[] {
+  const membership = useMembership();
+  return useMemo(() => menuOf(membership), [membership]);
 }

@@ -3,7 +3,9 @@ import type { BookingStatus } from "@studiolo/contract/bookings/routes";
 import type { ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { Card } from "../components/Card";
+import { Deferred } from "../components/Deferred";
 import { RowList } from "../components/ListRow";
+import { useLayout } from "../components/useLayout";
 import { useStudio } from "../store/hooks";
 import type { OpenTask } from "./bookingTask";
 import { CountStrip } from "./CountStrip";
@@ -17,9 +19,16 @@ interface RegisterCardProps {
   openTask: OpenTask;
 }
 
+const linesOnAPhone = 5;
+
 export function RegisterCard({ rows, session, mark, openTask }: RegisterCardProps): ReactNode {
   const { money, words } = useStudio();
-  const lines = rows.map((row) => <RegisterLine key={row.id} row={row} mark={mark} openTask={openTask} />);
+  const { isPhone } = useLayout();
+  const lines = rows.map((row, index) => (
+    <Deferred key={row.id} isInView={!isPhone || index < linesOnAPhone}>
+      <RegisterLine row={row} mark={mark} openTask={openTask} />
+    </Deferred>
+  ));
   if (session.isAppointment) return <Card title={words.Client}>{lines}</Card>;
 
   const thatAre = (status: BookingStatus): RegisterRow[] => rows.filter((row) => row.status === status);

@@ -3,9 +3,11 @@ import type { ReactNode } from "react";
 import { useClientCard } from "../cards/api";
 import { startCall } from "../cards/CallButton";
 import { Banner } from "../components/Banner";
+import { Deferred } from "../components/Deferred";
 import { Column, SideBySide } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
+import { useLayout } from "../components/useLayout";
 import { FamilySection } from "../families/FamilySection";
 import { BalanceSection } from "../money/BalanceSection";
 import { useParams } from "../navigation/goTo";
@@ -18,6 +20,7 @@ import { ManageCard } from "./ManageCard";
 
 function CardSections({ card }: { card: ClientCard }): ReactNode {
   const isManager = useStudio().role === "manager";
+  const { isPhone } = useLayout();
   const updateClient = useUpdateClient();
   const clientId = card.id;
   const restore = { label: "Restore", onPress: () => updateClient({ clientId, archived: false }) };
@@ -37,11 +40,13 @@ function CardSections({ card }: { card: ClientCard }): ReactNode {
           <BalanceSection clientId={clientId} debtLines={card.debtLines} refundLines={card.refundLines} />
           <PassesSection clientId={clientId} clientName={card.name} passes={card.passes} />
         </Column>
-        <Column gap="base">
-          <CardHistory card={card} />
-          <FamilySection clientId={clientId} />
-          {isManager && <ManageCard card={card} />}
-        </Column>
+        <Deferred isInView={!isPhone}>
+          <Column gap="base">
+            <CardHistory card={card} />
+            <FamilySection clientId={clientId} />
+            {isManager && <ManageCard card={card} />}
+          </Column>
+        </Deferred>
       </SideBySide>
     </>
   );

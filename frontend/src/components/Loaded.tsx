@@ -1,21 +1,25 @@
 import { Spinner } from "@gluestack-ui/themed";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import type { Reading } from "../api/defineRead";
 import { goBack } from "../navigation/goTo";
 import { palette } from "../theme";
 import { Banner } from "./Banner";
 import { Blank } from "./Blank";
 
+const quickAnswerMs = 200;
+
+/** A quick answer shows no spinner, which would only flash. */
 export function Waiting(): ReactNode {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), quickAnswerMs);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <Spinner
-      size="large"
-      color={palette.action}
-      aria-label="Loading"
-      focusable={false}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.waiting}>
+      {isSlow && <Spinner size="large" color={palette.action} focusable={false} aria-hidden />}
+    </View>
   );
 }
 
@@ -75,5 +79,5 @@ export function allOf<Readings extends Record<string, Reading<unknown>>>(
 }
 
 const styles = StyleSheet.create({
-  spinner: { padding: 48 },
+  waiting: { height: 132, justifyContent: "center" },
 });

@@ -1,9 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useLayoutEffect, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { tabNames, type ScreenName } from "../navigation/screenEntry";
 import { palette, space } from "../theme";
+import { afterPaint } from "./afterPaint";
+import { Deferred } from "./Deferred";
+import { Waiting } from "./Loaded";
 import { PageFooter } from "./PageFooter";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
 import { RevealingScrollView } from "./RevealingScrollView";
@@ -24,6 +27,7 @@ interface PageProps extends PageHeaderProps {
   onRefresh?(): Promise<unknown>;
 }
 
+/** Its header is drawn first, so that the tap that opens it shows at once. */
 export function Page({ children, footer, narrow, fixed, onRefresh, ...header }: PageProps): ReactNode {
   const { gutter, contentWidth, hasSidebar } = useLayout();
   const navigation = useNavigation();
@@ -32,12 +36,16 @@ export function Page({ children, footer, narrow, fixed, onRefresh, ...header }: 
   const { bottom } = useSafeAreaInsets();
   const frame = [styles.frame, { maxWidth: narrow ? narrowWidth : contentWidth, paddingHorizontal: gutter }];
 
-  useLayoutEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+  // It only names a browser's tab, and redraws the navigators.
+  useEffect(
+    () => afterPaint(() => navigation.setOptions({ title: header.title })),
+    [navigation, header.title],
+  );
 
   const content = (
     <View style={[frame, styles.content, { paddingTop: gutter }, fixed && styles.fixed]}>
       <PageHeader {...header} />
-      {children}
+      <Deferred meanwhile={<Waiting />}>{children}</Deferred>
     </View>
   );
   return (
@@ -51,11 +59,13 @@ export function Page({ children, footer, narrow, fixed, onRefresh, ...header }: 
           {content}
         </RevealingScrollView>
       )}
-      {Boolean(footer) && (
-        <PageFooter hasTabBar={hasTabBar}>
-          <View style={frame}>{footer}</View>
-        </PageFooter>
-      )}
+      <Deferred>
+        {Boolean(footer) && (
+          <PageFooter hasTabBar={hasTabBar}>
+            <View style={frame}>{footer}</View>
+          </PageFooter>
+        )}
+      </Deferred>
     </View>
   );
 }

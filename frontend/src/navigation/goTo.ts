@@ -15,8 +15,9 @@ type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Na
 
 /** Opens a screen. Going to a tab closes the pages above it. */
 export function goTo<Name extends ScreenName>(name: Name, ...[params]: ParamsArgument<Name>): void {
+  const isFromTab = tabNames.some((tab) => tab === navigationRef.getCurrentRoute()?.name);
   navigationRef.dispatch(
-    tabNames.includes(name)
+    tabNames.includes(name) && !isFromTab
       ? CommonActions.navigate("Tabs", { screen: name, params }, { pop: true })
       : CommonActions.navigate(name, params as object | undefined),
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ListedSession } from "@studiolo/contract/schedule/shapes";
 import { addDays, eachDay, type Day } from "@studiolo/contract/time";
 import type { List } from "@studiolo/contract/values";
@@ -6,6 +5,7 @@ import { useMemo, useState } from "react";
 import type { Reading } from "../api/defineRead";
 import { useFreeTime } from "../availability/api";
 import { useAfterPaint } from "../components/useAfterPaint";
+import { useIsShowing } from "../navigation/useIsShowing";
 import { useSessions } from "../sessions/api";
 import { useNow, useStudio } from "../store/hooks";
 import { planDays, type DayPlan } from "./views/planDays";
@@ -61,7 +61,7 @@ export function useWeekPlans(from: Day, trainerId?: string): { week: WeekPlans; 
     ? beforeTheTurn
     : weeksAround(from);
   const [isAnswered, setIsAnswered] = useState(false);
-  const looksAhead = useAfterPaint(useIsFocused() && isAnswered);
+  const looksAhead = useAfterPaint(useIsShowing() && isAnswered);
   const outlook = { shownFrom: from, looksAhead, trainerId };
 
   const nearby: [WeekPlans, ...WeekPlans[]] = [

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, palette, space } from "../../theme";
 import { IsOnSurface } from "../Card";
+import { Deferred } from "../Deferred";
 import { InBottomSheet } from "../forms/TextBox";
 import { IconButton } from "../IconButton";
 import { Column, Row } from "../layout";
@@ -33,28 +34,30 @@ function RisingPanel({ onClose, isEdited, children }: Omit<SheetProps, "title">)
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      enablePanDownToClose={!isEdited}
-      enableContentPanningGesture={false}
-      overDragResistanceFactor={0}
-      onClose={onClose}
-      topInset={top}
-      maxDynamicContentSize={height - top - space.loose}
-      keyboardBlurBehavior="restore"
-      handleComponent={Handle}
-      backgroundComponent={null}
-      style={styles.rising}
-    >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom }}
+    <Deferred>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose={!isEdited}
+        enableContentPanningGesture={false}
+        overDragResistanceFactor={0}
+        onClose={onClose}
+        topInset={top}
+        maxDynamicContentSize={height - top - space.loose}
+        keyboardBlurBehavior="restore"
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={styles.rising}
       >
-        <InBottomSheet value>{children}</InBottomSheet>
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: bottom }}
+        >
+          <InBottomSheet value>{children}</InBottomSheet>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Deferred>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { longDayText } from "@studiolo/contract/wording";
 import { useCallback, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +6,7 @@ import { RowList } from "../../components/ListRow";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useLayout } from "../../components/useLayout";
 import { goTo } from "../../navigation/goTo";
+import { useIsShowing } from "../../navigation/useIsShowing";
 import { SessionRow } from "../../sessions/SessionRow";
 import { useStudio } from "../../store/hooks";
 import { corner, palette, space } from "../../theme";
@@ -29,8 +29,9 @@ export function ScheduleBoard({ position, trainerId }: ScheduleBoardProps): Reac
   const { isPhone, gutter } = useLayout();
   const [width, onLayout] = useWidth();
   const [crowd, setCrowd] = useState<CrowdEntry | null>(null);
-  // A browser cannot scroll a hidden screen, so the focus waits until it shows.
-  const isShowing = useIsFocused();
+  const [focus, setFocus] = useState(position.focus);
+  // A browser does not measure a hidden screen, so a new focus waits until it shows.
+  if (useIsShowing() && focus !== position.focus) setFocus(position.focus);
   const { day, from } = position;
   const { week: shown, nearby } = useWeekPlans(from, trainerId);
   const isStacked = isPhone && !day;
@@ -61,7 +62,7 @@ export function ScheduleBoard({ position, trainerId }: ScheduleBoardProps): Reac
               weeks={nearby}
               from={from}
               day={day}
-              focus={isShowing ? position.focus : undefined}
+              focus={focus}
               timelineWidth={isStacked ? undefined : width}
               onOpen={open}
             />
