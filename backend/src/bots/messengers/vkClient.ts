@@ -43,15 +43,14 @@ export function vkClient(apiRoot: string, token: string): BotClient {
     return items.filter((server) => server.url.startsWith(url));
   }
 
-  async function removeWebhook(bot: BotIdentity, webhook: Webhook, keptId?: number): Promise<void> {
-    for (const { id } of await ownServers(bot, webhook)) {
-      if (id !== keptId)
-        await order("groups.deleteCallbackServer", { group_id: bot.externalId, server_id: id });
+  async function removeServers(bot: BotIdentity, servers: { id: number }[]): Promise<void> {
+    for (const { id } of servers) {
+      await order("groups.deleteCallbackServer", { group_id: bot.externalId, server_id: id });
     }
   }
 
   return {
-    removeWebhook,
+    removeWebhook: async (bot, webhook) => removeServers(bot, await ownServers(bot, webhook)),
     async identify() {
       const [, { groups }] = await Promise.all([
         checkRights(),
@@ -62,9 +61,10 @@ export function vkClient(apiRoot: string, token: string): BotClient {
     },
     async addWebhook(bot, webhook) {
       const group = { group_id: bot.externalId };
-      const [, { code }] = await Promise.all([
+      const [, { code }, earlierCopies] = await Promise.all([
         order("groups.setSettings", { ...group, ...botFeatures }),
         callVk(vk, "groups.getCallbackConfirmationCode", group, answers.confirmation),
+        ownServers(bot, webhook).catch(() => []),
       ]);
       // VK asks for the code before the bot is stored, so the address itself carries it.
       const server = { url: `${webhook.url}/${code}`, title: "Studiolo", secret_key: webhook.secret };
@@ -76,7 +76,7 @@ export function vkClient(apiRoot: string, token: string): BotClient {
         api_version: vkVersion,
       });
       // A community holds 10 servers, so an earlier copy goes. If it stays, its updates are only repeats.
-      await removeWebhook(bot, webhook, added.server_id).catch(() => undefined);
+      await removeServers(bot, earlierCopies).catch(() => undefined);
     },
     hasWebhook: async (bot, webhook) =>
       (await ownServers(bot, webhook)).some(({ status }) => status !== "failed"),
