@@ -1,20 +1,16 @@
 import { timingSafeEqual } from "node:crypto";
 import { botPlatforms, type BotPlatform } from "@studiolo/contract/bots/platforms";
-import { limits } from "@studiolo/contract/limits";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { and, eq } from "drizzle-orm";
-import express, { Router, type RequestHandler } from "express";
+import { Router, type RequestHandler } from "express";
 import { arg, prepared } from "../db/prepared";
 import { bots } from "../db/tables/bots";
+import { readJson } from "../platform/http/readBody";
 import type { Runtime } from "../platform/runtime";
 import { digest } from "../platform/secrets";
 import { actOnUpdate } from "./actOnUpdate";
 import { messengers } from "./botClient";
 import { webhookOf } from "./botSecrets";
-
-const parseJson = express.json({ limit: limits.bodyBytes });
-const readJson: RequestHandler = (request, response, next) =>
-  parseJson(request, response, (error?: unknown) => next(error && new Refusal("malformed")));
 
 const botByHook = prepared((db) =>
   db
@@ -32,6 +28,7 @@ function isSameSecret(given: unknown, expected: string): boolean {
 function receiveUpdates(runtime: Runtime, platform: BotPlatform): RequestHandler {
   const messenger = messengers[platform];
   return async (request, response) => {
+    await readJson(request, response);
     const address = { platform, hook: String(request.params.hook) };
     const { secret } = webhookOf(runtime.settings, address);
     if (!isSameSecret(messenger.secretOf(request), secret)) throw new Refusal("bot_secret_wrong");
@@ -49,7 +46,7 @@ function receiveUpdates(runtime: Runtime, platform: BotPlatform): RequestHandler
 export function webhooks(runtime: Runtime): Router {
   const router = Router();
   for (const platform of botPlatforms) {
-    router.post(`/webhooks/${platform}/:hook{/:confirmation}`, readJson, receiveUpdates(runtime, platform));
+    router.post(`/webhooks/${platform}/:hook{/:confirmation}`, receiveUpdates(runtime, platform));
   }
   return router;
 }

@@ -1,6 +1,5 @@
-import { limits } from "@studiolo/contract/limits";
 import { Refusal } from "@studiolo/contract/Refusal";
-import express, { Router, type RequestHandler } from "express";
+import { Router, type RequestHandler } from "express";
 import { bookings } from "../db/tables/bookings";
 import { conversations } from "../db/tables/inbox";
 import type { Runtime } from "../platform/runtime";
@@ -33,7 +32,7 @@ function studioPages(runtime: Runtime): Router {
   const bookPaths = ["/book/appointment", "/book/:sessionId"];
 
   return Router({ mergeParams: true })
-    .use(refuseCrossSitePosts(runtime.settings), express.urlencoded({ limit: limits.bodyBytes }))
+    .use(refuseCrossSitePosts(runtime.settings))
     .get("/", page(showFrontPage))
     .get("/photos", page(showGallery))
     .get("/reviews", page(showReviews))

@@ -27,7 +27,7 @@ export function paceFloods(): RequestHandler {
     response.once("close", () => count(studio, -1));
     const isFlooding = count(studio, 1) > mostAtOnce;
     if (!isFlooding || performance.now() - lastCompanyAt > companyMs) return next();
-    // The form of a visitor who has hung up cannot be read any more, and would count as empty.
+    // A caller who has hung up meanwhile needs no answer.
     void queues.acquire(studio, () => sleep(pauseMs)).then(() => request.socket.readable && next());
   };
 }

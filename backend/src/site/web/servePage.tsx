@@ -1,10 +1,11 @@
 import type { Wait } from "@studiolo/contract/commonRefusals";
-import { limits } from "@studiolo/contract/limits";
+import { setImmediate } from "node:timers/promises";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from "express";
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
 import { awaitedLater } from "../../platform/awaitedLater";
+import { readForm } from "../../platform/http/readBody";
 import type { Runtime } from "../../platform/runtime";
 import { BareProblemPage, ProblemPage } from "../parts/ProblemPage";
 import { SiteContext } from "../parts/useSite";
@@ -36,7 +37,9 @@ export function servePage(runtime: Runtime, handler: PageHandler, findSlug?: Slu
   return async (request, response) => {
     const enter = (slug: unknown): Promise<Site> => enterSite(runtime, slug, readSiteCookie(request));
     const asAddressed = awaitedLater(enter(request.params.slug));
-    const linkedSlug = await findSlug?.(runtime, request);
+    // A form is read once the look-ups have left.
+    const readingForm = request.method === "POST" && setImmediate().then(() => readForm(request, response));
+    const [linkedSlug] = await Promise.all([findSlug?.(runtime, request), readingForm]);
     const site = await (linkedSlug && linkedSlug !== request.params.slug ? enter(linkedSlug) : asAddressed);
     const reply = await handler(site, request, response).catch((error) => explainRefusal(site, error));
 
@@ -50,7 +53,6 @@ export function servePage(runtime: Runtime, handler: PageHandler, findSlug?: Slu
 function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   const { status = 500 } = error as { status?: number };
-  if (status === 413) return new Refusal("too_large", { limit: `${limits.bodyBytes / 1024} KB` });
   return status < 500 ? new Refusal("malformed") : undefined;
 }
 
