@@ -2,6 +2,7 @@ import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold";
+import { createStyle } from "@gluestack-style/react";
 import { config } from "@gluestack-ui/config";
 import { DefaultTheme, type Theme } from "@react-navigation/native";
 import { palette } from "@studiolo/contract/tokens";
@@ -58,6 +59,20 @@ export const gluestackTheme = {
       primary600: palette.action,
       primary700: palette.navy,
     },
+  },
+  // Gluestack goes through every variant of a theme at each drawing, so these hold only what the app uses.
+  components: {
+    ...config.components,
+    Badge: createStyle({ flexDirection: "row", alignItems: "center" }),
+    Card: createStyle({ borderWidth: 1 }),
+    Button: createStyle({
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      ":active": { opacity: 0.7 },
+      ":disabled": { opacity: 0.4 },
+      _web: { ":focusVisible": { outlineWidth: 2, outlineColor: "$primary700", outlineStyle: "solid" } },
+    }),
   },
 };
 

@@ -64,7 +64,6 @@ const ButtonFace = memo(function ButtonFace({
       isDisabled={disabled}
       onPress={onPress}
       testID={testID}
-      sx={feedback}
       style={[styles.button, surface, small && styles.small, grow && styles.grow]}
     >
       {isBusy ? <ButtonSpinner color={inks[ink]} aria-hidden /> : leading}
@@ -75,11 +74,8 @@ const ButtonFace = memo(function ButtonFace({
   );
 });
 
-const feedback = { ":active": { opacity: 0.7 } };
-
 const styles = StyleSheet.create({
   button: {
-    height: "auto",
     minHeight: 48,
     maxWidth: "100%",
     gap: space.tight,

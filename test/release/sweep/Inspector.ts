@@ -64,10 +64,7 @@ export class Inspector {
   }
 
   async waitForData() {
-    const countUnderway = async () => {
-      await this.page.evaluate(comeToRest);
-      return (await this.spinners.count()) + this.underway.size;
-    };
+    const countUnderway = () => this.page.evaluate(comeToRest).then(() => this.underway.size);
     await expect.poll(countUnderway, { intervals: [0] }).toBe(0);
   }
 
