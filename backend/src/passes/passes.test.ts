@@ -49,6 +49,14 @@ test("what is still due on a part-paid pass is a line of its own, and overpaying
   expect(await manager.getPass({ passId })).toMatchObject({ paid: 4800, due: 0 });
 });
 
+test.each([
+  [8, { payment: { method: "card", amount: 2000 }, shared: true }],
+  [null, { startsOn: "2026-01-05" }],
+])("a sale of %s visits answers with the pass as it is stored", async (visits, sale) => {
+  const { passId: _passId, ...sold } = await mayPass(visits, sale);
+  expect((await manager.getClient({ clientId: sold.clientId })).passes).toEqual([sold]);
+});
+
 test("frozen 1 to 5 June, 10 June becomes 15 June, and the pass returns by itself", async () => {
   const { passId } = await mayPass();
   await manager.freezePass({ passId, from: "2027-06-01", to: "2027-06-05" });

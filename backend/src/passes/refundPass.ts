@@ -34,7 +34,7 @@ export async function refundPass(
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
   const finding = findUnrefundedPass(tx, passId);
-  // It goes ahead of `heldForPass`, which counts the payments of a refunded pass as unearned.
+  // Between the two reads, as `heldForPass` counts the payments of a refunded pass as unearned.
   tx.send(setRefunded({ passId, studioId: tx.studio.id, refunded: true }));
   const [{ visitsLeft }, held] = await together(finding, heldForPass(tx.db, { passId }));
   refundFrom(tx, actor, held, request);

@@ -1,5 +1,5 @@
-import type { Wait } from "@studiolo/contract/commonRefusals";
 import { setImmediate } from "node:timers/promises";
+import type { Wait } from "@studiolo/contract/commonRefusals";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from "express";
 import type { ReactNode } from "react";
