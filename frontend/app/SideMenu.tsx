@@ -8,9 +8,9 @@ import { Text } from "../src/components/Text";
 import { startFrom } from "../src/navigation/goTo";
 import { SwitcherButton } from "../src/studios/SwitcherButton";
 import { corner, palette, space } from "../src/theme";
-import { useCurrentMenuItem } from "./useCurrentMenuItem";
 import { useMenu, type MenuItem } from "./menu";
 import { NoticesBell } from "./NoticesBell";
+import { useCurrentMenuItem } from "./useCurrentMenuItem";
 import { WaitingBadge } from "./WaitingBadge";
 
 const SidebarItem = memo(function SidebarItem({

@@ -64,3 +64,23 @@ test("a toast stands clear of the chat's reply box", async ({ server, open }) =>
   const toast = await page.getByTestId("toast").boundingBox();
   expect(toast.y + toast.height).toBeLessThan(replyBox.y);
 });
+
+test("the keyboard does not reach a covered screen, and Back finds it scrolled as it was left", async ({
+  server,
+  open,
+}) => {
+  const page = await open((await server.openStudio()).manager, "/app/menu");
+  await button(page, /^Studio settings/).scrollIntoViewIfNeeded();
+  const place = await button(page, /^Studio settings/).boundingBox();
+  await tap(page, /^Studio settings/);
+  await expect(page).toHaveTitle("Studio settings · Studiolo");
+  await expect(page.getByText("Change log")).toBeHidden();
+
+  await button(page, "Back").focus();
+  await page.keyboard.press("Shift+Tab");
+  await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+
+  await tap(page, "Back");
+  await expect(page).toHaveTitle("Menu · Studiolo");
+  expect(await button(page, /^Studio settings/).boundingBox()).toEqual(place);
+});

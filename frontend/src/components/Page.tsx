@@ -6,7 +6,6 @@ import { tabNames, type ScreenName } from "../navigation/screenEntry";
 import { palette, space } from "../theme";
 import { afterPaint } from "./afterPaint";
 import { Deferred } from "./Deferred";
-import { Waiting } from "./Loaded";
 import { PageFooter } from "./PageFooter";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
 import { RevealingScrollView } from "./RevealingScrollView";
@@ -45,7 +44,7 @@ export function Page({ children, footer, narrow, fixed, onRefresh, ...header }: 
   const content = (
     <View style={[frame, styles.content, { paddingTop: gutter }, fixed && styles.fixed]}>
       <PageHeader {...header} />
-      <Deferred meanwhile={<Waiting />}>{children}</Deferred>
+      <Deferred>{children}</Deferred>
     </View>
   );
   return (

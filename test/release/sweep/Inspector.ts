@@ -17,13 +17,13 @@ interface Checks {
   axeAt?: number;
 }
 
-/** Runs in the browser. Resolves once nothing has changed for three frames. */
+/** Runs in the browser. Resolves once all is drawn, and nothing has changed for three frames. */
 async function comeToRest() {
   let quietFrames = 0;
   const observer = new MutationObserver(() => (quietFrames = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
   await document.fonts.ready;
-  while (quietFrames++ < 3) {
+  while (quietFrames++ < 3 || document.querySelector("[data-testid=deferred]")) {
     await new Promise(requestAnimationFrame);
     // The test clock fakes animation frames, whereas an observer waits for a real one.
     await new Promise((resolve) => {

@@ -29,9 +29,8 @@ export function ScheduleBoard({ position, trainerId }: ScheduleBoardProps): Reac
   const { isPhone, gutter } = useLayout();
   const [width, onLayout] = useWidth();
   const [crowd, setCrowd] = useState<CrowdEntry | null>(null);
-  const [focus, setFocus] = useState(position.focus);
-  // A browser does not measure a hidden screen, so a new focus waits until it shows.
-  if (useIsShowing() && focus !== position.focus) setFocus(position.focus);
+  // A browser does not measure a hidden screen, so the focus waits until it shows.
+  const isShowing = useIsShowing();
   const { day, from } = position;
   const { week: shown, nearby } = useWeekPlans(from, trainerId);
   const isStacked = isPhone && !day;
@@ -62,7 +61,7 @@ export function ScheduleBoard({ position, trainerId }: ScheduleBoardProps): Reac
               weeks={nearby}
               from={from}
               day={day}
-              focus={focus}
+              focus={isShowing ? position.focus : undefined}
               timelineWidth={isStacked ? undefined : width}
               onOpen={open}
             />
