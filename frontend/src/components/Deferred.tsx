@@ -11,7 +11,7 @@ interface DeferredProps {
 /** A part that is first drawn once what stands around it is on the screen. */
 export function Deferred({ isInView = false, children }: DeferredProps): ReactNode {
   const [isDue, setIsDue] = useState(isInView);
-  // `useDeferredValue` would draw it in slices, which takes twice as long beside an animation.
+  // `useDeferredValue` would draw it in slices, which takes longer beside an animation.
   useEffect(() => afterPaint(() => setIsDue(true)), []);
   return isDue ? children : <View testID="deferred" />;
 }

@@ -17,8 +17,8 @@ export function Waiting(): ReactNode {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.waiting}>
-      {isSlow && <Spinner size="large" color={palette.action} focusable={false} aria-hidden />}
+    <View accessible role="status" aria-label="Loading" style={styles.waiting}>
+      {isSlow && <Spinner size="large" color={palette.action} focusable={false} tabIndex={-1} aria-hidden />}
     </View>
   );
 }
