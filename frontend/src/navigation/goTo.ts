@@ -13,11 +13,12 @@ type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Na
   ? [params?: ScreenParams[Name]]
   : [params: ScreenParams[Name]];
 
+const isOnTab = (): boolean => tabNames.includes(navigationRef.getCurrentRoute()?.name as ScreenName);
+
 /** Opens a screen. Going to a tab closes the pages above it. */
 export function goTo<Name extends ScreenName>(name: Name, ...[params]: ParamsArgument<Name>): void {
-  const isFromTab = tabNames.some((tab) => tab === navigationRef.getCurrentRoute()?.name);
   navigationRef.dispatch(
-    tabNames.includes(name) && !isFromTab
+    tabNames.includes(name) && !isOnTab()
       ? CommonActions.navigate("Tabs", { screen: name, params }, { pop: true })
       : CommonActions.navigate(name, params as object | undefined),
   );
