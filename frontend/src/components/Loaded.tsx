@@ -8,6 +8,7 @@ import { Banner } from "./Banner";
 import { Blank } from "./Blank";
 
 const quickAnswerMs = 200;
+export const waitingHeight = 132;
 
 /** A quick answer shows no spinner, which would only flash. */
 export function Waiting(): ReactNode {
@@ -79,5 +80,5 @@ export function allOf<Readings extends Record<string, Reading<unknown>>>(
 }
 
 const styles = StyleSheet.create({
-  waiting: { height: 132, justifyContent: "center" },
+  waiting: { height: waitingHeight, justifyContent: "center" },
 });

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import type { PagedReading } from "../api/definePages";
 import { corner, palette, space } from "../theme";
 import { Card } from "./Card";
-import { Loaded, Waiting } from "./Loaded";
+import { Loaded, Waiting, waitingHeight } from "./Loaded";
 import { useAction } from "./useAction";
 import { useSteady } from "./useSteady";
 
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   wholeCard: { ...surface, paddingVertical: space.hair, borderRadius: corner.card },
   foot: { paddingVertical: space.tight },
   // A browser would turn the spinner at every frame, even far out of view.
-  waiting: { height: 132, ...(Platform.OS === "web" && { contentVisibility: "auto" }) },
+  waiting: { height: waitingHeight, ...(Platform.OS === "web" && { contentVisibility: "auto" }) },
   divider: { height: 1, backgroundColor: palette.line },
 });
