@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { testServer } from "../../../test/support/testServer";
-import { lockedTransaction } from "./lockedTransaction";
+import { lockedTransaction, takeLock } from "./lockedTransaction";
 import { rateLimits } from "./tables/platform";
 import { together } from "./together";
 
@@ -38,5 +38,19 @@ test("a step that goes on after another has failed is taken back too", async () 
   });
   await expect(write).rejects.toThrow("refused");
   await slowStep;
+  expect(await db.$count(rateLimits)).toBe(0);
+});
+
+test("a write that stands still loses its lock, and fails when it goes on", async () => {
+  const { pool, db } = server.runtime;
+  let patience;
+  const write = lockedTransaction(pool, "one", async (locked) => {
+    await locked.insert(rateLimits).values({ key: "frozen" });
+    [patience] = (await locked.$client.query("show idle_in_transaction_session_timeout")).rows;
+    await locked.$client.query("set local idle_in_transaction_session_timeout = 1");
+    await pool.query(takeLock({ lockName: "one" }));
+  });
+  await expect(write).rejects.toThrow();
+  expect(patience).toEqual({ idle_in_transaction_session_timeout: "20s" });
   expect(await db.$count(rateLimits)).toBe(0);
 });

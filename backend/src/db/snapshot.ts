@@ -11,6 +11,8 @@ export async function* fromSnapshot<Chunk>(
   const client = await pool.connect();
   try {
     await client.query("begin isolation level repeatable read read only");
+    // It goes at the pace of whoever downloads.
+    await client.query("set local idle_in_transaction_session_timeout = '10min'");
     yield* read(dbOn(client));
   } finally {
     client.release(
