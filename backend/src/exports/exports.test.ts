@@ -1,9 +1,10 @@
 import { strFromU8, unzipSync } from "fflate";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { testServer } from "../../../test/support/testServer";
+import { createLog } from "../platform/log";
 import { exportedTables } from "./studioFiles";
 
-const server = testServer();
+const server = testServer({ log: createLog({ write: () => undefined }) });
 
 async function busyStudio() {
   const studio = await server.openStudio();
@@ -81,4 +82,33 @@ test("every table of a studio is exported or knowingly left behind", async () =>
     "takings_by_method",
     "takings_by_staff",
   ]);
+});
+
+test("a studio's slow or abandoned exports hold up no other studio, and not its own next one", async ({
+  onTestFinished,
+}) => {
+  const [{ manager }, other] = [await server.openStudio(), await busyStudio()];
+  const { pool, exportPool } = server.runtime;
+  const blocker = await pool.connect();
+  onTestFinished(() => blocker.release(true));
+  await blocker.query("begin; lock table photos");
+  const hangUp = new AbortController();
+  const archives = Array.from({ length: 5 }, () =>
+    fetch(manager.requestFor("exportStudio"), { signal: hangUp.signal }),
+  );
+  await Promise.race(archives);
+
+  expect(await other.manager.exportClients()).toContain("Anna");
+  hangUp.abort();
+  await Promise.allSettled(archives);
+  await blocker.query("rollback");
+  expect(await manager.exportClients()).toContain("Name");
+  await expect.poll(() => exportPool.totalCount - exportPool.idleCount).toBe(0);
+});
+
+test("an export that gets no connection is answered in words", async () => {
+  const { manager } = await server.openStudio();
+  vi.spyOn(server.runtime.exportPool, "connect").mockRejectedValueOnce(new Error("timeout"));
+  const answer = await manager.send("exportClients");
+  expect([answer.status, (await answer.json()).code]).toEqual([500, "broken"]);
 });

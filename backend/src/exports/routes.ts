@@ -6,6 +6,7 @@ import type { Feature } from "../platform/feature";
 import { read, type Handler } from "../platform/http/handlers";
 import { bookingsSheet } from "./bookingsSheet";
 import { clientsSheet } from "./clientsSheet";
+import { inExportTurn } from "./inExportTurn";
 import { passesSheet } from "./passesSheet";
 import { paymentsSheet } from "./paymentsSheet";
 import { payrollSheet } from "./payrollSheet";
@@ -16,10 +17,14 @@ type ExportRoute = (typeof exportsRoutes)[keyof typeof exportsRoutes];
 type Content = (context: StudioContext, options: CsvOptions) => AsyncIterable<string | Uint8Array>;
 
 function exportFile(route: ExportRoute, content: Content): Handler {
-  return read(route, async (context, _actor, options) => ({
-    fileName: `${context.studio.slug}-${context.today}-${route.path.split("/").at(-1)}`,
-    body: fromSnapshot(context.runtime.exportPool, (db) => content({ ...context, db }, options)),
-  }));
+  return read(route, async (context, _actor, options) => {
+    const { studio, today, runtime } = context;
+    const chunks = fromSnapshot(runtime.exportPool, (db) => content({ ...context, db }, options));
+    return {
+      fileName: `${studio.slug}-${today}-${route.path.split("/").at(-1)}`,
+      body: inExportTurn(studio.id, chunks),
+    };
+  });
 }
 
 function exportSheet(route: ExportRoute, sheetOf: (context: StudioContext) => Sheet): Handler {

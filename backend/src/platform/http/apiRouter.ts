@@ -1,5 +1,3 @@
-import { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import { setImmediate } from "node:timers/promises";
 import type { Route } from "@studiolo/contract/route";
 import { routes } from "@studiolo/contract/routeTable";
@@ -13,8 +11,7 @@ import type { Runtime } from "../runtime";
 import { checkAccess, findSender } from "./access";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
-
-const stalledDownloadMs = 60_000;
+import { sendDownload } from "./sendDownload";
 
 async function answerOf(
   runtime: Runtime,
@@ -46,15 +43,10 @@ function serve(runtime: Runtime, handler: Handler): RequestHandler {
     response.set("Cache-Control", "no-store");
     const answer = await answerOf(runtime, handler, request, response);
 
-    if (route.download) {
-      const { fileName, body } = answer as Download;
-      response.setTimeout(stalledDownloadMs);
-      await pipeline(Readable.from(body), response.attachment(fileName).type(route.download));
-    } else {
-      response.status(handler.statusOf?.(answer) ?? route.status ?? 200);
-      if (answer instanceof JsonText) response.type("json").send(answer.text);
-      else response.json(answer);
-    }
+    if (route.download) return sendDownload(response, route.download, answer as Download);
+    response.status(handler.statusOf?.(answer) ?? route.status ?? 200);
+    if (answer instanceof JsonText) response.type("json").send(answer.text);
+    else response.json(answer);
   };
 }
 
