@@ -5,10 +5,14 @@ import type { MailSettings } from "./settings";
 const timeoutMs = 15_000;
 const loopbackHost = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+// Many servers report a missing login (RFC 4954) or a refused relay (RFC 3463) only at the recipient.
+const refusesTheSender = /^(530|5\d\d[ -]5\.7\.)/;
+
 /** A 5xx to the login or the sender is the operator's to mend, and the mail should wait for that. */
 function isRejection(error: unknown): boolean {
-  const { responseCode = 0, command = "" } = error as { responseCode?: number; command?: string };
-  return responseCode >= 500 && ["RCPT TO", "DATA"].includes(command);
+  const { response = "", command } = error as { response?: string; command?: string };
+  const isAboutThisMail = command === "DATA" || (command === "RCPT TO" && !refusesTheSender.test(response));
+  return response.startsWith("5") && isAboutThisMail;
 }
 
 export function smtpMailer({ smtpUrl, mailFrom }: MailSettings): Mailer {

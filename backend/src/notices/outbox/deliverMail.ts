@@ -13,13 +13,14 @@ function letterOf(settings: Settings, { studio, notice, content }: Delivery<Lett
   return { subject: `${studio.name}: ${notice.title}`, text: `${notice.body}\n\n${studio.name}\n${link}` };
 }
 
-export async function sendMail({ mailer }: Runtime, mail: Mail): Promise<SendResult> {
+export async function sendMail({ mailer, log }: Runtime, mail: Mail): Promise<SendResult> {
   try {
     await mailer.send(mail);
     return "sent";
   } catch (error) {
-    if (error instanceof MailRejected) return "refused";
-    throw error;
+    if (!(error instanceof MailRejected)) throw error;
+    log.warn({ err: error }, "mail refused for good");
+    return "refused";
   }
 }
 
