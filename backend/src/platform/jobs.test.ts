@@ -6,6 +6,17 @@ import { removeExpiredRows } from "./removeExpiredRows";
 const logged = [];
 const server = testServer({ log: createLog({ write: (line) => logged.push(line) }) });
 
+test("a job that has used up its attempts is removed, and one with attempts left stays", async () => {
+  const { pool } = server.runtime;
+  await pool.query(`
+    select graphile_worker.reschedule_jobs(array[(graphile_worker.add_job(name, max_attempts => 2)).id], attempts => made)
+    from (values ('sample spent', 2), ('sample waiting', 1)) as job (name, made)`);
+  await removeExpiredRows.run(server.runtime);
+  const left =
+    "select task_identifier as name from graphile_worker.jobs where task_identifier like 'sample%'";
+  expect((await pool.query(left)).rows).toEqual([{ name: "sample waiting" }]);
+});
+
 test("jobs go on after a database fault, even if the old workers never finish shutting down", async () => {
   const { db, pool } = server.runtime;
   const blocker = await pool.connect();
