@@ -4,6 +4,7 @@ import { newId } from "../device/newId";
 import { useAppDispatch, useMembership } from "../store/hooks";
 import { toFailure } from "./failure";
 import { refuseOffline } from "./refuseOffline";
+import { requestKeys } from "./requestKeys";
 import { serverApi } from "./serverApi";
 import type { ServerCall, UploadFile } from "./serverCall";
 import { announceStale } from "./staleTopics";
@@ -40,27 +41,24 @@ export function defineWrite<R extends Route>(
   return function useWrite() {
     const dispatch = useAppDispatch();
     const membership = useMembership();
-    // A request whose outcome is unknown keeps its key, so that retrying it never acts twice.
-    const [openKeys] = useState(() => new Map<string, string>());
+    const [beginAttempt] = useState(() => requestKeys(route.topics, newId));
 
     return useCallback<Write<R>>(
       async (given, options) => {
         await dispatch(refuseOffline({ isQuiet }));
         const request = inActiveStudio(route, given, membership);
-        const fingerprint = JSON.stringify(request);
-        const idempotencyKey = openKeys.get(fingerprint) ?? newId();
-        openKeys.set(fingerprint, idempotencyKey);
+        const { idempotencyKey, end } = beginAttempt(request);
 
         const { data, error } = await dispatch(
           initiate({ request, idempotencyKey, ...options }, { track: false }),
         );
         announceStale(route.topics);
         const failure = error && toFailure(error);
-        if (!failure || failure.kind === "refused") openKeys.delete(fingerprint);
+        end(failure);
         if (failure) throw failure;
         return data as OutputOf<R>;
       },
-      [dispatch, membership, openKeys],
+      [dispatch, membership, beginAttempt],
     );
   };
 }
