@@ -8,7 +8,12 @@ import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { closures, sessions } from "../db/tables/schedule";
 import { together } from "../db/together";
-import { extendForClosure, planExtensions, type PassExtension } from "../passes/closureExtension";
+import {
+  extendForClosure,
+  planExtensions,
+  type Closing,
+  type PassExtension,
+} from "../passes/closureExtension";
 import type { StaffActor } from "../platform/actor";
 import { callOffSessions, previewCancellation } from "../schedule/cancelSessions";
 import { findPlaces } from "../schedule/findPlaces";
@@ -21,6 +26,10 @@ const tookPlace = sql`(${sessions.start} <= ${arg("now")} and (${sessions.date} 
 
 const sessionsToCancel = storedSessionsWhere(sql`
   ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.status} = 'scheduled' and not ${tookPlace}`);
+
+const extendingClosures = preparedSql<DayRange>(sql`
+  select "from", "to" from ${closures}
+  where studio_id = ${arg("studioId")} and extend_passes and "to" >= ${arg("from")} and "from" <= ${arg("to")}`);
 
 // Closing the same days again keeps one closure.
 const saveClosure = preparedSql<Closure>(sql`
@@ -39,13 +48,19 @@ const saveClosure = preparedSql<Closure>(sql`
 
 export async function previewClosure(context: StudioContext, range: DayRange): Promise<ClosureEffect> {
   const [planned, effect] = await Promise.all([
-    planExtensions(context, range),
+    extendingClosures(context.db, { ...range, studioId: context.studio.id }).then((earlier) =>
+      planExtensions(context, { ...range, earlier }),
+    ),
     sessionsToCancel(context, range).then((closed) => previewCancellation(context, closed)),
   ]);
   return { ...effect, passes: describePasses(planned) };
 }
 
-async function extendPasses(tx: StudioTx, actor: StaffActor, closure: Closure): Promise<PassExtension[]> {
+async function extendPasses(
+  tx: StudioTx,
+  actor: StaffActor,
+  closure: Closure & Closing,
+): Promise<PassExtension[]> {
   const planned = await planExtensions(besideTheWrite(tx), closure);
   extendForClosure(tx, actor, closure, planned);
   return planned;
@@ -56,12 +71,14 @@ export async function closeStudio(
   actor: StaffActor,
   input: NewClosure,
 ): Promise<Closure & ClosureEffect> {
-  const [closure, closed] = await together(
+  const [earlier, closure, closed] = await together(
+    // Before the save, so that a new closure does not find itself.
+    extendingClosures(tx.db, { ...input, studioId: tx.studio.id }),
     saveClosure(tx.db, { note: "", ...input, studioId: tx.studio.id, now: tx.now }).then(only),
     sessionsToCancel(tx, input),
   );
   const [planned, places] = await together(
-    input.extendPasses ? extendPasses(tx, actor, closure) : [],
+    input.extendPasses ? extendPasses(tx, actor, { ...closure, earlier }) : [],
     findPlaces(besideTheWrite(tx), closed),
     callOffSessions(tx, actor, closed, { byClosure: true }),
   );

@@ -33,6 +33,11 @@ export interface PassExtension {
   expiresAt: Day;
 }
 
+export interface Closing extends DayRange {
+  /** The closures that it overlaps, and that have extended passes already. */
+  earlier: DayRange[];
+}
+
 type AffectedPass = PassExtension["card"] &
   Pick<PassDetail, "id" | "startsOn" | "expiresAt" | "closedDays" | "freezes"> & { passName: string };
 
@@ -44,7 +49,8 @@ const getsVisitBack = sql`not ${passes.refunded} and ${passes.id} = any(array(
 const { id, name: passName, startsOn, expiresAt } = passes;
 
 // Years of holidays add up, and matter only where this closure meets one of them.
-const closedDays = sql`case when daterange(${arg("from")}, ${arg("to")}, '[]') @> any(${passes.closedDays})
+const closedDays = sql`case
+  when ${arg("meetsEarlier")} or daterange(${arg("from")}, ${arg("to")}, '[]') @> any(${passes.closedDays})
   then to_json(${passes.closedDays}) else '[]' end`;
 
 const affectedPasses = preparedSql<AffectedPass>(sql`
@@ -55,9 +61,13 @@ const affectedPasses = preparedSql<AffectedPass>(sql`
     and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}
   order by ${clients.searchKey}, ${clients.id}, ${passes.seq}`);
 
-function extensionOf(pass: AffectedPass, closure: Day[]): PassExtension {
+function extensionOf(pass: AffectedPass, closure: Day[], earlier: DayRange[]): PassExtension {
   const validity = { from: pass.startsOn, to: pass.expiresAt };
-  const closedDays = closure.filter((day) => holdsDay(validity, day) && !pass.closedDays.includes(day));
+  // Such a closure may have moved the expiry onto more of its own days, which must not count in their turn.
+  const settled = earlier.filter((range) => pass.closedDays.some((day) => holdsDay(range, day)));
+  const isSettled = (day: Day): boolean =>
+    pass.closedDays.includes(day) || settled.some((range) => holdsDay(range, day));
+  const closedDays = closure.filter((day) => holdsDay(validity, day) && !isSettled(day));
   const days = closedDays.filter((day) => !pass.freezes.some((freeze) => holdsDay(freeze, day))).length;
   const expiresAt = addDays(pass.expiresAt, days);
   return { passId: pass.id, name: pass.passName, card: pass, closedDays, days, expiresAt };
@@ -66,11 +76,14 @@ function extensionOf(pass: AffectedPass, closure: Day[]): PassExtension {
 /** Each pass gains the closed days within its validity: each day once, and frozen days aside. By holder's name. */
 export async function planExtensions(
   { db, studio, now }: StudioContext,
-  { from, to }: DayRange,
+  { from, to, earlier }: Closing,
 ): Promise<PassExtension[]> {
   const closure = eachDay({ from, to });
-  const affected = await affectedPasses(db, { studioId: studio.id, from, to, now });
-  return affected.map((pass) => extensionOf(pass, closure)).filter(({ closedDays }) => closedDays.length > 0);
+  const meetsEarlier = earlier.length > 0;
+  const affected = await affectedPasses(db, { studioId: studio.id, from, to, now, meetsEarlier });
+  return affected
+    .map((pass) => extensionOf(pass, closure, earlier))
+    .filter(({ closedDays }) => closedDays.length > 0);
 }
 
 export const gaining = (planned: PassExtension[]): PassExtension[] => planned.filter(({ days }) => days > 0);
