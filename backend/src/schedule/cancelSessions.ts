@@ -17,7 +17,7 @@ import { describeEffect } from "./describeEffect";
 import { findPlaces, type Place, type PlaceNews } from "./findPlaces";
 import { messageBody } from "./messageBody";
 import { reportToStaff, type Cause } from "./reportToStaff";
-import type { StoredSession } from "./storedSessions";
+import type { Selection, StoredSession } from "./storedSessions";
 import { foreseeCalls, tellPeople, type Digest } from "./tellPeople";
 
 interface CancelCause extends Cause {
@@ -35,6 +35,13 @@ const markCancelled = namedStatement(sql`
   update ${sessionsTable}
   set status = 'cancelled', revision = revision + 1, cancelled_by_closure = ${arg("byClosure")}
   where ${isOneOf(sessionsTable.id, arg("sessionIds"))}`);
+
+// A closure has cancelled these already, and reopening must not bring back part of a series that has ended.
+const keepFollowingCancelled = namedStatement(sql`
+  update ${sessionsTable} as later set cancelled_by_closure = false
+  from ${sessionsTable} as named
+  where named.id = ${arg("sessionId")} and later.series_id = named.series_id and later.start >= named.start
+    and later.cancelled_by_closure and later.trainer_id = coalesce(${arg("askedBy")}, later.trainer_id)`);
 
 /** Soonest first. Nobody is told about a session that is over. */
 export function cancellationNews(
@@ -96,9 +103,11 @@ export async function cancelSessions(
   tx: StudioTx,
   actor: Actor | null,
   sessions: StoredSession[],
-  cause: Cause = {},
+  cause: Cause & Partial<Selection> = {},
 ): Promise<ChangeEffect> {
   if (sessions.length === 0) return describeEffect([], [], []);
+  const { scope, sessionId, askedBy } = cause;
+  if (scope === "following") tx.send(keepFollowingCancelled({ sessionId, askedBy }));
   const [effect] = await together(
     findPlaces(tx, sessions).then((places) => tellOfCalledOff(tx, actor, { sessions, places }, cause)),
     callOffSessions(tx, actor, sessions),
