@@ -1,5 +1,6 @@
+import { suggestedRefund } from "@studiolo/contract/passes/terms";
 import { expect, test } from "vitest";
-import { sellPass } from "../../../test/support/frontDesk";
+import { attend, sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -14,7 +15,7 @@ async function paidAhead(visits = 8) {
   const { id: sessionId } = await studio.addSession();
   const { id: bookingId } = await parent.bookSession({ sessionId, clientId: child.id });
   await manager.payByPass({ bookingId, passId });
-  return { manager, parent, child, passId, sessionId, bookingId };
+  return { studio, manager, parent, child, passId, sessionId, bookingId };
 }
 
 const lapses = {
@@ -58,4 +59,16 @@ test("a closure that gives a pass its last visit back extends it too", async () 
   expect((await manager.previewClosure(closure)).passes).toMatchObject([{ id: passId, days: 3 }]);
   await manager.closeStudio({ ...closure, extendPasses: true });
   expect(await manager.getPass({ passId })).toMatchObject({ visitsLeft: 1, expiresAt: "2027-04-02" });
+});
+
+test("a refund counts a visit taken ahead as unused, and takes it off its booking", async () => {
+  const { studio, manager, parent, passId, bookingId } = await paidAhead();
+  await attend(studio, parent.clientId, { time: "09:00" });
+  const amount = suggestedRefund(await manager.getPass({ passId }), "2027-03-01");
+  expect(amount).toBe(4200);
+
+  expect((await manager.refundPass({ passId, amount, reason: "Moving away" })).visitsLeft).toBe(0);
+  expect((await parent.getMyBooking({ bookingId })).bill).toMatchObject({ cover: null, due: 800 });
+  expect((await manager.getClient({ clientId: parent.clientId })).debt).toBe(0);
+  expect((await manager.restorePass({ passId, reason: "Staying" })).visitsLeft).toBe(7);
 });

@@ -1,6 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { selectList } from "../db/sqlParts";
-import { bookings } from "../db/tables/bookings";
+import { bookings, isUnmarkedBooking } from "../db/tables/bookings";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import type { CoverPass } from "./cover";
@@ -18,6 +18,11 @@ export const visitColumns = {
 
 /** Such a booking never uses a pass by itself. */
 export const hasPayment = sql`(${bookings.paid} + ${bookings.waived} > 0)`;
+
+/** Follows `from`: the bookings that have used a visit of the pass before being marked. */
+export function takenAheadOf(passId: SQLWrapper): SQL {
+  return sql`${bookings} where ${bookings.passId} = ${passId} and ${isUnmarkedBooking}`;
+}
 
 const owner = sql`array[${passes.clientId}]`;
 

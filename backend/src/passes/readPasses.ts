@@ -16,7 +16,7 @@ import { services, studios } from "../db/tables/studios";
 import type { Actor, Caller } from "../platform/actor";
 import type { Runtime } from "../platform/runtime";
 import { studioBriefColumns } from "../studios/describeStudio";
-import { bookingsWithSessions } from "./coverSql";
+import { bookingsWithSessions, takenAheadOf } from "./coverSql";
 import { closedDaysJson } from "./findPass";
 import { linesOfPass } from "./ledger";
 import { liveFirst, passColumns, relativesOf } from "./passColumns";
@@ -53,6 +53,7 @@ const detailColumns = {
   closedDays: closedDaysJson,
   price: passes.price,
   paid: passes.paid,
+  visitsAhead: sql`(select count(*) from ${takenAheadOf(passes.id)})`,
   serviceNames: sql`array(
     select ${services.name} from ${services} where ${services.id} = any(${passes.serviceIds}) order by ${services.seq})`,
   hasFamily: sql`cardinality(${relativesOf(sql`array[${passes.clientId}]`)}) > 0`,

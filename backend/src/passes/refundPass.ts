@@ -14,7 +14,11 @@ import { refundFrom } from "../money/refunds";
 import { voidEntry } from "../money/voidPayment";
 import type { StaffActor } from "../platform/actor";
 import { changePass } from "./changePass";
+import { takenAheadOf } from "./coverSql";
 import { findPass, findUnrefundedPass } from "./findPass";
+import { returnVisits } from "./visits";
+
+const takenAhead = preparedSql<{ id: string }>(sql`select id from ${takenAheadOf(arg("passId"))}`);
 
 const setRefunded = namedStatement(sql`
   update ${passes} set refunded = ${arg("refunded")} where id = ${arg("passId")} and studio_id = ${arg("studioId")}`);
@@ -26,7 +30,7 @@ const lastEnding = preparedSql<{ visits: number; refundIds: string[] }>(sql`
   ) as "refundIds"
   from ${passLedger} where pass_id = ${arg("passId")} and kind = 'refunded' order by seq desc limit 1`);
 
-/** Ends the pass: its visits go, nothing more is due on it, and up to what was paid goes back. */
+/** Ends the pass: its visits go, those taken ahead too, nothing more is due, and up to what was paid goes back. */
 export async function refundPass(
   tx: StudioTx,
   actor: StaffActor,
@@ -36,9 +40,16 @@ export async function refundPass(
   const finding = findUnrefundedPass(tx, passId);
   // Between the two reads, as `heldForPass` counts the payments of a refunded pass as unearned.
   tx.send(setRefunded({ passId, studioId: tx.studio.id, refunded: true }));
-  const [{ visitsLeft }, held] = await together(finding, heldForPass(tx.db, { passId }));
+  const [{ visitsLeft }, held, ahead] = await together(
+    finding,
+    heldForPass(tx.db, { passId }),
+    takenAhead(tx.db, { passId }),
+  );
   refundFrom(tx, actor, held, request);
-  const line = { passId, kind: "refunded", visits: -(visitsLeft ?? 0), note: reason } as const;
+  const bookingIds = ahead.map(({ id }) => id);
+  await returnVisits(tx, bookingIds);
+  const unused = visitsLeft === null ? 0 : visitsLeft + ahead.length;
+  const line = { passId, kind: "refunded", visits: -unused, note: reason } as const;
   return changePass(tx, actor, amount > 0 ? "refunded" : "ended", line);
 }
 

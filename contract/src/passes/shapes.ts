@@ -82,6 +82,8 @@ export type HeldPass = z.infer<typeof heldPass>;
 export const passDetail = heldPass.extend({
   price: z.int(),
   paid: z.int(),
+  /** Visits that staff took for bookings that are not marked yet. A refund takes them off those bookings. */
+  visitsAhead: z.int(),
   serviceNames: z.array(z.string()),
   /** Whether the account that holds the card holds others too. */
   hasFamily: z.boolean(),

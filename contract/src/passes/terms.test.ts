@@ -5,6 +5,7 @@ const june = { from: "2027-06-01", to: "2027-06-05" };
 const pass = {
   visits: 8,
   visitsLeft: 5,
+  visitsAhead: 0,
   price: 4800,
   paid: 4800,
   startsOn: "2027-05-12",
@@ -33,6 +34,7 @@ test.each([
 
 test.each([
   ["3 of 8 visits used", {}, 3000],
+  ["2 visits taken ahead and none used", { visitsLeft: 6, visitsAhead: 2 }, 4800],
   ["a part payment", { paid: 2000 }, 200],
   ["less paid than used", { paid: 1000 }, 0],
   ["visits added as a gift", { visitsLeft: 10 }, 4800],

@@ -21,10 +21,10 @@ export function thawedDayCount({ from, to }: DayRange, backOn: Day, closedDays: 
   return Math.max(0, frozenDayCount({ from: backOn > from ? backOn : from, to }, closedDays));
 }
 
-type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "startsOn" | "expiresAt">;
+type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "visitsAhead" | "startsOn" | "expiresAt">;
 
-function unusedShare({ visits, visitsLeft, startsOn, expiresAt }: Usage, today: Day): number {
-  if (visitsLeft !== null) return visits ? visitsLeft / visits : 0;
+function unusedShare({ visits, visitsLeft, visitsAhead, startsOn, expiresAt }: Usage, today: Day): number {
+  if (visitsLeft !== null) return visits ? (visitsLeft + visitsAhead) / visits : 0;
   return (daysBetween(today, expiresAt) + 1) / (daysBetween(startsOn, expiresAt) + 1);
 }
 

@@ -1,5 +1,6 @@
 import { suggestedRefund } from "@studiolo/contract/passes/terms";
 import { visitsLeftText } from "@studiolo/contract/passes/wording";
+import { countText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
 import { Banner } from "../components/Banner";
 import { Fact } from "../components/Fact";
@@ -15,6 +16,8 @@ export function RefundPassSheet({ pass, onClose }: PassSheetProps): ReactNode {
   const refundPass = useRefundPass();
   const suggested = suggestedRefund(pass, today);
   const dropped = pass.due > 0 ? `, and the ${money(pass.due)} due on it is no longer owed` : "";
+  const released =
+    pass.visitsAhead > 0 ? ` It no longer pays for ${countText(pass.visitsAhead, "unmarked booking")}.` : "";
   return (
     <RefundSheet
       title="Refund pass"
@@ -34,7 +37,7 @@ export function RefundPassSheet({ pass, onClose }: PassSheetProps): ReactNode {
         />
         <Fact label="Suggested refund" value={money(suggested)} />
       </Column>
-      <Banner tone="caution" text={`The pass ends now${dropped}.`} />
+      <Banner tone="caution" text={`The pass ends now${dropped}.${released}`} />
     </RefundSheet>
   );
 }
