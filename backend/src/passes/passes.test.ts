@@ -151,6 +151,20 @@ test("a refund ends the pass, goes back against each payment, and can be undone"
   });
 });
 
+test("the refund that ended a pass cannot be voided by itself, but a refund of its payment can", async () => {
+  const { passId, clientId } = await mayPass();
+  const newestEntry = async () => (await manager.listPayments({ clientId })).items[0].id;
+  const discount = await manager.refundPayment({ paymentId: await newestEntry(), amount: 800, reason });
+  await manager.voidPayment({ paymentId: discount.id, reason });
+
+  await manager.refundPass({ passId, amount: 4800, reason });
+  await expect(manager.voidPayment({ paymentId: await newestEntry(), reason })).rejects.toMatchObject({
+    code: "refund_ended_pass",
+  });
+  await manager.restorePass({ passId, reason });
+  expect(await manager.getPass({ passId })).toMatchObject({ visitsLeft: 8, paid: 4800 });
+});
+
 test("the holder sees the same ledger as the studio, and each pass on its own studio's day", async () => {
   const clara = await studio.addClient("Clara Brandt");
   const { id: passId } = await sellPass(studio, clara.clientId);

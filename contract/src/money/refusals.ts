@@ -21,5 +21,6 @@ export const moneyRefusals = {
   payment_voided: refusalRule(409, "This entry was voided."),
   payment_has_refunds: refusalRule(409, "This payment has a refund. Void the refund first."),
   payment_was_online: refusalRule(409, "This was paid online, so it cannot be voided. Refund it instead."),
+  refund_ended_pass: refusalRule(409, "This refund ended a pass. Open the pass and undo the refund there."),
   void_too_late: refusalRule(409, "Only a manager can void an entry of an earlier day."),
 };

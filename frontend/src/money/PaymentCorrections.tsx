@@ -21,10 +21,14 @@ export function PaymentCorrections({ payment }: { payment: PaymentDetail }): Rea
   const kind = payment.refundOfId ? "refund" : "payment";
   const refundable = payment.voided ? 0 : payment.amount - payment.refunded;
   const mayRefund = role === "manager" && refundable > 0;
-  const mayVoid = voidObstacle(payment, role, today) === null;
+  const obstacle = voidObstacle(payment, role, today);
+  const mayVoid = obstacle === null;
 
   return (
     <>
+      {obstacle === "refund_ended_pass" && (
+        <Banner text="This refund ended the pass. If it was a mistake, open the pass and undo the refund there." />
+      )}
       {(mayRefund || mayVoid) && (
         <Card title="Correct it">
           <RowList>
