@@ -92,7 +92,8 @@ export async function changeSessions(
     (change) => concernsClients(change) || change.after.capacity !== change.before.capacity,
   );
   if (changes.length === 0) return [];
-  const saved = changes.map((change) => ({ isRevised: concernsClients(change), ...change.after }));
+  // A session that stays where it is can still get another day in its series.
+  const saved = checked.map((change) => ({ isRevised: concernsClients(change), ...change.after }));
   // Its answer is the one to wait for, so it goes first.
   const telling = awaitedLater(tellClients(tx, { changes, places }, cause));
   tx.send(saveSessions({ saved: JSON.stringify(saved) }));

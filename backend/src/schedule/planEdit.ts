@@ -1,18 +1,18 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { SessionUpdate } from "@studiolo/contract/schedule/shapes";
 import { timeOf, toInstant } from "@studiolo/contract/time";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { series } from "../db/tables/schedule";
 import { findOfferedService } from "../services/findService";
 import { findStaffMember } from "../staff/listStaff";
 import type { SessionChange } from "./changeNews";
 import { clashRefusal, findClashes, type Clashes } from "./findClashes";
-import { followingDay, seriesDay } from "./followingDay";
+import { followingDay, seriesDay, type Dating } from "./followingDay";
 import type { Selected, Selection, StoredSession } from "./storedSessions";
 
 export type Edit = SessionUpdate & Selection;
-type Dating = Pick<StoredSession, "date" | "movedFrom">;
 
 /** The new service and trainer. One that stays may be archived or removed. */
 async function newNames(
@@ -40,9 +40,10 @@ async function newDating(
   if (!date || date === named.date) return (session) => session;
   if (!named.seriesId) return () => ({ date, movedFrom: null });
   if (scope === "one") return (session) => ({ date, movedFrom: seriesDay(session) });
-  const isMonthly =
-    (await db.$count(series, and(eq(series.id, named.seriesId), eq(series.rule, "monthly")))) > 0;
-  return (session) => ({ date: followingDay(session, named, date, isMonthly), movedFrom: null });
+  const { rule } = only(
+    await db.select({ rule: series.rule }).from(series).where(eq(series.id, named.seriesId)),
+  );
+  return followingDay(named, date, rule);
 }
 
 function edited(before: StoredSession, { date, movedFrom }: Dating, edit: Edit, zone: string): StoredSession {

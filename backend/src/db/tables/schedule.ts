@@ -48,7 +48,7 @@ export const sessions = pgTable(
     isAllMarked: boolean().notNull().default(false),
     /** Rises whenever anything but the capacity changes; calendars need it. */
     revision: integer().notNull().default(0),
-    /** Its day in the series, once it has been moved away from that on its own. */
+    /** Its day in the series, once it has been moved. "This and following" measures from it. */
     movedFrom: date(),
     /** Reopening the day puts it back. */
     cancelledByClosure: boolean().notNull().default(false),
