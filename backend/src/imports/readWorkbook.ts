@@ -3,7 +3,6 @@ import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import { limits } from "@studiolo/contract/limits";
 import { Refusal } from "@studiolo/contract/Refusal";
-import AsyncLock from "async-lock";
 import { unzipSync } from "fflate";
 import { findTitles } from "./matchColumns";
 import { checkSheetSize, leadingRows, type SheetRow } from "./sheetRow";
@@ -11,7 +10,6 @@ import { checkSheetSize, leadingRows, type SheetRow } from "./sheetRow";
 const workerFile = createRequire(import.meta.url).resolve("#workers/readWorkbook.js");
 const workerHeapMb = 256;
 const workerTimeoutMs = 60_000;
-const oneAtATime = new AsyncLock();
 
 function unpackedSize(bytes: Buffer): number {
   let size = 0;
@@ -48,7 +46,7 @@ function refuse(error: unknown): never {
 
 /** The rows of the first sheet that has titles we know, or else of the first that has anything. */
 export async function readWorkbook(bytes: Buffer): Promise<SheetRow[]> {
-  const sheets = await oneAtATime.acquire("workbook", () => readSheets(bytes)).catch(refuse);
+  const sheets = await readSheets(bytes).catch(refuse);
   const rows = sheets.find(findTitles) ?? sheets.find((sheet) => sheet.length > 0) ?? [];
   checkSheetSize(rows.length, rows[0]?.cells.length ?? 0);
   return rows;
