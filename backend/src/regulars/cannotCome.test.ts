@@ -65,6 +65,27 @@ test("a kept visit comes back when the studio then cancels the session", async (
   expect((await manager.getPass({ passId })).visitsLeft).toBe(8);
 });
 
+test("a new start clears the flag, and another change does not", async () => {
+  const { manager, anna, sessionId, bookingId } = await annaCannotCome();
+  await manager.updateSessions({ sessionId, durationMin: 90 });
+  expect((await manager.listCannotCome()).items).toHaveLength(1);
+
+  await manager.updateSessions({ sessionId, date: "2027-03-10" });
+  expect((await manager.listCannotCome()).items).toEqual([]);
+  expect(await upcomingOf(anna)).toMatchObject([{ cannotCome: false }]);
+  await expect(manager.releasePlace({ bookingId, keepVisit: true })).rejects.toMatchObject({
+    code: "coming_after_all",
+  });
+});
+
+test("undoing a mark after a move does not bring the flag back", async () => {
+  const { manager, sessionId, bookingId } = await annaCannotCome();
+  await manager.updateBooking({ bookingId, status: "noshow" });
+  await manager.updateSessions({ sessionId, date: "2027-03-10" });
+  await manager.updateBooking({ bookingId, status: "confirmed" });
+  expect((await manager.listCannotCome()).items).toEqual([]);
+});
+
 test("it is refused before the deadline, and once withdrawn the place cannot be released", async () => {
   const { manager, anna, bookingId } = await annaCannotCome();
   await anna.withdrawCannotCome({ bookingId });

@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm";
 import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { arg, namedStatement } from "../db/prepared";
+import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
+import { bookings, isActiveBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import { together } from "../db/together";
 import type { PersonToCall } from "../notices/peopleToCall";
@@ -27,6 +29,10 @@ const saveSessions = namedStatement(sql`
     "durationMin" int, capacity int, "isRevised" boolean
   )
   where ${sessions.id} = saved.id`);
+
+const clearFlags = namedStatement(sql`
+  update ${bookings} set cannot_come_at = null
+  where ${isOneOf(bookings.sessionId, arg("sessionIds"))} and ${isActiveBooking} and cannot_come_at is not null`);
 
 interface CheckedChanges {
   changes: SessionChange[];
@@ -74,6 +80,12 @@ function tellStaff(tx: StudioTx, actor: Actor, changes: SessionChange[], cause: 
   });
 }
 
+/** "I can't come" was said of the old time. */
+function forgetCannotCome(tx: StudioTx, changes: SessionChange[]): void {
+  const moved = changes.filter(({ before, after }) => before.start !== after.start);
+  if (moved.length > 0) tx.send(clearFlags({ sessionIds: moved.map(({ after }) => after.id) }));
+}
+
 async function judgePassesAgain(tx: StudioTx, changes: SessionChange[]): Promise<void> {
   const sessionIds = changes
     .filter(({ before, after }) => before.date !== after.date || before.serviceId !== after.serviceId)
@@ -97,6 +109,7 @@ export async function changeSessions(
   // Its answer is the one to wait for, so it goes first.
   const telling = awaitedLater(tellClients(tx, { changes, places }, cause));
   tx.send(saveSessions({ saved: JSON.stringify(saved) }));
+  forgetCannotCome(tx, changes);
   tellStaff(tx, actor, changes, cause);
 
   const enlargedIds = changes
