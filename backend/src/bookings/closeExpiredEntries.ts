@@ -1,4 +1,4 @@
-import { and, eq, not } from "drizzle-orm";
+import { and, eq, not, sql } from "drizzle-orm";
 import { arg, prepared } from "../db/prepared";
 import { studioTransaction } from "../db/studioTransaction";
 import { waitlistEntries } from "../db/tables/bookings";
@@ -6,7 +6,8 @@ import { clients } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
 import { defineJob } from "../platform/jobs";
-import { skipWaiters } from "./skipWaiters";
+import { removeEntries } from "./removeEntries";
+import { tellSkippedWaiters } from "./tellSkippedWaiters";
 import { isEntryOpen } from "./waitlistSql";
 
 const studiosWithExpired = prepared((db) =>
@@ -23,6 +24,7 @@ const expiredWaiters = prepared((db) =>
       entryId: waitlistEntries.id,
       session: { serviceName: services.name, start: sessions.start },
       card: { id: clients.id, name: clients.name },
+      reason: sql<"expired">`'expired'`,
     })
     .from(waitlistEntries)
     .innerJoin(clients, eq(clients.id, waitlistEntries.clientId))
@@ -38,7 +40,10 @@ export const closeExpiredEntries = defineJob({
   async run(runtime) {
     for (const { studioId } of await studiosWithExpired(runtime.db).execute({ now: runtime.clock.now() })) {
       await studioTransaction(runtime, { studioId, topics: ["bookings"] }, async (tx) => {
-        skipWaiters(tx, await expiredWaiters(tx.db).execute({ studioId, now: tx.now }), "expired");
+        const waiters = await expiredWaiters(tx.db).execute({ studioId, now: tx.now });
+        const entryIds = waiters.map(({ entryId }) => entryId);
+        removeEntries(tx, entryIds);
+        tellSkippedWaiters(tx, waiters);
       });
     }
   },

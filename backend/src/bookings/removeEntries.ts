@@ -20,7 +20,8 @@ const deleteEntries = namedStatement(sql`
     delete from ${waitlistEntries} where ${isOneOf(waitlistEntries.id, arg("entryIds"))} returning session_id, seq
   )
   select count(${refreshWaiter(sql`behind.client_id`)})
-  from removed join ${waitlistEntries} as behind on behind.session_id = removed.session_id and behind.seq >= removed.seq`);
+  from (select session_id, min(seq) as seq from removed group by session_id) as foremost
+  join ${waitlistEntries} as behind on behind.session_id = foremost.session_id and behind.seq >= foremost.seq`);
 
 /** Takes entries off their waitlists, and tells the sockets of everyone whose position changes. */
 export function removeEntries(tx: StudioTx, entryIds: string[]): void {

@@ -83,6 +83,25 @@ test("capacity 2 becomes 4 with three waiting: two are confirmed, the third is f
   expect(await freePlacesIn(await studio.addClient("Nina Neu"), session)).toBe(0);
 });
 
+test("of places that come free together, a card gets those that do not overlap", async () => {
+  const { studio, anna, ben, sessionId } = await annaHoldsTheOnlyPlace(server);
+  const [carla, trainer] = [await studio.addClient("Carla Conti"), await studio.addStaff("Tomas Novak")];
+  const overlapping = await studio.addSession({ capacity: 1, time: "19:30", trainerId: trainer.staffId });
+  const touching = await studio.addSession({ capacity: 1, time: "20:00" });
+  for (const { id } of [overlapping, touching]) await anna.bookSession({ sessionId: id });
+  for (const id of [sessionId, overlapping.id, touching.id]) {
+    for (const person of [ben, carla]) await person.joinWaitlist({ sessionId: id });
+  }
+
+  await anna.deleteAccount();
+  expect(await upcomingOf(ben)).toMatchObject([{ sessionId }, { sessionId: touching.id }]);
+  expect(await noticesOf(ben, "waitlist_closed")).toMatchObject([
+    { body: expect.stringContaining("another booking") },
+  ]);
+  expect(await upcomingOf(carla)).toMatchObject([{ sessionId: overlapping.id }]);
+  expect(await entriesOf(carla)).toMatchObject([{ position: 1 }, { position: 1 }]);
+});
+
 test("the usual notice is cancelHours where that is under 2", async () => {
   const { manager, ben, sessionId } = await annaHoldsTheOnlyPlace(server);
   await manager.updateStudio({ cancelHours: 1 });

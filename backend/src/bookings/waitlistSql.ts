@@ -56,12 +56,17 @@ const entriesOfSession = sql`
   ${waitlistEntries} join ${clients} on ${clients.id} = ${waitlistEntries.clientId}
   where ${waitlistEntries.sessionId} = ${sessions.id}`;
 
+// `entryColumns` counts those ahead, which suits single entries only.
+const lineColumns = {
+  ...entryColumns,
+  position: sql`row_number() over (order by ${waitlistEntries.seq})`,
+  name: clients.name,
+};
+
 /** The open entries of the `sessions` row in scope, in order. */
 export const waitlistOfSession = sql<WaitingPerson[]>`(
   select coalesce(json_agg(waiting order by waiting.position), '[]')
-  from (
-    select ${selectList({ ...entryColumns, name: clients.name })} from ${entriesOfSession} and ${isEntryOpen}
-  ) as waiting
+  from (select ${selectList(lineColumns)} from ${entriesOfSession} and ${isEntryOpen}) as waiting
 )`;
 
 /** The name of whoever would get the next free place of the `sessions` row in scope. */

@@ -1,13 +1,12 @@
 import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients } from "../notices/notify";
 import { sessionText, type PricedSession } from "../sessions/findSession";
-import { removeEntries } from "./removeEntries";
 import type { SkipReason } from "./waitlistSql";
 
-export interface Waiter {
-  entryId: string;
+export interface SkippedWaiter {
   session: Pick<PricedSession, "serviceName" | "start">;
   card: { id: string; name: string };
+  reason: SkipReason;
 }
 
 const explanations: Record<SkipReason, string> = {
@@ -16,13 +15,11 @@ const explanations: Record<SkipReason, string> = {
   booked: "there is another booking at that time",
 };
 
-/** Closes the entries, and tells their clients why. */
-export function skipWaiters(tx: StudioTx, waiters: Waiter[], reason: SkipReason): void {
-  const entryIds = waiters.map((waiter) => waiter.entryId);
-  removeEntries(tx, entryIds);
+/** Tells clients why their entries were closed. */
+export function tellSkippedWaiters(tx: StudioTx, waiters: SkippedWaiter[]): void {
   notifyClients(
     tx,
-    waiters.map(({ card, session }) => ({
+    waiters.map(({ card, session, reason }) => ({
       clientId: card.id,
       kind: "waitlist_closed",
       title: "Taken off the waitlist",
