@@ -34,3 +34,23 @@ test("a trainer's request to cancel a series leaves a substitute's closed sessio
   await manager.decideRequest({ requestId: request.id, status: "approved" });
   expect(await manager.reopenStudio(closure)).toEqual({ restored: 1 });
 });
+
+const reopeningNews = async (person) =>
+  (await person.listNotices()).items
+    .filter(({ title }) => title === "Open after all")
+    .map(({ body }) => body.split("\n").at(-1));
+
+test("the last of two closures to end tells whoever lost a place to the first, and only once", async () => {
+  const { manager, addSession, addClient } = await server.openStudio();
+  const clara = await addClient("Clara Brandt");
+  await clara.bookSession({ sessionId: (await addSession({ date: "2027-03-09" })).id });
+  const first = await close(manager, "03-08", "03-10");
+  await server.setNow("2027-03-02 09:00");
+  const second = await close(manager, "03-08", "03-12");
+  await manager.reopenStudio(first);
+  await manager.reopenStudio(second);
+  expect(await reopeningNews(clara)).toEqual(["Yoga, Tue 9 Mar, 19:00"]);
+
+  await manager.reopenStudio(await close(manager, "03-09", "03-09"));
+  expect(await reopeningNews(clara)).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import type { DayRange, Instant } from "@studiolo/contract/time";
+import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { arg, namedStatement, preparedSql } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
@@ -11,20 +11,20 @@ import type { NoticeDraft } from "../notices/notify";
 import type { StaffActor } from "../platform/actor";
 import { cancellationNews } from "../schedule/cancelSessions";
 import { findClashes } from "../schedule/findClashes";
-import { findLostPlaces } from "../schedule/findPlaces";
 import { messageBody } from "../schedule/messageBody";
 import { reportToStaff } from "../schedule/reportToStaff";
 import { storedSessionsWhere, type StoredSession } from "../schedule/storedSessions";
 import { type Digest, tellPeople } from "../schedule/tellPeople";
 import { sessionText } from "../sessions/findSession";
+import { lostPlaces } from "./lostPlaces";
 
 const isNamed = sql`id = ${arg("closureId")} and studio_id = ${arg("studioId")}`;
 
 // The outer query still sees the closure as it was.
-const endClosure = preparedSql<DayRange & { createdAt: Instant }>(sql`
+const endClosure = preparedSql<DayRange>(sql`
   with removed as (delete from ${closures} where ${isNamed} and "from" >= ${arg("today")}),
     shortened as (update ${closures} set "to" = ${arg("today")}::date - 1 where ${isNamed} and "from" < ${arg("today")})
-  select "from", "to", created_at as "createdAt" from ${closures} where ${isNamed}`);
+  select "from", "to" from ${closures} where ${isNamed}`);
 
 const sessionsLostToClosure = storedSessionsWhere(sql`
   ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.start} > ${arg("now")}
@@ -75,7 +75,7 @@ export async function reopenStudio(
   // An appointment is nothing without its booking, so it stays cancelled.
   const groups = lost.filter(({ isAppointment }) => !isAppointment);
   const [places, restored] = await together(
-    findLostPlaces(tx, lost, closure.createdAt),
+    lostPlaces(tx.db, { sessionIds: lost.map(({ id }) => id) }),
     restoreSessions(tx, actor, groups),
   );
   const bookable = lost.filter((session) => session.isAppointment || restored.includes(session));

@@ -33,7 +33,8 @@ export interface CalledOff {
 
 const markCancelled = namedStatement(sql`
   update ${sessionsTable}
-  set status = 'cancelled', revision = revision + 1, cancelled_by_closure = ${arg("byClosure")}
+  set status = 'cancelled', revision = revision + 1,
+    called_off_at = ${arg("now")}, cancelled_by_closure = ${arg("byClosure")}
   where ${isOneOf(sessionsTable.id, arg("sessionIds"))}`);
 
 // A closure has cancelled these already, and reopening must not bring back part of a series that has ended.
@@ -73,7 +74,7 @@ export function callOffSessions(
   sessions: StoredSession[],
   { byClosure = false }: { byClosure?: boolean } = {},
 ): Promise<void> {
-  tx.send(markCancelled({ sessionIds: sessions.map(({ id }) => id), byClosure }));
+  tx.send(markCancelled({ sessionIds: sessions.map(({ id }) => id), byClosure, now: tx.now }));
   return emptySessions(tx, actor, sessions);
 }
 

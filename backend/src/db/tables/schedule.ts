@@ -50,6 +50,8 @@ export const sessions = pgTable(
     revision: integer().notNull().default(0),
     /** Its day in the series, once it has been moved. "This and following" measures from it. */
     movedFrom: date(),
+    /** When staff or a closure last called it off. The bookings cancelled since then went with it. */
+    calledOffAt: instant(),
     /** Reopening the day puts it back. */
     cancelledByClosure: boolean().notNull().default(false),
   },
