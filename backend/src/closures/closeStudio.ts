@@ -47,11 +47,13 @@ const saveClosure = preparedSql<Closure>(sql`
   select ${selectList(closureColumns)} from (table repeated union all table added) as ${closures}`);
 
 export async function previewClosure(context: StudioContext, range: DayRange): Promise<ClosureEffect> {
+  const [earlier, closed] = await Promise.all([
+    extendingClosures(context.db, { ...range, studioId: context.studio.id }),
+    sessionsToCancel(context, range),
+  ]);
   const [planned, effect] = await Promise.all([
-    extendingClosures(context.db, { ...range, studioId: context.studio.id }).then((earlier) =>
-      planExtensions(context, { ...range, earlier }),
-    ),
-    sessionsToCancel(context, range).then((closed) => previewCancellation(context, closed)),
+    planExtensions(context, { ...range, earlier, closed }),
+    previewCancellation(context, closed),
   ]);
   return { ...effect, passes: describePasses(planned) };
 }
@@ -78,7 +80,7 @@ export async function closeStudio(
     sessionsToCancel(tx, input),
   );
   const [planned, places] = await together(
-    input.extendPasses ? extendPasses(tx, actor, { ...closure, earlier }) : [],
+    input.extendPasses ? extendPasses(tx, actor, { ...closure, earlier, closed }) : [],
     findPlaces(besideTheWrite(tx), closed),
     callOffSessions(tx, actor, closed, { byClosure: true }),
   );

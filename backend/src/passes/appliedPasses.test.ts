@@ -72,3 +72,12 @@ test("a refund counts a visit taken ahead as unused, and takes it off its bookin
   expect((await manager.getClient({ clientId: parent.clientId })).debt).toBe(0);
   expect((await manager.restorePass({ passId, reason: "Staying" })).visitsLeft).toBe(7);
 });
+
+test("closing past days extends a pass that gets its last visit back", async () => {
+  const { manager, passId } = await paidAhead(1);
+  await server.setNow("2027-03-04 09:00");
+  const closure = { from: "2027-03-02", to: "2027-03-03" };
+  expect((await manager.previewClosure(closure)).passes).toMatchObject([{ id: passId, days: 2 }]);
+  await manager.closeStudio({ ...closure, extendPasses: true });
+  expect(await manager.getPass({ passId })).toMatchObject({ visitsLeft: 1, expiresAt: "2027-04-01" });
+});

@@ -6,18 +6,16 @@ import { countText, rangeText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
 import { type Change, logChanges } from "../db/logChanges";
 import { arg, preparedSql } from "../db/prepared";
-import { selectList } from "../db/sqlParts";
+import { isOneOf, selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
 import { passes } from "../db/tables/passes";
-import { sessions } from "../db/tables/schedule";
 import { refreshHolders } from "../money/refreshHolders";
 import { type CardOfPerson, cardOfPerson } from "../notices/cardOfPerson";
 import type { Actor } from "../platform/actor";
 import { passLogText } from "./changePass";
-import { bookingsWithSessions } from "./coverSql";
 import { writeClosureLines } from "./ledger";
 import { freezesJson, hasVisits } from "./passColumns";
 
@@ -36,15 +34,16 @@ export interface PassExtension {
 export interface Closing extends DayRange {
   /** The closures that it overlaps, and that have extended passes already. */
   earlier: DayRange[];
+  /** The sessions that it cancels. */
+  closed: { id: string }[];
 }
 
 type AffectedPass = PassExtension["card"] &
   Pick<PassDetail, "id" | "startsOn" | "expiresAt" | "closedDays" | "freezes"> & { passName: string };
 
 const getsVisitBack = sql`not ${passes.refunded} and ${passes.id} = any(array(
-  select ${bookings.passId} from ${bookingsWithSessions}
-  where ${sessions.studioId} = ${arg("studioId")} and ${sessions.date} between ${arg("from")} and ${arg("to")}
-    and ${sessions.status} = 'scheduled' and ${sessions.start} > ${arg("now")} and ${bookings.passId} is not null))`;
+  select ${bookings.passId} from ${bookings}
+  where ${isOneOf(bookings.sessionId, arg("sessionIds"))} and ${bookings.passId} is not null))`;
 
 const { id, name: passName, startsOn, expiresAt } = passes;
 
@@ -75,12 +74,13 @@ function extensionOf(pass: AffectedPass, closure: Day[], earlier: DayRange[]): P
 
 /** Each pass gains the closed days within its validity: each day once, and frozen days aside. By holder's name. */
 export async function planExtensions(
-  { db, studio, now }: StudioContext,
-  { from, to, earlier }: Closing,
+  { db, studio }: StudioContext,
+  { from, to, earlier, closed }: Closing,
 ): Promise<PassExtension[]> {
   const closure = eachDay({ from, to });
+  const sessionIds = closed.map((session) => session.id);
   const meetsEarlier = earlier.length > 0;
-  const affected = await affectedPasses(db, { studioId: studio.id, from, to, now, meetsEarlier });
+  const affected = await affectedPasses(db, { studioId: studio.id, from, to, sessionIds, meetsEarlier });
   return affected
     .map((pass) => extensionOf(pass, closure, earlier))
     .filter(({ closedDays }) => closedDays.length > 0);
