@@ -1,19 +1,27 @@
-import type { Pass, PassDetail } from "@studiolo/contract/passes/shapes";
+import type { Pass } from "@studiolo/contract/passes/shapes";
+import type { Pauses } from "@studiolo/contract/passes/terms";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { passes } from "../db/tables/passes";
+import { closures } from "../db/tables/schedule";
 import { passColumns } from "./passColumns";
 import { isUsedUp, passOn, type StoredPass } from "./standing";
 
-type PassWithPauses = StoredPass & Pick<PassDetail, "closedDays">;
+type PassWithPauses = StoredPass & Pauses;
 
-export const closedDaysJson = sql`to_json(${passes.closedDays})`;
+export const closedColumns = {
+  closedDays: sql`to_json(${passes.closedDays})`,
+  closures: sql`(
+    select coalesce(json_agg(json_build_object('from', "from", 'to', "to") order by created_at, "to"), '[]')
+    from ${closures} where studio_id = ${passes.studioId} and "to" >= ${passes.startsOn} and extend_passes
+      and daterange("from", "to", '[]') @> any(${passes.closedDays}))`,
+};
 
 const passById = preparedSql<PassWithPauses>(sql`
-  select ${selectList({ ...passColumns, closedDays: closedDaysJson })} from ${passes}
+  select ${selectList({ ...passColumns, ...closedColumns })} from ${passes}
   where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}`);
 
 async function findWithPauses({ db, studio }: StudioContext, passId: string): Promise<PassWithPauses> {
@@ -22,7 +30,7 @@ async function findWithPauses({ db, studio }: StudioContext, passId: string): Pr
 }
 
 export async function findPass(context: StudioContext, passId: string): Promise<Pass> {
-  const { closedDays: _closedDays, ...stored } = await findWithPauses(context, passId);
+  const { closedDays: _closedDays, closures: _closures, ...stored } = await findWithPauses(context, passId);
   return passOn(context.today, stored);
 }
 

@@ -1,12 +1,12 @@
 import type { Pass } from "@studiolo/contract/passes/shapes";
-import { frozenDayCount, holdsDay, thawedDayCount } from "@studiolo/contract/passes/terms";
+import { frozenDayCount, holdsDay, planThaw } from "@studiolo/contract/passes/terms";
 import { found, Refusal } from "@studiolo/contract/Refusal";
 import { addDays, type Day, type DayRange } from "@studiolo/contract/time";
 import { dateText, rangeText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
-import { passFreezes } from "../db/tables/passes";
+import { passes, passFreezes } from "../db/tables/passes";
 import type { StaffActor } from "../platform/actor";
 import { announceChange, changePass } from "./changePass";
 import { findPassWithVisits, findUnrefundedPass } from "./findPass";
@@ -21,6 +21,10 @@ const deleteFreeze = namedStatement(sql`delete from ${passFreezes} where id = ${
 
 const shortenFreeze = namedStatement(
   sql`update ${passFreezes} set "to" = ${arg("to")} where id = ${arg("freezeId")}`,
+);
+
+const setClosedDays = namedStatement(
+  sql`update ${passes} set closed_days = ${arg("closedDays")} where id = ${arg("passId")}`,
 );
 
 /** The pass is frozen on these days, returns by itself, and expires that many days later. */
@@ -53,16 +57,18 @@ export async function endFreeze(
   const freeze = found(named, "freeze");
   if (backOn > freeze.to) throw new Refusal("freeze_is_over");
 
-  const days = -thawedDayCount(freeze, backOn, pass.closedDays);
-  const expiresAt = addDays(pass.expiresAt, days);
+  const { days, lapsedDays } = planThaw(pass, freeze, backOn);
+  const expiresAt = addDays(pass.expiresAt, -days);
   const stranded = pass.freezes.find((later) => later.from > freeze.to && later.to >= expiresAt);
   if (stranded) throw new Refusal("later_freeze_depends", stranded);
 
   const neverBegan = backOn <= freeze.from;
   tx.send(neverBegan ? deleteFreeze({ freezeId }) : shortenFreeze({ freezeId, to: addDays(backOn, -1) }));
+  const closedDays = pass.closedDays.filter((day) => !lapsedDays.includes(day));
+  if (lapsedDays.length > 0) tx.send(setClosedDays({ passId, closedDays }));
 
   const note = neverBegan ? `Cancelled: ${rangeText(freeze)}` : `Back on ${dateText(backOn)}`;
-  writeLedger(tx, [{ passId, kind: "unfrozen", days, note }]);
+  writeLedger(tx, [{ passId, kind: "unfrozen", days: -days, note }]);
   await returnLapsedVisits(tx, { clientId: pass.clientId });
   return announceChange(tx, actor, "freeze ended early", passId);
 }

@@ -17,7 +17,7 @@ import type { Actor, Caller } from "../platform/actor";
 import type { Runtime } from "../platform/runtime";
 import { studioBriefColumns } from "../studios/describeStudio";
 import { bookingsWithSessions, takenAheadOf } from "./coverSql";
-import { closedDaysJson } from "./findPass";
+import { closedColumns } from "./findPass";
 import { linesOfPass } from "./ledger";
 import { liveFirst, passColumns, relativesOf } from "./passColumns";
 import { passOn, standingOn, type Standing, type StoredPass } from "./standing";
@@ -50,7 +50,7 @@ const lineColumns = { id, kind, visits, days, note, at: isoText(passLedger.at), 
 
 const detailColumns = {
   ...heldPassColumns,
-  closedDays: closedDaysJson,
+  ...closedColumns,
   price: passes.price,
   paid: passes.paid,
   visitsAhead: sql`(select count(*) from ${takenAheadOf(passes.id)})`,

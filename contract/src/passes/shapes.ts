@@ -90,6 +90,8 @@ export const passDetail = heldPass.extend({
   freezes: z.array(passFreeze),
   /** Days on which the studio was closed, and which the pass has been given back. */
   closedDays: z.array(day),
+  /** The closures that hold those days, in the order in which they were made. */
+  closures: z.array(z.object({ from: day, to: day })),
   /** Newest first. */
   ledger: z.array(ledgerLine),
 });

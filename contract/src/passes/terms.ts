@@ -1,3 +1,4 @@
+import { groupBy } from "../groupBy";
 import { addDays, daysBetween, type Day, type DayRange } from "../time";
 import type { PassDetail } from "./shapes";
 
@@ -19,6 +20,27 @@ export function frozenDayCount(freeze: DayRange, closedDays: Day[]): number {
 /** How far coming back early moves it back again. */
 export function thawedDayCount({ from, to }: DayRange, backOn: Day, closedDays: Day[]): number {
   return Math.max(0, frozenDayCount({ from: backOn > from ? backOn : from, to }, closedDays));
+}
+
+export type Pauses = Pick<PassDetail, "expiresAt" | "freezes" | "closedDays" | "closures">;
+
+/** All the days that ending a freeze takes off the expiry, and the closed days that then lie past the validity. */
+export function planThaw(pass: Pauses, freeze: DayRange, backOn: Day): { days: number; lapsedDays: Day[] } {
+  const staysFrozen = (day: Day): boolean =>
+    holdsDay(freeze, day) ? day < backOn : pass.freezes.some((other) => holdsDay(other, day));
+  const givenBack = pass.closedDays.filter((day) => !staysFrozen(day));
+  const byClosure = groupBy(givenBack, (day) => pass.closures.find((range) => holdsDay(range, day)) ?? day);
+  const thawed = thawedDayCount(freeze, backOn, pass.closedDays);
+
+  // From the expiry without any closure, each is applied again in its turn.
+  let expiresAt = addDays(pass.expiresAt, -thawed - givenBack.length);
+  const lapsedDays: Day[] = [];
+  for (const days of byClosure.values()) {
+    const lapsed = days.filter((day) => day > expiresAt);
+    lapsedDays.push(...lapsed);
+    expiresAt = addDays(expiresAt, days.length - lapsed.length);
+  }
+  return { days: thawed + lapsedDays.length, lapsedDays };
 }
 
 type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "visitsAhead" | "startsOn" | "expiresAt">;

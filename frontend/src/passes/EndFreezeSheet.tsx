@@ -1,5 +1,5 @@
 import type { PassFreeze } from "@studiolo/contract/passes/shapes";
-import { thawedDayCount } from "@studiolo/contract/passes/terms";
+import { planThaw } from "@studiolo/contract/passes/terms";
 import { day } from "@studiolo/contract/values";
 import { rangeText } from "@studiolo/contract/wording";
 import type { ReactNode } from "react";
@@ -31,7 +31,7 @@ export function EndFreezeSheet({
   });
   const entered = returnForm.safeParse(form.watch()).data;
   const effect = entered && {
-    text: expiryChangeText(pass, -thawedDayCount(freeze, entered.backOn, pass.closedDays)),
+    text: expiryChangeText(pass, -planThaw(pass, freeze, entered.backOn).days),
     buttonLabel: entered.backOn <= freeze.from ? "Cancel the whole freeze" : "End freeze",
   };
   return (
