@@ -1,4 +1,5 @@
 import { noticeKinds, type NoticeKind, type NoticeSubject } from "@studiolo/contract/notices/kinds";
+import type { StaffRole } from "@studiolo/contract/route";
 import type { Day } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { newId } from "../db/columns";
@@ -47,7 +48,7 @@ const writeToStaff = noticeWriter(sql`addressed as (
     case when "byMail" then (select email from ${users} where id = seat.user_id) end as mail_to
   from draft join ${staff} as seat on seat.id = "staffId" or seat.role = ${arg("role")}
   where seat.studio_id = ${arg("studioId")} and seat.removed_at is null and seat.user_id is not null
-    and seat.user_id is distinct from ${arg("actorId")}::uuid
+    and seat.user_id is distinct from ${arg("actorId")}::uuid and seat.role is distinct from ${arg("exceptRole")}
 )`);
 
 function asJson(drafts: NoticeDraft[]): string {
@@ -78,7 +79,12 @@ export function notifyStaff(
   { trainerId, ...draft }: NoticeDraft & { trainerId?: string },
 ): void {
   const toTrainer = { ...draft, staffId: trainerId };
-  void writeToStaff(tx, { role: "manager", actorId: actor?.userId ?? null, drafts: asJson([toTrainer]) });
+  void writeToStaff(tx, {
+    role: "manager",
+    exceptRole: null,
+    actorId: actor?.userId ?? null,
+    drafts: asJson([toTrainer]),
+  });
 }
 
 /** Tells single members of staff, but never the person who acted. */
@@ -86,7 +92,8 @@ export function notifyStaffMembers(
   tx: StudioTx,
   actor: Actor | null,
   drafts: (NoticeDraft & { staffId: string })[],
+  { exceptRole = null }: { exceptRole?: StaffRole | null } = {},
 ): void {
   if (drafts.every(({ staffId }) => staffId === actor?.staffId)) return;
-  void writeToStaff(tx, { role: null, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
+  void writeToStaff(tx, { role: null, exceptRole, actorId: actor?.userId ?? null, drafts: asJson(drafts) });
 }

@@ -22,6 +22,25 @@ test("Tuesdays 7 September to 21 December, with 2 November closed, give 15 booki
   expect((await studio.manager.listNotices()).items).toMatchObject(told);
 });
 
+test("each trainer hears of their own dates, and a manager who teaches of all in one notice", async () => {
+  const { manager, addClient, addStaff, addSessions } = await server.openStudio();
+  const [tomas, uma] = [await addStaff("Tomas Novak"), await addStaff("Uma Ude")];
+  const anna = await addClient("Anna Adler");
+  const [first, second, , last] = await addSessions({ ...fourDays, trainerId: tomas.staffId });
+  await manager.updateSessions({ sessionId: second.id, scope: "following", trainerId: uma.staffId });
+  await manager.updateSessions({ sessionId: last.id, trainerId: manager.staffId });
+
+  await anna.enrol({ sessionId: first.id });
+  await anna.leaveSeries({ sessionId: first.id });
+  const told = (dates, { id }) => [{ body: `Anna Adler: Yoga, ${dates} 2027`, subject: { id } }];
+  for (const kind of ["new_booking", "client_cancelled"]) {
+    expect(await noticesOf(manager, kind)).toMatchObject(told("4 classes, 3 Mar – 6 Mar", first));
+    expect(await noticesOf(tomas, kind)).toMatchObject(told("1 class, 3 Mar", first));
+    expect(await noticesOf(uma, kind)).toMatchObject(told("2 classes, 4 Mar – 5 Mar", second));
+  }
+  expect((await anna.listNotices()).items).toHaveLength(1);
+});
+
 test("the preview says which dates are full or booked, and enrolling books exactly the others", async () => {
   const { manager, ben, sessionId } = await annaHoldsTheOnlyPlace(server, fourDays);
   const forBen = { sessionId, clientId: ben.clientId };

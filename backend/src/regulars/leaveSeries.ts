@@ -9,9 +9,16 @@ import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import type { Actor } from "../platform/actor";
 import { datesText } from "./datesText";
-import { cardInSeries, mayLeave, type SeriesSession, type SeriesWish } from "./restOfSeries";
+import {
+  cardInSeries,
+  mayLeave,
+  type SeriesPlace,
+  type SeriesSession,
+  type SeriesWish,
+} from "./restOfSeries";
+import { tellStaffOfDates } from "./tellStaffOfDates";
 
-function placeIn(session: SeriesSession, clientId: string): HeldPlace {
+function placeIn(session: SeriesSession, clientId: string): HeldPlace & SeriesPlace {
   const { id: sessionId, bookingId, passId, isWaitedFor } = session;
   return { booking: { id: found(bookingId, "booking"), sessionId, clientId, passId }, session, isWaitedFor };
 }
@@ -26,13 +33,16 @@ export async function leaveSeries(
   const [card, rest] = await cardInSeries(tx, actor, wish, finding);
   const booked = rest.filter((session) => session.bookingId);
   const leaving = booked.filter((session) => mayLeave(tx, actor, session));
-  const [first, ...later] = leaving;
-  if (!first) throw new Refusal("nothing_to_leave");
+  if (leaving.length === 0) throw new Refusal("nothing_to_leave");
 
   const places = leaving.map((session) => placeIn(session, card.id));
-  const dates = datesText(tx, first, later);
-  const news = { title: "Bookings cancelled", body: `${card.name}: ${dates}` };
-  tellOfCancellation(tx, actor, only(places), news);
+  const dates = datesText(tx, places);
+  const title = "Bookings cancelled";
+  if (actor.role === "client") {
+    tellStaffOfDates(tx, actor, places, { kind: "client_cancelled", title, name: card.name });
+  } else {
+    tellOfCancellation(tx, actor, only(places), { title, body: `${card.name}: ${dates}` });
+  }
   // Someone who has left must not be booked back in by a promotion.
   const entryIds = rest.flatMap(({ entryId }) => entryId ?? []);
   removeEntries(tx, entryIds);

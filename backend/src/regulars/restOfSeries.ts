@@ -3,6 +3,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
 import { sql, type SQL } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
+import type { BookingInSession } from "../bookings/recordBookingChanges";
 import { isWaitedFor } from "../bookings/waitlistSql";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
@@ -28,6 +29,10 @@ export interface SeriesSession extends Pick<PricedSession, keyof typeof sessionF
   passId: string | null;
   entryId: string | null;
   isWaitedFor: boolean;
+}
+
+export interface SeriesPlace extends BookingInSession {
+  session: SeriesSession;
 }
 
 const ofNamed = (column: string): SQL =>
