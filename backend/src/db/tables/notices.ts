@@ -36,6 +36,8 @@ export const notices = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     subject: jsonb().$type<NoticeSubject>(),
+    /** Whose booking a staff notice tells of, where its subject is the whole session. */
+    bookingId: uuid(),
     /** Keeps a periodic job from telling the same thing twice. */
     onceKey: text(),
     isRead: boolean().notNull().default(false),
