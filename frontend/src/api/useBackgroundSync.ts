@@ -2,13 +2,16 @@ import type { Topic } from "@studiolo/contract/events";
 import { useEffect } from "react";
 import { useAppDispatch, useIsOffline } from "../store/hooks";
 import type { AppThunk } from "../store/thunk";
-import { ignoreFailure } from "./failure";
+import { isFailure } from "./failure";
 import { watchStale } from "./staleTopics";
 
 /** It may resolve to the milliseconds to rest before the next run. */
 export type Sync = AppThunk<Promise<number | void>>;
 
-/** Runs `sync` at first, after each reconnect, and after changes to its topics. Changes during a run make one more. */
+const firstRetryMs = 500;
+const longestRetryMs = 60_000;
+
+/** Runs `sync` at first, and after a reconnect, a failure or a change to its topics. Changes during a run make one more. */
 export function useBackgroundSync(sync: Sync | null, topics: readonly Topic[], delayMs: number): void {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
@@ -19,6 +22,7 @@ export function useBackgroundSync(sync: Sync | null, topics: readonly Topic[], d
     let isBusy = false;
     let isStale = true;
     let isStopped = false;
+    let failures = 0;
 
     const runIfStale = (): void => {
       isBusy = isStale;
@@ -28,7 +32,12 @@ export function useBackgroundSync(sync: Sync | null, topics: readonly Topic[], d
       isStale = false;
       let restMs = 0;
       try {
-        restMs = (await dispatch(sync).catch(ignoreFailure)) ?? 0;
+        restMs = (await dispatch(sync)) ?? 0;
+        failures = 0;
+      } catch (error) {
+        if (!isFailure(error)) throw error;
+        isStale ||= error.kind !== "refused";
+        restMs = Math.min(firstRetryMs * 2 ** failures++, longestRetryMs);
       } finally {
         if (!isStopped) timer = setTimeout(runIfStale, restMs);
       }

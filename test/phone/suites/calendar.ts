@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { limits } from "@studiolo/contract/limits";
 import { act, waitFor } from "@testing-library/react-native";
 import { hideToast } from "../../../frontend/src/components/overlays/overlayState";
 import { phone } from "../support/expoModules";
@@ -41,8 +42,8 @@ describe("the calendar", () => {
     ]);
   });
 
-  test("a session moved while the app was closed moves its event, and a cancellation removes it", async () => {
-    const { rows, realtime, launch } = await bookToday();
+  test("a session moved while the app was closed moves its event, and a cancellation removes it despite a failed request", async () => {
+    const { rows, server, realtime, launch } = await bookToday();
     await waitFor(async () => expect(await remembered()).toContain("Vinyasa"));
     const [{ id }] = events();
     const [booking] = rows.bookings;
@@ -51,6 +52,7 @@ describe("the calendar", () => {
     await waitFor(() => expect(events()).toMatchObject([{ id, startDate: new Date(booking.session.start) }]));
 
     booking.status = "cancelled";
+    server.breaksOnce = ({ url, params }) => url === "/me/bookings" && params.limit === limits.pageRows;
     realtime.emit({
       type: "booking.changed",
       studioId: rows.studio.id,
@@ -58,6 +60,7 @@ describe("the calendar", () => {
       sessionId: booking.sessionId,
     });
     await waitFor(() => expect(events()).toEqual([]));
+    expect(server.breaksOnce).toBeUndefined();
   });
 
   test("an event deleted by hand causes no error, and comes back only when asked for", async () => {

@@ -31,6 +31,8 @@ export function fakeServer(answers: FakeAnswers) {
 
   const server = {
     isDown: false,
+    /** The next request that this picks gets a 500. */
+    breaksOnce: undefined as ((config) => boolean) | undefined,
     /** Answers wait for this, as on a slow network. */
     delay: undefined as Promise<unknown> | undefined,
     delayed: [] as string[],
@@ -38,6 +40,10 @@ export function fakeServer(answers: FakeAnswers) {
 
     async adapter(config) {
       if (server.isDown) throw { isAxiosError: true };
+      if (server.breaksOnce?.(config)) {
+        server.breaksOnce = undefined;
+        throw { isAxiosError: true, response: { status: 500 } };
+      }
       try {
         const data = answer(config);
         if (server.delay) server.delayed.push(config.url);
