@@ -9,12 +9,12 @@ import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { bookingDue, bookingToRefund } from "../money/balances";
 import { Wallet, type CoverPass, type Visit } from "./cover";
-import { bookingsWithSessions, coverPassesJson, hasPayment, visitColumns } from "./coverSql";
+import { coverPasses, hasPayment, visitColumns } from "./coverSql";
 import { hasVisits, relativesOf } from "./passColumns";
 
 export interface CoverFacts {
   passes: CoverPass[];
-  /** The bookings that will ask for a visit, in the order of their start. */
+  /** The bookings that will ask for a visit within the dates of a pass, in the order of their start. */
   waiting: Visit[];
 }
 
@@ -36,20 +36,25 @@ export const waitsForVisit = sql`(${isUnmarkedBooking} and ${bookings.passId} is
 
 /** What `forecastCover` needs for a `uuid[]` of cards. Relatives count too, as they draw on shared passes. */
 export function coverFacts(cardIds: SQL): SQL<CoverFacts> {
-  const family = sql`(select ids from family)::uuid[]`;
-  const couldCover = sql`${passes.clientId} = any(${family}) and ${hasVisits}
-    and ${passes.expiresAt} >= (select min(date) from waiting)`;
+  const family = sql`(
+    select asked.ids || ${relativesOf(sql`asked.ids`)} from (select ${cardIds}::uuid[] as ids offset 0) as asked)::uuid[]`;
+  // `offset 0` keeps these as look-ups for each card, however many cards the planner expects.
   return sql`(
-    with family as (
-      select asked.ids || ${relativesOf(sql`asked.ids`)} as ids from (select ${cardIds}::uuid[] as ids offset 0) as asked
+    with held as (${coverPasses(sql`${passes.clientId} = any(${family}) and ${hasVisits}`)}),
+    validity as (
+      select unnest("clientIds") as card_id, array_agg(daterange("startsOn", "expiresAt" + 1)) as days
+      from held group by card_id
     ),
     waiting as (
-      select ${selectList(visitColumns)} from ${bookingsWithSessions}
-      where ${bookings.clientId} = any(${family}) and ${waitsForVisit}
+      select ${selectList(visitColumns)} from validity,
+        lateral (select id, seq, client_id, session_id from ${bookings}
+          where client_id = card_id and ${waitsForVisit} offset 0) as ${bookings},
+        lateral (select service_id, date, start from ${sessions}
+          where id = ${bookings.sessionId} and date <@ any(days) offset 0) as ${sessions}
       order by ${sessions.start}, ${bookings.seq}
     )
     select json_build_object(
-      'passes', ${coverPassesJson(couldCover)},
+      'passes', (select coalesce(json_agg(held), '[]') from held where "expiresAt" >= (select min(date) from waiting)),
       'waiting', (select coalesce(json_agg(waiting), '[]') from waiting)))`;
 }
 

@@ -1,7 +1,8 @@
+import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { attend, sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
-import { billsOf } from "./bills";
+import { billsOf, coverFacts } from "./bills";
 
 const server = testServer();
 
@@ -72,6 +73,19 @@ test("with 2 visits, 9 March shows its price until 4 March is cancelled", async 
   expect(await standing([ninth.id])).toEqual([800]);
   await manager.updateBooking({ bookingId: fourth.id, status: "cancelled" });
   expect(await standing([second.id, ninth.id])).toEqual(["covered", "covered"]);
+});
+
+test("the forecast loads only the bookings within the dates of a pass that their card may use", async () => {
+  const { studio, manager, clientId, book } = await studioWithCard();
+  await sellPass(studio, clientId, 8, { startsOn: "2026-12-01" });
+  await sellPass(studio, clientId);
+  for (const date of ["2026-12-30", "2026-12-31", "2027-02-28", "2027-03-30", "2027-03-31"]) await book(date);
+  const { sessionId } = await book("2027-03-01");
+  const other = await manager.bookSession({ sessionId, newClient: { name: "Otto Berg" } });
+
+  const cardIds = sql`array[${clientId}, ${other.clientId}]`;
+  const { rows } = await server.runtime.db.execute(sql`select ${coverFacts(cardIds)} as facts`);
+  expect(rows[0].facts.waiting.map(({ date }) => date)).toEqual(["2026-12-30", "2027-03-01", "2027-03-30"]);
 });
 
 test("a booking that has a payment never uses a pass by itself, and is to refund if staff choose one", async () => {

@@ -39,10 +39,10 @@ const coverPassColumns = selectList({
 });
 
 /** The passes that meet the condition, as a `Wallet` takes them. */
+export function coverPasses(condition: SQL): SQL {
+  return sql`select ${coverPassColumns} from ${passes} where ${condition} order by ${passes.expiresAt}, ${passes.seq}`;
+}
+
 export function coverPassesJson(condition: SQL): SQL<CoverPass[]> {
-  return sql`(
-    select coalesce(json_agg(held), '[]') from (
-      select ${coverPassColumns} from ${passes} where ${condition}
-      order by ${passes.expiresAt}, ${passes.seq}
-    ) as held)`;
+  return sql`(select coalesce(json_agg(held), '[]') from (${coverPasses(condition)}) as held)`;
 }
