@@ -93,6 +93,46 @@ describe("deleting an account", () => {
     ]);
   });
 
+  test("tells the person's notices from those about a namesake, a renamed card and a merged one", async () => {
+    const { id: studioId, manager, addSession, addClient } = await server.openStudio();
+    const { id: sessionId } = await addSession();
+    const [namesake, ben] = [await addClient("Ida Falk"), await addClient("ben b")];
+    for (const other of [namesake, ben]) await other.bookSession({ sessionId });
+    await manager.updateClient({ clientId: ben.clientId, name: "Ben Brandt" });
+    const aboutOthers = (await manager.listNotices()).items;
+    const ida = await server.signIn("Ida Falk", { studioId });
+    const { clientId: duplicateId } = await ida.bookSession({ sessionId });
+    await manager.mergeClients({
+      clientId: (await manager.createClient({ name: "I. Falk" })).id,
+      duplicateId,
+    });
+
+    await ida.deleteAccount();
+    expect((await manager.listNotices()).items).toEqual(aboutOthers);
+  });
+
+  test("removes every kind of notice about the person, also where their card stays", async () => {
+    const studio = await server.openStudio();
+    const { manager } = studio;
+    const [ida, tomas] = [await studio.addClient("Ida Falk"), await studio.addStaff("Tomas Novak")];
+    const [first, second] = await studio.addSessions({ repeat: { rule: "daily", until: "2027-03-05" } });
+    const single = await studio.addSession({ date: "2027-03-10" });
+    await manager.updateSessions({ sessionId: second.id, scope: "following", trainerId: tomas.staffId });
+    const [missed, moved] = (await ida.enrol({ sessionId: first.id })).items;
+    const { id: bookingId } = await ida.moveBooking({ bookingId: moved.id, sessionId: single.id });
+    await ida.updateBooking({ bookingId, status: "cancelled" });
+    await ida.leaveSeries({ sessionId: second.id });
+    await server.setNow("2027-03-03 12:00");
+    await ida.sayCannotCome({ bookingId: missed.id });
+    await siteVisitor(server, studio).post("/enquiry", { name: ida.name, email: ida.email, text: "A lift?" });
+    const [enquiry] = (await manager.listConversations()).items;
+    await manager.makeClientOfEnquiry({ conversationId: enquiry.id });
+
+    await ida.deleteAccount();
+    expect((await manager.listNotices()).items).toEqual([]);
+    expect((await tomas.listNotices()).items).toMatchObject([{ kind: "schedule_changed" }]);
+  });
+
   test("does not undo a visit that was marked before its start", async () => {
     const studio = await server.openStudio();
     const ida = await server.signIn("Ida Falk", { studioId: studio.id });

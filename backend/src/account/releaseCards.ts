@@ -6,7 +6,6 @@ import { isOneOf } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
 import { conversations } from "../db/tables/inbox";
-import { notices } from "../db/tables/notices";
 import { orders, passes } from "../db/tables/passes";
 import { wholeDebtOf } from "../money/balances";
 import { isLivePass } from "../passes/passColumns";
@@ -24,22 +23,13 @@ const blankSettledCards = preparedSql(sql`
     set name = ${arg("name")}, search_key = ${arg("searchKey")}, phone = null, email = null, note = '', archived = true
     where ${isOneOf(clients.id, arg("cardIds"))} and not ${clients.madeByStaff} and ${isSettled}
     returning id
-  ), enquiries as (
-    delete from ${conversations} where source = 'website' and client_id in (select id from blanked) returning id
   )
-  delete from ${notices} using enquiries
-  where studio_id = ${arg("studioId")} and subject ->> 'id' = enquiries.id::text`);
+  delete from ${conversations} where source = 'website' and client_id in (select id from blanked)`);
 
 /** A card that staff made, or that has debt or a live pass, stays as the studio's record. The others lose their person. */
 export async function releaseCards(tx: StudioTx, actor: ClientActor, cardIds: string[]): Promise<void> {
   const name = `Deleted ${tx.words.client}`;
-  await blankSettledCards(tx.db, {
-    cardIds,
-    name,
-    searchKey: searchKey(name),
-    studioId: tx.studio.id,
-    today: tx.today,
-  });
+  await blankSettledCards(tx.db, { cardIds, name, searchKey: searchKey(name), today: tx.today });
   await tx.db.update(clients).set({ userId: null, relation: null }).where(isOneOf(clients.id, cardIds));
   logChanges(
     tx,

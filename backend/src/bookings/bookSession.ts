@@ -12,6 +12,7 @@ import { together } from "../db/together";
 import { notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText, type PricedSession } from "../sessions/findSession";
+import { aboutBooking } from "./aboutBooking";
 import { findOpenSession } from "./findOpenSession";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
 import { takePlace } from "./takePlace";
@@ -48,8 +49,7 @@ export function announceBooking(
     kind: "new_booking",
     title: "New booking",
     body: `${card.name}: ${sessionText(tx, session)}`,
-    subject: { type: "session", id: booking.sessionId },
-    trainerId: session.trainerId,
+    ...aboutBooking({ booking, session }),
   });
 }
 

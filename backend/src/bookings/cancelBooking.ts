@@ -7,6 +7,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { notifyClients, notifyStaff } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { sessionText } from "../sessions/findSession";
+import { aboutBooking } from "./aboutBooking";
 import { cancelBookings } from "./cancelBookings";
 import { findActiveBooking, findUnmarkedBooking } from "./findBooking";
 import type { BookingInSession } from "./recordBookingChanges";
@@ -29,13 +30,7 @@ export function tellOfCancellation(
   news: { title: string; body: string },
 ): void {
   if (actor.role === "client") {
-    const subject = { type: "session", id: booking.sessionId } as const;
-    notifyStaff(tx, actor, {
-      ...news,
-      kind: "client_cancelled",
-      subject,
-      trainerId: session.trainerId,
-    });
+    notifyStaff(tx, actor, { ...news, kind: "client_cancelled", ...aboutBooking({ booking, session }) });
   } else {
     const subject = { type: "booking", id: booking.id } as const;
     notifyClients(tx, [{ ...news, kind: "booking_cancelled", subject, clientId: booking.clientId }]);

@@ -15,9 +15,9 @@ const inOrder = sql`
 
 const storeNotices = sql`
   insert into ${notices}
-    (id, studio_id, user_id, staff_id, needs_manager, kind, title, body, subject, once_key, is_read, at)
-  select id, ${arg("studioId")}, user_id, staff_id, needs_manager, kind, title, body, subject, "onceKey", is_read,
-    ${arg("now")}
+    (id, studio_id, user_id, staff_id, needs_manager, kind, title, body, subject, booking_id, once_key, is_read, at)
+  select id, ${arg("studioId")}, user_id, staff_id, needs_manager, kind, title, body, subject, "bookingId",
+    "onceKey", is_read, ${arg("now")}
   from notice`;
 
 const queueDeliveries = sql`
@@ -58,7 +58,7 @@ export function noticeWriter(
     with draft as (
       select * from json_to_recordset(${arg("drafts")}) as draft (
         position int, "clientId" uuid, "staffId" uuid, kind text, "group" text, "byMail" boolean,
-        title text, body text, subject jsonb, "onceKey" text, until date
+        title text, body text, subject jsonb, "bookingId" uuid, "onceKey" text, until date
       )
     ), ${addressing}, notice as (${inOrder}), stored as (${storeNotices}), queued as (${queueDeliveries})
     select ${toCall} as "toCall", ${tellSockets}, ${queuedChannels}`);

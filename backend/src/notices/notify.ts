@@ -25,6 +25,12 @@ export interface ClientNoticeDraft extends NoticeDraft {
   onceKey?: string;
 }
 
+export interface StaffNoticeDraft extends NoticeDraft {
+  /** The member of staff concerned. */
+  staffId?: string;
+  bookingId?: string;
+}
+
 const toClients = sql`reach as (${cardsInReach}), addressed as (
   select draft.*, ${newId} as id, reach.user_id, null::uuid as staff_id, false as needs_manager,
     case when "byMail" then reach.email end as mail_to
@@ -73,25 +79,16 @@ export async function notifyAndListUnreached(
 }
 
 /** Tells the managers and the trainer concerned, but never the person who acted. */
-export function notifyStaff(
-  tx: StudioTx,
-  actor: Actor | null,
-  { trainerId, ...draft }: NoticeDraft & { trainerId?: string },
-): void {
-  const toTrainer = { ...draft, staffId: trainerId };
-  void writeToStaff(tx, {
-    role: "manager",
-    exceptRole: null,
-    actorId: actor?.userId ?? null,
-    drafts: asJson([toTrainer]),
-  });
+export function notifyStaff(tx: StudioTx, actor: Actor | null, draft: StaffNoticeDraft): void {
+  const actorId = actor?.userId ?? null;
+  void writeToStaff(tx, { role: "manager", exceptRole: null, actorId, drafts: asJson([draft]) });
 }
 
 /** Tells single members of staff, but never the person who acted. */
 export function notifyStaffMembers(
   tx: StudioTx,
   actor: Actor | null,
-  drafts: (NoticeDraft & { staffId: string })[],
+  drafts: (StaffNoticeDraft & { staffId: string })[],
   { exceptRole = null }: { exceptRole?: StaffRole | null } = {},
 ): void {
   if (drafts.every(({ staffId }) => staffId === actor?.staffId)) return;

@@ -1,5 +1,6 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import { sql } from "drizzle-orm";
+import { aboutBooking } from "../bookings/aboutBooking";
 import { mayStillCancel } from "../bookings/cancelBooking";
 import { findUnmarkedBooking, type FoundBooking } from "../bookings/findBooking";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
@@ -27,8 +28,7 @@ async function setFlag(tx: StudioTx, actor: Actor, place: FoundBooking, cannotCo
     kind: "cannot_come",
     title,
     body: `${card.name}: ${sessionText(tx, session)}`,
-    subject: { type: "session", id: session.id },
-    trainerId: session.trainerId,
+    ...aboutBooking(place),
   });
 }
 

@@ -1,3 +1,4 @@
+import { aboutBooking } from "../bookings/aboutBooking";
 import type { FoundBooking } from "../bookings/findBooking";
 import type { BookingInSession } from "../bookings/recordBookingChanges";
 import type { StudioTx } from "../db/studioTransaction";
@@ -29,8 +30,7 @@ export function tellOfMove(
     kind: "new_booking",
     title,
     body: isSameTrainer ? wholeMove : arrival,
-    subject: { type: "session", id: booking.sessionId },
-    trainerId: session.trainerId,
+    ...aboutBooking({ booking, session }),
   });
   if (isSameTrainer) return;
   notifyStaffMembers(tx, actor, [
@@ -38,8 +38,7 @@ export function tellOfMove(
       kind: "client_cancelled",
       title,
       body: `${old.card.name}: no longer ${before}`,
-      subject: { type: "session", id: old.session.id },
-      staffId: old.session.trainerId,
+      ...aboutBooking(old),
     },
   ]);
 }

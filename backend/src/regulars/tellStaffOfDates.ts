@@ -1,7 +1,8 @@
 import { groupBy } from "@studiolo/contract/groupBy";
+import { aboutBooking } from "../bookings/aboutBooking";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
-import { notifyStaff, notifyStaffMembers, type NoticeDraft } from "../notices/notify";
+import { notifyStaff, notifyStaffMembers, type StaffNoticeDraft } from "../notices/notify";
 import type { Actor } from "../platform/actor";
 import { datesText } from "./datesText";
 import type { SeriesPlace } from "./restOfSeries";
@@ -11,19 +12,18 @@ export function tellStaffOfDates(
   tx: StudioTx,
   actor: Actor,
   places: SeriesPlace[],
-  { name, ...news }: Pick<NoticeDraft, "kind" | "title"> & { name: string },
+  { name, ...news }: Pick<StaffNoticeDraft, "kind" | "title"> & { name: string },
 ): void {
-  const draftFor = (dates: SeriesPlace[]): NoticeDraft => ({
+  const draftFor = (dates: SeriesPlace[]): Required<StaffNoticeDraft> => ({
     ...news,
     body: `${name}: ${datesText(tx, dates)}`,
-    subject: { type: "session", id: only(dates).booking.sessionId },
+    ...aboutBooking(only(dates)),
   });
   const byTrainer = groupBy(places, ({ session }) => session.trainerId);
   if (byTrainer.size === 1) {
-    notifyStaff(tx, actor, { ...draftFor(places), trainerId: only(places).session.trainerId });
+    notifyStaff(tx, actor, draftFor(places));
     return;
   }
-  notifyStaff(tx, actor, draftFor(places));
-  const drafts = [...byTrainer].map(([staffId, own]) => ({ ...draftFor(own), staffId }));
-  notifyStaffMembers(tx, actor, drafts, { exceptRole: "manager" });
+  notifyStaff(tx, actor, { ...draftFor(places), staffId: undefined });
+  notifyStaffMembers(tx, actor, [...byTrainer.values()].map(draftFor), { exceptRole: "manager" });
 }
