@@ -1,5 +1,5 @@
-import type { Day, Instant } from "@studiolo/contract/time";
-import { sql, type SQL } from "drizzle-orm";
+import type { Day } from "@studiolo/contract/time";
+import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { isOneOf } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -20,30 +20,16 @@ export interface PlaceNews extends Place {
   until: Day;
 }
 
-const withCards = (places: SQL) =>
-  preparedSql<Place>(sql`
-    select ${cardOfPerson}, place.session_id as "sessionId", place.booking_id as "bookingId"
-    from (${places}) as place join ${clients} on ${clients.id} = place.client_id
-    order by ${clients.searchKey}, ${clients.id}`);
-
-const bookingsInSessions = sql`
-  select session_id, client_id, id as booking_id from ${bookings} where ${isOneOf(bookings.sessionId, arg("sessionIds"))}`;
-
-const placesInSessions = withCards(sql`
-  ${bookingsInSessions} and ${isActiveBooking}
-  union all
-  select session_id, client_id, null from ${waitlistEntries} where ${isOneOf(waitlistEntries.sessionId, arg("sessionIds"))}`);
-
-const placesLostSince = withCards(sql`${bookingsInSessions} and cancelled_at >= ${arg("since")}`);
-
-/** The bookings that have been cancelled from that moment on. */
-export function findLostPlaces(
-  { db }: StudioContext,
-  sessions: { id: string }[],
-  since: Instant,
-): Promise<Place[]> {
-  return placesLostSince(db, { sessionIds: sessions.map(({ id }) => id), since });
-}
+const placesInSessions = preparedSql<Place>(sql`
+  select ${cardOfPerson}, place.session_id as "sessionId", place.booking_id as "bookingId"
+  from (
+    select session_id, client_id, id as booking_id from ${bookings}
+    where ${isOneOf(bookings.sessionId, arg("sessionIds"))} and ${isActiveBooking}
+    union all
+    select session_id, client_id, null from ${waitlistEntries}
+    where ${isOneOf(waitlistEntries.sessionId, arg("sessionIds"))}
+  ) as place join ${clients} on ${clients.id} = place.client_id
+  order by ${clients.searchKey}, ${clients.id}`);
 
 /** In the order of the cards' names. */
 export function findPlaces({ db }: StudioContext, sessions: { id: string }[]): Promise<Place[]> {
