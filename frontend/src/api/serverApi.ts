@@ -20,5 +20,7 @@ export const serverApi = createApi({
   baseQuery,
   tagTypes: topics,
   refetchOnMountOrArgChange: 10,
+  // By default one slow request, such as an upload, would hold back every refetch.
+  invalidationBehavior: "immediately",
   endpoints: () => ({}),
 });
