@@ -23,6 +23,13 @@ function useRoleScreens(): ScreenEntry[] {
   return screens.filter(({ roles }) => roles.includes(role));
 }
 
+/** A link to another record reuses the open page, and nothing typed or opened there may carry over. */
+function recordOf({ path }: ScreenEntry, params: object = {}): string {
+  return Object.entries(params)
+    .filter(([name]) => path.includes(`:${name}`))
+    .join();
+}
+
 function TopBar(): ReactNode {
   const { hasSidebar, gutter } = useLayout();
   if (hasSidebar) return null;
@@ -65,7 +72,7 @@ export function Navigators(): ReactNode {
       <Stack.Group screenOptions={{ presentation: pagePresentation }}>
         {pages.map((entry) => (
           <Stack.Screen key={entry.name} name={entry.name}>
-            {() => <ScreenFrame entry={entry} />}
+            {({ route }) => <ScreenFrame key={recordOf(entry, route.params)} entry={entry} />}
           </Stack.Screen>
         ))}
       </Stack.Group>

@@ -3,6 +3,7 @@ import type { Notice } from "@studiolo/contract/notices/routes";
 import type { PushPayload } from "@studiolo/contract/push";
 import { ignoreFailure } from "../api/failure";
 import { useRefreshAccount } from "../auth/api";
+import { leaveOpenWork } from "../components/overlays/openWork";
 import { showToast } from "../components/overlays/overlayState";
 import { goTo } from "../navigation/goTo";
 import { useMe, useMembership } from "../store/hooks";
@@ -49,6 +50,7 @@ export function useOpenNotice(): (notice: PushPayload) => Promise<void> {
   const refreshAccount = useRefreshAccount();
 
   return async (notice) => {
+    if (!(await leaveOpenWork("sheets"))) return;
     markRead({ noticeId: notice.noticeId }).catch(ignoreFailure);
     // The notice may be this device's first news of a studio.
     const membership =

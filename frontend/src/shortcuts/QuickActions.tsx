@@ -1,5 +1,6 @@
 import type { Membership } from "@studiolo/contract/auth/routes";
 import { useContext, useEffect, useEffectEvent, type ReactNode } from "react";
+import { leaveOpenWork } from "../components/overlays/openWork";
 import { Privacy } from "../components/overlays/Veil";
 import { offerQuickActions, watchQuickActions, type QuickAction } from "../device/quickActions";
 import { goTo } from "../navigation/goTo";
@@ -45,14 +46,14 @@ export function QuickActions(): ReactNode {
     offerQuickActions(offered.map(({ action }) => action));
   }, [active, memberships]);
 
-  const open = useEffectEvent((id: string) => {
+  const open = useEffectEvent(async (id: string) => {
     const shortcut = shortcuts.find(({ action }) => action.id === id);
-    if (!shortcut) return;
+    if (!shortcut || !(await leaveOpenWork("sheets"))) return;
     if (suits(shortcut, active)) return goTo(shortcut.screen);
     const other = memberships.find((one) => suits(shortcut, one));
-    if (other) void switchTo(other, () => goTo(shortcut.screen));
+    if (other) await switchTo(other, () => goTo(shortcut.screen));
   });
-  useEffect(() => (isLocked ? undefined : watchQuickActions((id) => open(id))), [isLocked]);
+  useEffect(() => (isLocked ? undefined : watchQuickActions((id) => void open(id))), [isLocked]);
 
   return null;
 }

@@ -1,6 +1,7 @@
 import type { Membership } from "@studiolo/contract/auth/routes";
 import type { Studio } from "@studiolo/contract/studios/routes";
 import { useCallback } from "react";
+import { leaveOpenWork } from "../components/overlays/openWork";
 import { afterSwitch } from "../navigation/afterSwitch";
 import { goHome } from "../navigation/goTo";
 import { membershipChosen } from "../store/account";
@@ -16,6 +17,7 @@ export function useSwitchTo(): (membership: Membership, open?: () => void) => Pr
   const dispatch = useAppDispatch();
   return useCallback(
     async (membership, open) => {
+      if (!(await leaveOpenWork("pageForms"))) return;
       const switched = afterSwitch();
       dispatch(membershipChosen({ ...membership }));
       await switched;

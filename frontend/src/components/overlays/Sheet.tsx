@@ -14,6 +14,7 @@ import { RevealingScrollView } from "../RevealingScrollView";
 import { Text } from "../Text";
 import { useLayout } from "../useLayout";
 import { AppModal } from "./AppModal";
+import { useOpenWork } from "./openWork";
 import { OverlayHost } from "./OverlayHost";
 import { askToDiscard } from "./overlayState";
 
@@ -73,9 +74,12 @@ function CentredPanel({ children }: Pick<SheetProps, "children">): ReactNode {
 export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps): ReactNode {
   const Panel = useLayout().isPhone ? RisingPanel : CentredPanel;
 
-  async function close(): Promise<void> {
-    if (!isEdited || (await askToDiscard())) onClose();
+  async function close(): Promise<boolean> {
+    const mayClose = !isEdited || (await askToDiscard());
+    if (mayClose) onClose();
+    return mayClose;
   }
+  useOpenWork("sheets", close);
 
   return (
     <AppModal spoken={title} onBack={close}>
