@@ -32,7 +32,7 @@ export function CodeForm({ submitLabel, onCode, onResend, autoFocus = true }: Co
 
   return (
     <Column>
-      <TextField form={form} name="code" label="6-digit code" kind="code" autoFocus={autoFocus} />
+      <TextField form={form} name="code" label="6-digit code" kind="code" autoFocus={autoFocus} submits />
       <SubmitButton form={form} label={submitLabel} />
       {onResend && <Button label="Send a new code" kind="secondary" onPress={resend} />}
     </Column>

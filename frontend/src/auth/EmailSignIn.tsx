@@ -46,7 +46,7 @@ export function EmailSignIn({ secret, onSignedIn, children, ...frame }: EmailSig
   }
   return (
     <WelcomeFrame {...frame}>
-      <TextField form={form} name="email" label="E-mail" kind="email" autoComplete="email" />
+      <TextField form={form} name="email" label="E-mail" kind="email" autoComplete="email" submits />
       <SubmitButton form={form} label="Send me a code" />
       {children}
     </WelcomeFrame>

@@ -22,7 +22,15 @@ export function NameScreen(): ReactNode {
   });
   return (
     <WelcomeFrame title="Welcome to Studiolo" lead="What should your studios call you?">
-      <TextField form={form} name="name" label="Your name" kind="name" autoComplete="name" autoFocus />
+      <TextField
+        form={form}
+        name="name"
+        label="Your name"
+        kind="name"
+        autoComplete="name"
+        autoFocus
+        submits
+      />
       <SubmitButton form={form} label="Continue" />
     </WelcomeFrame>
   );

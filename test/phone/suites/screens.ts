@@ -44,6 +44,8 @@ describe("the main screens", () => {
         : DateTimePickerAndroid.open.mock.lastCall[0];
     await act(async () => picker.onValueChange({}, new Date(2001, 0, 15, 17, 45)));
     await see("17:45");
+    // The return key only closes the keyboard.
+    expect((await seeControl("Places")).props.onSubmitEditing).toBeUndefined();
   });
 
   test("of a client", async () => {

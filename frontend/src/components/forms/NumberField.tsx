@@ -6,7 +6,7 @@ import { useStudio } from "../../store/hooks";
 import { Text } from "../Text";
 import { boxPadding } from "./boxStyle";
 import { FieldFrame, useField, type FieldProps } from "./FieldFrame";
-import { TextBox } from "./TextBox";
+import { submitsByReturnKey, TextBox } from "./TextBox";
 
 interface Spelling {
   inputMode: "numeric" | "decimal";
@@ -53,7 +53,7 @@ export function NumberField<Values extends FieldValues>({
         inputMode={spelling.inputMode}
         value={Object.is(spelling.read(typed), value) ? typed : written}
         onChangeText={type}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submitsByReturnKey ? form.submit : undefined}
         trailing={
           unit !== undefined && (
             <Text kind="label" style={styles.unit}>

@@ -1,10 +1,13 @@
 import { createContext, useContext, useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { palette } from "../../theme";
 import { boxPadding, boxStyle, boxText } from "./boxStyle";
 import { SheetTextInput } from "./SheetTextInput";
 
 export const InBottomSheet = createContext(false);
+
+/** People expect that of a browser. On a phone they press the key to close the keyboard. */
+export const submitsByReturnKey = Platform.OS === "web";
 
 export interface TextBoxProps extends Omit<TextInputProps, "style"> {
   spoken: string;

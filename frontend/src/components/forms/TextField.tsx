@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { TextInputProps } from "react-native";
 import { FieldFrame, useField, type FieldProps } from "./FieldFrame";
-import { TextBox } from "./TextBox";
+import { submitsByReturnKey, TextBox } from "./TextBox";
 
 const kinds = {
   text: {},
@@ -21,6 +21,8 @@ interface TextFieldProps<Values extends FieldValues>
   kind?: keyof typeof kinds;
   /** A blank field then gives null. */
   optional?: boolean;
+  /** A phone's return key saves the form too, where it otherwise only closes the keyboard. */
+  submits?: boolean;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -30,6 +32,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   kind = "text",
   optional,
+  submits = submitsByReturnKey,
   ...input
 }: TextFieldProps<Values>): ReactNode {
   const { value, error, onChange, focusTarget } = useField<string | null, Values>({ form, name });
@@ -41,7 +44,7 @@ export function TextField<Values extends FieldValues>({
         hasError={Boolean(error)}
         value={value ?? ""}
         onChangeText={(typed) => onChange(optional && typed.trim() === "" ? null : typed)}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submits ? form.submit : undefined}
         {...kinds[kind]}
         {...input}
       />
