@@ -21,7 +21,7 @@ function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
   const form = useEntryForm({
     schema: authRoutes.updateMe.input,
     defaults: { name, phone },
-    async onSubmit(changes) {
+    async onSubmit(_values, changes) {
       dispatch(meLoaded(await updateMe(changes)));
       showToast("Profile saved");
       onClose();

@@ -67,8 +67,8 @@ export function EditClientSheet({ card, onClose }: { card: CardDetails; onClose(
   const form = useEntryForm({
     schema: newClient,
     defaults: { name, phone: phone && phoneText(phone), email, note },
-    async onSubmit(values) {
-      await updateClient({ ...values, clientId });
+    async onSubmit(_values, changes) {
+      await updateClient({ ...changes, clientId });
       onClose();
       showToast("Card saved");
     },

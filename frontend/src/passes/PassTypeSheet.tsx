@@ -49,8 +49,8 @@ export function PassTypeSheet({ type, onClose }: { type?: PassType; onClose(): v
   const form = useEntryForm({
     schema: newPassType,
     defaults: type ?? blank,
-    async onSubmit(terms) {
-      await (type ? updatePassType({ ...terms, typeId: type.id }) : createPassType(terms));
+    async onSubmit(terms, changes) {
+      await (type ? updatePassType({ ...changes, typeId: type.id }) : createPassType(terms));
       showToast("Pass saved");
       onClose();
     },

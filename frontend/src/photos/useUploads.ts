@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { isFailure, type Failure } from "../api/failure";
 import { showToast } from "../components/overlays/overlayState";
+import { useLateFailure } from "../components/useLateFailure";
 import { newId } from "../device/newId";
 import { useAddPhoto } from "./api";
 import { compressPicture, type Picture } from "./compressPicture";
@@ -30,6 +31,7 @@ export function useUploads(): Uploads {
   const addPhoto = useAddPhoto();
   const [items, setItems] = useState<Upload[]>([]);
   const queue = useRef(Promise.resolve());
+  const showIfClosed = useLateFailure();
 
   function update({ id }: Upload, changes: Partial<Upload>): void {
     setItems((all) => all.map((one) => (one.id === id ? { ...one, ...changes } : one)));
@@ -49,7 +51,9 @@ export function useUploads(): Uploads {
       drop(upload);
       showToast("The photo is on your website");
     } catch (error) {
-      update(upload, { failure: isFailure(error) ? error : unreadable });
+      const failure = isFailure(error) ? error : unreadable;
+      update(upload, { failure });
+      showIfClosed(failure);
     }
   }
 

@@ -60,8 +60,8 @@ export function ServiceScreen({ service }: { service?: Service }): ReactNode {
   const form = useEntryForm({
     schema: newService,
     defaults: service ?? (studio.field === "beauty" ? blankAppointment : blankGroup),
-    async onSubmit({ archived: _archived, ...values }) {
-      await (service ? updateService({ ...values, serviceId: service.id }) : createService(values));
+    async onSubmit({ archived: _archived, ...values }, changes) {
+      await (service ? updateService({ ...changes, serviceId: service.id }) : createService(values));
       showToast("Service saved");
       goBack();
     },

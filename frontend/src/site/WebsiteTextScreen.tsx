@@ -23,8 +23,8 @@ function WebsiteTextForm({ text }: { text: WebsiteText }): ReactNode {
   const form = useEntryForm({
     schema: websiteText,
     defaults: { ...text, phone: text.phone && phoneText(text.phone) },
-    async onSubmit(values) {
-      await updateWebsite(values);
+    async onSubmit(_values, changes) {
+      await updateWebsite(changes);
       showToast("Your website is updated");
       goBack();
     },

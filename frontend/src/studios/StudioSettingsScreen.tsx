@@ -1,5 +1,5 @@
 import { studioChanges, type NewStudio } from "@studiolo/contract/studios/routes";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Card } from "../components/Card";
 import { NumberField } from "../components/forms/NumberField";
 import { SubmitButton } from "../components/forms/SubmitButton";
@@ -20,12 +20,15 @@ export function StudioSettingsScreen(): ReactNode {
   const form = useEntryForm({
     schema: studioChanges,
     defaults: studio,
-    async onSubmit(changes) {
+    async onSubmit(_values, changes) {
       await updateStudio(changes);
       showToast("Settings saved");
     },
   });
   useAskBeforeLeaving(form);
+  const { reset } = form;
+  // At the start, the studio is as the device remembers it.
+  useEffect(() => reset(studio, { keepDirtyValues: true }), [reset, studio]);
 
   return (
     <Page

@@ -16,8 +16,8 @@ export function EditMemberSheet({ member, onClose }: { member: TeamMember; onClo
   const form = useEntryForm({
     schema: memberDetails,
     defaults: { name: member.name, role: member.role },
-    async onSubmit(values) {
-      await updateMember({ ...values, staffId: member.id });
+    async onSubmit(_values, changes) {
+      await updateMember({ ...changes, staffId: member.id });
       showToast("Changes saved");
       onClose();
     },

@@ -10,6 +10,7 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 import { isFailure, type Failure } from "../../api/failure";
+import { useLateFailure } from "../useLateFailure";
 
 export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): Promise<void>;
@@ -27,7 +28,8 @@ interface EntryFormOptions<Values extends FieldValues, Output> {
   /** Usually the route's own input schema, so that each rule is declared once. */
   schema: z.ZodType<Output, Values>;
   defaults: NoInfer<DefaultValues<Values>>;
-  onSubmit(values: Output): Promise<unknown>;
+  /** An edit sends the `changes` alone, so that it keeps what a colleague has saved meanwhile. */
+  onSubmit(values: Output, changes: Partial<Output>): Promise<unknown>;
 }
 
 /** A form that keeps its values when saving fails, and shows the server's refusal at the field it names. */
@@ -41,17 +43,27 @@ export function useEntryForm<Values extends FieldValues, Output>({
   const [failure, setFailure] = useState<Failure>();
   const [shownFields] = useState(() => new Set<string>());
   const isSaving = useRef(false);
+  const showIfClosed = useLateFailure();
 
   function showFailure(failed: Failure): void {
+    showIfClosed(failed);
     const atFields = Object.entries(failed.fields ?? {}).filter(([name]) => shownFields.has(name));
     for (const [name, message] of atFields)
       form.setError(name as Path<Values>, { message }, { shouldFocus: true });
     if (atFields.length === 0) setFailure(failed);
   }
 
+  function isChanged([name]: [string, unknown]): boolean {
+    const before: FieldValues = form.formState.defaultValues ?? {};
+    return JSON.stringify(form.getValues()[name]) !== JSON.stringify(before[name]);
+  }
+
   async function save(values: Values): Promise<void> {
-    await onSubmit(values as unknown as Output);
-    form.reset(form.getValues());
+    const entered = form.getValues();
+    const changes = Object.fromEntries(Object.entries(values).filter(isChanged));
+    await onSubmit(values as unknown as Output, changes as Partial<Output>);
+    // What was typed meanwhile stays unsaved.
+    form.reset(entered, { keepValues: true });
   }
 
   function reportHiddenProblem(): void {
