@@ -96,3 +96,18 @@ test("after signing out, and as another account, nothing of the first is left", 
   await expect(shown(page, traces)).toHaveCount(0);
   expect(await storedIn(page)).not.toMatch(traces);
 });
+
+test("a register that is older than the banner says gives its own time @extra", async ({ server, open }) => {
+  const { manager, addSession } = await server.openStudio();
+  const page = await open(manager, `/app/sessions/${(await addSession({ date: "2027-03-04" })).id}`);
+  await expectSaved(page, '"waitlist"');
+  await page.goto("/app/schedule");
+  await page.clock.setSystemTime("2027-03-01T11:00:00+01:00");
+  await addSession({ date: "2027-03-05" });
+  await expectSaved(page, "2027-03-05T18:00");
+
+  await page.context().setOffline(true);
+  await tap(page, /^Yoga, Thu 4 Mar/);
+  await see(page, /You are offline\. Last updated today at 11:0\d/);
+  await see(page, /This page was last updated today at 09:0\d/);
+});

@@ -1,4 +1,5 @@
 import { moneyText } from "@studiolo/contract/currency";
+import { passesRoutes } from "@studiolo/contract/passes/routes";
 import type { PassDetail } from "@studiolo/contract/passes/shapes";
 import { dateText } from "@studiolo/contract/wording";
 import { useState, type ReactNode } from "react";
@@ -10,6 +11,7 @@ import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { TakePaymentSheet } from "../money/TakePaymentSheet";
 import { goTo, useParams } from "../navigation/goTo";
+import { CopyAge } from "../offline/CopyAge";
 import { useStudio } from "../store/hooks";
 import { usePass } from "./api";
 import { coverageText } from "./labels";
@@ -63,6 +65,7 @@ export function PassScreen(): ReactNode {
   const isManaged = role === "manager" && studioId === studio.id;
   return (
     <Page area={isManaged ? "Passes" : "My passes"} title="Pass details" onRefresh={reading.refetch}>
+      <CopyAge route={passesRoutes.getPass} request={{ passId, studioId }} />
       <Loaded reading={reading}>{(pass) => <PassRecord pass={pass} isManaged={isManaged} />}</Loaded>
     </Page>
   );
