@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "../components/layout";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
+import { showFailure } from "../components/useAction";
 import { corner, palette, space } from "../theme";
 import type { Mark } from "./useMarking";
 
@@ -18,9 +19,12 @@ export function MarkButtons({ row, mark }: { row: RegisterRow; mark: Mark }): Re
   // Shown at once, ahead of the rest of the register.
   const [tapped, setTapped] = useState<Choice>();
 
-  async function choose(status: Choice): Promise<void> {
+  // The button does not wait for the answer, so that the last tap counts however slow the network is.
+  function choose(status: Choice): void {
     setTapped(status);
-    await mark([row], status).finally(() => setTapped((latest) => (latest === status ? undefined : latest)));
+    void mark([row], status)
+      .catch(showFailure)
+      .finally(() => setTapped((latest) => (latest === status ? undefined : latest)));
   }
 
   return (

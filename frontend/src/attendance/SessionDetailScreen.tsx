@@ -1,4 +1,5 @@
 import type { Register } from "@studiolo/contract/attendance/register";
+import { attendanceRoutes } from "@studiolo/contract/attendance/routes";
 import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { dayText } from "@studiolo/contract/wording";
 import { useCallback, useState, type ReactNode } from "react";
@@ -9,6 +10,7 @@ import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { ZoneNote } from "../components/ZoneNote";
 import { useParams } from "../navigation/goTo";
+import { CopyAge } from "../offline/CopyAge";
 import { SessionActions } from "../schedule/SessionActions";
 import { useRegister } from "../sessions/api";
 import { hoursText } from "../sessions/sessionWording";
@@ -21,15 +23,21 @@ import { RegisterCard } from "./RegisterCard";
 import { useMarking } from "./useMarking";
 import { WaitlistCard } from "./WaitlistCard";
 
+const mostNames = 4;
+
 function whenAndWho(session: Register, zone: string): string {
   return `${dayText(session.date)}, ${hoursText(session, zone)} · ${session.trainerName}`;
+}
+
+function notSavedText(names: string[]): string {
+  return `Not saved: ${names.length > mostNames ? `${names.length} marks` : names.join(", ")}`;
 }
 
 export function SessionDetailScreen(): ReactNode {
   const { sessionId } = useParams<"SessionDetail">();
   const { words, studio, today } = useStudio();
   const register = useRegister({ sessionId });
-  const { rows, mark } = useMarking(sessionId, register.data?.bookings ?? []);
+  const { rows, mark, failedNames, retryFailed } = useMarking(sessionId, register.data?.bookings ?? []);
   const [opened, setOpened] = useState<{ bookingId: string; task: BookingTask }>();
   const [isBooking, setIsBooking] = useState(false);
 
@@ -46,6 +54,21 @@ export function SessionDetailScreen(): ReactNode {
     icon: "user-plus",
     onPress: () => setIsBooking(true),
   } as const;
+  const failedMarks = failedNames.length > 0 && (
+    <Banner
+      tone="danger"
+      text={notSavedText(failedNames)}
+      action={{ label: "Retry", onPress: retryFailed }}
+    />
+  );
+  const markAllButton = expected.length > 1 && (
+    <Button
+      label={markAll}
+      kind={isOnLaterDay ? "secondary" : "primary"}
+      icon="check"
+      onPress={() => mark(expected, "attended")}
+    />
+  );
 
   return (
     <Page
@@ -53,21 +76,13 @@ export function SessionDetailScreen(): ReactNode {
       title={register.data?.serviceName ?? words.Session}
       lead={register.data && whenAndWho(register.data, studio.timeZone)}
       action={isBookable ? book : undefined}
-      footer={
-        expected.length > 1 && (
-          <Button
-            label={markAll}
-            kind={isOnLaterDay ? "secondary" : "primary"}
-            icon="check"
-            onPress={() => mark(expected, "attended")}
-          />
-        )
-      }
+      footer={failedMarks || markAllButton}
       onRefresh={register.refetch}
     >
       <Loaded reading={register}>
         {(session) => (
           <>
+            <CopyAge route={attendanceRoutes.getSession} request={{ sessionId }} />
             <ZoneNote timeZone={studio.timeZone} />
             {session.status === "cancelled" ? (
               <Banner tone="caution" text={`This ${words.session} was cancelled.`} />

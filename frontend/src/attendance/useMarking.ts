@@ -10,6 +10,16 @@ import { useMarkBookings } from "./api";
 type MarkStatus = AttendanceMark["status"];
 export type Mark = (rows: RegisterRow[], status: MarkStatus) => Promise<void>;
 
+interface Marking {
+  /** With the marks that are still on their way. */
+  rows: RegisterRow[];
+  /** Offers Undo afterwards. */
+  mark: Mark;
+  /** Whose marks could not be saved. The next mark's toast soon replaces the one that said so. */
+  failedNames: string[];
+  retryFailed(): Promise<unknown>;
+}
+
 const outcomes: Record<MarkStatus, string> = {
   pending: "not confirmed",
   confirmed: "confirmed",
@@ -17,10 +27,12 @@ const outcomes: Record<MarkStatus, string> = {
   noshow: "marked no-show",
 };
 
-function presentMarks(rows: RegisterRow[]): AttendanceMark[] {
-  return rows.flatMap(({ id, status, passId }) =>
-    status === "cancelled" ? [] : [{ bookingId: id, status, passId }],
-  );
+/** Between attended and no-show the server keeps the pass, which a row that was still being saved does not know. */
+function marksThatUndo(rows: RegisterRow[], newStatus: MarkStatus): AttendanceMark[] {
+  return rows.flatMap(({ id, status, passId }) => {
+    const keepsPass = isMarked({ status }) === isMarked({ status: newStatus });
+    return status === "cancelled" ? [] : [{ bookingId: id, status, passId: keepsPass ? undefined : passId }];
+  });
 }
 
 /** A first mark never overwrites one that another phone has made in the meantime. */
@@ -28,11 +40,11 @@ function markFor(row: RegisterRow, status: MarkStatus): AttendanceMark {
   return { bookingId: row.id, status, onlyFrom: isMarked(row) ? undefined : ["pending", "confirmed"] };
 }
 
-/** A register's rows with the marks that are still on their way, and the function that marks them with Undo. */
-export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows: RegisterRow[]; mark: Mark } {
+export function useMarking(sessionId: string, savedRows: RegisterRow[]): Marking {
   const markBookings = useMarkBookings();
   const cache = useRegister.useCache();
   const [unsaved, setUnsaved] = useState<AttendanceMark[]>([]);
+  const [failed, setFailed] = useState<AttendanceMark[]>([]);
   const lastWrite = useRef<Promise<unknown>>(Promise.resolve());
 
   const send = useCallback(
@@ -42,12 +54,18 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows:
       // One at a time, so that a correction cannot overtake the tap that it corrects.
       const write = lastWrite.current.then(() => markBookings({ marks }));
       lastWrite.current = write.catch(() => undefined);
+      const isOfAnother = (other: AttendanceMark): boolean =>
+        !marks.some(({ bookingId }) => bookingId === other.bookingId);
       try {
         const saved = new Map((await write).items.map((booking) => [booking.id, booking]));
         cache.edit({ sessionId }, ({ bookings }) =>
           bookings?.forEach((row) => Object.assign(row, saved.get(row.id))),
         );
+        setFailed((all) => all.filter(isOfAnother));
         return saved;
+      } catch (error) {
+        setFailed((all) => [...all.filter(isOfAnother), ...marks]);
+        throw error;
       } finally {
         setUnsaved((all) => all.filter((waiting) => !marks.includes(waiting)));
       }
@@ -62,7 +80,7 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows:
       const [first] = changed;
       if (!first) return showToast("A colleague has already marked this", { tone: "neutral" });
       const outcome = isMarked(first) && !isMarked({ status }) ? "is unmarked again" : outcomes[status];
-      const undo = { label: "Undo", onPress: () => send(presentMarks(changed)) };
+      const undo = { label: "Undo", onPress: () => send(marksThatUndo(changed, status)) };
       showToast(`${changed.length === 1 ? first.name : changed.length} ${outcome}`, { action: undo });
     },
     [send],
@@ -74,5 +92,14 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): { rows:
     const status = statuses.get(row.id);
     return status ? { ...row, status } : row;
   });
-  return { rows, mark };
+  const stillFailed = failed.flatMap((lost) => {
+    const row = rows.find(({ id }) => id === lost.bookingId);
+    return row && row.status !== "cancelled" && row.status !== lost.status ? [{ lost, name: row.name }] : [];
+  });
+  return {
+    rows,
+    mark,
+    failedNames: stillFailed.map(({ name }) => name),
+    retryFailed: () => send(stillFailed.map(({ lost }) => lost)),
+  };
 }

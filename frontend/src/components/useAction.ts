@@ -3,6 +3,12 @@ import { isFailure, toFailure } from "../api/failure";
 import { showToast } from "./overlays/overlayState";
 import { useSteady } from "./useSteady";
 
+/** Anything but a failed request is a fault, and goes on. */
+export function showFailure(error: unknown): void {
+  showToast(toFailure(error).message, { tone: "danger" });
+  if (!isFailure(error)) throw error;
+}
+
 /** Runs a press handler once at a time, so that a double tap acts once. A failed request becomes a toast. */
 export function useAction(action: (() => unknown) | undefined): { run(): Promise<void>; isBusy: boolean } {
   const [isBusy, setIsBusy] = useState(false);
@@ -17,8 +23,7 @@ export function useAction(action: (() => unknown) | undefined): { run(): Promise
     try {
       await outcome;
     } catch (error) {
-      showToast(toFailure(error).message, { tone: "danger" });
-      if (!isFailure(error)) throw error;
+      showFailure(error);
     } finally {
       isRunning.current = false;
       setIsBusy(false);
