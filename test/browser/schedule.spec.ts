@@ -152,3 +152,22 @@ test("the late hours of a full week come as it is scrolled, or at once by a link
 
   await expect(lastTile(await open(manager, "/app/schedule?time=22:00"))).toBeInViewport();
 });
+
+test("the day view moves to a new session, and Today's link opens the whole week @extra", async ({
+  server,
+  open,
+}) => {
+  const page = await open(
+    (await server.openStudio()).manager,
+    "/app/schedule?from=2027-03-01&day=2027-03-03",
+  );
+  await tap(page, "New class");
+  await field(page, "Date").fill("2027-03-01");
+  await field(page, "Start").fill("20:00");
+  await tap(page, /^Create .*class$/);
+  await expect(page).toHaveURL(/day=2027-03-01/);
+
+  await tap(page.getByRole("navigation"), "Today");
+  await tap(page, "Whole week");
+  await expect(button(page, "Next week")).toBeVisible();
+});

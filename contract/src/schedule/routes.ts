@@ -36,7 +36,7 @@ export const scheduleRoutes = {
     access: roles,
     input: scheduleRange.safeExtend({ trainerId: id.optional(), serviceId: id.optional() }),
     output: listOf(listedSession),
-    topics: ["schedule", "bookings", "staff"],
+    topics: ["schedule", "bookings", "staff", "clients"],
   }),
   createSessions: route({
     method: "POST",

@@ -34,6 +34,12 @@ export function useSchedulePosition(): SchedulePosition {
     const day = dayValue.safeParse(params.day).data;
     return day && stripWeek(from, day).from === from ? { from, day } : undefined;
   });
+  const [addressedDay, setAddressedDay] = useState(params.day);
+  if (addressedDay !== params.day) {
+    setAddressedDay(params.day);
+    // Another screen's link names a week, or with `time` a session on its first day.
+    if (dayView && params.from && !params.day) setDayView(params.time ? { from, day: from } : undefined);
+  }
   const day = dayView && (dayView.from === from ? dayView.day : from);
 
   // A new address redraws the navigators, so it follows the new week or day.

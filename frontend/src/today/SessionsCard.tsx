@@ -23,14 +23,17 @@ function Progress({ session }: { session: SessionOfToday }): ReactNode {
 
 /** On a busy day, sessions that are over and marked fold away, so that the next one stays near the top. */
 export function SessionsCard({ sessions }: { sessions: SessionOfToday[] }): ReactNode {
-  const { words } = useStudio();
+  const { words, today } = useStudio();
   const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
   const open = sessions.filter((session) => !hasEnded(session, now) || session.unmarked > 0);
   const shown = showsAll || sessions.length <= busyDay ? sessions : open;
 
   return (
-    <Card title={words.Sessions} link={{ label: "Whole week", onPress: () => goTo("Schedule") }}>
+    <Card
+      title={words.Sessions}
+      link={{ label: "Whole week", onPress: () => goTo("Schedule", { from: today }) }}
+    >
       {sessions.length === 0 && <Blank icon="sun" title={`No ${words.sessions} today`} />}
       {shown.length < sessions.length && (
         <Button
