@@ -1,3 +1,4 @@
+import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { id } from "@studiolo/contract/values";
 import { z } from "zod";
@@ -10,6 +11,7 @@ import { clientActor, type ClientActor } from "../platform/actor";
 import { sayCannotCome } from "../regulars/cannotCome";
 import { sessionText } from "../sessions/findSession";
 import type { BotMessage } from "./messengers/Messenger";
+import { presentBooking } from "./presentBooking";
 import { say, type BotReply } from "./queueReplies";
 
 const actions = {
@@ -37,6 +39,16 @@ async function act(tx: StudioTx, actor: ClientActor, action: Action, bookingId: 
   return say(`${actions[action].outcome}\n${card.name}: ${sessionText(tx, session)}`);
 }
 
+async function explain(tx: StudioTx, refusal: Refusal, userId: string, bookingId: string): Promise<BotReply> {
+  const moved = refusal.code === "booking_cancelled" && (await presentBooking(tx.db, { userId, bookingId }));
+  if (moved && isUnmarked(moved.status)) {
+    const visit = `${moved.clientName}: ${sessionText(tx, moved.session)}`;
+    return say(`This booking has been moved, and still stands.\n${visit}`, buttonFor("cancel", moved.id));
+  }
+  const wayOut = refusal.code === "cancel_too_late" ? buttonFor("absent", bookingId) : undefined;
+  return say(refusal.toBody(tx.words).message, wayOut);
+}
+
 /** A button's data can be altered, so each press goes through the app's own use case as the chat's account. */
 export async function answerPress(tx: StudioTx, { owner }: KnownChat, data: string): Promise<BotReply> {
   if (!owner) return say("This chat is not linked to an account. Link it in Studiolo's Settings.");
@@ -51,7 +63,6 @@ export async function answerPress(tx: StudioTx, { owner }: KnownChat, data: stri
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     tx.send({ text: "rollback to savepoint press" });
-    const wayOut = error.code === "cancel_too_late" ? buttonFor("absent", bookingId) : undefined;
-    return say(error.toBody(tx.words).message, wayOut);
+    return explain(tx, error, owner.userId, bookingId);
   }
 }

@@ -112,6 +112,22 @@ describe.each(botPlatforms)("%s", (platform) => {
     await expect.poll(async () => (await chat.read()).unansweredPresses).toBe(0);
   });
 
+  test("the button of a booking that has moved names the new time, and offers a button for it", async () => {
+    const { studio, manager, chat, button, reread } = await remindedScene(platform);
+    let booking = await reread();
+    for (const date of ["2027-03-04", "2027-03-05"]) {
+      const { id: sessionId } = await studio.addSession({ date });
+      booking = await manager.moveBooking({ bookingId: booking.id, sessionId });
+    }
+    await chat.read(4);
+    const answer = await chat.ask("press", button.data);
+    expect(answer.text).toMatch(/has been moved.*\nClara Brandt: Yoga, Fri 5 Mar, 19:00/);
+    expect((await chat.ask("press", answer.button.data)).text).toBe(
+      "Booking cancelled\nClara Brandt: Yoga, Fri 5 Mar, 19:00",
+    );
+    expect((await chat.ask("press", button.data)).text).not.toContain("moved");
+  });
+
   test("at the deadline the button is refused, and offers to tell the studio", async () => {
     const { chat, button, reread } = await remindedScene(platform);
     await server.setNow("2027-03-03 07:00");

@@ -115,6 +115,23 @@ test("the mailed link follows a booking that was moved", async () => {
   expect((await visitor.get(link)).html).toContain("Friday 5 March");
 });
 
+test("cancelling on a page from before two moves shows the new place, and keeps it", async () => {
+  const { visitor, path, jana, register, manager, addSession } = await scene();
+  const [openPage] = (await visitor.postWithCode(path, jana)).url.split("?");
+  let [booking] = (await register()).bookings;
+  for (const date of ["2027-03-04", "2027-03-05"]) {
+    booking = await manager.moveBooking({
+      bookingId: booking.id,
+      sessionId: (await addSession({ date })).id,
+    });
+  }
+  const { html } = await visitor.post(openPage, { change: "cancel" });
+  expect(html).toMatch(/has been moved.*Friday 5 March.*Yes, cancel it/);
+  expect((await visitor.get(`${openPage}/event.ics`)).html).toContain("DTSTART:20270305T180000Z");
+  const [, newPage] = /action="([^"]+\/booking\/[^"]+)"/.exec(html);
+  expect((await visitor.post(newPage, { change: "cancel" })).html).toContain("This booking is cancelled");
+});
+
 test("a mail that was held up follows a move, and is dropped after a cancellation", async ({
   onTestFinished,
 }) => {

@@ -2,8 +2,8 @@ import { isUnmarked } from "@studiolo/contract/bookings/routes";
 import { deadlineText } from "@studiolo/contract/bookings/wording";
 import { durationText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
-import { findHeldBooking, type UnbilledBooking } from "../../bookings/myBookings";
-import type { Db } from "../../db/connection";
+import type { UnbilledBooking } from "../../bookings/myBookings";
+import { presentBooking } from "../../bots/presentBooking";
 import { arg } from "../../db/prepared";
 import { loadStudio, studioContext, type StudioContext } from "../../db/studioContext";
 import { type StudioTx } from "../../db/studioTransaction";
@@ -67,15 +67,6 @@ function letterOf(
     text: paragraphs.filter(Boolean).join("\n\n"),
     attachments: [{ filename: eventFileName, contentType: "text/calendar; charset=utf-8", content }],
   };
-}
-
-async function presentBooking(
-  db: Db,
-  { userId, bookingId }: MadeBooking,
-): Promise<UnbilledBooking | undefined> {
-  let booking = await findHeldBooking(db, userId, bookingId);
-  while (booking?.movedToId) booking = await findHeldBooking(db, userId, booking.movedToId);
-  return booking;
 }
 
 export const deliverConfirmations = deliveryJob<MadeBooking>("confirmation", async (runtime, delivery) => {

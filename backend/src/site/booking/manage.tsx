@@ -14,7 +14,7 @@ import { parseOrRefuse } from "../../platform/http/readInput";
 import { sayCannotCome, withdrawCannotCome } from "../../regulars/cannotCome";
 import { bookingEvent, eventFileName } from "../bookingEvent";
 import { personColumns, type Site } from "../web/enterSite";
-import { postedValues, readAddress, submitForm, type FormState } from "../web/forms";
+import { postedValues, readAddress, submitForm } from "../web/forms";
 import { checkLinkKey, mailedLink } from "../web/mailedLinks";
 import type { Reply } from "../web/servePage";
 import { writeFromSite } from "../web/writeFromSite";
@@ -58,11 +58,24 @@ export async function showBooking(site: Site, request: Request): Promise<Reply> 
 }
 
 export async function downloadEvent(site: Site, request: Request): Promise<Reply> {
-  const { id } = await openLink(site, request);
-  return {
-    fileName: eventFileName,
-    content: bookingEvent(site, await readBooking(site, id), site.text.address),
-  };
+  const { id, holder } = await openLink(site, request);
+  const booking = await readBooking(site, id);
+  const { movedToId } = booking;
+  if (movedToId) return { redirect: `${bookingPath(site, movedToId, holder.userId)}/event.ics` };
+  return { fileName: eventFileName, content: bookingEvent(site, booking, site.text.address) };
+}
+
+async function refusedPage(site: Site, userId: string, id: string, problem?: string): Promise<ReactNode> {
+  const booking = await readBooking(site, id);
+  if (booking.movedToId) {
+    return refusedPage(
+      site,
+      userId,
+      booking.movedToId,
+      "This booking has been moved, so nothing was changed.",
+    );
+  }
+  return <ManagePage booking={booking} path={bookingPath(site, id, userId)} problem={problem} />;
 }
 
 export async function changeBooking(site: Site, request: Request): Promise<Reply> {
@@ -74,9 +87,5 @@ export async function changeBooking(site: Site, request: Request): Promise<Reply
     await writeFromSite<unknown>(site, ["bookings", "schedule"], (tx) => useCase(tx, holder, id));
     return { redirect: path };
   }
-
-  async function showAgain({ problem }: FormState): Promise<ReactNode> {
-    return <ManagePage booking={await readBooking(site, id)} path={path} problem={problem} />;
-  }
-  return submitForm(site, values, change, showAgain);
+  return submitForm(site, values, change, ({ problem }) => refusedPage(site, holder.userId, id, problem));
 }
