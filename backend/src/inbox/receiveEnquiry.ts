@@ -1,4 +1,5 @@
 import type { NewEnquiry } from "@studiolo/contract/inbox/routes";
+import { minutesBetween } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { makeId } from "../db/columns";
 import { arg, namedStatement } from "../db/prepared";
@@ -16,6 +17,8 @@ interface Thread {
   id: string;
   name: string;
 }
+
+const doubleTapMinutes = 5;
 
 const insertThread = namedStatement(sql`
   insert into ${conversations} (id, studio_id, source, name, email, phone, last_at)
@@ -35,7 +38,9 @@ async function addAndTell(tx: StudioTx, { id, name }: Thread, text: string): Pro
 /** Adds what an enquirer wrote. A form without JavaScript cannot stop a double tap, so a repeat is dropped here. */
 export async function continueEnquiry(tx: StudioTx, thread: Thread, text: string): Promise<void> {
   const [latest] = (await listThreadMessages(tx, { conversationId: thread.id, limit: 1 })).items;
-  if (latest?.sender !== "client" || latest.text !== text) await addAndTell(tx, thread, text);
+  const isRepeat = latest?.sender === "client" && latest.text === text;
+  if (isRepeat && minutesBetween(latest.at, tx.now) < doubleTapMinutes) return;
+  await addAndTell(tx, thread, text);
 }
 
 export async function receiveEnquiry(tx: StudioTx, enquiry: NewEnquiry): Promise<void> {

@@ -36,6 +36,18 @@ test("an enquiry is answered by e-mail, carried on through its link, and becomes
   expect(await manager.makeClientOfEnquiry({ conversationId: again.id })).toMatchObject({ clientId });
 });
 
+test("the same words are a double tap for five minutes, and a new message after that", async () => {
+  const studio = await server.openStudio();
+  const unreadAfterWriting = async (time) => {
+    await server.setNow(`2027-03-01 ${time}`);
+    await siteVisitor(server, studio).post("/enquiry", { name: "Ida", phone: "030 901820", text: "Call me" });
+    return (await studio.manager.listConversations()).items[0].unread;
+  };
+  expect(await unreadAfterWriting("10:00")).toBe(1);
+  expect(await unreadAfterWriting("10:04")).toBe(1);
+  expect(await unreadAfterWriting("10:05")).toBe(2);
+});
+
 test("an enquiry needs a name and an e-mail or phone, keeps its values, and is limited", async () => {
   const studio = await server.openStudio();
   const visitor = siteVisitor(server, studio);
