@@ -1,5 +1,6 @@
 import type { FamilyMember } from "@studiolo/contract/families/routes";
 import type { ReactNode } from "react";
+import { isSameName } from "../../cards/ownCard";
 import { Field } from "../parts/Field";
 import { useSite } from "../parts/useSite";
 import type { FormState, FormValues } from "../web/forms";
@@ -23,22 +24,32 @@ function peopleToOffer(family: FamilyMember[], ownName?: string): Person[] {
   return family.some(({ isOwn }) => isOwn) ? [...cards, child] : [me, ...cards, child];
 }
 
-/** A form that was filled in before signing in could not list the account's cards, so its "Me" settles nothing. */
-export function choseMeUnseen({ email, who = "me" }: FormValues): boolean {
-  return email !== undefined && who === "me";
+/** A form that was filled in before signing in could not list the account's cards, so it may mean one of them. */
+export function isChoiceOpen(
+  { email, who = "me", childName = "" }: FormValues,
+  family: FamilyMember[],
+): boolean {
+  if (email === undefined || family.every(({ isOwn, isUnsure }) => isOwn && !isUnsure)) return false;
+  return who === "child" ? !family.some(({ name }) => isSameName(name, childName)) : who === "me";
+}
+
+function preselected(values: FormValues, family: FamilyMember[], people: Person[]): string | undefined {
+  const first = family[0]?.id ?? "me";
+  // A guess at the child would book a sibling, or double a card.
+  if (isChoiceOpen(values, family)) return values.who === "child" ? undefined : first;
+  return people.find(({ value }) => value === values.who)?.value ?? first;
 }
 
 /** The style sheet shows the child's name field only while its option is chosen. */
 export function WhoField({ form, family }: { form: FormState; family: FamilyMember[] }): ReactNode {
   const people = peopleToOffer(family, useSite().visitor?.name);
-  const earlier = !choseMeUnseen(form.values) && people.find(({ value }) => value === form.values.who)?.value;
-  const chosen = earlier || (family[0]?.id ?? "me");
+  const chosen = preselected(form.values, family, people);
   return (
     <fieldset className="stack tight">
       <legend>Who is it for?</legend>
       {people.map(({ value, label, hint }) => (
         <label key={value} className="option">
-          <input type="radio" name="who" value={value} defaultChecked={value === chosen} />
+          <input type="radio" name="who" value={value} defaultChecked={value === chosen} required />
           <span>
             {label}
             {hint && <small>{hint}</small>}

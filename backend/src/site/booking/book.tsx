@@ -13,7 +13,7 @@ import { advanceSignIn } from "../web/signIn";
 import { BookPage } from "./BookPage";
 import { bookingChoices, checkChildIsNamed, grantWish } from "./grantWish";
 import { readWanted, readWish, type Wanted } from "./readWish";
-import { choseMeUnseen } from "./WhoField";
+import { isChoiceOpen } from "./WhoField";
 
 const choicesWithName = bookingChoices.extend({ name });
 const newcomerDetails = choicesWithName.extend({ email });
@@ -34,8 +34,8 @@ async function named({ db }: Site, visitor: ClientActor, values: FormValues): Pr
   return { ...visitor, name: typed };
 }
 
-async function holdsOtherCards(site: Site, visitor: ClientActor): Promise<boolean> {
-  return (await listFamily(site, visitor)).items.some(({ isOwn, isUnsure }) => !isOwn || isUnsure);
+async function mustAskWho(site: Site, visitor: ClientActor, values: FormValues): Promise<boolean> {
+  return values.email !== undefined && isChoiceOpen(values, (await listFamily(site, visitor)).items);
 }
 
 export async function showBookPage(site: Site, request: Request): Promise<Reply> {
@@ -57,7 +57,7 @@ export async function book(site: Site, request: Request, response: Response): Pr
     const visitor = site.visitor ?? (await advanceSignIn(site, values, response));
     if (!visitor) return askFurther();
     site.visitor = await named(site, visitor, values);
-    if (choseMeUnseen(values) && (await holdsOtherCards(site, site.visitor))) return askFurther();
+    if (await mustAskWho(site, site.visitor, values)) return askFurther();
     return { redirect: await grantWish(site, site.visitor, wanted, choices) };
   }
   return submitForm(site, values, takeStep, show);

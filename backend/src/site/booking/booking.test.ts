@@ -214,6 +214,16 @@ test("a card in another name under the visitor's e-mail is never booked unasked"
   expect((await visitor.post(path, { who: "me" })).html).toContain("For Jana Weber");
 });
 
+test("a child's name that matches no held card is asked about before it makes another", async () => {
+  const { visitor, path, jana, manager, register } = await scene();
+  await manager.createClient({ name: "Mia Weber", email: jana.email });
+  const { html } = await visitor.postWithCode(path, { ...jana, who: "child", childName: "Mia" });
+  expect(html).toMatch(/One last step.*Mia Weber.*value="Mia"/);
+  expect(html).not.toContain('checked=""');
+  expect((await register()).bookings).toEqual([]);
+  expect((await visitor.post(path, { who: "child", childName: "Leo" })).html).toContain("For Leo");
+});
+
 test("an appointment is booked at an offered time, which is then gone", async () => {
   const studio = await server.openStudio({ field: "beauty" });
   const [treatment] = (await studio.manager.listServices()).items;
