@@ -91,3 +91,18 @@ test("a chat stays with its account when the card passes to another", async () =
   });
   await expect(manager.removeEnquiry({ conversationId })).rejects.toMatchObject({ status: 404 });
 });
+
+test("a first message makes a card only for an account that holds none", async () => {
+  const { id: studioId, manager } = await server.openStudio();
+  const [anna, ben] = [
+    await server.signIn("Anna Müller", { studioId }),
+    await server.signIn("Ben Ott", { studioId }),
+  ];
+  for (const name of ["Anna M.", "Mia M."]) await manager.createClient({ name, email: anna.email });
+  for (const person of [anna, ben]) await person.sendChatMessage({ text: "Hello" });
+  expect((await anna.listFamily()).items).toMatchObject([
+    { name: "Anna M.", isUnsure: true },
+    { name: "Mia M.", isUnsure: true },
+  ]);
+  expect((await ben.listFamily()).items).toMatchObject([{ name: "Ben Ott", isOwn: true }]);
+});

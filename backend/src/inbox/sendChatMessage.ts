@@ -1,5 +1,5 @@
 import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
-import { ownCard } from "../cards/ownCard";
+import { heldCards, ownCard, pickOwnCard } from "../cards/ownCard";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
@@ -9,7 +9,8 @@ import { addToChat, addToThread, type AddedMessage } from "./addMessage";
 import { excerpt } from "./excerpt";
 
 async function openChatWith(tx: StudioTx, actor: Actor, draft: NewMessage): Promise<AddedMessage> {
-  const { id: clientId } = await ownCard(tx, actor);
+  const cards = await heldCards(tx, actor.userId);
+  const { id: clientId } = pickOwnCard(cards, actor.name) ?? cards[0] ?? (await ownCard(tx, actor));
   const rows = await tx.db
     .insert(conversations)
     .values({ studioId: tx.studio.id, source: "chat", userId: actor.userId, clientId, lastAt: tx.now })
