@@ -49,7 +49,7 @@ test("a code books the place and mails the event; a returning visitor needs none
     expect(content).toContain(`\r\n${line}\r\n`);
   }
 
-  expect((await visitor.post(path)).html).toContain("Jana Weber is already booked");
+  expect((await visitor.post(path)).url).toContain(`/booking/${booking.id}/`);
   const another = await addSession({ date: "2027-03-04" });
   expect((await visitor.post(`/book/${another.id}`)).html).toContain("Your place is held");
 });
@@ -196,7 +196,7 @@ test("a parent adds a child, and is asked who it is for on a new device", async 
     (await visitor.postWithCode(path, { ...jana, who: "child", childName: "Mia Weber" })).html,
   ).toContain("For Mia Weber");
   expect((await visitor.post(path, { who: "child", childName: "mia weber" })).html).toContain(
-    "Mia Weber is already booked",
+    "For Mia Weber",
   );
   const stranger = await addClient("Ben Ott");
   expect((await visitor.post(path, { who: stranger.clientId })).status).toBe(404);
@@ -240,4 +240,17 @@ test("an appointment is booked at an offered time, which is then gone", async ()
   const [appointment] = (await studio.manager.listSessions({ from: "2027-03-03", to: "2027-03-03" })).items;
   expect((await second.get()).html + (await second.get("/book")).html).not.toContain(appointment.id);
   expect((await second.get(`/book/${appointment.id}`)).status).toBe(404);
+});
+
+test("confirming twice shows the chosen card's own appointment, and never another card's", async () => {
+  const studio = await server.openStudio({ field: "beauty" });
+  const [treatment] = (await studio.manager.listServices()).items;
+  const visitor = siteVisitor(server, studio);
+  await visitor.postWithCode("/bookings", { email: uniqueEmail() });
+  for (const wish of ["time=12:00", `time=15:00&trainerId=${studio.manager.staffId}`]) {
+    const path = `/book/appointment?serviceId=${treatment.id}&date=2027-03-03&${wish}`;
+    const first = await visitor.post(path, { name: "Jana Weber" });
+    expect(`${(await visitor.post(path)).url}?new`).toBe(first.url);
+    expect((await visitor.post(path, { who: "child", childName: "Mia" })).html).toContain("no longer free");
+  }
 });

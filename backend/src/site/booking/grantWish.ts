@@ -1,4 +1,4 @@
-import { invalidField } from "@studiolo/contract/Refusal";
+import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import { id, name, wholeNumber } from "@studiolo/contract/values";
 import { z } from "zod";
 import { bookAppointment } from "../../appointments/bookAppointment";
@@ -14,6 +14,7 @@ import type { Site } from "../web/enterSite";
 import { writeFromSite } from "../web/writeFromSite";
 import { bookingPath } from "./bookingLink";
 import { queueConfirmation } from "./confirmationMail";
+import { findGrantedBooking } from "./findGrantedBooking";
 import type { Wanted } from "./readWish";
 
 export const bookingChoices = z.object({
@@ -47,8 +48,7 @@ async function chosenCardId(
   return undefined;
 }
 
-/** Books or joins the waitlist, and gives the path of the page that shows the outcome. */
-export function grantWish(
+function bookOrJoin(
   site: Site,
   visitor: ClientActor,
   wanted: Wanted,
@@ -68,4 +68,22 @@ export function grantWish(
     queueConfirmation(tx, visitor, bookingId);
     return `${bookingPath(tx, bookingId, visitor.userId)}?new`;
   });
+}
+
+/** Books or joins the waitlist, and gives the path of the page that shows the outcome. */
+export async function grantWish(
+  site: Site,
+  visitor: ClientActor,
+  wanted: Wanted,
+  choices: BookingChoices,
+): Promise<string> {
+  try {
+    return await bookOrJoin(site, visitor, wanted, choices);
+  } catch (error) {
+    // A form without JavaScript cannot stop a double tap, so what is in the way may be their own booking.
+    const isTaken = error instanceof Refusal && ["already_booked", "time_not_free"].includes(error.code);
+    const booking = isTaken && (await findGrantedBooking(site, visitor, wanted, choices));
+    if (!booking) throw error;
+    return bookingPath(site, booking.id, visitor.userId);
+  }
 }
