@@ -90,6 +90,17 @@ test("the reminder moves with its session, also once it has been sent", async ()
   expect((await remindersAt("2027-03-07 20:00", client))[0]).toContain("Mon 8 Mar, 19:00");
 });
 
+test("a corrected zone repeats no reminder, also where the session once had its new instant", async () => {
+  const [plain, moved] = [await bookedClient(), await bookedClient()];
+  expect(await remindersAt("2027-03-02 21:30", plain.client)).toHaveLength(1);
+  await moved.studio.manager.updateSessions({ sessionId: moved.session.id, scope: "one", time: "18:00" });
+  expect(await remindersAt("2027-03-02 21:35", moved.client)).toHaveLength(2);
+
+  for (const { studio } of [plain, moved]) await studio.manager.updateStudio({ timeZone: "Europe/London" });
+  expect(await remindersAt("2027-03-02 21:40", plain.client)).toHaveLength(1);
+  expect(await remindersAt("2027-03-02 21:40", moved.client)).toHaveLength(2);
+});
+
 test("a pass in its last week or on its last visit is announced once, by day, unless the next is bought", async () => {
   const { studio, client, booking } = await bookedClient();
   const { manager } = studio;

@@ -99,6 +99,18 @@ test("in a corrected zone a repeated hour takes its first run, as when it is typ
   expect((await manager.getSession({ sessionId })).start).toBe("2027-10-31T00:30:00.000Z");
 });
 
+test("a new zone revises only the sessions whose start it changes", async () => {
+  const { id, manager, addSession } = await server.openStudio();
+  for (const date of ["2027-03-03", "2027-07-07"]) await addSession({ date });
+  // Lagos has Berlin's winter time all year.
+  await manager.updateStudio({ timeZone: "Africa/Lagos" });
+  const { rows } = await server.runtime.pool.query(
+    "select revision from sessions where studio_id = $1 order by date",
+    [id],
+  );
+  expect(rows).toEqual([{ revision: 0 }, { revision: 1 }]);
+});
+
 test("correcting the zone moves each payment to its day there, in every total", async () => {
   const studio = await server.openStudio({ timeZone: "UTC" });
   const { manager } = studio;
