@@ -1,13 +1,9 @@
-import AsyncLock from "async-lock";
 import type { Handler } from "../platform/http/handlers";
+import { studioQueue } from "../platform/studioQueue";
 
-const turns = new AsyncLock({ maxPending: Infinity });
+const inTurn = studioQueue();
 
-/** A list at the limits fills half the heap, so a process holds one at a time. Waiting studios take turns. */
+/** A list at the limits fills half the heap, so a process holds one at a time. */
 export function oneListAtATime(handler: Handler): Handler {
-  return {
-    ...handler,
-    run: (call) =>
-      turns.acquire(`studio ${call.studio?.id}`, () => turns.acquire("process", () => handler.run(call))),
-  };
+  return { ...handler, run: (call) => inTurn(call.studio?.id, () => handler.run(call)) };
 }

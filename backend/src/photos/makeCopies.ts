@@ -2,7 +2,8 @@ import { limits } from "@studiolo/contract/limits";
 import { copyEdges, copySizes, type CopySize } from "@studiolo/contract/photos/copies";
 import { Refusal } from "@studiolo/contract/Refusal";
 import { palette } from "@studiolo/contract/tokens";
-import sharp, { type OutputInfo, type ResizeOptions } from "sharp";
+import sharp, { type ResizeOptions, type Sharp } from "sharp";
+import { studioQueue } from "../platform/studioQueue";
 
 export interface SizedPhoto {
   width: number;
@@ -15,11 +16,15 @@ const photoFormats = ["jpeg", "png", "webp", "gif", "tiff", "heif"];
 const heicBrand = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)$/;
 const withinEdge: ResizeOptions = { fit: "inside", withoutEnlargement: true };
 
+// No photo is read twice, and the cache would keep the decoded pixels of each.
+sharp.cache(false);
+
 function refuseAsUnreadable(): never {
   throw new Refusal("photo_unreadable");
 }
 
-async function uprightPixels(file: Buffer): Promise<{ data: Buffer; info: OutputInfo }> {
+/** Reads only the header, so that a refusal waits for no turn. */
+export async function openPhoto(file: Buffer): Promise<Sharp> {
   if (file.length === 0) refuseAsUnreadable();
   if (heicBrand.test(file.toString("latin1", 4, 12))) throw new Refusal("photo_is_heic");
   // Some phones write JPEGs that draw a warning, yet are whole.
@@ -27,18 +32,18 @@ async function uprightPixels(file: Buffer): Promise<{ data: Buffer; info: Output
   const { format, width, height } = await image.metadata().catch(refuseAsUnreadable);
   if (!photoFormats.includes(format)) refuseAsUnreadable();
   if (width * height > limits.photoPixels) throw new Refusal("photo_too_many_pixels");
-  return image
+  return image;
+}
+
+/** The copies are made from bare pixels, so no place, date or camera of the original is left in them. */
+async function copiesOf(image: Sharp): Promise<SizedPhoto> {
+  const { data, info } = await image
     .autoOrient()
     .resize(copyEdges.large, copyEdges.large, withinEdge)
     .flatten({ background: palette.white })
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsUnreadable);
-}
-
-/** The copies are made from bare pixels, so no place, date or camera of the original is left in them. */
-export async function makeCopies(file: Buffer): Promise<SizedPhoto> {
-  const { data, info } = await uprightPixels(file);
   const { width, height, channels } = info;
   const copies = copySizes.map(async (size) => ({
     size,
@@ -48,4 +53,11 @@ export async function makeCopies(file: Buffer): Promise<SizedPhoto> {
       .toBuffer(),
   }));
   return { width, height, copies: await Promise.all(copies) };
+}
+
+const inTurn = studioQueue();
+
+/** A large photo takes hundreds of megabytes, and threads that compression needs too, so they wait in line. */
+export function makeCopies(studioId: string, image: Sharp): Promise<SizedPhoto> {
+  return inTurn(studioId, () => copiesOf(image));
 }

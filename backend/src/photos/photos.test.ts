@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { asUpload, plainPicture, samplePhoto } from "../../../test/support/samplePhoto";
 import { siteVisitor } from "../../../test/support/siteVisitor";
 import { testServer } from "../../../test/support/testServer";
+import { makeCopies } from "./makeCopies";
 
 const server = testServer();
 
@@ -75,6 +76,17 @@ test("a broken, oversized or HEIC file is refused by name, and leaves no row", a
     });
   }
   expect((await manager.listPhotos()).items).toEqual([]);
+});
+
+test("copies are made for one photo at a time, and waiting studios take turns", async () => {
+  const finished = [];
+  const upload = async (studioId, edge) => {
+    const { width } = await makeCopies(studioId, plainPicture(edge, edge));
+    finished.push(`${studioId} ${width}`);
+  };
+  await Promise.all([upload("busy", 1920), upload("busy", 8), upload("other", 900)]);
+  expect(finished).toEqual(["busy 1920", "other 900", "busy 8"]);
+  expect(sharp.cache().items.current).toBe(0);
 });
 
 test("the cover is the newest photo until one is chosen, and a gallery holds 300", async () => {

@@ -4,7 +4,7 @@ import type { Feature } from "../platform/feature";
 import { prepareThenWrite, read, write } from "../platform/http/handlers";
 import { addPhoto, chooseCoverPhoto, removePhoto } from "./editGallery";
 import { listPhotos } from "./listPhotos";
-import { makeCopies } from "./makeCopies";
+import { makeCopies, openPhoto } from "./makeCopies";
 import { servePhotos } from "./servePhotos";
 
 export const photosFeature: Feature = {
@@ -13,7 +13,8 @@ export const photosFeature: Feature = {
     read(photosRoutes.listPhotos, (context, _actor, input) => listPhotos(context, input)),
     prepareThenWrite(
       photosRoutes.addPhoto,
-      (_context, _actor, _input, { file }) => makeCopies(found(file, "file").buffer),
+      async ({ studio }, _actor, _input, { file }) =>
+        makeCopies(studio.id, await openPhoto(found(file, "file").buffer)),
       (tx, _actor, photo) => addPhoto(tx, photo),
     ),
     write(photosRoutes.chooseCoverPhoto, (tx, _actor, { photoId }) => chooseCoverPhoto(tx, photoId)),
