@@ -1,6 +1,8 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
+import { fieldsOf } from "@studiolo/contract/schedule/changedFields";
+import { toInstant, type Instant } from "@studiolo/contract/time";
 import { addTimeOff } from "../availability/addTimeOff";
 import type { StudioTx } from "../db/studioTransaction";
 import { together } from "../db/together";
@@ -23,13 +25,29 @@ async function updateOwnSessions(tx: StudioTx, manager: StaffActor, edit: Edit):
   return { peopleToCall: callList.length };
 }
 
+function newStartOf({ wish, before }: ChangeRequest, zone: string): Instant | undefined {
+  if (wish.kind === "create") return toInstant(wish.draft.date, wish.draft.time, zone);
+  if (wish.kind !== "edit" || !before) return undefined;
+  const { date, time } = { ...fieldsOf(before, zone), ...wish.changes };
+  const start = toInstant(date, time, zone);
+  return start === before.start ? undefined : start;
+}
+
+/** A start that was already past when it was asked for is meant so. */
+function checkStartHasNotPassed(tx: StudioTx, request: ChangeRequest): void {
+  const start = newStartOf(request, tx.studio.timeZone);
+  if (start && request.createdAt < start && start <= tx.now) throw new Refusal("request_start_passed");
+}
+
 /** Does what was asked, as the manager. The trainer's note is for the managers, and never reaches clients. */
 export async function grantWish(
   tx: StudioTx,
   manager: StaffActor,
-  { wish, note, trainerId: askedBy }: ChangeRequest,
+  request: ChangeRequest,
   { skipClashes }: Decision,
 ): Promise<Partial<FollowUp>> {
+  checkStartHasNotPassed(tx, request);
+  const { wish, note, trainerId: askedBy } = request;
   const terms = { askedBy, ...(skipClashes && { skipClashes }) };
   switch (wish.kind) {
     case "create":

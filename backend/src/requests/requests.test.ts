@@ -75,6 +75,31 @@ test("a session that has gone to someone else is neither changed nor shown by th
   expect((await trainer.listRequests()).items[0].before).toEqual(asked.request.before);
 });
 
+test("a new start that has passed since the request leaves it pending with the reason", async () => {
+  const { manager, trainer, sessions, sessionId, approve } = await trainerWithSessions({
+    date: "2027-03-10",
+  });
+  const move = await trainer.updateSessions({ sessionId, date: "2027-03-03" });
+  const addition = await trainer.createSessions({ ...sessions[0], date: "2027-03-04", time: "10:00" });
+  await server.setNow("2027-03-05 10:00");
+  for (const asked of [move, addition]) {
+    await expect(approve(asked)).rejects.toMatchObject({ code: "request_start_passed" });
+  }
+  const stuck = { status: "pending", problem: expect.stringContaining("has passed") };
+  expect((await trainer.listRequests()).items).toMatchObject([stuck, stuck]);
+  expect((await manager.getSession({ sessionId })).date).toBe("2027-03-10");
+
+  const correction = await trainer.updateSessions({ sessionId, date: "2027-03-02" });
+  expect(await approve(correction)).toMatchObject({ status: "approved" });
+});
+
+test("a change that leaves the start alone can be approved after it", async () => {
+  const { trainer, sessionId, approve } = await trainerWithSessions();
+  const asked = await trainer.updateSessions({ sessionId, durationMin: 90 });
+  await server.setNow("2027-03-05 10:00");
+  expect(await approve(asked)).toMatchObject({ status: "approved" });
+});
+
 test("approved time off blocks the time and counts the sessions that need cover", async () => {
   const { manager, trainer, sessionId, approve } = await trainerWithSessions();
   const asked = await trainer.requestTimeOff({ from: "2027-03-03", to: "2027-03-04", note: "Wedding" });
