@@ -1,6 +1,7 @@
 import { expect, test, vi } from "vitest";
 import { makeTestCharge } from "../../../dev/standIns/paymentsClient";
 import { startWithStandIns } from "../../../dev/startWithStandIns";
+import { siteVisitor } from "../../../test/support/siteVisitor";
 import { testServer } from "../../../test/support/testServer";
 import { checkPendingOrders } from "./checkOrder";
 import { findOlderReceipts, findRecentReceipts } from "./findLostReceipts";
@@ -133,6 +134,28 @@ test("nothing can be ordered that is free or archived, or with online payment of
   expect(await refusal()).toBe("online_payment_off");
   await manager.removePassType({ typeId });
   expect(await refusal()).toBe("pass_type_archived");
+});
+
+test("a pass whose services are all archived is neither offered to clients nor sold online", async () => {
+  const { manager, buyer, typeId } = await shop();
+  const aerial = await manager.createService({ name: "Aerial", durationMin: 60, capacity: 5, price: 900 });
+  const [starter] = (await manager.listServices()).items;
+  await manager.updatePassType({ typeId, serviceIds: [aerial.id, starter.id] });
+  const visitor = siteVisitor(server, await manager.getStudio());
+  const offerWithout = async ({ id: serviceId }) => {
+    await manager.removeService({ serviceId });
+    return {
+      onWebsite: (await visitor.get()).html.includes("8 visits"),
+      inApp: (await buyer.listPassTypes()).items.length,
+      order: await buyer.placeOrder({ typeId }).then(
+        ({ status }) => status,
+        ({ code }) => code,
+      ),
+    };
+  };
+  expect(await offerWithout(aerial)).toEqual({ onWebsite: true, inApp: 1, order: "open" });
+  expect(await offerWithout(starter)).toEqual({ onWebsite: false, inApp: 0, order: "pass_type_archived" });
+  expect((await manager.listPassTypes()).items).toMatchObject([{ id: typeId, archived: false }]);
 });
 
 test("a buyer who deletes the account during a slow payment stays on the card that gets the pass", async () => {

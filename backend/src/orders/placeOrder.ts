@@ -6,7 +6,7 @@ import { makeId } from "../db/columns";
 import { arg, namedStatement } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { orders } from "../db/tables/passes";
-import { findTypeOnSale } from "../passes/passTypes";
+import { findOfferedType } from "../passes/passTypes";
 import type { Actor } from "../platform/actor";
 
 const insertOrder = namedStatement(sql`
@@ -22,7 +22,7 @@ export async function placeOrder(
   { typeId, clientId }: { typeId: string; clientId?: string },
 ): Promise<Order> {
   const { id: studioId, currency, onlinePayment } = tx.studio;
-  const { name, price, visits, validDays, serviceIds } = await findTypeOnSale(tx, typeId);
+  const { name, price, visits, validDays, serviceIds } = await findOfferedType(tx, typeId);
   if (!onlinePayment || !tx.runtime.payments) throw new Refusal("online_payment_off");
   // A free pass is the studio's to give.
   if (price === 0) throw new Refusal("pass_not_sold_online");

@@ -13,9 +13,14 @@ import { services } from "../db/tables/studios";
 
 const { seq: _seq, studioId: _studioId, ...typeColumns } = getTableColumns(passTypes);
 
+/** Clients are offered no pass whose services are all archived. */
+export const isTypeOffered = sql<boolean>`(not archived and (
+  service_ids = '{}' or exists (select from ${services} where id = any(service_ids) and not archived)
+))`;
+
 const studioTypes = prepared((db) =>
   db
-    .select(typeColumns)
+    .select({ type: typeColumns, isOffered: isTypeOffered })
     .from(passTypes)
     .where(eq(passTypes.studioId, arg("studioId")))
     .orderBy(passTypes.seq),
@@ -23,7 +28,7 @@ const studioTypes = prepared((db) =>
 
 const typeById = prepared((db) =>
   db
-    .select(typeColumns)
+    .select({ type: typeColumns, isOffered: isTypeOffered })
     .from(passTypes)
     .where(and(eq(passTypes.id, arg("typeId")), eq(passTypes.studioId, arg("studioId")))),
 );
@@ -32,17 +37,27 @@ export async function listPassTypes(
   context: StudioContext,
   { role }: { role: Role },
 ): Promise<List<PassType>> {
-  const types = await studioTypes(context.db).execute({ studioId: context.studio.id });
-  return { items: types.filter(({ archived }) => role !== "client" || !archived) };
+  const rows = await studioTypes(context.db).execute({ studioId: context.studio.id });
+  return { items: rows.filter(({ isOffered }) => role !== "client" || isOffered).map(({ type }) => type) };
 }
 
-async function findPassType({ db, studio }: StudioContext, typeId: string): Promise<PassType> {
-  const [type] = await typeById(db).execute({ typeId, studioId: studio.id });
-  return found(type, "pass type");
+async function findPassType(
+  { db, studio }: StudioContext,
+  typeId: string,
+): Promise<{ type: PassType; isOffered: boolean }> {
+  const [row] = await typeById(db).execute({ typeId, studioId: studio.id });
+  return found(row, "pass type");
 }
 
+export async function findOfferedType(context: StudioContext, typeId: string): Promise<PassType> {
+  const { type, isOffered } = await findPassType(context, typeId);
+  if (!isOffered) throw new Refusal("pass_type_archived");
+  return type;
+}
+
+/** The desk may sell more than is offered, as an archived service keeps the sessions that it has. */
 export async function findTypeOnSale(context: StudioContext, typeId: string): Promise<PassType> {
-  const type = await findPassType(context, typeId);
+  const { type } = await findPassType(context, typeId);
   if (type.archived) throw new Refusal("pass_type_archived");
   return type;
 }
@@ -65,7 +80,7 @@ export async function updatePassType(
   typeId: string,
   changes: PassTypeChanges,
 ): Promise<PassType> {
-  const values = { ...(await findPassType(tx, typeId)), ...changes };
+  const values = { ...(await findPassType(tx, typeId)).type, ...changes };
   await checkServiceIds(tx, changes.serviceIds);
   const rows = await tx.db
     .update(passTypes)

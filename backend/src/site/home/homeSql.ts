@@ -9,6 +9,7 @@ import type { StudioContext } from "../../db/studioContext";
 import { passTypes } from "../../db/tables/passes";
 import { photos } from "../../db/tables/photos";
 import { reviews } from "../../db/tables/reviews";
+import { isTypeOffered } from "../../passes/passTypes";
 import { closedDays, offeredServices, openSessions, pageQuery, presentTeam, rowsOf } from "../offer/offerSql";
 
 export type Quote = Pick<Review, "rating" | "text" | "firstName" | "at">;
@@ -48,7 +49,7 @@ const frontPageParts = pageQuery({
   sessions: openSessions(arg("from"), arg("to"), previewLength),
   passes: rowsOf<PassOffer>(sql`
     select id, name, visits, price, valid_days as "validDays", service_ids as "serviceIds"
-    from ${passTypes} where studio_id = ${arg("studioId")} and not archived order by price, seq`),
+    from ${passTypes} where studio_id = ${arg("studioId")} and ${isTypeOffered} order by price, seq`),
   photoIds: photoIds(previewLength + 1),
   quotes: quotes(sql.raw(String(previewLength))),
   score,
