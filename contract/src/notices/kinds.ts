@@ -47,7 +47,7 @@ export const noticeKinds = {
   session_changed: { group: "changes", byMail: true },
   studio_closed: { group: "changes", byMail: true },
   waitlist_promoted: { group: "waitlist", byMail: true },
-  waitlist_closed: { group: "waitlist", byMail: false },
+  waitlist_closed: { group: "waitlist", byMail: true },
   reminder: { group: "reminders", byMail: false },
   reply: { group: "replies", byMail: false },
   pass_changed: { group: "passes", byMail: false },

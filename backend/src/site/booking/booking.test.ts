@@ -189,6 +189,20 @@ test("a place lost while the code was on its way leads to the waitlist", async (
   expect((await visitor.get("/bookings")).html).toContain("Confirmed");
 });
 
+test("a visitor who is skipped on the waitlist gets one mail", async () => {
+  const studio = await scene({ capacity: 1 });
+  const { visitor, path, jana, manager, session } = studio;
+  const rival = await manager.bookSession({ sessionId: session.id });
+  await visitor.postWithCode(path, { ...jana, noticeHours: "12" });
+  await server.setNow("2027-03-03 15:00");
+  await manager.updateBooking({ bookingId: rival.id, status: "cancelled" });
+  const toJana = (await outboxOf(server, studio)).filter(({ address }) => address === jana.email);
+  expect(toJana).toMatchObject([{ channel: "mail" }]);
+  await expect
+    .poll(() => server.mailTo(jana.email))
+    .toContainEqual(expect.objectContaining({ text: expect.stringContaining("no longer waiting") }));
+});
+
 test("a parent adds a child, and is asked who it is for on a new device", async () => {
   const { visitor, path, jana, register, slug, addClient } = await scene();
   expect((await visitor.post(path, { ...jana, who: "child" })).html).toContain("Enter your child’s name");
