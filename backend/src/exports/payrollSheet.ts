@@ -1,9 +1,10 @@
-import { addMonths, monthOf, type DayRange } from "@studiolo/contract/time";
+import { toMonth } from "@studiolo/contract/payroll/months";
+import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
-import { listPayroll } from "../payroll/listPayroll";
+import { countMonths } from "../payroll/countPay";
 import type { Cell, Sheet } from "../platform/csv";
 import { moneyCell } from "./sheetPages";
 
@@ -18,9 +19,7 @@ async function* monthPages(context: StudioContext): AsyncIterable<Cell[][]> {
   const { from, to } = only(
     await workedRange(context.db, { studioId: context.studio.id, today: context.today }),
   );
-  for (let first = monthOf(from).from; first <= to; first = addMonths(first, 1)) {
-    const month = first.slice(0, 7);
-    const people = await listPayroll(context, month);
+  for await (const { month, people } of countMonths(context, toMonth(from), toMonth(to))) {
     yield people
       .filter(({ shifts, total, paid }) => shifts > 0 || total !== 0 || paid > 0)
       .map((pay) => {

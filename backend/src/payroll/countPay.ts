@@ -1,7 +1,7 @@
 import { groupBy } from "@studiolo/contract/groupBy";
-import type { Month } from "@studiolo/contract/payroll/months";
+import { monthsLater, type Month } from "@studiolo/contract/payroll/months";
 import { rateOn } from "@studiolo/contract/payroll/rateOn";
-import type { MonthPay, PayRate, RateLine } from "@studiolo/contract/payroll/shapes";
+import type { MonthPay, RateLine } from "@studiolo/contract/payroll/shapes";
 import { found } from "@studiolo/contract/Refusal";
 import { monthOf } from "@studiolo/contract/time";
 import type { StudioContext } from "../db/studioContext";
@@ -13,7 +13,7 @@ import { rateLines, sumOf, type Work } from "./rateLines";
 interface CountedPay {
   pay: MonthPay;
   lines: RateLine[];
-  rates: PayRate[];
+  ledger: Ledger;
   /** Every month whose work had to be counted for this. */
   counted: { month: Month; earned: number; work: Work[] }[];
 }
@@ -59,22 +59,43 @@ function payOf(ledger: Ledger, month: Month, workByMonth: Map<Month, Work[]>): C
     earned: earnedIn(some),
     work: done,
   }));
-  return { pay, lines, rates, counted };
+  return { pay, lines, ledger, counted };
 }
 
-/** The only place that computes pay: for everyone or for one person, in two queries. */
-export async function countPay(
-  context: StudioContext,
-  month: Month,
-  onlyStaffId: string | null = null,
-): Promise<CountedPay[]> {
-  const ledgers = await loadLedgers(context, month, onlyStaffId);
+/** The only place that computes pay. */
+async function payOfEach(context: StudioContext, ledgers: Ledger[], month: Month): Promise<CountedPay[]> {
   const wanted = ledgers.flatMap((ledger) => monthsToCount(ledger, month));
   const workByPerson = groupBy(await loadWork(context.db, wanted), ({ staffId }) => staffId);
   return ledgers.map((ledger) => {
     const own = workByPerson.get(ledger.staffId) ?? [];
     return payOf(ledger, month, new Map(own.map((row) => [row.month, row.work])));
   });
+}
+
+/** For everyone or for one person, in two queries. */
+export async function countPay(
+  context: StudioContext,
+  month: Month,
+  onlyStaffId: string | null = null,
+): Promise<CountedPay[]> {
+  return payOfEach(context, await loadLedgers(context, month, onlyStaffId), month);
+}
+
+/** Everyone's pay, month after month. Each month's earnings are remembered, as all later balances need them. */
+export async function* countMonths(
+  context: StudioContext,
+  first: Month,
+  last: Month,
+): AsyncIterable<{ month: Month; people: MonthPay[] }> {
+  const ledgers = await loadLedgers(context, first, null);
+  for (let month = first; month <= last; month = monthsLater(month, 1)) {
+    const everyone = await payOfEach(context, ledgers, month);
+    for (const { ledger, counted } of everyone) {
+      ledger.knownWork = null;
+      for (const some of counted) ledger.knownEarnings[some.month] = some.earned;
+    }
+    yield { month, people: everyone.map(({ pay }) => pay) };
+  }
 }
 
 export async function countPayOf(context: StudioContext, staffId: string, month: Month): Promise<CountedPay> {

@@ -58,7 +58,8 @@ export async function getPayStatement(
   { staffId, month }: { staffId: string; month: Month },
 ): Promise<PayStatement> {
   staffScope(context, actor, staffId);
-  const { pay, lines, rates } = await countPayOf(context, staffId, month);
+  const { pay, lines, ledger } = await countPayOf(context, staffId, month);
+  const { rates } = ledger;
   const values = { staffId, month, now: context.now, needsValue: needsValue(rates) };
   const details = only(await selectDetails(context.db, values));
   return { ...pay, month, lines, rates, ...details };

@@ -4,7 +4,7 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../db/connection";
 import { arg, preparedSql } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
-import { payEntries } from "../db/tables/payroll";
+import { knownEarnings, payEntries } from "../db/tables/payroll";
 import { sessions } from "../db/tables/schedule";
 import { visitValue } from "../passes/visitValue";
 import type { Work } from "./rateLines";
@@ -38,7 +38,9 @@ export const attendedVisits = sql`
 export const valueOfVisits = sql`(select coalesce(sum(${visitValue}), 0) ${attendedVisits})`;
 
 const selectWork = preparedSql<MonthOfWork>(sql`
-  select "staffId", month, (
+  select "staffId", month, coalesce((
+    select work from ${knownEarnings} where staff_id = "staffId" and ${knownEarnings.month} = wanted.month
+  ), (
     select coalesce(json_agg(work order by date), '[]') from (
       select ${sessions.date}, count(*) as sessions, sum(${sessions.durationMin}) as minutes,
         sum(case when "needsValue" then ${valueOfVisits} else 0 end) as "visitValue"
@@ -50,7 +52,7 @@ const selectWork = preparedSql<MonthOfWork>(sql`
       select date, 0, minutes, 0 from ${payEntries}
       where staff_id = "staffId" and ${isInMonth(payEntries.date, sql`month`)} and kind = 'desk'
     ) as work
-  ) as work
+  )) as work
   from json_to_recordset(${arg("wanted")}) as wanted ("staffId" uuid, month text, "needsValue" boolean)`);
 
 /** A session counts once, when it is not cancelled and at least one of its bookings is attended. */

@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import pg from "pg";
+import { expect, test, vi } from "vitest";
 import { payrollScene } from "../../../test/support/payrollScene";
 import { testServer } from "../../../test/support/testServer";
 
@@ -69,4 +70,17 @@ test("later months' work uses an overpayment up, and it is taken only once", asy
   await teach("2027-02-03");
   expect(await payFor("2027-02")).toMatchObject({ balance: 500 });
   expect(await payFor("2027-03")).toMatchObject({ carried: 0, balance: 500 });
+});
+
+test("the export carries an overpayment on, and reads each month's work once", async ({ onTestFinished }) => {
+  const { manager, staffId, teach, setRate } = await paidJanuary("hour", 1000);
+  await setRate("session", 500);
+  await teach("2027-02-02");
+  const query = vi.spyOn(pg.Client.prototype, "query");
+  onTestFinished(() => query.mockRestore());
+
+  const sheet = await (await manager.send("exportPayroll", {})).text();
+  expect(sheet).toMatch(/2027-02,.*,5\.00,15\.00,0\.00,-10\.00/);
+  const january = `"staffId":"${staffId}","month":"2027-01"`;
+  expect(query.mock.calls.filter(([{ values }]) => String(values).includes(january))).toHaveLength(1);
 });
