@@ -1,12 +1,10 @@
-import type { Conversation, Message, NewMessage } from "@studiolo/contract/inbox/routes";
+import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { arg, prepared } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
-import { deliveries } from "../db/tables/notices";
 import { notifyClients, type NoticeDraft } from "../notices/notify";
-import { outboxStatement } from "../notices/outbox/outboxStatement";
 import { queueMail } from "../notices/queueMail";
 import type { StaffActor } from "../platform/actor";
 import { addToThread } from "./addMessage";
@@ -15,21 +13,11 @@ import { excerpt } from "./excerpt";
 
 const addresseeOf = prepared((db) =>
   db
-    .select({
-      userId: conversations.userId,
-      email: conversations.email,
-      lastSender: conversations.lastSender,
-    })
+    .select({ userId: conversations.userId, email: conversations.email })
     .from(conversations)
     .where(and(eq(conversations.id, arg("conversationId")), eq(conversations.studioId, arg("studioId")))),
 );
 
-const queueAwaitedMail = outboxStatement(sql`
-  insert into ${deliveries} (studio_id, channel, address, content)
-  values (${arg("studioId")}, 'mail', ${arg("email")}, ${arg("content")})
-  returning array[channel] as channels`);
-
-type Enquirer = Pick<Conversation, "email" | "lastSender">;
 type Reply = NewMessage & { conversationId: string; staffId: string };
 
 async function replyInChat(tx: StudioTx, draft: Reply): Promise<Message> {
@@ -44,21 +32,17 @@ async function replyInChat(tx: StudioTx, draft: Reply): Promise<Message> {
   return reply;
 }
 
-async function replyByMail(tx: StudioTx, { email, lastSender }: Enquirer, draft: Reply): Promise<Message> {
+async function replyByMail(tx: StudioTx, email: string | null, draft: Reply): Promise<Message> {
   if (!email) throw new Refusal("enquiry_without_email");
   const { message: reply } = await addToThread(tx, draft);
   const { name, slug } = tx.studio;
   const link = enquiryLink(tx.runtime.settings, slug, reply.conversationId);
-  const letter = {
+  const mail = {
+    to: email,
     subject: `${name} has answered your message`,
     text: [reply.text, `${reply.staffName}\n${name}`, `To write back, open this link:\n${link}`].join("\n\n"),
   };
-  // The enquirer asked for one answer, so only further ones count against the daily limit.
-  if (lastSender === "client") {
-    void queueAwaitedMail(tx, { email, content: JSON.stringify(letter) });
-  } else if (!(await queueMail(tx, { to: email, ...letter }, "typed"))) {
-    throw new Refusal("mail_limit_reached", { kind: "typed" });
-  }
+  if (!(await queueMail(tx, mail, "typed"))) throw new Refusal("mail_limit_reached", { kind: "typed" });
   return reply;
 }
 
@@ -68,7 +52,7 @@ export async function replyInThread(
   { conversationId, text, draftId }: NewMessage & { conversationId: string },
 ): Promise<Message> {
   const [row] = await addresseeOf(tx.db).execute({ conversationId, studioId: tx.studio.id });
-  const { userId, ...enquirer } = found(row, "conversation");
+  const { userId, email } = found(row, "conversation");
   const draft = { conversationId, text, draftId, staffId };
-  return userId ? replyInChat(tx, draft) : replyByMail(tx, enquirer, draft);
+  return userId ? replyInChat(tx, draft) : replyByMail(tx, email, draft);
 }
