@@ -5,13 +5,13 @@ import { z } from "zod";
 import type { KnownChat } from "../auth/chatLinks";
 import { cancelBooking } from "../bookings/cancelBooking";
 import { findBooking } from "../bookings/findBooking";
+import { presentBooking } from "../bookings/presentBooking";
 import type { StudioTx } from "../db/studioTransaction";
 import { together } from "../db/together";
 import { clientActor, type ClientActor } from "../platform/actor";
 import { sayCannotCome } from "../regulars/cannotCome";
 import { sessionText } from "../sessions/findSession";
 import type { BotMessage } from "./messengers/Messenger";
-import { presentBooking } from "./presentBooking";
 import { say, type BotReply } from "./queueReplies";
 
 const actions = {

@@ -3,7 +3,7 @@ import { deadlineText } from "@studiolo/contract/bookings/wording";
 import { durationText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
 import type { UnbilledBooking } from "../../bookings/myBookings";
-import { presentBooking } from "../../bots/presentBooking";
+import { presentBooking } from "../../bookings/presentBooking";
 import { arg } from "../../db/prepared";
 import { loadStudio, studioContext, type StudioContext } from "../../db/studioContext";
 import { type StudioTx } from "../../db/studioTransaction";

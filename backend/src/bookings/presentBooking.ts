@@ -1,5 +1,5 @@
-import { findHeldBooking, type UnbilledBooking } from "../bookings/myBookings";
 import type { Db } from "../db/connection";
+import { findHeldBooking, type UnbilledBooking } from "./myBookings";
 
 /** The account's booking, or the one that it has become through any number of moves. */
 export async function presentBooking(
