@@ -92,7 +92,7 @@ test("a chat stays with its account when the card passes to another", async () =
   await expect(manager.removeEnquiry({ conversationId })).rejects.toMatchObject({ status: 404 });
 });
 
-test("a first message makes a card only for an account that holds none", async () => {
+test("a first message makes no card while one of those held may be the account's own", async () => {
   const { id: studioId, manager } = await server.openStudio();
   const [anna, ben] = [
     await server.signIn("Anna Müller", { studioId }),

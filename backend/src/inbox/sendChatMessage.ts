@@ -10,7 +10,9 @@ import { excerpt } from "./excerpt";
 
 async function openChatWith(tx: StudioTx, actor: Actor, draft: NewMessage): Promise<AddedMessage> {
   const cards = await heldCards(tx, actor.userId);
-  const { id: clientId } = pickOwnCard(cards, actor.name) ?? cards[0] ?? (await ownCard(tx, actor));
+  // A new card would answer "Is this you?" with no.
+  const possiblyOwn = cards.find(({ relation }) => relation === null);
+  const { id: clientId } = pickOwnCard(cards, actor.name) ?? possiblyOwn ?? (await ownCard(tx, actor));
   const rows = await tx.db
     .insert(conversations)
     .values({ studioId: tx.studio.id, source: "chat", userId: actor.userId, clientId, lastAt: tx.now })
