@@ -18,7 +18,7 @@ export const switchLabels: Record<NoticeGroup, SwitchLabel> = {
   sales: { label: "Passes bought online", roles: managers },
   confirmations: { label: "Confirmations", roles: clientsOnly },
   changes: { label: "Changes to my bookings", hint: "Always sent by e-mail too", roles: clientsOnly },
-  waitlist: { label: "Waitlist", hint: "A place that you get is always e-mailed", roles: clientsOnly },
+  waitlist: { label: "Waitlist", hint: "Always sent by e-mail too", roles: clientsOnly },
   reminders: { label: "Reminders", hint: "While you can still cancel", roles: clientsOnly },
   replies: { label: "Replies in chat", roles: clientsOnly },
   passes: { label: "My passes", hint: "When one changes or is running out", roles: clientsOnly },
