@@ -4,8 +4,8 @@ import { Icon } from "../components/Icon";
 import { Row } from "../components/layout";
 import { Text } from "../components/Text";
 import { useIsOffline } from "../store/hooks";
+import { useLastUpdate } from "../store/useLastUpdate";
 import { space, tones } from "../theme";
-import { useLastUpdate } from "./useLastUpdate";
 
 function Strip(): ReactNode {
   const lastUpdate = useLastUpdate();

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { limits } from "@studiolo/contract/limits";
 import { act, waitFor } from "@testing-library/react-native";
 import { hideToast } from "../../../frontend/src/components/overlays/overlayState";
 import { phone } from "../support/expoModules";
 import { installApp, press, see } from "../support/phoneApp";
+import { limits } from "@studiolo/contract/limits";
 
 const events = () => [...phone.events.values()];
 const remembered = () => AsyncStorage.getItem("persist:calendar");

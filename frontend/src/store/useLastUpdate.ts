@@ -1,7 +1,7 @@
 import { dayOf, timeOf, type Instant } from "@studiolo/contract/time";
 import { dayText } from "@studiolo/contract/wording";
-import { useAppSelector, useMembership, useNow } from "../store/hooks";
-import type { CopiesState } from "../store/savedCopies";
+import { useAppSelector, useMembership, useNow } from "./hooks";
+import type { CopiesState } from "./savedCopies";
 
 function newestOf({ byKey }: CopiesState, keyPart: string): Instant | undefined {
   const times = Object.entries(byKey).flatMap(([key, copy]) => (key.includes(keyPart) ? copy.askedAt : []));

@@ -2,9 +2,9 @@ import type { Route } from "@studiolo/contract/route";
 import type { ReactNode } from "react";
 import { copyKey } from "../api/copies/copyKeys";
 import { inActiveStudio } from "../api/studioRequest";
-import { Banner } from "../components/Banner";
 import { useIsOffline, useMembership } from "../store/hooks";
-import { useLastUpdate } from "./useLastUpdate";
+import { useLastUpdate } from "../store/useLastUpdate";
+import { Banner } from "./Banner";
 
 interface CopyAgeProps {
   route: Route;
