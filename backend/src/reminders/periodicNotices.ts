@@ -1,6 +1,9 @@
 import type { Instant } from "@studiolo/contract/time";
+import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
+import { arg, preparedSql } from "../db/prepared";
 import { studioTransaction } from "../db/studioTransaction";
+import { studios } from "../db/tables/studios";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
 import type { JobDefinition } from "../platform/jobs";
 
@@ -11,6 +14,15 @@ interface PeriodicNotices {
   every: string;
   /** What is due and has not been told, in one studio or in all. */
   findDue(db: Db, search: { now: Instant; studioId: string | null }): Promise<DueNotice[]>;
+}
+
+/** Takes `studioId`, which is null for all studios. A search of one has its own plan, which reads no other. */
+export function searchOfStudios<Row extends object>(
+  statement: (isSearched: SQL) => SQL,
+): ReturnType<typeof preparedSql<Row>> {
+  const inAll = preparedSql<Row>(statement(sql`true`));
+  const inOne = preparedSql<Row>(statement(sql`${studios.id} = ${arg("studioId")}`));
+  return (db, values) => (values.studioId ? inOne : inAll)(db, values);
 }
 
 /** A job for notices that time brings about. Nothing is planned ahead, so no change can leave a wrong one behind. */

@@ -3,7 +3,7 @@ import type { Instant } from "@studiolo/contract/time";
 import { vocabulary } from "@studiolo/contract/vocabulary";
 import { momentText } from "@studiolo/contract/wording";
 import { sql } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
+import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import { bookings } from "../db/tables/bookings";
 import { clients } from "../db/tables/clients";
@@ -11,7 +11,7 @@ import { notices } from "../db/tables/notices";
 import { sessions } from "../db/tables/schedule";
 import { services, studios, type StudioRow } from "../db/tables/studios";
 import { isStillExpected, reminderKey } from "../notices/reminderKey";
-import { periodicNotices, type DueNotice } from "./periodicNotices";
+import { periodicNotices, searchOfStudios, type DueNotice } from "./periodicNotices";
 import { longestLeadHours, reminderTime } from "./reminderTime";
 
 interface Unreminded extends Pick<StudioRow, "cancelHours" | "timeZone" | "field"> {
@@ -40,7 +40,8 @@ const columns = selectList({
 });
 
 // The days only narrow the search to the index, with room for any zone. `offset 0` keeps it per studio.
-const nearTheirDeadline = preparedSql<Unreminded>(sql`
+const nearTheirDeadline = searchOfStudios<Unreminded>(
+  (isSearched) => sql`
   select ${columns}
   from ${studios}
   cross join lateral (
@@ -55,10 +56,11 @@ const nearTheirDeadline = preparedSql<Unreminded>(sql`
   join ${services} on ${services.id} = ${sessions.serviceId}
   join ${bookings} on ${bookings.sessionId} = ${sessions.id}
   join ${clients} on ${clients.id} = ${bookings.clientId}
-  where ${studios.id} = coalesce(${arg("studioId")}, ${studios.id})
+  where ${isSearched}
     and ${isStillExpected} and ${clients.userId} is not null
     and not exists (select from ${notices} where ${notices.onceKey} = ${reminderKey})
-  order by ${sessions.start}, ${bookings.seq}`);
+  order by ${sessions.start}, ${bookings.seq}`,
+);
 
 /** Someone who booked after the reminder's time has only just seen the deadline. */
 function isDue({ start, cancelHours, timeZone, bookedAt }: Unreminded, now: Instant): boolean {

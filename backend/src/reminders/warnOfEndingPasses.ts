@@ -1,14 +1,14 @@
 import { dayOf, type Day } from "@studiolo/contract/time";
 import { countText, dayText } from "@studiolo/contract/wording";
 import { eq, sql } from "drizzle-orm";
-import { arg, preparedSql } from "../db/prepared";
+import { arg } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import { clients } from "../db/tables/clients";
 import { notices } from "../db/tables/notices";
 import { passes } from "../db/tables/passes";
 import { studios } from "../db/tables/studios";
 import { isPassEnding } from "../passes/passColumns";
-import { periodicNotices, type DueNotice } from "./periodicNotices";
+import { periodicNotices, searchOfStudios, type DueNotice } from "./periodicNotices";
 import { isDaytime } from "./reminderTime";
 
 interface Unwarned {
@@ -39,14 +39,16 @@ const columns = selectList({
   onceKey: warningKey,
 });
 
-const endingInZone = preparedSql<Unwarned>(sql`
+const endingInZone = searchOfStudios<Unwarned>(
+  (isSearched) => sql`
   select ${columns}
   from ${studios}
   join ${passes} on ${passes.studioId} = ${studios.id} and ${passes.expiresAt} >= ${arg("today")}
   join ${clients} on ${clients.id} = ${passes.clientId}
-  where ${studios.timeZone} = ${arg("zone")} and ${studios.id} = coalesce(${arg("studioId")}, ${studios.id})
+  where ${studios.timeZone} = ${arg("zone")} and ${isSearched}
     and ${clients.userId} is not null and not ${clients.archived} and ${isPassEnding} and ${isWorthAWarning}
-    and not exists (select from ${notices} where ${notices.onceKey} = ${warningKey})`);
+    and not exists (select from ${notices} where ${notices.onceKey} = ${warningKey})`,
+);
 
 function warningOf(pass: Unwarned): DueNotice {
   const { studioId, clientId, onceKey, visitsLeft } = pass;
