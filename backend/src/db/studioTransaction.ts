@@ -36,6 +36,8 @@ interface StudioWrite {
   userId?: string;
   /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
   expected?: StudioWithSeat & { confirm: Confirm };
+  /** Throwing takes the write back. */
+  checkOnceLocked?(): void;
   /** Stored with the work's result as its answer. */
   key?: RequestKey;
 }
@@ -64,14 +66,15 @@ function closeWrite(
  */
 export async function studioTransaction<Result>(
   runtime: Runtime,
-  { studioId, topics, userId, expected, key }: StudioWrite,
+  { studioId, topics, userId, expected, checkOnceLocked, key }: StudioWrite,
   work: (tx: StudioTx, seat: StaffSeat | null) => Promise<Result>,
 ): Promise<Result> {
   const jobsToWake = new Set<string>();
 
   async function underTheLock(db: Db, send: Send): Promise<Result> {
-    const confirmation = expected && awaitedLater(expected.confirm(db));
+    const confirmation = expected && awaitedLater(expected.confirm(db).then(checkOnceLocked));
     const { studio, seat } = expected ?? (await loadStudio(db, studioId, userId));
+    if (!expected) checkOnceLocked?.();
     const outgoing: Broadcast[] = [];
     const emit: StudioTx["emit"] = (event, audience) => {
       outgoing.push({ event: { studioId: studio.id, ...event }, audience });

@@ -3,10 +3,37 @@ import { expect, test } from "vitest";
 import { openSocket } from "../../../test/support/openSocket";
 import { inStudio } from "../../../test/support/outbox";
 import { testServer } from "../../../test/support/testServer";
+import { takeLock } from "../db/lockedTransaction";
 import { createLog } from "./log";
 
 const server = testServer();
 const pilates = { name: "Pilates", durationMin: 50, capacity: 8, price: 900 };
+
+test.each([
+  ["createService", pilates],
+  ["updateStudio", { cancelHours: 48 }],
+])("%s does nothing if its caller hangs up before its turn", async (route, input) => {
+  const { id, manager } = await server.openStudio();
+  const state = () => Promise.all([manager.listServices(), manager.getStudio()]);
+  const before = await state();
+  const { pool } = server.runtime;
+  const blocker = await pool.connect();
+  await blocker.query("begin");
+  await blocker.query(takeLock({ lockName: `studio ${id}` }));
+
+  const hangUp = new AbortController();
+  const write = fetch(manager.requestFor(route, input), { signal: hangUp.signal });
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+  await expect.poll(async () => (await pool.query(waiting)).rowCount).toBe(1);
+  hangUp.abort();
+  await expect(write).rejects.toThrow("aborted");
+  await state();
+  blocker.release(true);
+
+  await manager.createClient({ name: "Next in line" });
+  expect(await state()).toEqual(before);
+});
 
 test("a repeated key gets the first answer and acts once, for 24 hours", async () => {
   const { manager } = await server.openStudio();

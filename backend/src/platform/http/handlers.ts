@@ -11,6 +11,7 @@ import type { Runtime } from "../runtime";
 import { actorFor } from "./access";
 import { actOnce } from "./actOnce";
 import { inReadLane } from "./inReadLane";
+import { refuseIfHungUp } from "./refuseIfHungUp";
 import { type EarlyStart, readEarly, writeEarly } from "./startEarly";
 
 /** The answer of a route that declares `download`. */
@@ -75,6 +76,8 @@ function commit<R extends Route, Input>(
   const studio = found(call.studio, "studio");
   const studioWrite = {
     studioId: studio.id,
+    // A write that acted so late could follow its own retry, whose refusal the caller has believed.
+    checkOnceLocked: () => refuseIfHungUp(call.request),
     topics: route.topics,
     userId: call.caller.userId,
     expected: call.confirm && { studio, seat: call.seat ?? null, confirm: call.confirm },

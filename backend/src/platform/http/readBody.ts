@@ -2,6 +2,7 @@ import { limits } from "@studiolo/contract/limits";
 import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import express, { type Request, type RequestHandler, type Response } from "express";
 import multer from "multer";
+import { refuseIfHungUp } from "./refuseIfHungUp";
 
 /** Fills `request.body`, or refuses. */
 type BodyReader = (request: Request, response: Response) => Promise<void>;
@@ -14,7 +15,7 @@ function tooLarge(bytes: number): Refusal {
 function readerOf(parser: RequestHandler, maxBytes: number = limits.bodyBytes): BodyReader {
   return async (request, response) => {
     // Once the caller has hung up, Express would take the body for an empty one.
-    if (!request.socket.readable) throw new Refusal("malformed");
+    refuseIfHungUp(request);
     const error = await new Promise<unknown>((resolve) => parser(request, response, resolve));
     if (!error) return;
     const { status, code } = error as { status?: number; code?: string };
