@@ -36,8 +36,8 @@ interface StudioWrite {
   userId?: string;
   /** The work starts with these at once. It commits only if `confirm`, which runs under the lock, resolves. */
   expected?: StudioWithSeat & { confirm: Confirm };
-  /** Throwing takes the write back. */
-  checkOnceLocked?(): void;
+  /** A rejection takes the write back. */
+  checkOnceLocked?(): Promise<void>;
   /** Stored with the work's result as its answer. */
   key?: RequestKey;
 }
@@ -74,7 +74,7 @@ export async function studioTransaction<Result>(
   async function underTheLock(db: Db, send: Send): Promise<Result> {
     const confirmation = expected && awaitedLater(expected.confirm(db).then(checkOnceLocked));
     const { studio, seat } = expected ?? (await loadStudio(db, studioId, userId));
-    if (!expected) checkOnceLocked?.();
+    if (!expected) await checkOnceLocked?.();
     const outgoing: Broadcast[] = [];
     const emit: StudioTx["emit"] = (event, audience) => {
       outgoing.push({ event: { studioId: studio.id, ...event }, audience });

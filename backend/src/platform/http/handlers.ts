@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { found } from "@studiolo/contract/Refusal";
 import type { InputOf, OutputOf, Route, StaffRole } from "@studiolo/contract/route";
 import type { Request } from "express";
@@ -67,6 +68,13 @@ function enterStudio<R extends Route>(route: R, call: Call<Route>): [StudioConte
   return [context, actor as ActorOf<R>, call.input as InputOf<R>];
 }
 
+/** A write that acted later could follow its own retry, whose refusal the caller has believed. */
+async function checkCallerStillWaits(request: Request): Promise<void> {
+  // A hang-up that has already arrived may be read just after the database's answer.
+  await setImmediate();
+  refuseIfHungUp(request);
+}
+
 function commit<R extends Route, Input>(
   route: R,
   call: Call<Route>,
@@ -76,8 +84,7 @@ function commit<R extends Route, Input>(
   const studio = found(call.studio, "studio");
   const studioWrite = {
     studioId: studio.id,
-    // A write that acted so late could follow its own retry, whose refusal the caller has believed.
-    checkOnceLocked: () => refuseIfHungUp(call.request),
+    checkOnceLocked: () => checkCallerStillWaits(call.request),
     topics: route.topics,
     userId: call.caller.userId,
     expected: call.confirm && { studio, seat: call.seat ?? null, confirm: call.confirm },
