@@ -50,7 +50,7 @@ test("two browsers chat across a server restart, with nothing lost or doubled", 
   await expectAccessible(phone);
 });
 
-test("a failed message and half-typed text are still there after the app was closed", async ({
+test("a failed message and half-typed text are still there after the app was closed @extra", async ({
   server,
   open,
 }) => {

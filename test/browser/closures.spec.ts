@@ -40,7 +40,7 @@ test("from Today, closing for three days takes five taps; the closure shows, and
   await see(page, "Open again, with 3 classes back");
 });
 
-test("someone is ill: a substitute takes what they are free for, and the rest is cancelled", async ({
+test("someone is ill: a substitute takes what they are free for, and the rest is cancelled @extra", async ({
   server,
   open,
 }) => {

@@ -65,7 +65,10 @@ test("acceptance check 12: booking makes a calendar event with a 60-minute alert
   await expect(events).toHaveCount(0);
 });
 
-test("an owner exports their data, deletes the studio and then the account", async ({ server, open }) => {
+test("an owner exports their data, deletes the studio and then the account @extra", async ({
+  server,
+  open,
+}) => {
   const { manager } = await server.openStudio();
   const page = await open(manager, "/app/settings");
   const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Export my data")]);

@@ -2,7 +2,7 @@ import { upcomingOf } from "../support/bookingScene";
 import { expect, test } from "../support/browserTest";
 import { agree, button, expectAccessible, field, see, sheet, tap } from "../support/screen";
 
-test("a parent says whose card it is, books two children, and sees their bookings and dues", async ({
+test("a parent says whose card it is, books two children, and sees their bookings and dues @extra", async ({
   server,
   open,
 }) => {

@@ -87,7 +87,7 @@ test("without the permission Settings shows it as off and news comes as a toast;
   await expect(page).toHaveURL(new RegExp(bookingId));
 });
 
-test("a manager connects a bot, links a chat on the chat page, and sees the bot stop", async ({
+test("a manager connects a bot, links a chat on the chat page, and sees the bot stop @extra", async ({
   server,
   open,
 }) => {

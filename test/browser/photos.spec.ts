@@ -26,7 +26,10 @@ test("the camera puts a photo in the website's gallery, and deleting takes it ou
   await expect(picture).toHaveCount(0);
 });
 
-test("a denied camera offers the settings, and pictures can still be picked", async ({ server, open }) => {
+test("a denied camera offers the settings, and pictures can still be picked @extra", async ({
+  server,
+  open,
+}) => {
   const studio = await server.openStudio();
   const page = await open(studio.manager, "/app/photos", { permissions: [] });
   await tap(page, "Take photo");

@@ -48,7 +48,10 @@ test("a client moves a paid booking of a studio that is not the active one", asy
   expect(await upcomingOf(anna)).toMatchObject([{ session: { date: "2027-03-05" } }]);
 });
 
-test("a client cannot come, and from Today staff keep the visit with one tap", async ({ server, open }) => {
+test("a client cannot come, and from Today staff keep the visit with one tap @extra", async ({
+  server,
+  open,
+}) => {
   const { studio, manager, anna, ben, sessionId, bookingId } = await annaHoldsTheOnlyPlace(server);
   await sellPass(studio, anna.clientId, 8);
   await ben.joinWaitlist({ sessionId });
