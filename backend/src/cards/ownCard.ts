@@ -34,11 +34,7 @@ export function pickOwnCard(cards: CardRow[], holderName: string): CardRow | und
   );
 }
 
-/** The actor's own card in this studio, made on first need. */
-export async function ownCard(tx: StudioTx, actor: Actor): Promise<CardRow> {
-  const existing = pickOwnCard(await heldCards(tx, actor.userId), actor.name);
-  if (existing) return existing;
-
+export async function makeOwnCard(tx: StudioTx, actor: Actor): Promise<CardRow> {
   const name = actor.name || actor.email;
   const rows = await tx.db
     .insert(clients)
@@ -56,4 +52,9 @@ export async function ownCard(tx: StudioTx, actor: Actor): Promise<CardRow> {
     .returning();
   tx.emit({ type: "membership.changed" }, { userIds: [actor.userId] });
   return only(rows);
+}
+
+/** The actor's own card in this studio, made on first need. */
+export async function ownCard(tx: StudioTx, actor: Actor): Promise<CardRow> {
+  return pickOwnCard(await heldCards(tx, actor.userId), actor.name) ?? makeOwnCard(tx, actor);
 }

@@ -1,5 +1,5 @@
 import type { Message, NewMessage } from "@studiolo/contract/inbox/routes";
-import { heldCards, ownCard, pickOwnCard } from "../cards/ownCard";
+import { heldCards, makeOwnCard, pickOwnCard } from "../cards/ownCard";
 import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { conversations } from "../db/tables/inbox";
@@ -12,7 +12,7 @@ async function openChatWith(tx: StudioTx, actor: Actor, draft: NewMessage): Prom
   const cards = await heldCards(tx, actor.userId);
   // A new card would answer "Is this you?" with no.
   const possiblyOwn = cards.find(({ relation }) => relation === null);
-  const { id: clientId } = pickOwnCard(cards, actor.name) ?? possiblyOwn ?? (await ownCard(tx, actor));
+  const { id: clientId } = pickOwnCard(cards, actor.name) ?? possiblyOwn ?? (await makeOwnCard(tx, actor));
   const rows = await tx.db
     .insert(conversations)
     .values({ studioId: tx.studio.id, source: "chat", userId: actor.userId, clientId, lastAt: tx.now })

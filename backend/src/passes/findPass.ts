@@ -20,22 +20,24 @@ export const closedColumns = {
       and daterange("from", "to", '[]') @> any(${passes.closedDays}))`,
 };
 
-const passById = preparedSql<PassWithPauses>(sql`
-  select ${selectList({ ...passColumns, ...closedColumns })} from ${passes}
-  where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}`);
+const namedPass = sql`${passes} where ${passes.id} = ${arg("passId")} and ${passes.studioId} = ${arg("studioId")}`;
 
-async function findWithPauses({ db, studio }: StudioContext, passId: string): Promise<PassWithPauses> {
+const passById = preparedSql<StoredPass>(sql`select ${selectList(passColumns)} from ${namedPass}`);
+const passWithPauses = preparedSql<PassWithPauses>(
+  sql`select ${selectList({ ...passColumns, ...closedColumns })} from ${namedPass}`,
+);
+
+export async function findPass({ db, studio, today }: StudioContext, passId: string): Promise<Pass> {
   const [row] = await passById(db, { passId, studioId: studio.id });
-  return found(row, "pass");
+  return passOn(today, found(row, "pass"));
 }
 
-export async function findPass(context: StudioContext, passId: string): Promise<Pass> {
-  const { closedDays: _closedDays, closures: _closures, ...stored } = await findWithPauses(context, passId);
-  return passOn(context.today, stored);
-}
-
-export async function findUnrefundedPass(context: StudioContext, passId: string): Promise<PassWithPauses> {
-  const pass = await findWithPauses(context, passId);
+export async function findUnrefundedPass(
+  { db, studio }: StudioContext,
+  passId: string,
+): Promise<PassWithPauses> {
+  const [row] = await passWithPauses(db, { passId, studioId: studio.id });
+  const pass = found(row, "pass");
   if (pass.refunded) throw new Refusal("pass_refunded");
   return pass;
 }

@@ -1,7 +1,7 @@
 import type { Instant } from "@studiolo/contract/time";
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/connection";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, preparedByShape, type preparedSql } from "../db/prepared";
 import { studioTransaction } from "../db/studioTransaction";
 import { studios } from "../db/tables/studios";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
@@ -20,9 +20,10 @@ interface PeriodicNotices {
 export function searchOfStudios<Row extends object>(
   statement: (isSearched: SQL) => SQL,
 ): ReturnType<typeof preparedSql<Row>> {
-  const inAll = preparedSql<Row>(statement(sql`true`));
-  const inOne = preparedSql<Row>(statement(sql`${studios.id} = ${arg("studioId")}`));
-  return (db, values) => (values.studioId ? inOne : inAll)(db, values);
+  const search = preparedByShape<{ isOfOne: boolean }, Row>(({ isOfOne }) =>
+    statement(isOfOne ? sql`${studios.id} = ${arg("studioId")}` : sql`true`),
+  );
+  return (db, values) => search({ isOfOne: values.studioId !== null })(db, values);
 }
 
 /** A job for notices that time brings about. Nothing is planned ahead, so no change can leave a wrong one behind. */

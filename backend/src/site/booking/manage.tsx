@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 import { cancelBooking } from "../../bookings/cancelBooking";
 import { readBooking } from "../../bookings/myBookings";
+import { presentBooking } from "../../bookings/presentBooking";
 import { arg, prepared } from "../../db/prepared";
 import { users } from "../../db/tables/accounts";
 import { bookings } from "../../db/tables/bookings";
@@ -66,16 +67,14 @@ export async function downloadEvent(site: Site, request: Request): Promise<Reply
 }
 
 async function refusedPage(site: Site, userId: string, id: string, problem?: string): Promise<ReactNode> {
-  const booking = await readBooking(site, id);
-  if (booking.movedToId) {
-    return refusedPage(
-      site,
-      userId,
-      booking.movedToId,
-      "This booking has been moved, so nothing was changed.",
-    );
-  }
-  return <ManagePage booking={booking} path={bookingPath(site, id, userId)} problem={problem} />;
+  const present = found(await presentBooking(site.db, { userId, bookingId: id }), "page");
+  return (
+    <ManagePage
+      booking={await readBooking(site, present.id)}
+      path={bookingPath(site, present.id, userId)}
+      problem={present.id === id ? problem : "This booking has been moved, so nothing was changed."}
+    />
+  );
 }
 
 export async function changeBooking(site: Site, request: Request): Promise<Reply> {
