@@ -14,6 +14,7 @@ export interface DayRange {
 
 const dayFormat = "YYYY-MM-DD";
 const minuteMs = 60_000;
+const dayMinutes = 24 * 60;
 
 // These have summer time, but PostgreSQL reads the names as fixed offsets.
 const ambiguousZones = ["CET", "EET", "MET", "WET"];
@@ -56,7 +57,7 @@ export function calendarDay(day: Day): moment.Moment {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return addMinutes(day, days * 24 * 60).slice(0, 10);
+  return addMinutes(day, days * dayMinutes).slice(0, 10);
 }
 
 /** Takes a short month's last day where the day of the month does not exist. */
@@ -65,7 +66,7 @@ export function addMonths(day: Day, months: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return calendarDay(to).diff(calendarDay(from), "days");
+  return minutesBetween(from, to) / dayMinutes;
 }
 
 export function eachDay({ from, to }: DayRange): Day[] {

@@ -1,3 +1,5 @@
+import { execFileSync } from "node:child_process";
+import { request as httpRequest } from "node:http";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { openSocket } from "../../../test/support/openSocket";
@@ -9,6 +11,19 @@ import { createLog } from "./log";
 const server = testServer();
 const pilates = { name: "Pilates", durationMin: 50, capacity: 8, price: 900 };
 
+async function holdLock(studioId) {
+  const blocker = await server.runtime.pool.connect();
+  await blocker.query("begin");
+  await blocker.query(takeLock({ lockName: `studio ${studioId}` }));
+  return blocker;
+}
+
+async function countWaiting() {
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+  return (await server.runtime.pool.query(waiting)).rowCount;
+}
+
 test.each([
   ["createService", pilates],
   ["updateStudio", { cancelHours: 48 }],
@@ -16,16 +31,11 @@ test.each([
   const { id, manager } = await server.openStudio();
   const state = () => Promise.all([manager.listServices(), manager.getStudio()]);
   const before = await state();
-  const { pool } = server.runtime;
-  const blocker = await pool.connect();
-  await blocker.query("begin");
-  await blocker.query(takeLock({ lockName: `studio ${id}` }));
+  const blocker = await holdLock(id);
 
   const hangUp = new AbortController();
   const write = fetch(manager.requestFor(route, input), { signal: hangUp.signal });
-  const waiting =
-    "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
-  await expect.poll(async () => (await pool.query(waiting)).rowCount).toBe(1);
+  await expect.poll(countWaiting).toBe(1);
   hangUp.abort();
   await expect(write).rejects.toThrow("aborted");
   await state();
@@ -33,6 +43,39 @@ test.each([
 
   await manager.createClient({ name: "Next in line" });
   expect(await state()).toEqual(before);
+});
+
+test("a hang-up counts even when it is read in the same turn as the granted lock", async () => {
+  const { id, manager } = await server.openStudio();
+  const before = await manager.listServices();
+  const blocker = await holdLock(id);
+  const { url, method, headers } = manager.requestFor("createService", pilates);
+  const write = httpRequest(url, { method, headers: Object.fromEntries(headers), agent: false });
+  write.on("error", () => {}).end(JSON.stringify(pilates));
+  await expect.poll(countWaiting).toBe(1);
+
+  // The server shares this thread, so it finds the database's answer and the hang-up together.
+  execFileSync("psql", [
+    server.databaseUrl,
+    "-c",
+    `select pg_terminate_backend(${blocker.processID}, 30000)`,
+  ]);
+  write.destroy();
+  blocker.release(true);
+
+  await manager.createClient({ name: "Next in line" });
+  expect(await manager.listServices()).toEqual(before);
+});
+
+test.each(["br", "gzip", "identity"])("a long answer arrives whole as %s", async (encoding) => {
+  const { manager, addSessions } = await server.openStudio();
+  await addSessions({ repeat: { rule: "daily", until: "2027-04-11" } });
+  const request = manager.requestFor("listSessions", { from: "2027-03-01", to: "2027-04-30" });
+  request.headers.set("Accept-Encoding", encoding);
+  const answer = await fetch(request);
+  expect(answer.headers.get("Content-Encoding") ?? "identity").toBe(encoding);
+  expect(answer.headers.get("Vary")).toContain("Accept-Encoding");
+  expect((await answer.json()).items).toHaveLength(40);
 });
 
 test("a repeated key gets the first answer and acts once, for 24 hours", async () => {

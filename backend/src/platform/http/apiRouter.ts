@@ -6,6 +6,7 @@ import { Router, type Request, type RequestHandler, type Response } from "expres
 import { JsonText } from "../../db/JsonText";
 import type { Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
+import { sendText } from "./compressAnswers";
 import type { CallerInStudio } from "../findCaller";
 import type { Runtime } from "../runtime";
 import { checkAccess, findSender } from "./access";
@@ -45,8 +46,7 @@ function serve(runtime: Runtime, handler: Handler): RequestHandler {
 
     if (route.download) return sendDownload(response, route.download, answer as Download);
     response.status(handler.statusOf?.(answer) ?? route.status ?? 200);
-    if (answer instanceof JsonText) response.type("json").send(answer.text);
-    else response.json(answer);
+    sendText(response, "json", answer instanceof JsonText ? answer.text : JSON.stringify(answer));
   };
 }
 

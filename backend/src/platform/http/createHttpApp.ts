@@ -1,29 +1,21 @@
-import { constants } from "node:zlib";
 import { Refusal } from "@studiolo/contract/Refusal";
-import compression from "compression";
 import express, { type Express, type Router } from "express";
 import type { Feature } from "../feature";
 import type { Runtime } from "../runtime";
 import { answerErrors } from "./answerErrors";
 import { apiRouter } from "./apiRouter";
+import { compressAnswers } from "./compressAnswers";
 import { openApiDocument } from "./openApiDocument";
 import { paceFloods } from "./paceFloods";
 import { securityHeaders } from "./securityHeaders";
 import { webAppRouter } from "./webAppRouter";
-
-// The default levels take twice as long, and save a tenth more.
-const quickCompression = {
-  threshold: "8kb",
-  level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-};
 
 export function createHttpApp(runtime: Runtime, features: Feature[], entryRoutes?: Router): Express {
   const { settings, folders } = runtime;
   const app = express().set("trust proxy", settings.trustProxy).set("etag", false);
   let description: Buffer | undefined;
 
-  app.use(securityHeaders(settings), compression(quickCompression));
+  app.use(securityHeaders(settings), compressAnswers());
   if (entryRoutes) app.use(entryRoutes);
   app.get("/health", async (_request, response) => {
     await runtime.pool.query("select 1");

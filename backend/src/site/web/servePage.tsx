@@ -5,6 +5,7 @@ import type { ErrorRequestHandler, Request, RequestHandler, Response } from "exp
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
 import { awaitedLater } from "../../platform/awaitedLater";
+import { sendText } from "../../platform/http/compressAnswers";
 import { readForm } from "../../platform/http/readBody";
 import type { Runtime } from "../../platform/runtime";
 import { BareProblemPage, ProblemPage } from "../parts/ProblemPage";
@@ -21,7 +22,7 @@ function sendPage(response: Response, { page, refusal }: Shown): void {
   if (refusal) response.status(refusal.status);
   if (refusal?.status === 429)
     response.set("Retry-After", String((refusal.details as Wait).retryAfterSeconds));
-  response.type("html").send(`<!doctype html>${renderToStaticMarkup(page)}`);
+  sendText(response, "html", `<!doctype html>${renderToStaticMarkup(page)}`);
 }
 
 function explainRefusal({ words }: Site, error: unknown): Shown {
