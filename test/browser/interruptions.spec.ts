@@ -21,6 +21,28 @@ test("an edit keeps what a colleague has saved meanwhile @extra", async ({ serve
   expect(await manager.getStudio()).toMatchObject({ cancelHours: 48, autoConfirm: true });
 });
 
+test("an edit whose answer was lost can be set back @extra", async ({ server, open }) => {
+  const { manager, addSession } = await server.openStudio();
+  const { id: sessionId } = await addSession();
+  const places = async () => (await manager.getSession({ sessionId })).capacity;
+  const page = await open(manager, `/app/sessions/${sessionId}/edit`);
+  await field(page, "Places").fill("12");
+  await page.route(`**/studios/*/sessions/${sessionId}`, async (route) => {
+    if (route.request().method() === "GET") return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await tap(page, "Save changes");
+  await expect(button(page, "Retry")).toBeVisible();
+  expect(await places()).toBe(12);
+
+  await page.unrouteAll({ behavior: "wait" });
+  await field(page, "Places").fill("10");
+  await tap(page, "Save changes");
+  await see(page, "1 class changed");
+  expect(await places()).toBe(10);
+});
+
 test("opening a notification closes a sheet, and asks first about its input @extra", async ({
   server,
   open,

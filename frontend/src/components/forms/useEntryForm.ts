@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
-import { isFailure, type Failure } from "../../api/failure";
+import { isFailure, toFailure, type Failure } from "../../api/failure";
 import { useLateFailure } from "../useLateFailure";
 
 export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -42,6 +42,8 @@ export function useEntryForm<Values extends FieldValues, Output>({
   const form = useForm<Values>({ resolver, defaultValues: defaults });
   const [failure, setFailure] = useState<Failure>();
   const [shownFields] = useState(() => new Set<string>());
+  // A save that got no answer may have stored these, so they are sent again even once they are set back.
+  const [fieldsInDoubt] = useState(() => new Set<string>());
   const isSaving = useRef(false);
   const showIfClosed = useLateFailure();
 
@@ -55,13 +57,20 @@ export function useEntryForm<Values extends FieldValues, Output>({
 
   function isChanged([name]: [string, unknown]): boolean {
     const before: FieldValues = form.formState.defaultValues ?? {};
-    return JSON.stringify(form.getValues()[name]) !== JSON.stringify(before[name]);
+    return fieldsInDoubt.has(name) || JSON.stringify(form.getValues()[name]) !== JSON.stringify(before[name]);
   }
 
   async function save(values: Values): Promise<void> {
     const entered = form.getValues();
     const changes = Object.fromEntries(Object.entries(values).filter(isChanged));
-    await onSubmit(values as unknown as Output, changes as Partial<Output>);
+    try {
+      await onSubmit(values as unknown as Output, changes as Partial<Output>);
+    } catch (error) {
+      if (toFailure(error).kind !== "refused")
+        Object.keys(changes).forEach((name) => fieldsInDoubt.add(name));
+      throw error;
+    }
+    fieldsInDoubt.clear();
     // What was typed meanwhile stays unsaved.
     form.reset(entered, { keepValues: true });
   }

@@ -1,4 +1,4 @@
-import { changedFields, fieldsOf } from "@studiolo/contract/schedule/changedFields";
+import { fieldsOf } from "@studiolo/contract/schedule/changedFields";
 import type { Scope, Session } from "@studiolo/contract/schedule/shapes";
 import type { Service } from "@studiolo/contract/services/routes";
 import type { StaffMember } from "@studiolo/contract/staff/routes";
@@ -36,8 +36,7 @@ function EditSessionForm({ session, services, team }: EditSessionFormProps): Rea
   const updateSessions = useUpdateSessions();
   const [opened] = useState(() => fieldsOf(session, studio.timeZone));
   const [scope, setScope] = useState<Scope>("one");
-  const form = useSessionForm(opened, async ({ note, skipClashes, ...wanted }) => {
-    const changes = changedFields(opened, wanted);
+  const form = useSessionForm(opened, async ({ note, skipClashes }, changes) => {
     if (Object.keys(changes).length === 0) {
       showToast("Nothing was changed", { tone: "neutral" });
       return goBack();

@@ -27,7 +27,7 @@ const sessionValues = z
 
 export function useSessionForm(
   fields: SessionFields,
-  save: (session: NewSession) => Promise<void>,
+  save: (session: NewSession, changes: Partial<SessionFields>) => Promise<void>,
 ): SessionForm {
   // The consent holds for a retry of the same values, and for no others.
   const agreedToSkip = useRef("");
@@ -38,8 +38,8 @@ export function useSessionForm(
       repeat: { rule: "none", weekdays: [weekdayOf(fields.date)], until: addMonths(fields.date, 3) },
       note: "",
     },
-    onSubmit: (session) =>
-      save({ ...session, skipClashes: agreedToSkip.current === JSON.stringify(session) }),
+    onSubmit: (session, { note: _note, repeat: _repeat, ...changes }) =>
+      save({ ...session, skipClashes: agreedToSkip.current === JSON.stringify(session) }, changes),
   });
   useAskBeforeLeaving(form);
 
