@@ -2,15 +2,22 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
 import { fieldsOf } from "@studiolo/contract/schedule/changedFields";
+import { hasEnded } from "@studiolo/contract/schedule/hasEnded";
 import { toInstant, type Instant } from "@studiolo/contract/time";
+import { sql } from "drizzle-orm";
 import { addTimeOff } from "../availability/addTimeOff";
+import { arg } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
+import { sessions } from "../db/tables/schedule";
 import { together } from "../db/together";
 import type { StaffActor } from "../platform/actor";
 import { createSessions } from "../schedule/createSessions";
 import type { Edit } from "../schedule/planEdit";
+import { isMarked, storedSessionsWhere } from "../schedule/storedSessions";
 import { updateSessions } from "../schedule/updateSessions";
 import { findSession } from "../sessions/findSession";
+
+const markedSession = storedSessionsWhere(sql`${sessions.id} = ${arg("sessionId")} and ${isMarked}`);
 
 async function checkIsStillTheirs(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<void> {
   const session = await findSession(tx, manager, edit.sessionId);
@@ -39,6 +46,15 @@ function checkStartHasNotPassed(tx: StudioTx, request: ChangeRequest): void {
   if (start && request.createdAt < start && start <= tx.now) throw new Refusal("request_start_passed");
 }
 
+/** A request that was made after the session's end is a correction. "Following" skips marked sessions by itself. */
+async function checkWasNotTaught(tx: StudioTx, request: ChangeRequest): Promise<void> {
+  const { wish, before, createdAt } = request;
+  if (!("scope" in wish) || wish.scope !== "one" || !before || hasEnded(before, createdAt)) return;
+  if (wish.kind === "edit" && !newStartOf(request, tx.studio.timeZone)) return;
+  const [marked] = await markedSession(tx, wish);
+  if (marked) throw new Refusal("request_session_marked");
+}
+
 /** Does what was asked, as the manager. The trainer's note is for the managers, and never reaches clients. */
 export async function grantWish(
   tx: StudioTx,
@@ -46,6 +62,7 @@ export async function grantWish(
   request: ChangeRequest,
   { skipClashes }: Decision,
 ): Promise<Partial<FollowUp>> {
+  await checkWasNotTaught(tx, request);
   checkStartHasNotPassed(tx, request);
   const { wish, note, trainerId: askedBy } = request;
   const terms = { askedBy, ...(skipClashes && { skipClashes }) };

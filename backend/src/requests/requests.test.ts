@@ -93,6 +93,37 @@ test("a new start that has passed since the request leaves it pending with the r
   expect(await approve(correction)).toMatchObject({ status: "approved" });
 });
 
+async function taughtWhileAsking(wish, details = {}) {
+  const scene = await trainerWithSessions(details);
+  const { manager, trainer, sessionId } = scene;
+  const { id: clientId } = await manager.createClient({ name: "Clara Brandt" });
+  const { id: bookingId } = await manager.bookSession({ sessionId, clientId });
+  const asked = await trainer.updateSessions({ sessionId, ...wish });
+  await server.setNow("2027-03-04 10:00");
+  await trainer.updateBooking({ bookingId, status: "attended" });
+  return { ...scene, asked };
+}
+
+test.each([{ status: "cancelled" }, { date: "2027-03-10" }])(
+  "a request for %o stays pending once the session has been taught and marked",
+  async (wish) => {
+    const { manager, trainer, sessionId, approve, asked } = await taughtWhileAsking(wish);
+    await expect(approve(asked)).rejects.toMatchObject({ code: "request_session_marked" });
+    expect((await trainer.listRequests()).items).toMatchObject([
+      { status: "pending", problem: expect.stringContaining("has been marked") },
+    ]);
+    expect(await manager.getSession({ sessionId })).toMatchObject({ date: "2027-03-03", freePlaces: 9 });
+
+    const correction = await trainer.updateSessions({ sessionId, time: "17:00" });
+    expect(await approve(correction)).toMatchObject({ status: "approved" });
+  },
+);
+
+test("a marked session can still get the length that was asked for", async () => {
+  const { approve, asked } = await taughtWhileAsking({ durationMin: 90 });
+  expect(await approve(asked)).toMatchObject({ status: "approved" });
+});
+
 test("a change that leaves the start alone can be approved after it", async () => {
   const { trainer, sessionId, approve } = await trainerWithSessions();
   const asked = await trainer.updateSessions({ sessionId, durationMin: 90 });
