@@ -10,6 +10,16 @@ const pass = {
   paid: 4800,
   startsOn: "2027-05-12",
   expiresAt: "2027-06-10",
+  freezes: [],
+  closedDays: [],
+};
+const unlimited = {
+  ...pass,
+  visits: null,
+  visitsLeft: null,
+  price: 9000,
+  paid: 9000,
+  startsOn: "2027-03-01",
 };
 
 test("the start is day 1, also across a clock change", () => {
@@ -43,4 +53,23 @@ test.each([
   ["an imported empty pass", { visits: 0, visitsLeft: 0, price: 0, paid: 0 }, 0],
 ])("the suggested refund with %s", (_case, changes, amount) => {
   expect(suggestedRefund({ ...pass, ...changes }, "2027-05-22")).toBe(amount);
+});
+
+test.each(["2027-03-21", "2027-04-15", "2027-05-20"])(
+  "on %s, frozen days are neither used nor left",
+  (today) => {
+    const freezes = [{ from: "2027-03-21", to: "2027-05-19" }];
+    expect(suggestedRefund({ ...unlimited, expiresAt: "2027-05-29", freezes }, today)).toBe(3000);
+  },
+);
+
+test("nor are closed days, and one that is also frozen is left out once", () => {
+  const paused = {
+    ...unlimited,
+    expiresAt: "2027-04-05",
+    closedDays: ["2027-03-11", "2027-03-12", "2027-03-13"],
+    freezes: [{ from: "2027-03-12", to: "2027-03-16" }],
+  };
+  expect(suggestedRefund(paused, "2027-03-11")).toBe(6000);
+  expect(suggestedRefund(paused, "2027-03-17")).toBe(6000);
 });

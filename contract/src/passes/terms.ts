@@ -43,11 +43,20 @@ export function planThaw(pass: Pauses, freeze: DayRange, backOn: Day): { days: n
   return { days: thawed + lapsedDays.length, lapsedDays };
 }
 
-type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "visitsAhead" | "startsOn" | "expiresAt">;
+type Usage = Pick<PassDetail, "visits" | "visitsLeft" | "visitsAhead" | "startsOn"> &
+  Omit<Pauses, "closures">;
 
-function unusedShare({ visits, visitsLeft, visitsAhead, startsOn, expiresAt }: Usage, today: Day): number {
+/** From that day to the expiry, without frozen and closed days. */
+function usableDaysFrom(day: Day, { expiresAt, freezes, closedDays }: Usage): number {
+  const closed = closedDays.filter((closedDay) => closedDay >= day).length;
+  const frozen = freezes.reduce((total, freeze) => total + thawedDayCount(freeze, day, closedDays), 0);
+  return daysBetween(day, expiresAt) + 1 - closed - frozen;
+}
+
+function unusedShare(pass: Usage, today: Day): number {
+  const { visits, visitsLeft, visitsAhead, startsOn } = pass;
   if (visitsLeft !== null) return visits ? (visitsLeft + visitsAhead) / visits : 0;
-  return (daysBetween(today, expiresAt) + 1) / (daysBetween(startsOn, expiresAt) + 1);
+  return usableDaysFrom(today, pass) / usableDaysFrom(startsOn, pass);
 }
 
 /** What was paid, less the price of the part used: visits, or days on an unlimited pass. */
