@@ -72,6 +72,16 @@ test("a contacts export takes the first value, and never a label", async () => {
   expect(reading.people).toMatchObject([{ name: "Léa Weiß", phone: "+4917612345002", note: "One\nTwo" }]);
 });
 
+test.each([
+  "Name,Surname\nAnna,Berg\nAnna,Klein",
+  "Last name,Name\nBerg,Anna\nKlein,Anna",
+  "Name,First name\nBerg,Anna\nKlein,Anna",
+  "Name,Surname\nAnna Berg,BERG\nAnna Klein,",
+  "Name,Given Name,Family Name\nAnna Berg,Annie,Berg\nAnna Klein,Anna,",
+])("%j gives each whole name once", async (content) => {
+  expect((await read(content)).people.map(({ name }) => name)).toEqual(["Anna Berg", "Anna Klein"]);
+});
+
 test("one pass in two letter cases keeps its first spelling", async () => {
   const { people } = await read(`${clean}\nAda,,,,10 VISITS,1,2027-05-31,`);
   expect(people.at(-1).passes[0].name).toBe("10 visits");
