@@ -75,9 +75,10 @@ const appFeatures = [
 
 function inOrder(root, shared, features) {
   const folder = (name) => `${root}/${name}`;
-  return features.map((name, position) => ({
-    target: [...shared, ...features.slice(0, position)].map(folder),
-    from: folder(name),
+  // Each folder is the target of one zone, as the rule tries every target on every file.
+  return [shared, ...features.slice(0, -1)].map((names, position) => ({
+    target: [names].flat().map(folder),
+    from: features.slice(position).map(folder),
     message: "Imports run one way; the order is in eslint.imports.js.",
   }));
 }
