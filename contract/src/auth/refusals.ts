@@ -2,7 +2,7 @@ import { waitText, type Wait } from "../commonRefusals";
 import { refusalRule } from "../refusalRule";
 
 export const authRefusals = {
-  wrong_code: refusalRule(401, "This code is wrong or has expired.", "code"),
+  wrong_code: refusalRule(401, "This code is wrong, has expired or was already used.", "code"),
   wrong_code_last_try: refusalRule<Wait>(
     401,
     (wait) => `This code is wrong, and that was the last try. Wait ${waitText(wait)}.`,
