@@ -10,6 +10,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { together } from "../db/together";
 import { writeLedger } from "../passes/ledger";
 import { loadVisits, type VisitsWithWallet } from "../passes/loadVisits";
+import { savePassChoice } from "../passes/savePassChoice";
 import { settleVisits, type PassWish, type UsedPasses } from "../passes/visits";
 import type { StaffActor } from "../platform/actor";
 
@@ -22,10 +23,27 @@ const logged: Record<AttendanceMark["status"], string> = {
   noshow: "Marked no-show",
 };
 
-function passWishOf({ booking, mark }: Marking): PassWish {
+const isUnmarking = ({ booking, mark }: Marking): boolean => isMarked(booking) && !isMarked(mark);
+
+function passWishOf(marking: Marking): PassWish {
+  const { booking, mark } = marking;
   if (mark.passId !== undefined) return mark.passId;
-  if (isMarked(mark) === isMarked(booking)) return booking.passId;
-  return isMarked(mark) ? undefined : null;
+  if (isMarked(mark) && mark.status !== booking.status) return booking.passId ?? undefined;
+  return isUnmarking(marking) ? null : booking.passId;
+}
+
+/** Removing a mark gives the visit back anyway, so null is no choice there. */
+function choosesPass(marking: Marking): boolean {
+  const { passId, isUndo } = marking.mark;
+  if (passId === undefined || isUndo) return false;
+  return passId !== null || !isUnmarking(marking);
+}
+
+function saveChoices(tx: StudioTx, markings: Marking[]): void {
+  for (const [passId, group] of groupBy(markings.filter(choosesPass), ({ mark }) => mark.passId ?? null)) {
+    const bookingIds = group.map(({ booking }) => booking.id);
+    savePassChoice(tx, bookingIds, passId);
+  }
 }
 
 /** Plain marks only ever use visits, so their passes can be read at once, beside the bookings. */
@@ -57,6 +75,7 @@ async function saveMarks(
     unsavedStatuses = {};
   }
   writeLedger(tx, [], unsavedStatuses);
+  saveChoices(tx, markings);
   const inSameState = changing.filter((marking) => !changesStatus(marking));
   recordBookingChanges(tx, actor, "Pass changed", inSameState);
   return used;

@@ -9,7 +9,7 @@ import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { bookingDue, bookingToRefund } from "../money/balances";
 import { Wallet, type CoverPass, type Visit } from "./cover";
-import { coverPasses, hasPayment, visitColumns } from "./coverSql";
+import { coverPasses, paysInMoney, visitColumns } from "./coverSql";
 import { hasVisits, relativesOf } from "./passColumns";
 
 export interface CoverFacts {
@@ -32,7 +32,7 @@ const billText = objectText(
 /** The bill of the `bookings` row in scope, before `forecastCover`. */
 export const billJson = sql<Bill>`${billText}::json`;
 
-export const waitsForVisit = sql`(${isUnmarkedBooking} and ${bookings.passId} is null and not ${hasPayment})`;
+export const waitsForVisit = sql`(${isUnmarkedBooking} and ${bookings.passId} is null and not ${paysInMoney})`;
 
 /** What `forecastCover` needs for a `uuid[]` of cards. Relatives count too, as they draw on shared passes. */
 export function coverFacts(cardIds: SQL): SQL<CoverFacts> {

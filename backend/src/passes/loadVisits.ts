@@ -7,14 +7,14 @@ import { bookings } from "../db/tables/bookings";
 import { passes } from "../db/tables/passes";
 import { sessions } from "../db/tables/schedule";
 import { Wallet, type CoverPass, type Visit } from "./cover";
-import { bookingsWithSessions, coverPassesJson, hasPayment, visitColumns } from "./coverSql";
+import { bookingsWithSessions, coverPassesJson, paysInMoney, visitColumns } from "./coverSql";
 import { hasVisits, isPassOf } from "./passColumns";
 
 export interface BookedVisit extends Visit {
   status: BookingStatus;
   trainerId: string;
   passId: string | null;
-  hasPayment: boolean;
+  paysInMoney: boolean;
 }
 
 export interface VisitsWithWallet {
@@ -23,7 +23,7 @@ export interface VisitsWithWallet {
 }
 
 const { status, passId } = bookings;
-const columns = selectList({ ...visitColumns, status, passId, trainerId: sessions.trainerId, hasPayment });
+const columns = selectList({ ...visitColumns, status, passId, trainerId: sessions.trainerId, paysInMoney });
 
 const couldCoverOrIsChosen = sql`${isPassOf(sql`array(select "clientId" from visit)`)} and (
   (${hasVisits} and ${passes.expiresAt} >= (select min(date) from visit)) or ${passes.id} = ${arg("chosenId")})`;

@@ -8,10 +8,12 @@ import { logChanges } from "../db/logChanges";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import type { StudioTx } from "../db/studioTransaction";
+import { refreshHolders } from "../money/refreshHolders";
 import type { StaffActor } from "../platform/actor";
 import { billsOf } from "./bills";
 import { obstacleTo } from "./cover";
 import { loadVisits, type BookedVisit } from "./loadVisits";
+import { savePassChoice } from "./savePassChoice";
 import { settleVisits } from "./visits";
 
 function ownVisit(actor: StaffActor, visits: BookedVisit[]): BookedVisit {
@@ -42,9 +44,13 @@ export async function payByPass(
   const visit = ownVisit(actor, loaded.visits);
   if (visit.status === "cancelled" && passId) throw new Refusal("booking_cancelled");
 
-  if (visit.passId !== passId) {
+  savePassChoice(tx, [bookingId], passId);
+  const losesCover = passId === null && !visit.paysInMoney;
+  if (visit.passId !== passId || losesCover) {
     settleVisits(tx, loaded, passId);
-    const summary = `${passId ? "Used a pass for" : "Took the pass off"} the visit of ${dayText(visit.date)}`;
+    if (visit.passId === passId) refreshHolders(tx, [visit.clientId]);
+    const withoutPass = visit.passId ? "Took the pass off" : "Chose no pass for";
+    const summary = `${passId ? "Used a pass for" : withoutPass} the visit of ${dayText(visit.date)}`;
     logChanges(tx, actor, [{ about: "booking", aboutId: bookingId, clientId: visit.clientId, summary }]);
   }
   const bills = await billsOf(tx.db, [bookingId]);

@@ -13,7 +13,7 @@ export type UsedPasses = Map<string, string | null>;
 
 function passFor(wallet: Wallet, visit: BookedVisit, wish: PassWish): CoverPass | undefined {
   if (wish === null) return undefined;
-  if (wish === undefined) return visit.hasPayment ? undefined : wallet.firstUsable(visit);
+  if (wish === undefined) return visit.paysInMoney ? undefined : wallet.firstUsable(visit);
 
   const wished = wallet.find(visit.clientId, wish);
   const obstacle = obstacleTo(found(wished, "pass"), visit);

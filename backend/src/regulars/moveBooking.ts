@@ -21,9 +21,11 @@ import { carryPass } from "../passes/carryPass";
 import type { Actor } from "../platform/actor";
 import { tellOfMove } from "./tellOfMove";
 
-const pointToNewBooking = namedStatement(
-  sql`update ${bookings} set moved_to_id = ${arg("movedToId")} where id = ${arg("bookingId")}`,
-);
+const handOver = namedStatement(sql`
+  with moved as (
+    update ${bookings} set moved_to_id = ${arg("movedToId")} where id = ${arg("bookingId")} returning pass_declined
+  )
+  update ${bookings} set pass_declined = true where id = ${arg("movedToId")} and (select pass_declined from moved)`);
 
 async function findMovableBooking(
   tx: StudioTx,
@@ -58,7 +60,7 @@ export async function moveBooking(
   const booking = takePlace(tx, { id: session.id, price }, old.card, startingStatus(tx, actor));
   if (session.freePlaces <= 0) throw new Refusal("session_full");
 
-  tx.send(pointToNewBooking({ bookingId, movedToId: booking.id }));
+  tx.send(handOver({ bookingId, movedToId: booking.id }));
   carryPayment(tx, bookingId, booking.id);
   const oldPassId = old.booking.passId;
   const passId = oldPassId && (await carryPass(tx, { bookingId: booking.id, passId: oldPassId }));

@@ -21,6 +21,8 @@ const attendanceMark = bookingUpdate.extend({
   status: bookingUpdate.shape.status.exclude(["cancelled"]),
   /** A booking in any other state is left as it is: a colleague has been quicker. */
   onlyFrom: z.array(bookingUpdate.shape.status).max(bookingStatuses.length).optional(),
+  /** `passId` puts back what the booking had, and is not remembered as a choice. */
+  isUndo: z.boolean().optional(),
 });
 export type AttendanceMark = z.infer<typeof attendanceMark>;
 

@@ -55,6 +55,8 @@ export const bookings = pgTable(
     passId: uuid(),
     /** That pass's price over its visits, unrounded. Null for an unlimited or imported pass. */
     passShare: numeric(),
+    /** Staff chose to use no pass. */
+    passDeclined: boolean().notNull().default(false),
     /** When the client said, after the deadline, that they cannot come. */
     cannotComeAt: instant(),
     cancelledAt: instant(),
@@ -87,6 +89,12 @@ export const bookings = pgTable(
     index("bookings_by_pass")
       .on(table.passId)
       .where(sql`pass_id is not null`),
+    index("bookings_taken_ahead")
+      .on(table.passId)
+      .where(sql`pass_id is not null and status in ('pending', 'confirmed')`),
+    index("bookings_kept")
+      .on(table.sessionId)
+      .where(sql`visit_kept`),
     index("bookings_by_studio").on(table.studioId, table.seq),
     index("bookings_pending")
       .on(table.studioId, table.sessionId)
