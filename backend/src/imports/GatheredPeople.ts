@@ -7,6 +7,10 @@ export function passFingerprint({ name, visitsLeft, expiresAt }: ListedPass): st
   return `${name.toLowerCase()}\n${visitsLeft}\n${expiresAt}`;
 }
 
+export function withoutVisits(fingerprint: string): string {
+  return fingerprint.replace(/\n.*\n/, "\n");
+}
+
 /** Joins the rows of one person, as a list has a row for each pass. */
 export class GatheredPeople {
   readonly all: ListedPerson[] = [];

@@ -59,6 +59,22 @@ test("a second run adds nothing, even after the pass was extended and the debt p
   });
 });
 
+test("a pass that differs only in its visits is left out and listed, also once it has been extended", async () => {
+  const { manager } = await server.openStudio();
+  await importList(manager);
+  const fresher = list.replace("10 visits,4", "10 visits,2");
+  const leftOut = {
+    totals: { passes: 0 },
+    problems: [{ row: 2, message: expect.stringContaining("10 visits") }, { row: 5 }],
+  };
+  expect(await upload(manager, fresher)).toMatchObject(leftOut);
+  await manager.extendPass({ passId: (await cardOf(manager, "kafer")).passes[0].id, days: 7 });
+  expect(await upload(manager, fresher)).toMatchObject(leftOut);
+
+  const withBoth = `${fresher}\n${list.split("\n")[1]}`;
+  expect((await importList(manager, withBoth)).totals).toMatchObject({ passes: 1, problems: 1 });
+});
+
 test("two uploads of one list, committed together, add it once", async () => {
   const { manager } = await server.openStudio();
   const previews = [await upload(manager), await upload(manager)];

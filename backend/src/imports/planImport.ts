@@ -5,7 +5,8 @@ import { arg, preparedSql } from "../db/prepared";
 import { only } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { debtOf } from "../money/balances";
-import { passFingerprint } from "./GatheredPeople";
+import { quoted } from "./CellProblem";
+import { passFingerprint, withoutVisits } from "./GatheredPeople";
 import type { ListReading } from "./readList";
 import { nameKey, PeopleIndex, type Contact } from "./samePerson";
 
@@ -25,6 +26,9 @@ interface Holdings {
   debt: number;
   hasAccounts: boolean;
 }
+
+/** Says why something that may be new was left out. */
+type Doubt = string;
 
 const peopleBetweenPauses = 1000;
 
@@ -84,15 +88,34 @@ async function withCardIds(context: StudioContext, listed: ListedPerson[]): Prom
   return people;
 }
 
-/** A pass is already there if one looks like it now, or did when it was imported. */
-function missingPasses(wanted: ListedPass[], held: Holdings["passes"]): ListedPass[] {
-  const unmatched = new Set(held);
-  return wanted.filter((pass) => {
+/**
+ * A pass is already there if one looks like it now, or did when it was imported.
+ * One that differs only in its visits is doubtful, as it could be the same pass, used since.
+ */
+function leaveOutHeldPasses(person: PlannedPerson, held: Holdings): Doubt[] {
+  const unmatched = new Set(held.passes);
+  function takeTwin(pass: ListedPass, keyOf: (fingerprint: string) => string): boolean {
+    const key = keyOf(passFingerprint(pass));
     const twin = [...unmatched].find((other) =>
-      [other.importedAs, passFingerprint(other)].includes(passFingerprint(pass)),
+      [other.importedAs ?? "", passFingerprint(other)].map(keyOf).includes(key),
     );
-    return !(twin && unmatched.delete(twin));
-  });
+    return twin !== undefined && unmatched.delete(twin);
+  }
+  const differing = person.passes.filter((pass) => !takeTwin(pass, (fingerprint) => fingerprint));
+  const doubtful = differing.filter((pass) => takeTwin(pass, withoutVisits));
+  person.passes = differing.filter((pass) => !doubtful.includes(pass));
+  return doubtful.map(
+    ({ name }) =>
+      `${person.name} already has ${quoted(name)} with other visits left, so this pass is left out.`,
+  );
+}
+
+/** Once a card has accounts here, a listed debt could be the same money a second time. */
+function leaveOutHeldDebt(person: PlannedPerson, held: Holdings): Doubt[] {
+  if (!held.hasAccounts && held.debt === 0 && held.openingBalances.length === 0) return [];
+  const isKnown = [0, held.debt, ...held.openingBalances].includes(person.debt);
+  person.debt = 0;
+  return isKnown ? [] : [`${person.name} already has payments or debt here, so this debt is left out.`];
 }
 
 function totalsOf(people: PlannedPerson[], problems: RowProblem[]): ImportTotals {
@@ -123,17 +146,9 @@ export async function planImport(context: StudioContext, reading: ListReading): 
 
   for (const person of people) {
     const held = holdings.get(person.cardId ?? "");
-    if (!held) continue;
-    person.passes = missingPasses(person.passes, held.passes);
-    // Once a card has accounts here, a listed debt could be the same money a second time.
-    if (!held.hasAccounts && held.debt === 0 && held.openingBalances.length === 0) continue;
-    if (![0, held.debt, ...held.openingBalances].includes(person.debt)) {
-      problems.push({
-        row: person.row,
-        message: `${person.name} already has payments or debt here, so this debt is left out.`,
-      });
-    }
-    person.debt = 0;
+    const message =
+      held && [...leaveOutHeldPasses(person, held), ...leaveOutHeldDebt(person, held)].join(" ");
+    if (message) problems.push({ row: person.row, message });
   }
   problems.sort((one, other) => one.row - other.row);
   return { people, problems, totals: totalsOf(people, problems) };
