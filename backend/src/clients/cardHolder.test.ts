@@ -70,6 +70,30 @@ test("an unlinked card is taken back by neither its e-mail nor an earlier invita
   expect(await isHeldBy(await signIn("Clara Brandt", rightEmail))).toBe(true);
 });
 
+test.each(["before", "after"])(
+  "an e-mail that was corrected before the unlinking claims the card, when it is proved %s",
+  async (when) => {
+    const [mistyped, email] = [uniqueEmail(), uniqueEmail()];
+    const { manager, clientId, isHeldBy, signIn } = await cardAtTheDesk({ email: mistyped });
+    await signIn("Wrong Person", mistyped);
+    const early = when === "before" && (await signIn("Clara Brandt", email));
+    await manager.updateClient({ clientId, email });
+    await manager.unlinkClient({ clientId });
+    expect(await isHeldBy(await signIn("Wrong Person", mistyped))).toBe(false);
+    expect(await isHeldBy(early || (await signIn("Clara Brandt", email)))).toBe(true);
+  },
+);
+
+test("an e-mail stays barred when a later holder is unlinked", async () => {
+  const email = uniqueEmail();
+  const { studio, manager, clientId, isHeldBy, signIn } = await cardAtTheDesk({ email });
+  await signIn("Wrong Person", email);
+  await manager.unlinkClient({ clientId });
+  await (await signIn("Ben Roth")).acceptInvitation({ secret: await invitationSecret(studio, clientId) });
+  await manager.unlinkClient({ clientId });
+  expect(await isHeldBy(await signIn("Wrong Person", email))).toBe(false);
+});
+
 test("an invitation is good once, also when two people accept it at the same moment", async () => {
   const { studio, manager, clientId, isHeldBy, signIn } = await cardAtTheDesk();
   const secret = await invitationSecret(studio, clientId);
