@@ -24,13 +24,18 @@ export function isSameName(one: string, other: string): boolean {
   return sortedWords(one) === sortedWords(other);
 }
 
-/** The card that the holder said is theirs. Until they say, the one in their name, or their only one. */
+/**
+ * The card that the holder said is theirs. Until they say, the one in their name, or their only one.
+ * An archived one gives way to a live duplicate.
+ */
 export function pickOwnCard(cards: CardRow[], holderName: string): CardRow | undefined {
   const unanswered = cards.filter((card) => card.relation === null);
+  const theirs = [
+    ...cards.filter((card) => card.relation === "own"),
+    ...unanswered.filter((card) => isSameName(card.name, holderName)),
+  ];
   return (
-    cards.find((card) => card.relation === "own") ??
-    unanswered.find((card) => isSameName(card.name, holderName)) ??
-    (cards.length === 1 ? unanswered[0] : undefined)
+    theirs.find((card) => !card.archived) ?? theirs[0] ?? (cards.length === 1 ? unanswered[0] : undefined)
   );
 }
 

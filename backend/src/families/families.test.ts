@@ -108,3 +108,22 @@ test("staff cannot take a card from another account or e-mail, or start a family
   expect(await refusalOf(waiting, otherEmail)).toBe("family_other_email");
   expect(await refusalOf(noEmail, waiting)).toBe("family_needs_email");
 });
+
+test.each(["the desk", "a booking"])(
+  "a live card in the holder's name stands in for an archived one that %s made",
+  async (maker) => {
+    const { id: studioId, manager, addSessions } = await server.openStudio();
+    const sessions = await addSessions({ repeat: { rule: "daily", until: "2027-03-05" } });
+    const clara = await server.signIn("Clara Brandt", { studioId });
+    const book = async () => (await clara.bookSession({ sessionId: sessions.pop().id })).clientId;
+    const addCard = async () => (await manager.createClient({ name: "Clara Brandt", email: clara.email })).id;
+    const older = await (maker === "the desk" ? addCard() : book());
+    const newer = await addCard();
+
+    await manager.updateClient({ clientId: older, archived: true });
+    expect(await book()).toBe(newer);
+    await manager.updateClient({ clientId: newer, archived: true });
+    await clara.addChild({ name: "Mia Brandt" });
+    await expect(book()).rejects.toMatchObject({ code: "card_archived" });
+  },
+);
