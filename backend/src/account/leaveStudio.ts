@@ -14,6 +14,7 @@ import type { ClientActor } from "../platform/actor";
 import { removeAccountReviews } from "../reviews/accountReviews";
 import { releaseCards } from "./releaseCards";
 import { removeNoticesAbout } from "./removeNoticesAbout";
+import { tellStaffOfLeaving } from "./tellStaffOfLeaving";
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
@@ -27,8 +28,11 @@ async function giveUpPlaces(tx: StudioTx, actor: ClientActor, cardIds: string[])
     .select({ id: bookings.id })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
-    .where(and(isOneOf(bookings.clientId, cardIds), isUnmarkedBooking, gt(sessions.start, tx.now)));
-  await cancelBookings(tx, actor, await findBookings(tx, actor, idsOf(future)));
+    .where(and(isOneOf(bookings.clientId, cardIds), isUnmarkedBooking, gt(sessions.start, tx.now)))
+    .orderBy(sessions.start);
+  const places = await findBookings(tx, actor, idsOf(future));
+  tellStaffOfLeaving(tx, actor, places);
+  await cancelBookings(tx, actor, places);
 }
 
 /** Takes an account out of one studio. Its staff record keeps its history and unpaid pay, as after a removal. */
@@ -40,8 +44,9 @@ export async function leaveStudio(tx: StudioTx, actor: ClientActor): Promise<voi
     .from(clients)
     .where(and(eq(clients.userId, userId), eq(clients.studioId, tx.studio.id)));
 
-  await giveUpPlaces(tx, actor, idsOf(cards));
+  // First, or the notices of the cancellations would go too.
   await removeNoticesAbout(tx, userId);
+  await giveUpPlaces(tx, actor, idsOf(cards));
   await removeAccountChats(tx, userId);
   await removeAccountReviews(tx, userId);
   await releaseCards(tx, actor, idsOf(cards));
