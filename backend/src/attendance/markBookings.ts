@@ -8,6 +8,7 @@ import { recordBookingChanges } from "../bookings/recordBookingChanges";
 import { tellOfConfirmations } from "../bookings/tellOfConfirmations";
 import type { StudioTx } from "../db/studioTransaction";
 import { together } from "../db/together";
+import { dropEarlyWaivers } from "../money/dropEarlyWaivers";
 import { writeLedger } from "../passes/ledger";
 import { loadVisits, type VisitsWithWallet } from "../passes/loadVisits";
 import { savePassChoice } from "../passes/savePassChoice";
@@ -76,6 +77,9 @@ async function saveMarks(
   }
   writeLedger(tx, [], unsavedStatuses);
   saveChoices(tx, markings);
+  const forgiven = markings.filter((marking) => marking.waived > 0 && isUnmarking(marking));
+  const sessionIds = forgiven.map(({ session }) => session.id);
+  dropEarlyWaivers(tx, sessionIds);
   const inSameState = changing.filter((marking) => !changesStatus(marking));
   recordBookingChanges(tx, actor, "Pass changed", inSameState);
   return used;

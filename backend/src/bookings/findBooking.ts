@@ -29,6 +29,7 @@ export interface FoundBooking {
   session: PricedSession;
   card: Pick<CardRow, "id" | "name" | "userId" | "archived">;
   isWaitedFor: boolean;
+  waived: number;
 }
 
 const bookingsById = prepared((db) =>
@@ -38,6 +39,7 @@ const bookingsById = prepared((db) =>
       session: pricedSessionColumns,
       card: { id: clients.id, name: clients.name, userId: clients.userId, archived: clients.archived },
       isWaitedFor,
+      waived: bookings.waived,
     })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))

@@ -3,7 +3,6 @@ import { sql, type SQL } from "drizzle-orm";
 import { arg, preparedSql } from "../db/prepared";
 import { bookings } from "../db/tables/bookings";
 import { payments, paymentShares } from "../db/tables/money";
-import { passes } from "../db/tables/passes";
 import { bookingToRefund } from "./balances";
 import { aboutLine, lineJson, lineOfShare } from "./lines";
 
@@ -15,23 +14,22 @@ export interface HeldShare {
   line: BalanceLine;
   /** How much of all that was paid for the line is shown as "to refund". */
   toRefund: number;
-  /** How much of it can go back before the line would count as debt. */
+  /** How much of it can go back before the line could count as debt. */
   unearned: number;
 }
 
 const visitValue = (value: SQL): SQL =>
   sql`(select ${value} from ${bookings} where ${bookings.id} = line.id)`;
 
-const unearned = sql`coalesce(
-  ${visitValue(sql`case ${bookings.status} when 'attended' then ${bookingToRefund} else ${bookings.paid} end`)},
-  (select ${passes.paid} from ${passes} where ${passes.id} = line.id and ${passes.refunded}),
-  0)`;
+// The register may be marked only after the refund, and an ended pass may be restored.
+const isAhead = sql`${bookings.status} <> 'attended' and about.since > ${arg("now")}`;
+const unearned = visitValue(sql`case when ${isAhead} then ${bookings.paid} else ${bookingToRefund} end`);
 
 /** The newest come first. */
 const heldShares = (where: SQL) =>
   preparedSql<HeldShare>(sql`
     select original.id as "paymentId", original.client_id as "clientId", original.method, ${lineJson} as line,
-      coalesce(${visitValue(bookingToRefund)}, 0) as "toRefund", ${unearned} as unearned
+      coalesce(${visitValue(bookingToRefund)}, 0) as "toRefund", coalesce(${unearned}, 0) as unearned
     from (
       select ${lineOfShare}, coalesce(${payments.refundOfId}, ${payments.id}) as payment_id,
         sum(${paymentShares.amount}) as amount

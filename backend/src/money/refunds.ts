@@ -38,7 +38,7 @@ export async function refundPayment(
 ): Promise<Payment> {
   const [payment, held] = await together(
     findPayment(tx, actor, paymentId),
-    heldOfPayment(tx.db, { paymentId }),
+    heldOfPayment(tx.db, { paymentId, now: tx.now }),
   );
   if (payment.voided) throw new Refusal("payment_voided");
   return only(refundFrom(tx, actor, held, request));
@@ -52,7 +52,7 @@ export async function refundVisit(
   const { bookingId } = request;
   const [[booking], held] = await together(
     bookingInStudio(tx.db, { bookingId, studioId: tx.studio.id }),
-    heldForVisit(tx.db, { bookingId }),
+    heldForVisit(tx.db, { bookingId, now: tx.now }),
   );
   found(booking, "booking");
   return { items: await together(...refundFrom(tx, actor, held, request)) };

@@ -38,11 +38,10 @@ export async function refundPass(
 ): Promise<Pass> {
   const { passId, amount, reason } = request;
   const finding = findUnrefundedPass(tx, passId);
-  // Between the two reads, as `heldForPass` counts the payments of a refunded pass as unearned.
   tx.send(setRefunded({ passId, studioId: tx.studio.id, refunded: true }));
   const [{ visitsLeft }, held, ahead] = await together(
     finding,
-    heldForPass(tx.db, { passId }),
+    heldForPass(tx.db, { passId, now: tx.now }),
     takenAhead(tx.db, { passId }),
   );
   refundFrom(tx, actor, held, request);
