@@ -95,3 +95,19 @@ test("removal flags future sessions for cover, and inviting again brings the sam
   expect(await manager.inviteStaff({ name, email, role: "trainer" })).toMatchObject({ id: staffId });
   expect(await flags()).toEqual([false, false, false]);
 });
+
+test("a service that only a removed person offered has no slots until a manager chooses again", async () => {
+  const { manager, addStaff } = await server.openStudio({ field: "beauty" });
+  const { staffId } = await addStaff("Ida Berg");
+  const facial = { name: "Facial", kind: "appointment", durationMin: 60, capacity: 1, price: 4000 };
+  const { id: serviceId } = await manager.createService({ ...facial, staffIds: [staffId] });
+  await manager.removeTeamMember({ staffId });
+  async function hasSlotsAfter(changes) {
+    await manager.updateService({ serviceId, ...changes });
+    const { items } = await manager.listSlots({ serviceId, from: "2027-03-03", to: "2027-03-03" });
+    return items.some(({ times }) => times.length > 0);
+  }
+  expect(await hasSlotsAfter({ price: 4500 })).toBe(false);
+  expect(await hasSlotsAfter({ staffIds: [staffId, manager.staffId] })).toBe(true);
+  expect(await hasSlotsAfter({ staffIds: [] })).toBe(true);
+});

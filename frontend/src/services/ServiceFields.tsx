@@ -1,3 +1,4 @@
+import { isOfferedBy } from "@studiolo/contract/appointments/isOfferedBy";
 import type { NewService } from "@studiolo/contract/services/routes";
 import type { ReactNode } from "react";
 import { Card } from "../components/Card";
@@ -7,17 +8,47 @@ import { TextField } from "../components/forms/TextField";
 import type { EntryForm } from "../components/forms/useEntryForm";
 import { SideBySide } from "../components/layout";
 import { Loaded } from "../components/Loaded";
-import { useStaff } from "../staff/api";
 import { useStudio } from "../store/hooks";
+import { useTeam } from "./api";
 
 const kindOptions = [
   { value: "group", label: "Group" },
   { value: "appointment", label: "One-to-one" },
 ];
 
+/** Someone who has left the team is listed for as long as the saved service names them, so that they can be unticked. */
+function OfferedByField({ form }: { form: EntryForm<NewService> }): ReactNode {
+  const team = useTeam({});
+  const savedIds = form.formState.defaultValues?.staffIds ?? [];
+  const people = team.data?.items.filter(({ id, removedAt }) => !removedAt || savedIds.includes(id)) ?? [];
+  const staffIds = form.watch("staffIds") ?? [];
+  const isOffered = people.some(({ id, removedAt }) => !removedAt && isOfferedBy({ staffIds }, id));
+  return (
+    <Loaded reading={team}>
+      {() =>
+        people.length > 1 && (
+          <ChoicesField
+            form={form}
+            name="staffIds"
+            label="Who offers it"
+            hint={
+              isOffered
+                ? "With nobody chosen, everyone does."
+                : "Nobody on the team offers it. Choose who does."
+            }
+            options={people.map(({ id, name, removedAt }) => ({
+              value: id,
+              label: removedAt ? `${name} (left)` : name,
+            }))}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
 export function ServiceFields({ form }: { form: EntryForm<NewService> }): ReactNode {
   const { words } = useStudio();
-  const team = useStaff({});
   const isGroup = form.watch("kind") === "group";
   return (
     <>
@@ -60,19 +91,7 @@ export function ServiceFields({ form }: { form: EntryForm<NewService> }): ReactN
           />
           {!isGroup && <NumberField form={form} name="stepMin" label="Offer a start every" unit="min" />}
         </SideBySide>
-        <Loaded reading={team}>
-          {({ items }) =>
-            items.length > 1 && (
-              <ChoicesField
-                form={form}
-                name="staffIds"
-                label="Who offers it"
-                hint="With nobody chosen, everyone does."
-                options={items.map(({ id, name }) => ({ value: id, label: name }))}
-              />
-            )
-          }
-        </Loaded>
+        <OfferedByField form={form} />
       </Card>
     </>
   );
