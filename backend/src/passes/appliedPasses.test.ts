@@ -81,3 +81,18 @@ test("closing past days extends a pass that gets its last visit back", async () 
   await manager.closeStudio({ ...closure, extendPasses: true });
   expect(await manager.getPass({ passId })).toMatchObject({ visitsLeft: 1, expiresAt: "2027-04-01" });
 });
+
+test("a pass whose last visit is taken ahead can be extended and frozen", async () => {
+  const { manager, passId } = await paidAhead(1);
+  await manager.extendPass({ passId, days: 1 });
+  const frozen = await manager.freezePass({ passId, from: "2027-03-02", to: "2027-03-06" });
+  expect(frozen).toMatchObject({ visitsLeft: 1, expiresAt: "2027-04-05" });
+});
+
+test("a closure extends a pass whose last visit is taken ahead for another day, until that is marked", async () => {
+  const { manager, passId, bookingId } = await paidAhead(1);
+  await manager.closeStudio({ from: "2027-03-10", to: "2027-03-12", extendPasses: true });
+  await manager.updateBooking({ bookingId, status: "attended" });
+  await manager.closeStudio({ from: "2027-03-20", to: "2027-03-21", extendPasses: true });
+  expect((await manager.getPass({ passId })).expiresAt).toBe("2027-04-02");
+});

@@ -16,6 +16,7 @@ import { refreshHolders } from "../money/refreshHolders";
 import { type CardOfPerson, cardOfPerson } from "../notices/cardOfPerson";
 import type { Actor } from "../platform/actor";
 import { passLogText } from "./changePass";
+import { visitsAhead } from "./coverSql";
 import { writeClosureLines } from "./ledger";
 import { freezesJson, hasVisits } from "./passColumns";
 
@@ -41,7 +42,7 @@ export interface Closing extends DayRange {
 type AffectedPass = PassExtension["card"] &
   Pick<PassDetail, "id" | "startsOn" | "expiresAt" | "closedDays" | "freezes"> & { passName: string };
 
-const getsVisitBack = sql`not ${passes.refunded} and ${passes.id} = any(array(
+const getsVisitBack = sql`${passes.id} = any(array(
   select ${bookings.passId} from ${bookings}
   where ${isOneOf(bookings.sessionId, arg("sessionIds"))} and ${bookings.passId} is not null))`;
 
@@ -56,7 +57,8 @@ const affectedPasses = preparedSql<AffectedPass>(sql`
   select ${selectList({ id, passName, startsOn, expiresAt, closedDays, freezes: freezesJson })},
     ${cardOfPerson}, ${clients.userId} is not null as "hasAccount"
   from ${passes} join ${clients} on ${clients.id} = ${passes.clientId}
-  where ${passes.studioId} = ${arg("studioId")} and (${hasVisits} or ${getsVisitBack})
+  where ${passes.studioId} = ${arg("studioId")} and not ${passes.refunded}
+    and (${hasVisits} or ${visitsAhead} > 0 or ${getsVisitBack})
     and ${passes.expiresAt} >= ${arg("from")} and ${passes.startsOn} <= ${arg("to")}
   order by ${clients.searchKey}, ${clients.id}, ${passes.seq}`);
 

@@ -24,6 +24,9 @@ export function takenAheadOf(passId: SQLWrapper): SQL {
   return sql`${bookings} where ${bookings.passId} = ${passId} and ${isUnmarkedBooking}`;
 }
 
+/** Such visits are off the pass, but may yet come back to it. */
+export const visitsAhead = sql`(select count(*) from ${takenAheadOf(passes.id)})`;
+
 const owner = sql`array[${passes.clientId}]`;
 
 const coverPassColumns = selectList({

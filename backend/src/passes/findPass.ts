@@ -7,10 +7,11 @@ import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
 import { passes } from "../db/tables/passes";
 import { closures } from "../db/tables/schedule";
+import { visitsAhead } from "./coverSql";
 import { passColumns } from "./passColumns";
 import { isUsedUp, passOn, type StoredPass } from "./standing";
 
-type PassWithPauses = StoredPass & Pauses;
+type PassWithPauses = StoredPass & Pauses & { visitsAhead: number };
 
 export const closedColumns = {
   closedDays: sql`to_json(${passes.closedDays})`,
@@ -24,7 +25,7 @@ const namedPass = sql`${passes} where ${passes.id} = ${arg("passId")} and ${pass
 
 const passById = preparedSql<StoredPass>(sql`select ${selectList(passColumns)} from ${namedPass}`);
 const passWithPauses = preparedSql<PassWithPauses>(
-  sql`select ${selectList({ ...passColumns, ...closedColumns })} from ${namedPass}`,
+  sql`select ${selectList({ ...passColumns, ...closedColumns, visitsAhead })} from ${namedPass}`,
 );
 
 export async function findPass({ db, studio, today }: StudioContext, passId: string): Promise<Pass> {
@@ -45,6 +46,6 @@ export async function findUnrefundedPass(
 /** More time is of use to an expired pass, but not to one with no visits. */
 export async function findPassWithVisits(context: StudioContext, passId: string): Promise<PassWithPauses> {
   const pass = await findUnrefundedPass(context, passId);
-  if (isUsedUp(pass)) throw new Refusal("pass_used_up");
+  if (isUsedUp(pass) && pass.visitsAhead === 0) throw new Refusal("pass_used_up");
   return pass;
 }

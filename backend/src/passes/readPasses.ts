@@ -16,7 +16,7 @@ import { services, studios } from "../db/tables/studios";
 import type { Actor, Caller } from "../platform/actor";
 import type { Runtime } from "../platform/runtime";
 import { studioBriefColumns } from "../studios/describeStudio";
-import { bookingsWithSessions, takenAheadOf } from "./coverSql";
+import { bookingsWithSessions, visitsAhead } from "./coverSql";
 import { closedColumns } from "./findPass";
 import { linesOfPass } from "./ledger";
 import { liveFirst, passColumns, relativesOf } from "./passColumns";
@@ -53,7 +53,7 @@ const detailColumns = {
   ...closedColumns,
   price: passes.price,
   paid: passes.paid,
-  visitsAhead: sql`(select count(*) from ${takenAheadOf(passes.id)})`,
+  visitsAhead,
   serviceNames: sql`array(
     select ${services.name} from ${services} where ${services.id} = any(${passes.serviceIds}) order by ${services.seq})`,
   hasFamily: sql`cardinality(${relativesOf(sql`array[${passes.clientId}]`)}) > 0`,
