@@ -173,3 +173,16 @@ test("the kept card's log shows the booking that the merge cancelled", async () 
     expect.objectContaining({ aboutId: doubled.id, summary: "Cancelled: Yoga, Wed 3 Mar, 19:00" }),
   );
 });
+
+test("a walk-in's mark uses the pass that her unmarked booking waited for, and her other visits do not", async () => {
+  const { studio, manager, clientId, duplicateId, merge } = await twoCards();
+  await sellPass(studio, clientId);
+  const other = await attend(studio, duplicateId, { time: "09:00" });
+  const { sessionId } = await attend(studio, duplicateId);
+  await manager.bookSession({ sessionId, clientId });
+  await merge();
+  expect(await manager.getClient({ clientId })).toMatchObject({
+    debtLines: [{ id: other.id }],
+    passes: [{ visitsLeft: 7 }],
+  });
+});

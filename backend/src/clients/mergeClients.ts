@@ -7,6 +7,7 @@ import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients, type CardRow } from "../db/tables/clients";
 import { carryPass } from "../passes/carryPass";
+import { deductVisits } from "../passes/visits";
 import type { StaffActor } from "../platform/actor";
 import { moveCardRecords } from "./moveCardRecords";
 import { settleDoubles } from "./settleDoubles";
@@ -59,13 +60,14 @@ export async function mergeClients(
     );
   }
 
-  const passesToCarry = await settleDoubles(tx, actor, [clientId, duplicateId]);
+  const { toCarry, lackingVisitIds } = await settleDoubles(tx, actor, [clientId, duplicateId]);
   await moveCardRecords(tx, duplicateId, clientId);
   await tx.db.delete(clients).where(eq(clients.id, duplicateId));
   const merged = await saveCard(tx, actor, kept, {
     values,
     summaries: ["A duplicate was merged into this card"],
   });
-  for (const carried of passesToCarry) await carryPass(tx, carried);
+  for (const carried of toCarry) await carryPass(tx, carried);
+  await deductVisits(tx, lackingVisitIds);
   return merged;
 }
