@@ -8,14 +8,15 @@ type DateOrder = ImportChoices["dateOrder"];
 
 const spreadsheetDayZero = "1899-12-30";
 const timeOfDay = /[T,\s]+\d{1,2}:\d\d.*$/i;
-const yearFirst = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})\.?$|^(\d{4})(\d\d)(\d\d)$/;
-const yearLast = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)(?!\d)/;
+// Either may follow a weekday.
+const yearFirst = /^(?:\p{L}+[., ]+)?(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})\.?$|^(\d{4})(\d\d)(\d\d)$/u;
+const yearLast = /^(?:\p{L}+[., ]+)?(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)(?!\d)/u;
 
 /** How the months begin in English, German, French, Spanish and Russian, folded to ASCII. */
 const monthNames = [
   /\b(jan|ene|yanv)/,
   /\bfe[bv]/,
-  /\b(mar|mrz)/,
+  /\b(mar(?!di|tes)|mrz)/,
   /\ba[pvb]r/,
   /\bma[yi]/,
   /\b(jun|juin|iyun)/,
@@ -46,6 +47,13 @@ export function dateOrderOf(values: string[]): DateOrder {
   return values.filter(isAmbiguousDate).every((value) => /^\d+\./.test(value)) ? "dayFirst" : undefined;
 }
 
+/** "Mar" is also short for Tuesday in French and Spanish, so it is March only where no other month is named. */
+function monthNamedIn(value: string): string | undefined {
+  const words = searchKey(value).replace(/\d/g, " ");
+  const named = monthNames.flatMap((name, index) => (name.test(words) ? String(index + 1) : []));
+  return named.find((month) => month !== "3") ?? named[0];
+}
+
 /** Year, month and day, as written. */
 function partsOf(value: string, columnOrder: DateOrder): (string | undefined)[] {
   const inOrder = yearFirst.exec(value);
@@ -63,7 +71,7 @@ function partsOf(value: string, columnOrder: DateOrder): (string | undefined)[] 
       : [year, second, first];
   }
 
-  const month = String(monthNames.findIndex((name) => name.test(searchKey(value).replace(/\d/g, " "))) + 1);
+  const month = monthNamedIn(value);
   const [one, other] = value.match(/\d+/g) ?? [];
   return one?.length === 4 ? [one, month, other] : [other, month, one];
 }

@@ -113,6 +113,27 @@ test.each([
   expect(expiriesOf(await read(withExpiries(date)))).toEqual(["2027-05-31"]),
 );
 
+test.each(["en-US", "en-GB", "de", "fr", "es", "ru"])("no weekday in %s changes a date", async (locale) => {
+  const days = Array.from(
+    { length: 12 * 7 },
+    (_, index) => new Date(Date.UTC(2027, index % 12, 13 + (index % 7))),
+  );
+  for (const weekday of ["long", "short"]) {
+    for (const month of ["long", "short", "2-digit"]) {
+      const { format } = Intl.DateTimeFormat(locale, {
+        weekday,
+        month,
+        day: "numeric",
+        year: "numeric",
+        timeZone: "UTC",
+      });
+      expect(expiriesOf(await read(withExpiries(...days.map(format)))), format(days[0])).toEqual(
+        days.map((day) => day.toISOString().slice(0, 10)),
+      );
+    }
+  }
+});
+
 test("day and month order comes from the column, or else from the manager", async () => {
   expect(expiriesOf(await read(withExpiries("03/04/2027", "12/25/2027")))).toEqual([
     "2027-03-04",
