@@ -107,6 +107,32 @@ test("an import can be undone until one of its cards is used", async () => {
   expect(await cardCount(manager)).toBe(3);
 });
 
+test.each(["kafer", "lea"])(
+  "an import cannot be undone once %s is merged into another card",
+  async (query) => {
+    const { manager, addSession } = await server.openStudio();
+    const { id: clientId } = await manager.createClient({ name: "Older Card" });
+    const { id: importId } = await importList(manager);
+    const { id: duplicateId } = await cardOf(manager, query);
+    await manager.bookSession({ sessionId: (await addSession()).id, clientId: duplicateId });
+    await manager.mergeClients({ clientId, duplicateId });
+    await expect(manager.undoImport({ importId })).rejects.toMatchObject({ code: "import_in_use" });
+  },
+);
+
+test("a card that gained a pass stops an undo only by what has happened since", async () => {
+  const { manager, addSession } = await server.openStudio();
+  const { id: clientId } = await manager.createClient({ name: "Björn Käfer" });
+  const book = async (time) => manager.bookSession({ sessionId: (await addSession({ time })).id, clientId });
+  await book("10:00");
+  await server.setNow("2027-03-01 12:00");
+  await manager.undoImport({ importId: (await importList(manager)).id });
+
+  const { id: importId } = await importList(manager);
+  await book("12:00");
+  await expect(manager.undoImport({ importId })).rejects.toThrow("Björn Käfer");
+});
+
 test("a failure midway leaves nothing behind", async () => {
   const { manager } = await server.openStudio();
   const { pool } = server.runtime;

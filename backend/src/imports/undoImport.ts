@@ -1,5 +1,6 @@
 import { found, Refusal } from "@studiolo/contract/Refusal";
-import { eq, inArray, sql } from "drizzle-orm";
+import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
 import { arg, preparedSql } from "../db/prepared";
 import type { StudioTx } from "../db/studioTransaction";
 import { clients } from "../db/tables/clients";
@@ -8,6 +9,11 @@ import { openingBalances } from "../db/tables/money";
 import { passes } from "../db/tables/passes";
 import { cardFingerprint } from "./commitImport";
 import { isImport } from "./findUpload";
+
+// A pass or debt can be on a card that the import did not make: one that was there already, or took it in a merge.
+const cardHasChangedSince = (holding: PgTable): SQL => sql`exists (
+  select from change_log where client_id = ${holding}.client_id
+    and at >= (select created_at from imports where id = ${arg("importId")}) offset 0)`;
 
 const firstTouchedCard = preparedSql<{ name: string }>(sql`
   with item as (
@@ -26,6 +32,8 @@ const firstTouchedCard = preparedSql<{ name: string }>(sql`
       where item.id is null and client_id in (select id from item)
     union all select client_id from passes join item using (id)
       where closure_line_ids <> '{}' or exists (select from pass_ledger where pass_id = passes.id and kind <> 'imported')
+        or ${cardHasChangedSince(passes)}
+    union all select client_id from opening_balances join item using (id) where ${cardHasChangedSince(openingBalances)}
     union all select client_id from opening_balances join item using (id) join payments using (client_id)
   )
   select name from clients where id = (select client_id from touched limit 1)`);
