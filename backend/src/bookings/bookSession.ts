@@ -5,6 +5,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import { eq } from "drizzle-orm";
 import { createCard } from "../cards/createCard";
 import { cardToServe } from "../cards/findCard";
+import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import type { CardRow } from "../db/tables/clients";
 import { sessions } from "../db/tables/schedule";
@@ -14,6 +15,7 @@ import type { Actor } from "../platform/actor";
 import { sessionText, type PricedSession } from "../sessions/findSession";
 import { aboutBooking } from "./aboutBooking";
 import { findOpenSession } from "./findOpenSession";
+import { withKeptVisits } from "./keptVisits";
 import { recordBookingChanges, type BookingInSession } from "./recordBookingChanges";
 import { takePlace } from "./takePlace";
 
@@ -74,5 +76,5 @@ export async function bookSession(tx: StudioTx, actor: Actor, wish: BookingWish)
     await addPlace(tx, actor, session);
   }
   announceBooking(tx, actor, { booking, session, card });
-  return booking;
+  return session.hasKeptVisits ? only(await withKeptVisits(tx, [booking])) : booking;
 }

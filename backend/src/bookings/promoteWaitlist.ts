@@ -10,6 +10,7 @@ import { services } from "../db/tables/studios";
 import { notifyClients, type ClientNoticeDraft } from "../notices/notify";
 import { pricedSessionColumns, sessionText, type PricedSession } from "../sessions/findSession";
 import { freePlaces } from "../sessions/sessionColumns";
+import { handOverKeptVisits, hasKeptVisits } from "./keptVisits";
 import { recordBookingChanges } from "./recordBookingChanges";
 import { removeEntries } from "./removeEntries";
 import { takePlace } from "./takePlace";
@@ -22,6 +23,7 @@ interface Waiter {
   card: { id: string; name: string };
   holderId: string | null;
   reason: SkipReason | null;
+  hasKeptVisits: boolean;
 }
 
 const waitersForFreePlaces = prepared((db) =>
@@ -32,6 +34,7 @@ const waitersForFreePlaces = prepared((db) =>
       card: { id: clients.id, name: clients.name },
       holderId: clients.userId,
       reason: skipReason,
+      hasKeptVisits,
     })
     .from(waitlistEntries)
     .innerJoin(sessions, eq(sessions.id, waitlistEntries.sessionId))
@@ -102,4 +105,7 @@ export async function promoteWaitlist(tx: StudioTx, sessionIds: string[]): Promi
   const notices = promoted.map((waiter) => promote(tx, waiter));
   notifyClients(tx, notices);
   tellSkippedWaiters(tx, skipped);
+  for (const waiter of promoted) {
+    if (waiter.hasKeptVisits) await handOverKeptVisits(tx, waiter.card.id);
+  }
 }

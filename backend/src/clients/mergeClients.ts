@@ -2,6 +2,7 @@ import type { CardDetails } from "@studiolo/contract/clients/card";
 import { limits } from "@studiolo/contract/limits";
 import { invalidField, Refusal } from "@studiolo/contract/Refusal";
 import { eq } from "drizzle-orm";
+import { handOverKeptVisits } from "../bookings/keptVisits";
 import { saveCard } from "../cards/cardDetails";
 import { findCard } from "../cards/findCard";
 import type { StudioTx } from "../db/studioTransaction";
@@ -68,6 +69,7 @@ export async function mergeClients(
     summaries: ["A duplicate was merged into this card"],
   });
   for (const carried of toCarry) await carryPass(tx, carried);
+  await handOverKeptVisits(tx, clientId);
   await deductVisits(tx, lackingVisitIds);
   return merged;
 }

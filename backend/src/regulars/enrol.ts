@@ -2,6 +2,7 @@ import type { Booking } from "@studiolo/contract/bookings/routes";
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { List } from "@studiolo/contract/values";
 import { startingStatus } from "../bookings/bookSession";
+import { withKeptVisits } from "../bookings/keptVisits";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
 import { takePlaces } from "../bookings/takePlace";
 import { cardToServe } from "../cards/findCard";
@@ -27,5 +28,6 @@ export async function enrol(tx: StudioTx, actor: Actor, wish: SeriesWish): Promi
   const subject = { type: "booking", id: only(places).booking.id } as const;
   notifyClients(tx, [{ clientId: card.id, kind: "enrolled", title: "Enrolled", body, subject }]);
   tellStaffOfDates(tx, actor, places, { kind: "new_booking", title: "New enrolment", name: card.name });
-  return { items: places.map(({ booking }) => booking) };
+  const booked = places.map(({ booking }) => booking);
+  return { items: open.some((session) => session.hasKeptVisits) ? await withKeptVisits(tx, booked) : booked };
 }

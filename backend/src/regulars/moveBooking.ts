@@ -7,12 +7,14 @@ import { startingStatus } from "../bookings/bookSession";
 import { checkCancelDeadline } from "../bookings/cancelBooking";
 import { findUnmarkedBooking, type FoundBooking } from "../bookings/findBooking";
 import { findOpenSession } from "../bookings/findOpenSession";
+import { withKeptVisits } from "../bookings/keptVisits";
 import { promoteWaitlist } from "../bookings/promoteWaitlist";
 import { recordBookingChanges } from "../bookings/recordBookingChanges";
 import { releaseBookings } from "../bookings/releaseBookings";
 import { takePlace } from "../bookings/takePlace";
 import { checkIsServed } from "../cards/findCard";
 import { arg, namedStatement } from "../db/prepared";
+import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings } from "../db/tables/bookings";
 import { together } from "../db/together";
@@ -67,5 +69,6 @@ export async function moveBooking(
   recordBookingChanges(tx, actor, "Moved to", [{ booking, session }]);
   tellOfMove(tx, actor, old, { booking, session });
   if (old.isWaitedFor) await promoteWaitlist(tx, [old.session.id]);
-  return { ...booking, passId };
+  const moved = { ...booking, passId };
+  return scheduled?.hasKeptVisits ? only(await withKeptVisits(tx, [moved])) : moved;
 }

@@ -3,6 +3,7 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
 import { sql, type SQL } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
+import { hasKeptVisits } from "../bookings/keptVisits";
 import type { BookingInSession } from "../bookings/recordBookingChanges";
 import { isWaitedFor } from "../bookings/waitlistSql";
 import { arg, preparedSql } from "../db/prepared";
@@ -29,6 +30,7 @@ export interface SeriesSession extends Pick<PricedSession, keyof typeof sessionF
   passId: string | null;
   entryId: string | null;
   isWaitedFor: boolean;
+  hasKeptVisits: boolean;
 }
 
 export interface SeriesPlace extends BookingInSession {
@@ -49,7 +51,7 @@ const cardFacts = {
 
 // `offset 0` keeps the planner from reading the studio's sessions to check the scope.
 const sessionsFrom = preparedSql<SeriesSession>(sql`
-  select ${selectList({ ...sessionFacts, ...cardFacts, isWaitedFor })}
+  select ${selectList({ ...sessionFacts, ...cardFacts, isWaitedFor, hasKeptVisits })}
   from (
     select * from ${sessions} where series_id = ${ofNamed("series_id")} and start >= ${ofNamed("start")} offset 0
   ) as ${sessions}

@@ -1,0 +1,54 @@
+import type { Booking } from "@studiolo/contract/bookings/routes";
+import { sql } from "drizzle-orm";
+import { arg, namedStatement, preparedSql } from "../db/prepared";
+import { only } from "../db/sqlParts";
+import type { StudioTx } from "../db/studioTransaction";
+import { bookings, isActiveBooking } from "../db/tables/bookings";
+import { sessions } from "../db/tables/schedule";
+import { carryPayment } from "../money/carryPayment";
+import { carryPass } from "../passes/carryPass";
+import { paysInMoney } from "../passes/coverSql";
+import { returnVisits, type UsedPasses } from "../passes/visits";
+
+/** For the `sessions` row in scope. `offset 0` keeps it a look-up for each session. */
+export const hasKeptVisits = sql<boolean>`exists (
+  select from ${bookings} as kept where kept.session_id = ${sessions.id} and kept.visit_kept offset 0)`;
+
+interface Handover {
+  fromId: string;
+  toId: string;
+  /** Null where the other booking is paid for in its own way. */
+  passId: string | null;
+}
+
+// After a merge the other booking may be a kept one too.
+const handovers = preparedSql<Handover>(sql`
+  select distinct on (kept.id) kept.id as "fromId", ${bookings.id} as "toId",
+    case when ${bookings.passId} is null and not ${paysInMoney} then kept.pass_id end as "passId"
+  from ${bookings} as kept join ${bookings} using (session_id, client_id)
+  where client_id = ${arg("clientId")} and kept.visit_kept
+    and (${isActiveBooking} or (${bookings.visitKept} and ${bookings.seq} < kept.seq))
+  order by kept.id, ${bookings.visitKept}, ${bookings.seq}`);
+
+const stopKeeping = namedStatement(
+  sql`update ${bookings} set visit_kept = false where id = ${arg("fromId")}`,
+);
+
+/** A card pays for a session once: what the studio kept goes to the card's other booking in it. */
+export async function handOverKeptVisits(tx: StudioTx, clientId: string): Promise<UsedPasses> {
+  const used: UsedPasses = new Map();
+  for (const { fromId, toId, passId } of await handovers(tx.db, { clientId })) {
+    tx.send(stopKeeping({ fromId }));
+    carryPayment(tx, fromId, toId);
+    await returnVisits(tx, [fromId]);
+    if (passId) used.set(toId, await carryPass(tx, { bookingId: toId, passId }));
+    tx.emit({ type: "studio.changed", topics: ["passes", "money"] }, { staff: "all" });
+  }
+  return used;
+}
+
+/** One card's new bookings, once they have taken that over. Needed only where a session `hasKeptVisits`. */
+export async function withKeptVisits(tx: StudioTx, booked: Booking[]): Promise<Booking[]> {
+  const used = await handOverKeptVisits(tx, only(booked).clientId);
+  return booked.map((booking) => ({ ...booking, passId: used.get(booking.id) ?? booking.passId }));
+}

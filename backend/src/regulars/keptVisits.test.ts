@@ -1,0 +1,57 @@
+import { describe, expect, test } from "vitest";
+import { annaHoldsTheOnlyPlace, upcomingOf } from "../../../test/support/bookingScene";
+import { sellPass } from "../../../test/support/frontDesk";
+import { testServer } from "../../../test/support/testServer";
+
+const server = testServer();
+const twoDays = { repeat: { rule: "daily", until: "2027-03-04" } };
+
+async function keepVisit({ manager, anna, bookingId }) {
+  await server.setNow("2027-03-03 12:00");
+  await anna.sayCannotCome({ bookingId });
+  await manager.releasePlace({ bookingId, keepVisit: true });
+}
+
+const waysBack = {
+  "a booking": ({ manager, anna, sessionId }) => manager.bookSession({ sessionId, clientId: anna.clientId }),
+  "an enrolment": ({ anna, sessionId }) => anna.enrol({ sessionId }),
+  "the waitlist": async ({ manager, anna, ben, sessionId }) => {
+    const { id: bookingId } = await ben.bookSession({ sessionId });
+    await anna.joinWaitlist({ sessionId });
+    await manager.updateBooking({ bookingId, status: "cancelled" });
+  },
+  "a move": async ({ studio, anna, sessionId }) => {
+    const later = await studio.addSession({ date: "2027-03-10" });
+    const { id: bookingId } = await anna.bookSession({ sessionId: later.id });
+    await anna.moveBooking({ bookingId, sessionId });
+  },
+  "a merged walk-in card": async ({ manager, anna, sessionId }) => {
+    const walkIn = await manager.bookSession({ sessionId, newClient: { name: "Anna" } });
+    await manager.mergeClients({ clientId: anna.clientId, duplicateId: walkIn.clientId });
+  },
+};
+
+describe.each(Object.entries(waysBack))("coming after all, through %s", (_way, comeBack) => {
+  async function cardAfterComing(scene) {
+    const { manager, anna } = scene;
+    await keepVisit(scene);
+    await comeBack(scene);
+    const [{ id: bookingId, bill }] = await upcomingOf(anna);
+    expect(bill.due).toBe(0);
+    await manager.updateBooking({ bookingId, status: "attended" });
+    return manager.getClient({ clientId: anna.clientId });
+  }
+
+  test("uses the kept visit", async () => {
+    const scene = await annaHoldsTheOnlyPlace(server, twoDays);
+    await sellPass(scene.studio, scene.anna.clientId);
+    expect(await cardAfterComing(scene)).toMatchObject({ debt: 0, passes: [{ visitsLeft: 7 }] });
+  });
+
+  test("uses the kept payment", async () => {
+    const scene = await annaHoldsTheOnlyPlace(server, twoDays);
+    const { manager, anna, bookingId } = scene;
+    await manager.takePayment({ clientId: anna.clientId, bookingId, amount: 800, method: "cash" });
+    expect(await cardAfterComing(scene)).toMatchObject({ debt: 0, refundLines: [] });
+  });
+});
