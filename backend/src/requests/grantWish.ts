@@ -1,9 +1,9 @@
 import { Refusal } from "@studiolo/contract/Refusal";
 import type { Decision, FollowUp } from "@studiolo/contract/requests/routes";
 import type { ChangeRequest } from "@studiolo/contract/requests/shapes";
-import { fieldsOf } from "@studiolo/contract/schedule/changedFields";
+import { changedFields, fieldsOf } from "@studiolo/contract/schedule/changedFields";
 import { hasEnded } from "@studiolo/contract/schedule/hasEnded";
-import { toInstant, type Instant } from "@studiolo/contract/time";
+import type { Session } from "@studiolo/contract/schedule/shapes";
 import { sql } from "drizzle-orm";
 import { addTimeOff } from "../availability/addTimeOff";
 import { arg } from "../db/prepared";
@@ -24,33 +24,41 @@ async function checkIsStillTheirs(tx: StudioTx, manager: StaffActor, edit: Edit)
   if (session.trainerId !== edit.askedBy) throw new Refusal("request_session_reassigned");
 }
 
-async function updateOwnSessions(tx: StudioTx, manager: StaffActor, edit: Edit): Promise<Partial<FollowUp>> {
-  const [, { callList }] = await together(
+function asksForNewStart({ wish, before }: ChangeRequest, zone: string): boolean {
+  if (wish.kind !== "edit" || !before) return wish.kind === "create";
+  const { date, time } = changedFields(fieldsOf(before, zone), wish.changes);
+  return Boolean(date ?? time);
+}
+
+/**
+ * Looks at the first session that came of the request, as a series need not begin on its date. A refusal rolls it back.
+ * A start that was already past when it was asked for is meant so.
+ */
+function checkStartHasNotPassed(tx: StudioTx, request: ChangeRequest, granted: Session[]): void {
+  const [start] = granted.map((session) => session.start).sort();
+  const hasPassed = start && request.createdAt < start && start <= tx.now;
+  if (hasPassed && asksForNewStart(request, tx.studio.timeZone)) throw new Refusal("request_start_passed");
+}
+
+async function updateOwnSessions(
+  tx: StudioTx,
+  manager: StaffActor,
+  request: ChangeRequest,
+  edit: Edit,
+): Promise<Partial<FollowUp>> {
+  const [, { items, callList }] = await together(
     checkIsStillTheirs(tx, manager, edit),
     updateSessions(tx, manager, edit),
   );
+  checkStartHasNotPassed(tx, request, items);
   return { peopleToCall: callList.length };
-}
-
-function newStartOf({ wish, before }: ChangeRequest, zone: string): Instant | undefined {
-  if (wish.kind === "create") return toInstant(wish.draft.date, wish.draft.time, zone);
-  if (wish.kind !== "edit" || !before) return undefined;
-  const { date, time } = { ...fieldsOf(before, zone), ...wish.changes };
-  const start = toInstant(date, time, zone);
-  return start === before.start ? undefined : start;
-}
-
-/** A start that was already past when it was asked for is meant so. */
-function checkStartHasNotPassed(tx: StudioTx, request: ChangeRequest): void {
-  const start = newStartOf(request, tx.studio.timeZone);
-  if (start && request.createdAt < start && start <= tx.now) throw new Refusal("request_start_passed");
 }
 
 /** A request that was made after the session's end is a correction. "Following" skips marked sessions by itself. */
 async function checkWasNotTaught(tx: StudioTx, request: ChangeRequest): Promise<void> {
   const { wish, before, createdAt } = request;
   if (!("scope" in wish) || wish.scope !== "one" || !before || hasEnded(before, createdAt)) return;
-  if (wish.kind === "edit" && !newStartOf(request, tx.studio.timeZone)) return;
+  if (wish.kind === "edit" && !asksForNewStart(request, tx.studio.timeZone)) return;
   const [marked] = await markedSession(tx, wish);
   if (marked) throw new Refusal("request_session_marked");
 }
@@ -63,17 +71,18 @@ export async function grantWish(
   { skipClashes }: Decision,
 ): Promise<Partial<FollowUp>> {
   await checkWasNotTaught(tx, request);
-  checkStartHasNotPassed(tx, request);
   const { wish, note, trainerId: askedBy } = request;
   const terms = { askedBy, ...(skipClashes && { skipClashes }) };
   switch (wish.kind) {
-    case "create":
-      await createSessions(tx, manager, { ...wish.draft, ...terms });
+    case "create": {
+      const { items } = await createSessions(tx, manager, { ...wish.draft, ...terms });
+      checkStartHasNotPassed(tx, request, items);
       return {};
+    }
     case "edit":
-      return updateOwnSessions(tx, manager, { ...wish, ...wish.changes, ...terms });
+      return updateOwnSessions(tx, manager, request, { ...wish, ...wish.changes, ...terms });
     case "cancel":
-      return updateOwnSessions(tx, manager, { ...wish, status: "cancelled", ...terms });
+      return updateOwnSessions(tx, manager, request, { ...wish, status: "cancelled", ...terms });
     case "time_off": {
       const { sessionsToCover } = await addTimeOff(tx, manager, { ...wish.timeOff, note, staffId: askedBy });
       return { sessionsToCover };

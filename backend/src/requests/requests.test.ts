@@ -124,6 +124,29 @@ test("a marked session can still get the length that was asked for", async () =>
   expect(await approve(asked)).toMatchObject({ status: "approved" });
 });
 
+test("a new series can be approved until its first session starts", async () => {
+  const { trainer, sessions, approve } = await trainerWithSessions();
+  const repeat = { rule: "weekdays", weekdays: [5], until: "2027-03-31" };
+  const ask = (time) => trainer.createSessions({ ...sessions[0], date: "2027-03-01", time, repeat });
+  const [early, late] = [await ask("10:00"), await ask("12:00")];
+  await server.setNow("2027-03-05 11:00");
+  await expect(approve(early)).rejects.toMatchObject({ code: "request_start_passed" });
+  expect(await approve(late)).toMatchObject({ status: "approved" });
+  expect((await trainer.listSessions(march)).items).toHaveLength(5);
+});
+
+test("a move of the following sessions can be approved after the first was taught, and leaves that one alone", async () => {
+  const { manager, approve, asked } = await taughtWhileAsking(
+    { scope: "following", time: "19:00" },
+    { repeat: { rule: "weekdays", weekdays: [3], until: "2027-03-10" } },
+  );
+  await approve(asked);
+  expect((await manager.listSessions(march)).items.map(({ start }) => start)).toEqual([
+    "2027-03-03T17:00:00.000Z",
+    "2027-03-10T18:00:00.000Z",
+  ]);
+});
+
 test("a change that leaves the start alone can be approved after it", async () => {
   const { trainer, sessionId, approve } = await trainerWithSessions();
   const asked = await trainer.updateSessions({ sessionId, durationMin: 90 });
