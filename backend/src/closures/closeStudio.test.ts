@@ -1,4 +1,5 @@
 import { expect, test, vi } from "vitest";
+import { sellPass } from "../../../test/support/frontDesk";
 import { testServer } from "../../../test/support/testServer";
 import { studioTransaction } from "../db/studioTransaction";
 import { closeStudio } from "./closeStudio";
@@ -219,4 +220,29 @@ test("reopening tells whoever lost a place that can be booked again, and nobody 
   expect((await clara.listNotices()).items[0]).toMatchObject({ title: "Open after all", body });
   expect((await ben.listNotices()).items).toEqual([]);
   expect((await manager.listCalls()).items[0].news.at(-1)).toBe(`Open after all\n${body}`);
+});
+
+test("a closure gives back the payment or visit that was kept for an appointment on its days", async () => {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const anna = await studio.addClient("Anna Adler");
+  const { clientId } = anna;
+  const cut = { name: "Cut", kind: "appointment", durationMin: 60, capacity: 1, price: 4000 };
+  const { id: serviceId } = await manager.createService(cut);
+  const date = "2027-03-04";
+  const prepaid = await anna.bookAppointment({ serviceId, date, time: "11:00" });
+  const covered = await anna.bookAppointment({ serviceId, date, time: "14:00" });
+  await manager.takePayment({ clientId, bookingId: prepaid.id, amount: 4000, method: "cash" });
+  await sellPass(studio, clientId, 1);
+  await server.setNow("2027-03-04 08:00");
+  for (const { id: bookingId } of [prepaid, covered]) {
+    await anna.sayCannotCome({ bookingId });
+    await manager.releasePlace({ bookingId, keepVisit: true });
+  }
+
+  await manager.closeStudio({ from: date, to: date, extendPasses: true });
+  expect(await manager.getClient({ clientId })).toMatchObject({
+    refundLines: [{ id: prepaid.id, amount: 4000 }],
+    passes: [{ visitsLeft: 1, expiresAt: "2027-03-31" }],
+  });
 });

@@ -1,6 +1,8 @@
 import type { Closure, ClosureEffect, NewClosure } from "@studiolo/contract/closures/routes";
 import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
+import { emptySessions } from "../bookings/emptySessions";
+import { hasKeptVisits } from "../bookings/keptVisits";
 import { besideTheWrite } from "../db/besideTheWrite";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
@@ -17,15 +19,19 @@ import {
 import type { StaffActor } from "../platform/actor";
 import { callOffSessions, previewCancellation } from "../schedule/cancelSessions";
 import { findPlaces } from "../schedule/findPlaces";
-import { isMarked, storedSessionsWhere } from "../schedule/storedSessions";
+import { isMarked, storedSessionsWhere, type StoredSession } from "../schedule/storedSessions";
 import { describePasses, tellOfClosure } from "./closureNews";
 import { closureColumns } from "./listClosures";
 
 // Closing at noon must not undo the morning, whose registers may still be unmarked.
 const tookPlace = sql`(${sessions.start} <= ${arg("now")} and (${sessions.date} = ${arg("today")} or ${isMarked}))`;
 
-const sessionsToCancel = storedSessionsWhere(sql`
-  ${sessions.date} between ${arg("from")} and ${arg("to")} and ${sessions.status} = 'scheduled' and not ${tookPlace}`);
+// An appointment is cancelled with its booking, also where the studio keeps the visit.
+const sessionsOfClosure = storedSessionsWhere(sql`
+  ${sessions.date} between ${arg("from")} and ${arg("to")} and not ${tookPlace}
+  and (${sessions.status} = 'scheduled' or ${hasKeptVisits})`);
+
+const isScheduled = ({ status }: StoredSession): boolean => status === "scheduled";
 
 const extendingClosures = preparedSql<DayRange>(sql`
   select "from", "to" from ${closures}
@@ -49,11 +55,11 @@ const saveClosure = preparedSql<Closure>(sql`
 export async function previewClosure(context: StudioContext, range: DayRange): Promise<ClosureEffect> {
   const [earlier, closed] = await Promise.all([
     extendingClosures(context.db, { ...range, studioId: context.studio.id }),
-    sessionsToCancel(context, range),
+    sessionsOfClosure(context, range),
   ]);
   const [planned, effect] = await Promise.all([
     planExtensions(context, { ...range, earlier, closed }),
-    previewCancellation(context, closed),
+    previewCancellation(context, closed.filter(isScheduled)),
   ]);
   return { ...effect, passes: describePasses(planned) };
 }
@@ -77,13 +83,16 @@ export async function closeStudio(
     // Before the save, so that a new closure does not find itself.
     extendingClosures(tx.db, { ...input, studioId: tx.studio.id }),
     saveClosure(tx.db, { note: "", ...input, studioId: tx.studio.id, now: tx.now }).then(only),
-    sessionsToCancel(tx, input),
+    sessionsOfClosure(tx, input),
   );
+  const scheduled = closed.filter(isScheduled);
+  const cancelledLate = closed.filter((session) => !isScheduled(session));
   const [planned, places] = await together(
     input.extendPasses ? extendPasses(tx, actor, { ...closure, earlier, closed }) : [],
-    findPlaces(besideTheWrite(tx), closed),
-    callOffSessions(tx, actor, closed, { byClosure: true }),
+    findPlaces(besideTheWrite(tx), scheduled),
+    callOffSessions(tx, actor, scheduled, { byClosure: true }),
+    cancelledLate.length > 0 ? emptySessions(tx, actor, cancelledLate) : undefined,
   );
-  const effect = await tellOfClosure(tx, actor, input, { sessions: closed, places, planned });
+  const effect = await tellOfClosure(tx, actor, input, { sessions: scheduled, places, planned });
   return { ...closure, ...effect, passes: describePasses(planned) };
 }
