@@ -41,7 +41,7 @@ export function defineWrite<R extends Route>(
   return function useWrite() {
     const dispatch = useAppDispatch();
     const membership = useMembership();
-    const [beginAttempt] = useState(() => requestKeys(route.topics, newId));
+    const [beginAttempt] = useState(() => requestKeys(route, newId));
 
     return useCallback<Write<R>>(
       async (given, options) => {

@@ -1,4 +1,4 @@
-import type { Topic } from "@studiolo/contract/events";
+import type { Route } from "@studiolo/contract/route";
 import type { Failure } from "./failure";
 
 interface Attempt {
@@ -7,20 +7,24 @@ interface Attempt {
 }
 
 let attemptCount = 0;
-const lastSavedAttempts = new Map<Topic, number>();
+const lastSavedAttempts = new Map<string, number>();
 
 /**
  * A request whose outcome is unknown keeps its key, so that retrying it never acts twice.
- * Once a later write to its topics is saved, which may have undone it, the same request is meant anew.
+ * Once a later write to its route or topics is saved, which may have undone it, the same request is meant anew.
  */
-export function requestKeys(topics: readonly Topic[], newKey: () => string): (request: object) => Attempt {
+export function requestKeys(
+  { method, path, topics }: Route,
+  newKey: () => string,
+): (request: object) => Attempt {
+  const subjects = [`${method} ${path}`, ...topics];
   const unanswered = new Map<string, { idempotencyKey: string; attempt: number }>();
-  const lastSaved = (topic: Topic): number => lastSavedAttempts.get(topic) ?? 0;
+  const lastSaved = (subject: string): number => lastSavedAttempts.get(subject) ?? 0;
 
   return (request) => {
     const fingerprint = JSON.stringify(request);
     const earlier = unanswered.get(fingerprint);
-    const isRetry = earlier && topics.every((topic) => lastSaved(topic) < earlier.attempt);
+    const isRetry = earlier && subjects.every((subject) => lastSaved(subject) < earlier.attempt);
     const idempotencyKey = isRetry ? earlier.idempotencyKey : newKey();
     const attempt = ++attemptCount;
     unanswered.set(fingerprint, { idempotencyKey, attempt });
@@ -30,7 +34,7 @@ export function requestKeys(topics: readonly Topic[], newKey: () => string): (re
         const isAnswered = !failure || failure.kind === "refused";
         if (isAnswered && unanswered.get(fingerprint)?.attempt === attempt) unanswered.delete(fingerprint);
         if (failure) return;
-        for (const topic of topics) lastSavedAttempts.set(topic, Math.max(lastSaved(topic), attempt));
+        for (const subject of subjects) lastSavedAttempts.set(subject, Math.max(lastSaved(subject), attempt));
       },
     };
   };
