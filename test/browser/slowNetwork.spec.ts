@@ -1,7 +1,7 @@
 import type { Page, Route } from "@playwright/test";
 import { expect, test } from "../support/browserTest";
 import { bookNewCard, sellPass } from "../support/frontDesk";
-import { choose, see, sheet, shown, tap } from "../support/screen";
+import { agree, choose, field, see, sheet, shown, tap } from "../support/screen";
 
 /** Holds the writes to an address. The function gives the next one that has been sent. */
 async function holdWrites(page: Page, address: string) {
@@ -40,6 +40,27 @@ test("a payment that hangs holds up no refresh, and its failure shows after its 
   await see(page, "Ida Weber");
   await payment.abort();
   await see(page, "That may not have been saved.");
+});
+
+test("closing a sheet after a lost answer says that it may have been saved @extra", async ({
+  server,
+  open,
+}) => {
+  const { page } = await openRegister(server, open);
+  const nextWrite = await holdWrites(page, "**/payments");
+  await tap(page, "Take €8.00 from Ben Roth");
+  await choose(sheet(page), "Card");
+  await tap(sheet(page), "Take €8.00");
+  await (await nextWrite()).abort();
+  await see(sheet(page), "Retry");
+  await tap(sheet(page), "Close");
+  await see(page, "It may have been saved");
+  await agree(page, "Leave and check");
+
+  await tap(page, "Take €8.00 from Ben Roth");
+  await field(sheet(page), "Amount").fill("5");
+  await tap(sheet(page), "Close");
+  await see(page, "What you entered has not been saved.");
 });
 
 test("a failed mark stays in view after the next one is saved @extra", async ({ server, open }) => {

@@ -1,11 +1,13 @@
 import type { DetailsOf, ErrorBody, RefusalCode } from "@studiolo/contract/Refusal";
 import { isAxiosError } from "axios";
 
-/** Why a request failed, as a sentence for people. Only after `refused` is it certain that nothing was saved. */
+/** Why a request failed, as a sentence for people. */
 export interface Failure extends Partial<ErrorBody> {
   kind: "offline" | "refused" | "broken";
   message: string;
   status?: number;
+  /** It never left the device. */
+  isUnsent?: boolean;
 }
 
 export const unreachable: Failure = {
@@ -15,6 +17,10 @@ export const unreachable: Failure = {
 
 export function isFailure(value: unknown): value is Failure {
   return typeof value === "object" && value !== null && "kind" in value && "message" in value;
+}
+
+export function mayHaveSaved({ kind, isUnsent }: Failure): boolean {
+  return kind !== "refused" && !isUnsent;
 }
 
 /** For background work that is tried again later. Anything but a failed request is a fault, and goes on. */

@@ -5,6 +5,7 @@ import type { Failure } from "./failure";
 
 const refusal: Failure = {
   kind: "offline",
+  isUnsent: true,
   message: "You are offline, so this cannot be done now. Try again once you are connected.",
 };
 

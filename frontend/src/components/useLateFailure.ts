@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from "react";
-import type { Failure } from "../api/failure";
+import { mayHaveSaved, type Failure } from "../api/failure";
 import { showToast } from "./overlays/overlayState";
 
 /** For a part that shows a failed save by itself. If it has been closed meanwhile, the function shows a toast. */
@@ -9,8 +9,8 @@ export function useLateFailure(): (failure: Failure) => void {
     isOpen.current = true;
     return () => void (isOpen.current = false);
   }, []);
-  return useCallback(({ kind, message }) => {
-    const outcome = kind === "refused" ? "That was not saved." : "That may not have been saved.";
-    if (!isOpen.current) showToast(`${outcome} ${message}`, { tone: "danger" });
+  return useCallback((failure) => {
+    const outcome = mayHaveSaved(failure) ? "That may not have been saved." : "That was not saved.";
+    if (!isOpen.current) showToast(`${outcome} ${failure.message}`, { tone: "danger" });
   }, []);
 }

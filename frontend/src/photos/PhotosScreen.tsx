@@ -3,12 +3,14 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
+import { mayHaveSaved } from "../api/failure";
 import { Banner } from "../components/Banner";
 import { Blank } from "../components/Blank";
 import { Button } from "../components/Button";
 import { useAskBeforeLeaving } from "../components/forms/useAskBeforeLeaving";
 import { Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
+import { useUnansweredSave } from "../components/overlays/askToDiscard";
 import { showToast } from "../components/overlays/overlayState";
 import { Page } from "../components/Page";
 import { useLayout } from "../components/useLayout";
@@ -30,6 +32,7 @@ export function PhotosScreen(): ReactNode {
   const uploads = useUploads();
   const [, askForCamera] = useCameraPermissions({ get: false });
   const [camera, setCamera] = useState<"closed" | "open" | "denied">("closed");
+  useUnansweredSave(uploads.items.some(({ failure }) => failure && mayHaveSaved(failure)));
   useAskBeforeLeaving({
     isEdited: uploads.items.some(({ failure }) => failure && failure.kind !== "refused"),
     mayLeave: () => false,

@@ -3,6 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { Banner } from "../Banner";
 import { Button, type ButtonProps } from "../Button";
 import { Column } from "../layout";
+import { useAskBeforeClosing } from "../overlays/askToDiscard";
 import type { EntryForm } from "./useEntryForm";
 
 interface SubmitButtonProps<Values extends FieldValues> extends Omit<ButtonProps, "onPress"> {
@@ -15,6 +16,7 @@ export function SubmitButton<Values extends FieldValues>({
   ...button
 }: SubmitButtonProps<Values>): ReactNode {
   const { failure, submit, formState } = form;
+  useAskBeforeClosing(form.isInDoubt);
   const retry = failure?.kind === "refused" ? undefined : { label: "Retry", onPress: submit };
   return (
     <Column gap="tight">

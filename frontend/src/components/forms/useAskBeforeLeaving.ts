@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { askToDiscard } from "../overlays/askToDiscard";
 import { useOpenWork } from "../overlays/openWork";
-import { askToDiscard } from "../overlays/overlayState";
 
 /** For a form that fills a page. A form in a sheet passes `isEdited` to the sheet instead. */
 export function useAskBeforeLeaving(form: { isEdited: boolean; mayLeave(): boolean }): void {

@@ -9,14 +9,17 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
-import { isFailure, toFailure, type Failure } from "../../api/failure";
+import { isFailure, mayHaveSaved, toFailure, type Failure } from "../../api/failure";
+import { useUnansweredSave } from "../overlays/askToDiscard";
 import { useLateFailure } from "../useLateFailure";
 
 export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): Promise<void>;
   /** The last failure that no field could show. */
   failure: Failure | undefined;
-  /** There is input that leaving would lose. */
+  /** A save got no answer, and none has succeeded since. */
+  isInDoubt: boolean;
+  /** Leaving would lose input, or the safe retry of a save in doubt. */
   isEdited: boolean;
   /** The fields on the screen, which sign themselves in here. */
   shownFields: Set<string>;
@@ -44,8 +47,10 @@ export function useEntryForm<Values extends FieldValues, Output>({
   const [shownFields] = useState(() => new Set<string>());
   // A save that got no answer may have stored these, so they are sent again even once they are set back.
   const [fieldsInDoubt] = useState(() => new Set<string>());
+  const [isInDoubt, setIsInDoubt] = useState(false);
   const isSaving = useRef(false);
   const showIfClosed = useLateFailure();
+  useUnansweredSave(form.formState.isSubmitting || isInDoubt);
 
   function showFailure(failed: Failure): void {
     showIfClosed(failed);
@@ -66,11 +71,14 @@ export function useEntryForm<Values extends FieldValues, Output>({
     try {
       await onSubmit(values as unknown as Output, changes as Partial<Output>);
     } catch (error) {
-      if (toFailure(error).kind !== "refused")
+      if (mayHaveSaved(toFailure(error))) {
         Object.keys(changes).forEach((name) => fieldsInDoubt.add(name));
+        setIsInDoubt(true);
+      }
       throw error;
     }
     fieldsInDoubt.clear();
+    setIsInDoubt(false);
     // What was typed meanwhile stays unsaved.
     form.reset(entered, { keepValues: true });
   }
@@ -96,6 +104,6 @@ export function useEntryForm<Values extends FieldValues, Output>({
     }
   }
 
-  const isEdited = form.formState.isDirty;
-  return { ...form, submit, failure, isEdited, shownFields, mayLeave: () => isSaving.current };
+  const isEdited = form.formState.isDirty || isInDoubt;
+  return { ...form, submit, failure, isInDoubt, isEdited, shownFields, mayLeave: () => isSaving.current };
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,9 +14,9 @@ import { RevealingScrollView } from "../RevealingScrollView";
 import { Text } from "../Text";
 import { useLayout } from "../useLayout";
 import { AppModal } from "./AppModal";
+import { askToDiscard, SheetHolds } from "./askToDiscard";
 import { useOpenWork } from "./openWork";
 import { OverlayHost } from "./OverlayHost";
-import { askToDiscard } from "./overlayState";
 
 interface SheetProps {
   title: string;
@@ -73,9 +73,11 @@ function CentredPanel({ children }: Pick<SheetProps, "children">): ReactNode {
 /** A bottom sheet on phones and a dialog on wide screens. It is open for as long as it is rendered. */
 export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps): ReactNode {
   const Panel = useLayout().isPhone ? RisingPanel : CentredPanel;
+  const [holds, setHolds] = useState(0);
+  const asksFirst = isEdited || holds > 0;
 
   async function close(): Promise<boolean> {
-    const mayClose = !isEdited || (await askToDiscard());
+    const mayClose = !asksFirst || (await askToDiscard());
     if (mayClose) onClose();
     return mayClose;
   }
@@ -85,7 +87,7 @@ export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps):
     <AppModal spoken={title} onBack={close}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
-        <Panel onClose={onClose} isEdited={isEdited}>
+        <Panel onClose={onClose} isEdited={asksFirst}>
           <Column gap="base" style={styles.content} testID="sheet">
             <Row>
               <Column grow gap="none">
@@ -96,7 +98,9 @@ export function Sheet({ title, lead, onClose, isEdited, children }: SheetProps):
               </Column>
               <IconButton icon="x" spoken="Close" bare onPress={close} />
             </Row>
-            <IsOnSurface value>{children}</IsOnSurface>
+            <SheetHolds value={setHolds}>
+              <IsOnSurface value>{children}</IsOnSurface>
+            </SheetHolds>
           </Column>
         </Panel>
         <OverlayHost />

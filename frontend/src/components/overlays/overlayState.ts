@@ -83,13 +83,3 @@ export function askFirst(question: Question): Promise<boolean> {
     change({ question: { ...question, answer } });
   });
 }
-
-export function askToDiscard(): Promise<boolean> {
-  return askFirst({
-    title: "Discard your changes?",
-    text: "What you entered has not been saved.",
-    confirmLabel: "Discard",
-    keepLabel: "Keep editing",
-    isDestructive: true,
-  });
-}
