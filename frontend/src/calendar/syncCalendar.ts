@@ -13,10 +13,10 @@ const inTurn = oneAtATime();
 async function placeEvent(
   calendar: DeviceCalendar,
   event: CalendarEvent,
-  eventId: string | null | undefined,
+  before: SeenBooking | undefined,
   isWanted: boolean,
 ): Promise<SeenBooking["eventId"]> {
-  if (eventId && (await calendar.change(eventId, event))) return eventId;
+  if (before?.eventId && (await calendar.change(before.eventId, event, before.event))) return before.eventId;
   return isWanted ? calendar.add(event) : null;
 }
 
@@ -31,7 +31,7 @@ function reconcile(calendar: DeviceCalendar, wantedIds: string[]): AppThunk {
     for (const [bookingId, { eventId, event }] of Object.entries(seen)) {
       if (upcoming.some(({ id }) => id === bookingId)) continue;
       // A visit that is over stays in the calendar, as any past event does.
-      if (eventId && Date.parse(event.end) > Date.now()) await calendar.remove(eventId);
+      if (eventId && Date.parse(event.end) > Date.now()) await calendar.remove(eventId, event);
       dispatch(bookingGone(bookingId));
     }
     for (const booking of upcoming) {
@@ -39,8 +39,8 @@ function reconcile(calendar: DeviceCalendar, wantedIds: string[]): AppThunk {
       const event = eventFor(booking, serverUrl);
       const isWanted = wantedIds.includes(booking.id) || (isFollowing && !before);
       if (!isWanted && shallowEqual(before?.event, event)) continue;
-      const eventId = await placeEvent(calendar, event, before?.eventId, isWanted);
-      if (hasSignedOut()) return eventId ? calendar.remove(eventId) : undefined;
+      const eventId = await placeEvent(calendar, event, before, isWanted);
+      if (hasSignedOut()) return eventId ? calendar.remove(eventId, event) : undefined;
       dispatch(bookingSeen({ bookingId: booking.id, eventId, event }));
     }
   };

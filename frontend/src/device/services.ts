@@ -46,9 +46,9 @@ export interface DeviceCalendar {
   askForAccess(): Promise<boolean>;
   /** The event's id, or null where the device has no calendar to write to. */
   add(event: CalendarEvent): Promise<string | null>;
-  /** False if the event is gone. */
-  change(eventId: string, event: CalendarEvent): Promise<boolean>;
-  remove(eventId: string): Promise<void>;
+  /** False if the event is gone. `placed` is the event as it was last written. */
+  change(eventId: string, event: CalendarEvent, placed: CalendarEvent): Promise<boolean>;
+  remove(eventId: string, placed: CalendarEvent): Promise<void>;
 }
 
 export interface CrashReporter {

@@ -80,13 +80,13 @@ export function signIn({ token, user }: { token: string; user: Me }): AppThunk {
 export function forgetSignIn(): AppThunk {
   return async (dispatch, getState, { tokenStore, calendar }) => {
     if (!getState().account.token) return;
-    const eventIds = Object.values(getState().calendar.bookings).flatMap(({ eventId }) => eventId ?? []);
+    const seen = Object.values(getState().calendar.bookings);
     dispatch(signedOut());
     clearOverlays();
     await tokenStore.clear();
     offerQuickActions([]);
     forgetSavedFiles();
     // Nothing would keep these events true any more.
-    await Promise.all(eventIds.map((eventId) => calendar?.remove(eventId)));
+    await Promise.all(seen.map(({ eventId, event }) => eventId && calendar?.remove(eventId, event)));
   };
 }

@@ -54,13 +54,23 @@ export const screenCapture = {
 
 let madeEvents = 0;
 
+function eventObject(event) {
+  return {
+    ...event,
+    update: async (details) => void Object.assign(event, details),
+    delete: async () => void phone.events.delete(event.id),
+  };
+}
+
 function calendarObject(facts) {
   return {
     ...facts,
     listEvents: async (from, to) =>
-      [...phone.events.values()].filter(
-        ({ calendarId, startDate, endDate }) => calendarId === facts.id && startDate < to && endDate > from,
-      ),
+      [...phone.events.values()]
+        .filter(
+          ({ calendarId, startDate, endDate }) => calendarId === facts.id && startDate < to && endDate > from,
+        )
+        .map(eventObject),
     async createEvent(details) {
       const event = { ...details, id: String(++madeEvents), calendarId: facts.id };
       phone.events.set(event.id, event);
@@ -83,11 +93,10 @@ export const calendar = {
   },
   ExpoCalendarEvent: {
     async get(id) {
-      if (!phone.events.has(id)) throw new Error(`Event with id ${id} could not be found`);
-      return {
-        update: async (details) => void Object.assign(phone.events.get(id), details),
-        delete: async () => void phone.events.delete(id),
-      };
+      // On iOS an event's `id` is one of EventKit's identifiers, and this looks up another.
+      if (Platform.OS === "ios" || !phone.events.has(id))
+        throw new Error(`Event with id ${id} could not be found`);
+      return eventObject(phone.events.get(id));
     },
   },
 };
