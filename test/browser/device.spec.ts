@@ -30,7 +30,7 @@ test("acceptance check 11: with the lock on, the biometric prompt appears after 
 
   await stayAway(page, 6);
   await expect(prompt).toContainText("Unlock Studiolo");
-  await expect(sheet(page)).toHaveCount(0);
+  await expect(sheet(page)).toBeHidden();
   await expect(shown(page, /Clara|Settings/)).toHaveCount(0);
   await tap(prompt, "Match");
   await expect(field(page, "Your name")).toHaveValue("Clara Berg");
@@ -43,6 +43,36 @@ test("acceptance check 11: with the lock on, the biometric prompt appears after 
   await field(page, "6-digit code").fill(await server.codeFor(clara.email));
   await tap(page, "Unlock");
   await see(page, clara.email);
+});
+
+test("a name typed deep in a sheet outlasts the lock, and closing asks first @extra", async ({
+  server,
+  open,
+}) => {
+  const { addSession, addClient } = await server.openStudio();
+  await addSession();
+  const clara = await addClient("Clara Brandt");
+  await clara.updateMe({ lockEnabled: true });
+  const page = await open(clara, "/app/book");
+  const prompt = page.getByTestId("biometric-prompt");
+  await tap(prompt, "Match");
+  await tap(page, /^Yoga, \d/);
+  await tap(page, "Add a child");
+  await stayAway(page, 6);
+  await tap(prompt, "Match");
+  await field(page, "Child's name").fill("Mia");
+
+  await stayAway(page, 6);
+  await tap(prompt, "No match");
+  await page.keyboard.press("Escape");
+  await expect(sheet(page)).toBeHidden();
+  await tap(page.getByRole("dialog", { name: "Locked" }), "Unlock");
+  await tap(prompt, "Match");
+  await expect(field(page, "Child's name")).toHaveValue("Mia");
+  await expect(field(page, "Child's name")).toBeInViewport();
+  await tap(sheet(page), "Close");
+  await agree(page, "Discard");
+  await expect(sheet(page)).toHaveCount(0);
 });
 
 test("acceptance check 12: booking makes a calendar event with a 60-minute alert", async ({

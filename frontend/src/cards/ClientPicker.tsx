@@ -8,6 +8,7 @@ import { useEntryForm } from "../components/forms/useEntryForm";
 import { Column } from "../components/layout";
 import { ListRow, RowList } from "../components/ListRow";
 import { Loaded } from "../components/Loaded";
+import { useAskBeforeClosing } from "../components/overlays/askToDiscard";
 import { SearchBox } from "../components/SearchBox";
 import { Text } from "../components/Text";
 import { useSettled } from "../components/useSettled";
@@ -51,6 +52,7 @@ function NewCardForm({ query, onPick, onBack }: NewCardFormProps): ReactNode {
       await onPick(card);
     },
   });
+  useAskBeforeClosing(form.isEdited || query !== "");
   return (
     <Column>
       <TextField form={form} name="name" label="Name" kind="name" autoFocus />

@@ -6,6 +6,7 @@ import { Chip } from "../components/Chip";
 import { FieldFrame } from "../components/forms/FieldFrame";
 import { Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
+import { useAskBeforeClosing } from "../components/overlays/askToDiscard";
 import { useMe, useStudio } from "../store/hooks";
 import { useFamily } from "./api";
 import { ChildNameForm, useChildNameForm } from "./ChildNameForm";
@@ -29,9 +30,11 @@ function likeliest(people: Attendee[], field: Field): Attendee | undefined {
 }
 
 function NewChild({ onDone }: { onDone(child?: NamedCard): unknown }): ReactNode {
+  const form = useChildNameForm(onDone);
+  useAskBeforeClosing(form.isEdited);
   return (
     <>
-      <ChildNameForm form={useChildNameForm(onDone)} label="Add child" />
+      <ChildNameForm form={form} label="Add child" />
       <Button label="Not now" kind="quiet" onPress={() => onDone()} />
     </>
   );

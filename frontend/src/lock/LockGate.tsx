@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState, Platform, StyleSheet, View } from "react-native";
+import { AppState, StyleSheet, View } from "react-native";
+import { Lockable, ModalLock } from "../components/overlays/Lockable";
 import { Privacy, Veil } from "../components/overlays/Veil";
 import { hideFromAppSwitcher } from "../device/appSwitcher";
 import { useAppServices } from "../device/services";
@@ -37,10 +38,10 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <Privacy value={isLocked ? "locked" : whileUnlocked}>
       <View style={styles.app}>
-        <View collapsable={false} aria-hidden={isLocked} style={[styles.app, isLocked && styles.hidden]}>
-          {wasOpened && children}
-        </View>
-        {isLocked && biometrics && <LockScreen biometrics={biometrics} />}
+        <ModalLock value={isLocked && biometrics && <LockScreen biometrics={biometrics} />}>
+          <Lockable>{wasOpened && children}</Lockable>
+        </ModalLock>
+        {isLocked && biometrics && <LockScreen biometrics={biometrics} asksAtOnce />}
       </View>
       <Veil />
     </Privacy>
@@ -49,6 +50,4 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  // A browser's keyboard would reach transparent controls; a phone would drop the native screens if not displayed.
-  hidden: Platform.select({ web: { display: "none" }, default: { opacity: 0, pointerEvents: "none" } }),
 });

@@ -26,8 +26,14 @@ function useOwnTheInput(): void {
   }, []);
 }
 
-export function LockScreen({ biometrics }: { biometrics: Biometrics }): ReactNode {
-  const { ask, hasFailed } = useBiometricUnlock(biometrics);
+interface LockScreenProps {
+  biometrics: Biometrics;
+  /** Each open modal draws this screen too, and only the app's own may prompt by itself. */
+  asksAtOnce?: boolean;
+}
+
+export function LockScreen({ biometrics, asksAtOnce = false }: LockScreenProps): ReactNode {
+  const { ask, hasFailed } = useBiometricUnlock(biometrics, asksAtOnce);
   const signOut = useSignOutHere();
   const [isCodeSent, setIsCodeSent] = useState(false);
   useOwnTheInput();

@@ -4,8 +4,11 @@ import { useIsInFront } from "../device/useIsInFront";
 import { useAppDispatch } from "../store/hooks";
 import { unlocked } from "../store/lock";
 
-/** Prompts by itself once, as soon as the app is in front, and after that only when asked. */
-export function useBiometricUnlock(biometrics: Biometrics): { ask(): Promise<void>; hasFailed: boolean } {
+/** With `asksAtOnce` it prompts by itself once, as soon as the app is in front. */
+export function useBiometricUnlock(
+  biometrics: Biometrics,
+  asksAtOnce: boolean,
+): { ask(): Promise<void>; hasFailed: boolean } {
   const dispatch = useAppDispatch();
   const isInFront = useIsInFront();
   const [hasFailed, setHasFailed] = useState(false);
@@ -20,8 +23,8 @@ export function useBiometricUnlock(biometrics: Biometrics): { ask(): Promise<voi
   }, [biometrics, dispatch]);
 
   useEffect(() => {
-    if (isInFront && prompt.current === "never") void ask();
-  }, [isInFront, ask]);
+    if (asksAtOnce && isInFront && prompt.current === "never") void ask();
+  }, [asksAtOnce, isInFront, ask]);
 
   return { ask, hasFailed };
 }

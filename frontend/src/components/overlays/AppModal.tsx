@@ -1,6 +1,7 @@
 import { useContext, type ReactNode } from "react";
-import { Modal } from "react-native";
-import { Privacy, Veil } from "./Veil";
+import { BackHandler, Modal } from "react-native";
+import { Lockable, ModalLock } from "./Lockable";
+import { Veil } from "./Veil";
 
 interface AppModalProps {
   spoken: string;
@@ -9,18 +10,19 @@ interface AppModalProps {
   children: ReactNode;
 }
 
-/** The app's only modal. A modal is a window of its own, above the lock too, so it has to hide by itself. */
+/** The app's only modal. A modal is a window of its own, above the lock too, so it draws the lock again. */
 export function AppModal({ spoken, onBack, children }: AppModalProps): ReactNode {
-  if (useContext(Privacy) === "locked") return null;
+  const lock = useContext(ModalLock);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={spoken}
-      onRequestClose={onBack}
+      aria-label={lock ? "Locked" : spoken}
+      onRequestClose={lock ? BackHandler.exitApp : onBack}
     >
-      {children}
+      <Lockable>{children}</Lockable>
+      {lock}
       <Veil />
     </Modal>
   );
