@@ -4,7 +4,7 @@ import type { PassType } from "@studiolo/contract/passes/shapes";
 import { lastValidDay } from "@studiolo/contract/passes/terms";
 import { amount, day } from "@studiolo/contract/values";
 import { dateText } from "@studiolo/contract/wording";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { z } from "zod";
 import { Blank } from "../components/Blank";
 import { DateField } from "../components/forms/DateField";
@@ -38,11 +38,17 @@ type SaleForm = EntryForm<z.infer<typeof saleForm>>;
 
 function SaleFields({ form, type }: { form: SaleForm; type: PassType }): ReactNode {
   const { money } = useStudio();
-  const { setValue } = form;
+  const { getValues, setValue } = form;
   const { startsOn, price, payment } = form.watch();
   const paysLater = payment.method === "later";
-  // Paying later hides the field, so nothing unreadable may be left in it.
-  useEffect(() => setValue("payment.amount", price), [setValue, price, paysLater]);
+  const suggested = useRef(payment.amount);
+  useEffect(() => {
+    const isTyped = !Object.is(getValues("payment.amount"), suggested.current);
+    // Paying later hides the field, so nothing unreadable may be left in it.
+    if (isTyped && !paysLater) return;
+    suggested.current = price;
+    setValue("payment.amount", price);
+  }, [getValues, setValue, price, paysLater]);
 
   const paidNow = paysLater ? 0 : payment.amount;
   const expiry = day.safeParse(startsOn).success && dateText(lastValidDay(startsOn, type.validDays));
@@ -100,6 +106,7 @@ export function SellPassSheet({ clientId, clientName, onClose, onSold }: SellPas
   const chosen = onSale.find(({ id }) => id === typeId);
 
   function choose({ id, price }: PassType): void {
+    if (id === typeId) return;
     form.setValue("typeId", id);
     form.setValue("price", price);
   }
