@@ -22,7 +22,7 @@ export function EndFreezeSheet({
   const endFreeze = useEndFreeze();
   const form = useEntryForm({
     schema: returnForm,
-    defaults: { backOn: today > freeze.to ? freeze.to : today },
+    defaults: { backOn: today > freeze.to ? "" : today },
     async onSubmit(values) {
       await endFreeze({ ...values, passId: pass.id, freezeId: freeze.id });
       showToast("Freeze ended");

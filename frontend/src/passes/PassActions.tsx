@@ -5,6 +5,7 @@ import { Card } from "../components/Card";
 import { SwitchRow } from "../components/forms/SwitchField";
 import type { IconName } from "../components/Icon";
 import { ListRow, RowList } from "../components/ListRow";
+import { useStudio } from "../store/hooks";
 import { AdjustSheet } from "./AdjustSheet";
 import { useSharePass } from "./api";
 import { EndFreezeSheet } from "./EndFreezeSheet";
@@ -37,6 +38,7 @@ const actions: PassAction[] = [
 ];
 
 export function PassActions({ pass }: { pass: PassDetail }): ReactNode {
+  const { today } = useStudio();
   const sharePass = useSharePass();
   const [started, setStarted] = useState<PassAction>();
   const [ending, setEnding] = useState<PassFreeze>();
@@ -48,7 +50,7 @@ export function PassActions({ pass }: { pass: PassDetail }): ReactNode {
           <ListRow
             key={freeze.id}
             icon="play"
-            title="End freeze early"
+            title={freeze.to < today ? "Shorten a past freeze" : "End freeze early"}
             detail={rangeText(freeze)}
             onPress={() => setEnding(freeze)}
           />
