@@ -3,6 +3,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLiveUpdates } from "../src/api/useLiveUpdates";
+import { useMidnightRefetch } from "../src/api/useMidnightRefetch";
 import { useCurrentAccount } from "../src/auth/api";
 import { NameScreen } from "../src/auth/NameScreen";
 import { SignInScreen } from "../src/auth/SignInScreen";
@@ -37,6 +38,7 @@ export function Entrance(): ReactNode {
   const { crashReporter } = useAppServices();
   const isReady = token !== undefined && (hasFonts || fontError !== null);
   useLiveUpdates();
+  useMidnightRefetch();
   useConnectionWatch();
   useEffect(() => crashReporter?.setStudio(studioId), [crashReporter, studioId]);
   useEffect(() => {

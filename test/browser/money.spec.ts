@@ -33,6 +33,28 @@ test("acceptance check 5: a pass expiring 10 June, frozen for 5 days, expires 15
   await see(desk, "Valid until 12 Jun 2027");
 });
 
+test("past midnight a freeze is over, and shortening it suggests no date @extra", async ({
+  server,
+  open,
+}) => {
+  const studio = await server.openStudio();
+  const clara = await studio.addClient("Clara Brandt");
+  const { id: passId } = await sellPass(studio, clara.clientId);
+  await studio.manager.freezePass({ passId, from: "2027-03-01", to: "2027-03-01" });
+  const phone = await open(clara);
+  await see(phone, "Frozen");
+  await phone.waitForLoadState("networkidle");
+  await phone.clock.setSystemTime(await server.setNow("2027-03-02 00:01"));
+  await phone.clock.runFor(5000);
+  await expect.soft(phone.getByTestId("pass-face")).not.toContainText("Frozen");
+
+  const desk = await open(studio.manager, `/app/passes/${passId}`);
+  await see(desk, "Manage");
+  await expect(button(desk, /^End freeze early/)).toHaveCount(0);
+  await tap(desk, /^Shorten a past freeze/);
+  await expect(field(desk, "First day back")).toHaveValue("");
+});
+
 test("a new pass is sold with part payment, paid off, and refunded for its unused visits @extra", async ({
   server,
   open,
@@ -55,6 +77,10 @@ test("a new pass is sold with part payment, paid off, and refunded for its unuse
   await tap(page, "Sell and take €50.00");
   await see(page, "The pass costs only €48.00.");
   await field(page, "Paid now").fill("20,00");
+  await field(page, "Price").fill("45");
+  await choose(page, /^Eight/);
+  await see(page, "€25.00 will still be due.");
+  await field(page, "Price").fill("48");
   await tap(page, "Sell and take €20.00");
   await see(page, "Owes €28.00");
 

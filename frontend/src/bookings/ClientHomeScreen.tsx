@@ -2,11 +2,12 @@ import type { MyBooking } from "@studiolo/contract/bookings/myBooking";
 import type { Family } from "@studiolo/contract/families/routes";
 import type { ReactNode } from "react";
 import type { PagedReading } from "../api/definePages";
+import { useRefetch } from "../api/useRefetch";
 import { Banner } from "../components/Banner";
 import { Blank } from "../components/Blank";
 import { Card } from "../components/Card";
 import { Column, SideBySide } from "../components/layout";
-import { allOf, Loaded } from "../components/Loaded";
+import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
 import { useFamily } from "../families/api";
 import { IsThisYou } from "../families/IsThisYou";
@@ -75,8 +76,9 @@ export function ClientHomeScreen(): ReactNode {
   const past = usePastBookings();
   const waitlist = useMyWaitlist({});
   const family = useFamily({});
+  const refresh = useRefetch(["bookings", "passes", "studio"]);
   return (
-    <Page area="Home" title="My bookings" onRefresh={allOf({ upcoming, past, waitlist, family }).refetch}>
+    <Page area="Home" title="My bookings" onRefresh={refresh}>
       <SideBySide>
         <Column gap="base">
           {family.data && <FamilyNotes family={family.data} />}
