@@ -14,11 +14,17 @@ import { useAppServices } from "../src/device/services";
 import { LockGate } from "../src/lock/LockGate";
 import { useConnectionWatch } from "../src/offline/useConnectionWatch";
 import { useAppSelector, useMembership } from "../src/store/hooks";
+import { FoundStudioKeeper } from "../src/studios/FoundStudioKeeper";
 import { fontFiles } from "../src/theme";
 import { Shell } from "./Shell";
 
 // Made once, so that a refetch of the account redraws nothing.
-const shell = <Shell />;
+const shell = (
+  <>
+    <Shell />
+    <FoundStudioKeeper />
+  </>
+);
 
 function SignedIn(): ReactNode {
   const account = useCurrentAccount();

@@ -92,3 +92,24 @@ test("a client books a class in one studio and, after losing a race, an appointm
   await expect(button(page, /^Yoga, Wed 3 Mar, 19:00, Lotus Yoga.*Pay €8.00 at the studio$/)).toBeVisible();
   await expect(button(page, /^Haircut, Thu 4 Mar, 12:00, Salon Aster/)).toBeVisible();
 });
+
+test("the deadline shown before booking follows the studio's settings, in a found studio too @extra", async ({
+  server,
+  open,
+}) => {
+  const { manager, addSession, addClient } = await server.openStudio();
+  await manager.updateStudio({ name: "Heron Loft" });
+  await addSession({ date: "2027-03-03", time: "19:00" });
+  const member = await open(await addClient("Clara Brandt"), "/app/book");
+  const visitor = await open(await server.signIn("Ida Weber"));
+  await tap(visitor, "Find studio");
+  await visitor.getByRole("searchbox").or(visitor.getByRole("textbox")).fill("Heron Loft");
+  await tap(visitor, /^Heron Loft/);
+  await expect(button(visitor, /^Yoga, 19:00/)).toBeVisible();
+
+  await manager.updateStudio({ cancelHours: 24 });
+  for (const page of [member, visitor]) {
+    await tap(page, /^Yoga, 19:00/);
+    await see(sheet(page), "Tue 2 Mar, 19:00");
+  }
+});
