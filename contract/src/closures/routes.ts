@@ -117,7 +117,7 @@ export const closuresRoutes = {
     access: managers,
     input: coverFilter,
     output: listOf(sessionToCover),
-    topics: ["schedule", "staff"],
+    topics: ["schedule", "staff", "bookings"],
   }),
   previewCover: route({
     method: "POST",

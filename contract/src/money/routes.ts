@@ -66,7 +66,7 @@ export const moneyRoutes = {
     summary: "A payment, with what it paid for and its refunds",
     access: staffRoles,
     output: paymentDetail,
-    topics: ["money"],
+    topics: ["money", "clients"],
   }),
   voidPayment: route({
     method: "POST",

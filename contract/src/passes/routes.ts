@@ -92,7 +92,7 @@ export const passesRoutes = {
     summary: "A pass with its freezes and its ledger",
     access: ["manager", "client"],
     output: passDetail,
-    topics: ["passes", "money"],
+    topics: ["passes", "money", "clients"],
   }),
   sharePass: route({
     ...passChange,
@@ -169,6 +169,6 @@ export const passesRoutes = {
     summary: "The passes of the account's cards in every studio, live ones first",
     access: "signedIn",
     output: listOf(heldPass),
-    topics: ["passes", "money"],
+    topics: ["passes", "money", "clients"],
   }),
 };

@@ -105,7 +105,7 @@ export const regularsRoutes = {
     summary: "The bookings whose clients cannot come, with who would take each place",
     access: staffRoles,
     output: listOf(flaggedBooking),
-    topics: [...placeTopics, "schedule"],
+    topics: [...placeTopics, "schedule", "clients"],
   }),
   releasePlace: route({
     method: "POST",

@@ -27,7 +27,7 @@ export const requestsRoutes = {
     access: staffRoles,
     input: requestFilter,
     output: listOf(changeRequest),
-    topics: ["requests", "schedule"],
+    topics: ["requests", "schedule", "bookings"],
   }),
   countRequests: route({
     method: "GET",
