@@ -108,3 +108,29 @@ test("a mark shows before the server has answered, and is taken back if saving f
   await see(page, "Something went wrong");
   await expect(markedAttended(page)).toHaveCount(0);
 });
+
+test("no pass can be chosen ahead, and undoing a late arrival gives the visit back @extra", async ({
+  server,
+  open,
+}) => {
+  const studio = await server.openStudio();
+  const { id: sessionId } = await studio.addSession({ date: "2027-03-01" });
+  const clara = await bookNewCard(studio, sessionId, "Clara Brandt");
+  const ben = await bookNewCard(studio, sessionId, "Ben Roth");
+  await studio.manager.updateBooking({ bookingId: ben.id, status: "noshow" });
+  for (const { clientId } of [clara, ben]) await sellPass(studio, clientId);
+  const cardOf = ({ clientId }) => expect.poll(() => studio.manager.getClient({ clientId }));
+  const page = await open(studio.manager, `/app/sessions/${sessionId}`);
+
+  await choose(page, "Attended: Ben Roth");
+  await see(page, "8-visit pass · 7 left");
+  await tap(page, "Undo");
+  await cardOf(ben).toMatchObject({ noShows: 1, passes: [{ visitsLeft: 8 }] });
+
+  await tap(page, /^Clara Brandt/);
+  await tap(sheet(page), "Choose the pass");
+  await tap(sheet(page), /^No pass/);
+  await see(page, "This visit will use no pass");
+  await choose(page, "Attended: Clara Brandt");
+  await cardOf(clara).toMatchObject({ debt: 800, passes: [{ visitsLeft: 8 }] });
+});

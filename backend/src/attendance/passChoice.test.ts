@@ -72,11 +72,14 @@ test("a no-show who comes late and buys a pass uses it", async () => {
   expect(await card()).toMatchObject(paidByPass);
 });
 
-test("undoing a first mark is no choice against the pass", async () => {
-  const { sell, mark, card } = await booked();
-  await sell();
+test("undoing a first mark or a payment by pass is no choice against the pass", async () => {
+  const { manager, bookingId, sell, mark, card } = await booked();
+  const { id: passId } = await sell();
   const before = await card();
   await mark("attended");
   await mark("confirmed", { passId: null });
+  expect(await card()).toEqual(before);
+  await manager.payByPass({ bookingId, passId });
+  await manager.payByPass({ bookingId, passId: null, isUndo: true });
   expect(await card()).toEqual(before);
 });

@@ -38,14 +38,14 @@ export async function listPassChoices(
 export async function payByPass(
   tx: StudioTx,
   actor: StaffActor,
-  { bookingId, passId }: { bookingId: string; passId: string | null },
+  { bookingId, passId, isUndo }: { bookingId: string; passId: string | null; isUndo?: boolean },
 ): Promise<Bill> {
   const loaded = await loadVisits(tx, [bookingId], passId);
   const visit = ownVisit(actor, loaded.visits);
   if (visit.status === "cancelled" && passId) throw new Refusal("booking_cancelled");
 
-  savePassChoice(tx, [bookingId], passId);
-  const losesCover = passId === null && !visit.paysInMoney;
+  if (!isUndo) savePassChoice(tx, [bookingId], passId);
+  const losesCover = passId === null && !isUndo && !visit.paysInMoney;
   if (visit.passId !== passId || losesCover) {
     settleVisits(tx, loaded, passId);
     if (visit.passId === passId) refreshHolders(tx, [visit.clientId]);

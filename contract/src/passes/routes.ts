@@ -157,9 +157,14 @@ export const passesRoutes = {
   payByPass: route({
     method: "PUT",
     path: "/studios/:studioId/bookings/:bookingId/pass",
-    summary: "Use a visit of a pass for a booking now, or with null give it back",
+    summary:
+      "Use a visit of a pass for a booking now, or with null give it back and keep the booking off passes",
     access: staffRoles,
-    input: z.object({ passId: id.nullable() }),
+    input: z.object({
+      passId: id.nullable(),
+      /** Null only gives the visit back, and is not remembered as a choice. */
+      isUndo: z.boolean().optional(),
+    }),
     output: bill,
     topics: [...moneyTopics, "payroll"],
   }),

@@ -14,12 +14,14 @@ export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose():
   const { money } = useStudio();
   const choices = usePassChoices({ bookingId: row.id });
   const payByPass = usePayByPass();
-  const inUse = row.bill.cover?.used ? row.bill.cover : null;
+  const { cover } = row.bill;
+  const inUse = cover?.used ? cover : null;
+  const withoutPass = inUse ? "The visit is back on the pass" : "This visit will use no pass";
 
   async function choose(passId: string | null): Promise<void> {
     await payByPass({ bookingId: row.id, passId });
     onClose();
-    showToast(passId ? "The visit was taken from the pass" : "The visit is back on the pass");
+    showToast(passId ? "The visit was taken from the pass" : withoutPass);
   }
 
   return (
@@ -45,7 +47,7 @@ export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose():
                   onPress={() => choose(pass.id)}
                 />
               ))}
-            {inUse && (
+            {cover && (
               <ListRow
                 icon="slash"
                 title="No pass"
@@ -53,7 +55,7 @@ export function ChoosePassSheet({ row, onClose }: { row: RegisterRow; onClose():
                 onPress={() => choose(null)}
               />
             )}
-            {!inUse && items.length === 0 && <Blank icon="credit-card" title="No pass covers this visit" />}
+            {!cover && items.length === 0 && <Blank icon="credit-card" title="No pass covers this visit" />}
           </RowList>
         )}
       </Loaded>

@@ -8,11 +8,12 @@ import { useRegister } from "../sessions/api";
 import { useMarkBookings } from "./api";
 
 type MarkStatus = AttendanceMark["status"];
-export type Mark = (rows: RegisterRow[], status: MarkStatus) => Promise<void>;
+type ShownRow = RegisterRow & { isBeingSaved?: boolean };
+export type Mark = (rows: ShownRow[], status: MarkStatus) => Promise<void>;
 
 interface Marking {
   /** With the marks that are still on their way. */
-  rows: RegisterRow[];
+  rows: ShownRow[];
   /** Offers Undo afterwards. */
   mark: Mark;
   /** Whose marks could not be saved. The next mark's toast soon replaces the one that said so. */
@@ -27,12 +28,13 @@ const outcomes: Record<MarkStatus, string> = {
   noshow: "marked no-show",
 };
 
-/** Between attended and no-show the server keeps the pass, which a row that was still being saved does not know. */
-function marksThatUndo(rows: RegisterRow[], newStatus: MarkStatus): AttendanceMark[] {
-  return rows.flatMap(({ id, status, passId }) => {
-    const keepsPass = isMarked({ status }) === isMarked({ status: newStatus });
-    return status === "cancelled" ? [] : [{ bookingId: id, status, passId: keepsPass ? undefined : passId }];
-  });
+/** A row that was still being saved did not know its pass, so that is left to the server. */
+function marksThatUndo(rows: ShownRow[]): AttendanceMark[] {
+  return rows.flatMap(({ id, status, passId, isBeingSaved }) =>
+    status === "cancelled"
+      ? []
+      : [{ bookingId: id, status, passId: isBeingSaved ? undefined : passId, isUndo: true }],
+  );
 }
 
 /** A first mark never overwrites one that another phone has made in the meantime. */
@@ -80,7 +82,7 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): Marking
       const [first] = changed;
       if (!first) return showToast("A colleague has already marked this", { tone: "neutral" });
       const outcome = isMarked(first) && !isMarked({ status }) ? "is unmarked again" : outcomes[status];
-      const undo = { label: "Undo", onPress: () => send(marksThatUndo(changed, status)) };
+      const undo = { label: "Undo", onPress: () => send(marksThatUndo(changed)) };
       showToast(`${changed.length === 1 ? first.name : changed.length} ${outcome}`, { action: undo });
     },
     [send],
@@ -90,7 +92,7 @@ export function useMarking(sessionId: string, savedRows: RegisterRow[]): Marking
   // Untouched rows keep their identity, so that a mark redraws one line.
   const rows = savedRows.map((row) => {
     const status = statuses.get(row.id);
-    return status ? { ...row, status } : row;
+    return status ? { ...row, status, isBeingSaved: true } : row;
   });
   const stillFailed = failed.flatMap((lost) => {
     const row = rows.find(({ id }) => id === lost.bookingId);

@@ -17,7 +17,7 @@ export function PassChoices({ bookingId, choices, onUsed }: PassChoicesProps): R
   const payByPass = usePayByPass();
 
   async function undo(): Promise<void> {
-    await payByPass({ bookingId, passId: null });
+    await payByPass({ bookingId, passId: null, isUndo: true });
     showToast("The visit is back on the pass");
   }
 

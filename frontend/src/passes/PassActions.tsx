@@ -21,7 +21,8 @@ interface PassAction {
   suits(pass: PassDetail): boolean;
 }
 
-const hasVisits = ({ status }: PassDetail): boolean => status !== "used";
+const hasVisits = ({ status, refunded, visitsAhead }: PassDetail): boolean =>
+  status !== "used" || (!refunded && visitsAhead > 0);
 const isCounted = ({ visits, refunded }: PassDetail): boolean => visits !== null && !refunded;
 
 const actions: PassAction[] = [
