@@ -14,6 +14,7 @@ async function prepaid() {
   const { id: paymentId } = await pay(800);
   return {
     manager,
+    sessionId,
     pay,
     mark: (status) => manager.updateBooking({ bookingId, status }),
     refund: (amount) => manager.refundPayment({ paymentId, amount, reason }),
@@ -43,6 +44,15 @@ test("a refund after the class makes no debt, whenever the mark is made", async 
     await mark(status);
     expect((await card()).debt).toBe(0);
   }
+});
+
+test("a class that is refunded after its start and then put off is payable again", async () => {
+  const { manager, sessionId, mark, refund, card } = await prepaid();
+  await server.setNow("2027-03-03 19:10");
+  await refund(800);
+  await manager.updateSessions({ sessionId, date: "2027-03-10" });
+  await mark("attended");
+  expect((await card()).debt).toBe(800);
 });
 
 test("a refund on the payment of an ended pass makes no debt when the pass is restored", async () => {

@@ -6,6 +6,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import { together } from "../db/together";
+import { dropEarlyWaivers } from "../money/dropEarlyWaivers";
 import type { PersonToCall } from "../notices/peopleToCall";
 import { returnLapsedVisits } from "../passes/returnLapsedVisits";
 import type { Actor } from "../platform/actor";
@@ -86,6 +87,14 @@ function forgetCannotCome(tx: StudioTx, changes: SessionChange[]): void {
   if (moved.length > 0) tx.send(clearFlags({ sessionIds: moved.map(({ after }) => after.id) }));
 }
 
+/** What was refunded after the old start is payable again for a session that is still to come. */
+function reopenBills(tx: StudioTx, changes: SessionChange[]): void {
+  const sessionIds = changes
+    .filter(({ before, after }) => before.start <= tx.now && before.start < after.start)
+    .map(({ after }) => after.id);
+  dropEarlyWaivers(tx, sessionIds);
+}
+
 async function judgePassesAgain(tx: StudioTx, changes: SessionChange[]): Promise<void> {
   const sessionIds = changes
     .filter(({ before, after }) => before.date !== after.date || before.serviceId !== after.serviceId)
@@ -110,6 +119,7 @@ export async function changeSessions(
   const telling = awaitedLater(tellClients(tx, { changes, places }, cause));
   tx.send(saveSessions({ saved: JSON.stringify(saved) }));
   forgetCannotCome(tx, changes);
+  reopenBills(tx, changes);
   tellStaff(tx, actor, changes, cause);
 
   const enlargedIds = changes
