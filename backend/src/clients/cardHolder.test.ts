@@ -84,7 +84,7 @@ test.each(["before", "after"])(
   },
 );
 
-test("an e-mail stays barred when a later holder is unlinked", async () => {
+test("an e-mail stays barred when a later holder is unlinked, unless it was changed", async () => {
   const email = uniqueEmail();
   const { studio, manager, clientId, isHeldBy, signIn } = await cardAtTheDesk({ email });
   await signIn("Wrong Person", email);
@@ -92,6 +92,12 @@ test("an e-mail stays barred when a later holder is unlinked", async () => {
   await (await signIn("Ben Roth")).acceptInvitation({ secret: await invitationSecret(studio, clientId) });
   await manager.unlinkClient({ clientId });
   expect(await isHeldBy(await signIn("Wrong Person", email))).toBe(false);
+
+  await (await signIn("Ida Weber")).acceptInvitation({ secret: await invitationSecret(studio, clientId) });
+  const corrected = uniqueEmail();
+  await manager.updateClient({ clientId, email: corrected });
+  await manager.unlinkClient({ clientId });
+  expect(await isHeldBy(await signIn("Clara Brandt", corrected))).toBe(true);
 });
 
 test("an invitation is good once, also when two people accept it at the same moment", async () => {

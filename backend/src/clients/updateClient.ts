@@ -31,10 +31,10 @@ export async function updateClient(
   const phone =
     typedPhone === card.phone ? card.phone : (phoneOrRefuse(typedPhone, tx.studio.country) ?? null);
   const edited = { name, phone, email, note, archived };
-  const isOffered = card.userId === null && email !== card.email;
-  const claim = isOffered && { offeredTo: email, relation: null, claimable: true };
+  const hasNewEmail = email !== card.email;
+  const claim = hasNewEmail && card.userId === null && { offeredTo: email, relation: null };
   return saveCard(tx, actor, card, {
-    values: { ...edited, ...claim, searchKey: searchKey(name) },
+    values: { ...edited, ...claim, claimable: card.claimable || hasNewEmail, searchKey: searchKey(name) },
     summaries: summariesOf(card, edited),
   });
 }
