@@ -8,8 +8,8 @@ import { TextField } from "../components/forms/TextField";
 import type { EntryForm } from "../components/forms/useEntryForm";
 import { SideBySide } from "../components/layout";
 import { Loaded } from "../components/Loaded";
+import { useTeam } from "../staff/api";
 import { useStudio } from "../store/hooks";
-import { useTeam } from "./api";
 
 const kindOptions = [
   { value: "group", label: "Group" },

@@ -1,5 +1,4 @@
 import { servicesRoutes } from "@studiolo/contract/services/routes";
-import { teamRoutes } from "@studiolo/contract/team/routes";
 import { defineRead } from "../api/defineRead";
 import { defineWrite } from "../api/defineWrite";
 
@@ -7,4 +6,3 @@ export const useServices = defineRead(servicesRoutes.listServices);
 export const useCreateService = defineWrite(servicesRoutes.createService);
 export const useUpdateService = defineWrite(servicesRoutes.updateService);
 export const useRemoveService = defineWrite(servicesRoutes.removeService);
-export const useTeam = defineRead(teamRoutes.listTeam);

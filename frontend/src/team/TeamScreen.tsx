@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 import { Blank } from "../components/Blank";
 import { Loaded } from "../components/Loaded";
 import { Page } from "../components/Page";
+import { useTeam } from "../staff/api";
 import { CoverBanner } from "../staff/CoverBanner";
 import { useStudio } from "../store/hooks";
-import { useTeam } from "./api";
 import { InviteSheet } from "./InviteSheet";
 import { MemberList } from "./MemberList";
 

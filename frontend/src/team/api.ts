@@ -1,9 +1,7 @@
 import { staffRoutes } from "@studiolo/contract/staff/routes";
 import { teamRoutes } from "@studiolo/contract/team/routes";
-import { defineRead } from "../api/defineRead";
 import { defineWrite } from "../api/defineWrite";
 
-export const useTeam = defineRead(teamRoutes.listTeam);
 export const useInviteStaff = defineWrite(staffRoutes.inviteStaff);
 export const useResendInvitation = defineWrite(teamRoutes.resendStaffInvitation);
 export const useUpdateTeamMember = defineWrite(teamRoutes.updateTeamMember);
