@@ -6,7 +6,10 @@ async function say(page, text) {
   await tap(page, "Send");
 }
 
-test("two browsers chat across a server restart, with nothing lost or doubled", async ({ server, open }) => {
+test("two browsers chat across a server restart, with nothing lost or doubled @extra", async ({
+  server,
+  open,
+}) => {
   const studio = await server.openStudio();
   const clara = await studio.addClient("Clara Brandt");
   const [phone, desk] = await Promise.all([open(clara, "/app/chat"), open(studio.manager, "/app/inbox")]);

@@ -3,7 +3,7 @@ import { agree, button, choose, expectAccessible, field, see, sheet, tap } from 
 
 const threeDays = { repeat: { rule: "daily", until: "2027-03-05" } };
 
-test("from Today, closing for three days takes five taps; the closure shows, and can be reopened", async ({
+test("from Today, closing for three days takes five taps; the closure shows, and can be reopened @extra", async ({
   server,
   open,
 }) => {

@@ -126,7 +126,10 @@ test("Money opens a figure into its payments, where one is voided", async ({ ser
   await expect(button(page, "Ben Okafor owes €8.00")).toBeVisible();
 });
 
-test("buying a pass online: declined, slow, and paid with the connection lost", async ({ server, open }) => {
+test("buying a pass online: declined, slow, and paid with the connection lost @extra", async ({
+  server,
+  open,
+}) => {
   const { manager, addClient } = await server.openStudio();
   await manager.updateStudio({ onlinePayment: true });
   await manager.createPassType({ name: "Four", visits: 4, validDays: 30, price: 2800 });

@@ -66,7 +66,7 @@ test("a socket event and its push make one banner, whose tap switches studio and
   await expect(button(page, "Notifications, none unread")).toBeVisible();
 });
 
-test("without the permission Settings shows it as off and news comes as a toast; a mailed link opens its subject", async ({
+test("without the permission Settings shows it as off and news comes as a toast; a mailed link opens its subject @extra", async ({
   server,
   open,
 }) => {

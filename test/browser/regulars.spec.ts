@@ -27,7 +27,10 @@ test("a client enrols in the rest of a series around a full date, and leaves fro
   expect((await upcomingOf(ben)).map(({ session }) => session.date)).toEqual(["2027-03-03", "2027-03-17"]);
 });
 
-test("a client moves a paid booking of a studio that is not the active one", async ({ server, open }) => {
+test("a client moves a paid booking of a studio that is not the active one @extra", async ({
+  server,
+  open,
+}) => {
   const { studio, manager, anna, bookingId } = await annaHoldsTheOnlyPlace(server);
   await studio.addSession({ date: "2027-03-05", time: "08:00" });
   await manager.takePayment({ clientId: anna.clientId, bookingId, amount: 800, method: "cash" });

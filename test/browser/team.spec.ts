@@ -34,7 +34,7 @@ test("acceptance check 6: a trainer's menu has no Money or Team, and the schedul
   await expect(button(page, /Pilates/)).toHaveCount(0);
 });
 
-test("a manager invites a deputy, whose open app follows a demotion and a removal", async ({
+test("a manager invites a deputy, whose open app follows a demotion and a removal @extra", async ({
   server,
   open,
 }) => {

@@ -56,7 +56,7 @@ test("the booking pages of a busy studio are accessible, and within 50 KB and 5 
   }
 });
 
-test("an enquiry is answered, and the e-mail arrives", async ({ server, open }) => {
+test("an enquiry is answered, and the e-mail arrives @extra", async ({ server, open }) => {
   const studio = await server.openStudio();
   const desk = await open(studio.manager, "/app/website");
   await tap(desk, /^Text and contacts/);
