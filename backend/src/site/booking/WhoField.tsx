@@ -15,7 +15,7 @@ function peopleToOffer(family: FamilyMember[], ownName?: string): Person[] {
   const cards = family.map(({ id, name, isOwn, isUnsure }) => ({
     value: id,
     label: isOwn && !isUnsure ? `Me, ${name}` : name,
-    hint: isUnsure ? "The studio has this name under your e-mail" : undefined,
+    hint: isUnsure ? "On file under your e-mail" : undefined,
   }));
   const me = { value: "me", label: ownName ? `Me, ${ownName}` : "Me" };
   const child = { value: "child", label: family.some(({ isOwn }) => !isOwn) ? "Another child" : "My child" };
