@@ -16,6 +16,7 @@ async function prepaid() {
     manager,
     sessionId,
     pay,
+    buyPass: () => sellPass(studio, clientId),
     mark: (status) => manager.updateBooking({ bookingId, status }),
     refund: (amount) => manager.refundPayment({ paymentId, amount, reason }),
     card: () => manager.getClient({ clientId }),
@@ -44,6 +45,15 @@ test("a refund after the class makes no debt, whenever the mark is made", async 
     await mark(status);
     expect((await card()).debt).toBe(0);
   }
+});
+
+test("a pass pays for a visit whose whole payment went back after the start", async () => {
+  const { buyPass, mark, refund, card } = await prepaid();
+  await server.setNow("2027-03-03 19:05");
+  await buyPass();
+  await refund(800);
+  await mark("attended");
+  expect(await card()).toMatchObject({ debt: 0, passes: [{ visitsLeft: 7 }] });
 });
 
 test("a class that is refunded after its start and then put off is payable again", async () => {

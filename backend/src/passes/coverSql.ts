@@ -17,7 +17,7 @@ export const visitColumns = {
 };
 
 /** Such a booking never uses a pass by itself. */
-export const paysInMoney = sql`(${bookings.paid} + ${bookings.waived} > 0 or ${bookings.passDeclined})`;
+export const paysInMoney = sql`(${bookings.paid} > 0 or ${bookings.passDeclined})`;
 
 /** Follows `from`: the bookings that have used a visit of the pass before being marked. */
 export function takenAheadOf(passId: SQLWrapper): SQL {
