@@ -4,9 +4,11 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import { toInstant } from "@studiolo/contract/time";
 import { and, eq } from "drizzle-orm";
 import { announceBooking, startingStatus } from "../bookings/bookSession";
+import { withKeptVisits } from "../bookings/keptVisits";
 import { takePlace } from "../bookings/takePlace";
 import { cardToServe } from "../cards/findCard";
 import { arg, prepared } from "../db/prepared";
+import { only } from "../db/sqlParts";
 import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
 import type { CardRow } from "../db/tables/clients";
@@ -55,5 +57,5 @@ export async function bookAppointment(tx: StudioTx, actor: Actor, wish: NewAppoi
   const [card, session] = await together(cardFor(tx, actor, wish), reserveTime(tx, actor, wish));
   const booking = takePlace(tx, session, card, startingStatus(tx, actor));
   announceBooking(tx, actor, { booking, session, card });
-  return booking;
+  return session.hasKeptVisits ? only(await withKeptVisits(tx, [booking])) : booking;
 }

@@ -46,9 +46,14 @@ function chooseMaster(
 }
 
 /** Makes an appointment's one-place session at a free time. The caller books the place. */
-export async function reserveTime(tx: StudioTx, actor: Actor, wish: NewAppointment): Promise<PricedSession> {
+export async function reserveTime(
+  tx: StudioTx,
+  actor: Actor,
+  wish: NewAppointment,
+): Promise<PricedSession & { hasKeptVisits: boolean }> {
   const { serviceId, trainerId, date, time } = wish;
-  const offer = await loadOffer(tx, actor, { serviceId, trainerId, from: date, to: date });
+  const start = toInstant(date, time, tx.studio.timeZone);
+  const offer = await loadOffer(tx, actor, { serviceId, trainerId, from: date, to: date, start });
   if (trainerId && offer.diaries.length === 0) throw new Refusal("service_not_offered_by");
   const master = chooseMaster(tx, actor, offer, wish);
   if (!master) throw new Refusal("time_not_free", { nearest: await nearestFreeTimes(tx, actor, wish) });
@@ -61,7 +66,7 @@ export async function reserveTime(tx: StudioTx, actor: Actor, wish: NewAppointme
     price,
     trainerId: master.staffId,
     date,
-    start: toInstant(date, time, tx.studio.timeZone),
+    start,
     durationMin,
     capacity: 1,
     freePlaces: 1,
@@ -72,5 +77,5 @@ export async function reserveTime(tx: StudioTx, actor: Actor, wish: NewAppointme
   tx.send(
     insertAppointment({ studioId: tx.studio.id, endsAt: addMinutes(session.start, durationMin), ...session }),
   );
-  return session;
+  return { ...session, hasKeptVisits: offer.hasKeptVisits };
 }

@@ -6,7 +6,7 @@ import type { StudioTx } from "../db/studioTransaction";
 import { bookings, isActiveBooking } from "../db/tables/bookings";
 import { sessions } from "../db/tables/schedule";
 import { carryPayment } from "../money/carryPayment";
-import { carryPass } from "../passes/carryPass";
+import { moveUsedVisit } from "../passes/carryPass";
 import { paysInMoney } from "../passes/coverSql";
 import { returnVisits, type UsedPasses } from "../passes/visits";
 
@@ -21,12 +21,16 @@ interface Handover {
   passId: string | null;
 }
 
-// After a merge the other booking may be a kept one too.
+// An appointment that is booked again has a new session. After a merge the other booking may be a kept one too.
 const handovers = preparedSql<Handover>(sql`
   select distinct on (kept.id) kept.id as "fromId", ${bookings.id} as "toId",
     case when ${bookings.passId} is null and not ${paysInMoney} then kept.pass_id end as "passId"
-  from ${bookings} as kept join ${bookings} using (session_id, client_id)
-  where client_id = ${arg("clientId")} and kept.visit_kept
+  from ${bookings} as kept
+  join ${sessions} as missed on missed.id = kept.session_id
+  join ${sessions} as same on (same.studio_id, same.date, same.start) = (missed.studio_id, missed.date, missed.start)
+    and (same.id = missed.id or (missed.is_appointment and same.is_appointment and same.service_id = missed.service_id))
+  join ${bookings} on ${bookings.sessionId} = same.id and ${bookings.clientId} = kept.client_id
+  where kept.client_id = ${arg("clientId")} and kept.visit_kept
     and (${isActiveBooking} or (${bookings.visitKept} and ${bookings.seq} < kept.seq))
   order by kept.id, ${bookings.visitKept}, ${bookings.seq}`);
 
@@ -40,8 +44,12 @@ export async function handOverKeptVisits(tx: StudioTx, clientId: string): Promis
   for (const { fromId, toId, passId } of await handovers(tx.db, { clientId })) {
     tx.send(stopKeeping({ fromId }));
     carryPayment(tx, fromId, toId);
-    await returnVisits(tx, [fromId]);
-    if (passId) used.set(toId, await carryPass(tx, { bookingId: toId, passId }));
+    if (passId && !used.has(toId)) {
+      moveUsedVisit(tx, { clientId, passId, fromId, toId });
+      used.set(toId, passId);
+    } else {
+      await returnVisits(tx, [fromId]);
+    }
     tx.emit({ type: "studio.changed", topics: ["passes", "money"] }, { staff: "all" });
   }
   return used;

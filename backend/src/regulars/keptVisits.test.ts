@@ -32,9 +32,10 @@ const waysBack = {
 };
 
 describe.each(Object.entries(waysBack))("coming after all, through %s", (_way, comeBack) => {
-  async function cardAfterComing(scene) {
+  async function cardAfterComing(scene, meanwhile?) {
     const { manager, anna } = scene;
     await keepVisit(scene);
+    await meanwhile?.();
     await comeBack(scene);
     const [{ id: bookingId, bill }] = await upcomingOf(anna);
     expect(bill.due).toBe(0);
@@ -48,10 +49,39 @@ describe.each(Object.entries(waysBack))("coming after all, through %s", (_way, c
     expect(await cardAfterComing(scene)).toMatchObject({ debt: 0, passes: [{ visitsLeft: 7 }] });
   });
 
+  test("uses the kept visit of a pass that has since been refunded", async () => {
+    const scene = await annaHoldsTheOnlyPlace(server, twoDays);
+    const { id: passId } = await sellPass(scene.studio, scene.anna.clientId);
+    const refund = () => scene.manager.refundPass({ passId, amount: 4200, reason: "Moving away" });
+    expect((await cardAfterComing(scene, refund)).debt).toBe(0);
+    expect((await scene.manager.getPass({ passId })).visitsLeft).toBe(0);
+  });
+
   test("uses the kept payment", async () => {
     const scene = await annaHoldsTheOnlyPlace(server, twoDays);
     const { manager, anna, bookingId } = scene;
     await manager.takePayment({ clientId: anna.clientId, bookingId, amount: 800, method: "cash" });
     expect(await cardAfterComing(scene)).toMatchObject({ debt: 0, refundLines: [] });
   });
+});
+
+test("a kept appointment pays for the same card, service and start alone", async () => {
+  const { manager, addClient } = await server.openStudio({ field: "beauty" });
+  const [anna, ben] = await Promise.all([addClient("Anna Adler"), addClient("Ben Brandt")]);
+  const terms = { kind: "appointment", capacity: 1, durationMin: 60, price: 4000 };
+  const facial = await manager.createService({ name: "Facial", ...terms });
+  const massage = await manager.createService({ name: "Massage", ...terms });
+  const wish = { serviceId: facial.id, date: "2027-03-03", time: "19:00" };
+  const { id: bookingId, clientId } = await anna.bookAppointment(wish);
+  await manager.takePayment({ clientId, bookingId, amount: 4000, method: "cash" });
+  await keepVisit({ manager, anna, bookingId });
+
+  for (const [person, change] of [[ben], [anna, { time: "20:00" }], [anna, { serviceId: massage.id }]]) {
+    const other = await person.bookAppointment({ ...wish, ...change });
+    expect(await upcomingOf(person)).toMatchObject([{ bill: { due: 4000 } }]);
+    await manager.updateBooking({ bookingId: other.id, status: "cancelled" });
+  }
+  const again = await anna.bookAppointment(wish);
+  await manager.updateBooking({ bookingId: again.id, status: "attended" });
+  expect(await manager.getClient({ clientId })).toMatchObject({ debt: 0, refundLines: [] });
 });
