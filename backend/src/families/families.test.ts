@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { freePlacesIn, upcomingOf } from "../../../test/support/bookingScene";
 import { uniqueEmail } from "../../../test/support/driver";
 import { sellPass } from "../../../test/support/frontDesk";
+import { siteVisitor } from "../../../test/support/siteVisitor";
 import { testServer } from "../../../test/support/testServer";
 
 const server = testServer();
@@ -125,5 +126,33 @@ test.each(["the desk", "a booking"])(
     await manager.updateClient({ clientId: newer, archived: true });
     await clara.addChild({ name: "Mia Brandt" });
     await expect(book()).rejects.toMatchObject({ code: "card_archived" });
+  },
+);
+
+async function archivedVisitor(cardName) {
+  const studio = await server.openStudio();
+  const { manager } = studio;
+  const clara = { name: "Clara Brandt", email: uniqueEmail() };
+  const { id: clientId } = await manager.createClient({ ...clara, name: cardName });
+  await manager.updateClient({ clientId, archived: true });
+  const visitor = siteVisitor(server, studio);
+  const path = `/book/${(await studio.addSession()).id}`;
+  await visitor.postWithCode(path, clara);
+  const offered = async () => (await visitor.get(path)).html.match(/(?<=name="who"[^>]*value=")[^"]+/g);
+  return { manager, clara, offered, book: (who) => visitor.post(path, { who }) };
+}
+
+test("the website offers a live duplicate, and not the archived card", async () => {
+  const { manager, clara, offered } = await archivedVisitor("Clara Brandt");
+  const live = await manager.createClient(clara);
+  expect(await offered()).toEqual([live.id, "child"]);
+});
+
+test.each(["Clara Brandt", "C. Brandt"])(
+  "the website refuses an only card, %s, that is archived",
+  async (name) => {
+    const { offered, book } = await archivedVisitor(name);
+    const [first] = await offered();
+    expect(await book(first)).toMatchObject({ status: 409, html: expect.stringContaining("archived") });
   },
 );

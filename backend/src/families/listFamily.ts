@@ -21,21 +21,25 @@ export function cardsWithDues(
   return ({ db, studio }, values) => query(db, { ...values, studioId: studio.id, scopeTrainerId: null });
 }
 
-/** The holder's own card comes first. */
+/** The holder's own card comes first, and other archived ones last. */
 export function describeFamily(
   cards: CardWithDue[],
   own: CardRow | undefined,
   isOwnCertain: boolean,
 ): Family {
-  const items = cards.map(({ id, name, due, relation }) => ({
+  const items = cards.map(({ id, name, due, archived, relation }) => ({
     id,
     name,
     due,
+    archived,
     isOwn: id === own?.id,
     isUnsure: relation === null && !isOwnCertain,
   }));
   return {
-    items: items.sort((one, other) => Number(other.isOwn) - Number(one.isOwn)),
+    items: items.sort(
+      (one, other) =>
+        Number(other.isOwn) - Number(one.isOwn) || Number(one.archived) - Number(other.archived),
+    ),
     due: items.reduce((sum, member) => sum + member.due, 0),
   };
 }

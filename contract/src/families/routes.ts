@@ -12,6 +12,7 @@ const familyMember = namedCard.extend({
   isOwn: z.boolean(),
   /** It may be the holder's or their child's, so the app asks "Is this you?". */
   isUnsure: z.boolean(),
+  archived: z.boolean(),
   due: z.int(),
 });
 export type FamilyMember = z.infer<typeof familyMember>;

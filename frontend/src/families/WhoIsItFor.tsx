@@ -1,3 +1,4 @@
+import { cardsToOffer } from "@studiolo/contract/families/cardsToOffer";
 import type { FamilyMember, NamedCard } from "@studiolo/contract/families/routes";
 import type { Field } from "@studiolo/contract/vocabulary";
 import { Fragment, useState, type ReactNode } from "react";
@@ -20,7 +21,8 @@ export interface Attendee {
 }
 
 function withHolder(members: FamilyMember[], holderName: string): Attendee[] {
-  return members.some((member) => member.isOwn) ? members : [...members, { name: holderName, isOwn: true }];
+  const cards = cardsToOffer(members);
+  return members.some((member) => member.isOwn) ? cards : [...cards, { name: holderName, isOwn: true }];
 }
 
 /** A parent gets a card of their own by writing to a school, but books there for a child. */

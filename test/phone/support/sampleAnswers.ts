@@ -76,7 +76,10 @@ export function sampleAnswers(rows: SampleRows): FakeAnswers {
       return rows.bookings.at(-1);
     },
     listMyPasses: () => ({ items: [rows.pass] }),
-    listFamily: () => ({ items: [{ ...card, isOwn: true, isUnsure: false, due: 0 }], due: 0 }),
+    listFamily: () => ({
+      items: [{ ...card, isOwn: true, isUnsure: false, archived: false, due: 0 }],
+      due: 0,
+    }),
 
     countRequests: () => ({ pending: 0 }),
     getNoticeSwitches: () => ({ off: [] }),

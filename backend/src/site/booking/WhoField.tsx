@@ -1,3 +1,4 @@
+import { cardsToOffer } from "@studiolo/contract/families/cardsToOffer";
 import type { FamilyMember } from "@studiolo/contract/families/routes";
 import type { ReactNode } from "react";
 import { isSameName } from "../../cards/ownCard";
@@ -12,7 +13,7 @@ interface Person {
 }
 
 function peopleToOffer(family: FamilyMember[], ownName?: string): Person[] {
-  const cards = family.map(({ id, name, isOwn, isUnsure }) => ({
+  const cards = cardsToOffer(family).map(({ id, name, isOwn, isUnsure }) => ({
     value: id,
     label: isOwn && !isUnsure ? `Me, ${name}` : name,
     hint: isUnsure ? "On file under your e-mail" : undefined,
@@ -29,12 +30,13 @@ export function isChoiceOpen(
   { email, who = "me", childName = "" }: FormValues,
   family: FamilyMember[],
 ): boolean {
-  if (email === undefined || family.every(({ isOwn, isUnsure }) => isOwn && !isUnsure)) return false;
+  const isAlone = cardsToOffer(family).every(({ isOwn, isUnsure }) => isOwn && !isUnsure);
+  if (email === undefined || isAlone) return false;
   return who === "child" ? !family.some(({ name }) => isSameName(name, childName)) : who === "me";
 }
 
 function preselected(values: FormValues, family: FamilyMember[], people: Person[]): string | undefined {
-  const first = family[0]?.id ?? "me";
+  const first = cardsToOffer(family)[0]?.id ?? "me";
   // A guess at the child would book a sibling, or double a card.
   if (isChoiceOpen(values, family)) return values.who === "child" ? undefined : first;
   return people.find(({ value }) => value === values.who)?.value ?? first;
