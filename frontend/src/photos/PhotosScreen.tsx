@@ -1,7 +1,7 @@
 import { useCameraPermissions } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
-import { useState, type ReactNode } from "react";
+import { useContext, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { mayHaveSaved } from "../api/failure";
 import { Banner } from "../components/Banner";
@@ -12,6 +12,7 @@ import { Row } from "../components/layout";
 import { Loaded } from "../components/Loaded";
 import { useUnansweredSave } from "../components/overlays/askToDiscard";
 import { showToast } from "../components/overlays/overlayState";
+import { Privacy } from "../components/overlays/Veil";
 import { Page } from "../components/Page";
 import { useLayout } from "../components/useLayout";
 import { usePhotoPages } from "./api";
@@ -28,6 +29,8 @@ async function openCameraSettings(): Promise<void> {
 
 export function PhotosScreen(): ReactNode {
   const { isPhone } = useLayout();
+  // A sheet stays mounted behind the lock, where the camera must be off.
+  const isLocked = useContext(Privacy) === "locked";
   const photos = usePhotoPages({ limit: 24 });
   const uploads = useUploads();
   const [, askForCamera] = useCameraPermissions({ get: false });
@@ -84,7 +87,7 @@ export function PhotosScreen(): ReactNode {
         }
       </Loaded>
       {photos.hasMore && <Button label="Show older photos" kind="secondary" onPress={photos.loadMore} />}
-      {camera === "open" && (
+      {camera === "open" && !isLocked && (
         <CameraSheet onTake={(picture) => uploads.add([picture])} onClose={() => setCamera("closed")} />
       )}
     </Page>

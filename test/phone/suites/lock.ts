@@ -11,8 +11,8 @@ import {
   type,
 } from "../support/phoneApp";
 
-async function launchLocked() {
-  const { rows, launch } = await installApp("client");
+async function launchLocked(role = "client") {
+  const { rows, launch } = await installApp(role);
   rows.me.lockEnabled = true;
   launch();
   await see("Studiolo is locked");
@@ -52,6 +52,22 @@ describe("the lock", () => {
       await seeControl("Menu");
       expect(phone.prompts).toHaveLength(0);
     }
+  });
+
+  test("turns the camera off until it is passed", async () => {
+    const cameras = () => screen.UNSAFE_queryAllByType("CameraView").length;
+    await launchLocked("manager");
+    await answerPrompt();
+    await press("Menu");
+    await press("Photos");
+    await press("Take photo");
+    await waitFor(() => expect(cameras()).toBe(1));
+
+    stayAway(300);
+    await see("Studiolo is locked");
+    expect(cameras()).toBe(0);
+    await answerPrompt();
+    await waitFor(() => expect(cameras()).toBe(1));
   });
 
   test("falls back to a code by e-mail", async () => {

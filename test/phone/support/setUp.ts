@@ -25,6 +25,10 @@ jest.mock("react-native-reanimated", () => ({}));
 jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-native").FlatList }));
 
 jest.mock("expo-calendar", () => jest.requireActual("./expoModules").calendar);
+jest.mock("expo-camera", () => ({
+  CameraView: "CameraView",
+  useCameraPermissions: () => [null, async () => ({ granted: true })],
+}));
 jest.mock("expo-crypto", () => ({ getRandomValues: jest.requireActual("node:crypto").randomFillSync }));
 jest.mock("expo-image", () => ({ Image: jest.requireActual("react-native").Image }));
 jest.mock("expo-local-authentication", () => jest.requireActual("./expoModules").localAuthentication);
