@@ -53,14 +53,28 @@ test("a manager adds a card to a family and takes it out again @extra", async ({
   expect((await parent.listFamily()).items).toHaveLength(1);
 });
 
-test("at a school, a parent with a card of their own is first offered the child @extra", async ({
+test("at a school, a parent with a card of their own is first offered the child, and no archived card @extra", async ({
   server,
   open,
 }) => {
   const school = await server.openStudio({ field: "education" });
   const [parent] = await Promise.all([school.addClient("Jana Weber"), school.addSession()]);
   await parent.addChild({ name: "Mia Weber" });
+  await school.manager.createClient({ name: "Jana Weber", email: parent.email });
+  await school.manager.updateClient({ clientId: parent.clientId, archived: true });
   const page = await open(parent, "/app/book");
   await tap(page, /^Yoga, 19:00/);
   await expect(button(page, "Book for Mia Weber")).toBeVisible();
+  await expect(sheet(page).getByRole("radio")).toHaveText([/Me/, /Mia Weber/]);
+});
+
+test("unlinking says that the account of the card's e-mail gets it @extra", async ({ server, open }) => {
+  const { manager, addClient } = await server.openStudio();
+  const [{ clientId }, { email }] = await Promise.all([addClient("Petra Lang"), server.signIn("Mia Lang")]);
+  await manager.updateClient({ clientId, email });
+  const page = await open(manager, `/app/clients/${clientId}`);
+  await tap(page, "Unlink from the account");
+  await see(page, "that account may get the card at once");
+  await agree(page, "Unlink card");
+  await see(page, `The account of ${email} now holds the card`);
 });

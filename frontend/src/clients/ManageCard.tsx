@@ -9,6 +9,7 @@ import { askFirst, showToast } from "../components/overlays/overlayState";
 import { Sheet } from "../components/overlays/Sheet";
 import { ShareLink } from "../components/ShareLink";
 import { Text } from "../components/Text";
+import { nextHolderWarning, unlinkedText } from "../families/unlinkWording";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { useInviteClient, useUpdateClient } from "./api";
@@ -29,15 +30,15 @@ export function ManageCard({ card }: { card: CardDetails }): ReactNode {
   }
 
   async function unlink(): Promise<void> {
+    const effect = "The account that holds it no longer sees its bookings and passes. They stay on the card.";
     const isSure = await askFirst({
       title: `Unlink the card of ${name}?`,
-      text: "The account that holds it no longer sees its bookings and passes. They stay on the card.",
+      text: card.email ? `${effect} ${nextHolderWarning}` : effect,
       confirmLabel: "Unlink card",
       isDestructive: true,
     });
     if (!isSure) return;
-    await unlinkClient({ clientId });
-    showToast("Card unlinked");
+    showToast(unlinkedText(await unlinkClient({ clientId })));
   }
 
   async function archive(): Promise<void> {

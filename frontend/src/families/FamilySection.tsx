@@ -14,6 +14,7 @@ import { Text } from "../components/Text";
 import { goTo } from "../navigation/goTo";
 import { useStudio } from "../store/hooks";
 import { useAddRelative, useCardFamily } from "./api";
+import { nextHolderWarning, unlinkedText } from "./unlinkWording";
 
 function RelativeRow({ id, name, due }: NamedCard & { due: number }): ReactNode {
   const { money } = useStudio();
@@ -22,11 +23,13 @@ function RelativeRow({ id, name, due }: NamedCard & { due: number }): ReactNode 
   async function remove(): Promise<void> {
     const isSure = await askFirst({
       title: `Take ${name} out of the family?`,
-      text: "The card stays, with its history. The family's account no longer opens it, and shared passes no longer cover it.",
+      text: `The card stays, with its history. The family's account no longer opens it, and shared passes no longer cover it. ${nextHolderWarning}`,
       confirmLabel: "Take out",
       isDestructive: true,
     });
-    if (isSure) await unlinkClient({ clientId: id });
+    if (!isSure) return;
+    const card = await unlinkClient({ clientId: id });
+    if (card.isLinked) showToast(unlinkedText(card));
   }
 
   return (
