@@ -65,7 +65,7 @@ describe.each(Object.entries(waysBack))("coming after all, through %s", (_way, c
   });
 });
 
-test("a kept appointment pays for the same card, service and start alone", async () => {
+test.each(["booked", "moved"])("a kept appointment pays only for the same one, %s again", async (way) => {
   const { manager, addClient } = await server.openStudio({ field: "beauty" });
   const [anna, ben] = await Promise.all([addClient("Anna Adler"), addClient("Ben Brandt")]);
   const terms = { kind: "appointment", capacity: 1, durationMin: 60, price: 4000 };
@@ -81,7 +81,8 @@ test("a kept appointment pays for the same card, service and start alone", async
     expect(await upcomingOf(person)).toMatchObject([{ bill: { due: 4000 } }]);
     await manager.updateBooking({ bookingId: other.id, status: "cancelled" });
   }
-  const again = await anna.bookAppointment(wish);
+  let again = await anna.bookAppointment(way === "moved" ? { ...wish, date: "2027-03-10" } : wish);
+  if (way === "moved") again = await manager.moveBooking({ bookingId: again.id, appointment: wish });
   await manager.updateBooking({ bookingId: again.id, status: "attended" });
   expect(await manager.getClient({ clientId })).toMatchObject({ debt: 0, refundLines: [] });
 });

@@ -70,5 +70,5 @@ export async function moveBooking(
   tellOfMove(tx, actor, old, { booking, session });
   if (old.isWaitedFor) await promoteWaitlist(tx, [old.session.id]);
   const moved = { ...booking, passId };
-  return scheduled?.hasKeptVisits ? only(await withKeptVisits(tx, [moved])) : moved;
+  return session.hasKeptVisits ? only(await withKeptVisits(tx, [moved])) : moved;
 }
