@@ -44,7 +44,10 @@ export function readPhoneCell(value: string, country: string): string | null {
     );
   }
   const phone = readPhone(firstOfSeveral(value).replace(/^'|^="|"$|\.0$/g, ""), country);
-  if (!phone) throw new CellProblem(`${quoted(value)} is not a phone number.`);
+  if (!phone)
+    throw new CellProblem(
+      `${quoted(value)} is not a phone number that can be read for certain. Enter one number, with + before a country code.`,
+    );
   return phone;
 }
 
