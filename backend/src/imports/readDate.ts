@@ -7,7 +7,8 @@ import { CellProblem, quoted } from "./CellProblem";
 type DateOrder = ImportChoices["dateOrder"];
 
 const spreadsheetDayZero = "1899-12-30";
-const timeOfDay = /[T,\s]+\d{1,2}:\d\d.*$/i;
+// With its seconds and zone, but no further date.
+const timeOfDay = /[T,\s]+\d{1,2}:\d\d(:\d\d([.,]\d+)?)?(\D*[+-]\d\d?(:?\d\d)?)?\D*$/i;
 // Either may follow a weekday.
 const yearFirst = /^(?:\p{L}+[., ]+)?(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})\.?$|^(\d{4})(\d\d)(\d\d)$/u;
 const yearLast = /^(?:\p{L}+[., ]+)?(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)(?!\d)/u;
@@ -44,14 +45,20 @@ export function isAmbiguousDate(value: string): boolean {
 export function dateOrderOf(values: string[]): DateOrder {
   const [order, conflicting] = new Set(values.flatMap((value) => orderShownBy(value) ?? []));
   if (order) return conflicting ? undefined : order;
-  return values.filter(isAmbiguousDate).every((value) => /^\d+\./.test(value)) ? "dayFirst" : undefined;
+  return values.filter(isAmbiguousDate).every((value) => yearLast.exec(value)?.[2] === ".")
+    ? "dayFirst"
+    : undefined;
 }
 
 /** "Mar" is also short for Tuesday in French and Spanish, so it is March only where no other month is named. */
-function monthNamedIn(value: string): string | undefined {
+function monthsNamedIn(value: string): string[] {
   const words = searchKey(value).replace(/\d/g, " ");
   const named = monthNames.flatMap((name, index) => (name.test(words) ? String(index + 1) : []));
-  return named.find((month) => month !== "3") ?? named[0];
+  return named.length > 1 ? named.filter((month) => month !== "3") : named;
+}
+
+function severalDates(value: string): CellProblem {
+  return new CellProblem(`${quoted(value)} holds more than one date. Leave only the expiry date.`);
 }
 
 /** Year, month and day, as written. */
@@ -59,6 +66,8 @@ function partsOf(value: string, columnOrder: DateOrder): (string | undefined)[] 
   const inOrder = yearFirst.exec(value);
   if (inOrder) return inOrder.slice(1).filter(Boolean);
 
+  const numbers = value.match(/\d+/g) ?? [];
+  if (numbers.length > 3) throw severalDates(value);
   const [, first, , second, year] = yearLast.exec(value) ?? [];
   if (year) {
     if (isAmbiguousDate(value) && !columnOrder) {
@@ -71,8 +80,11 @@ function partsOf(value: string, columnOrder: DateOrder): (string | undefined)[] 
       : [year, second, first];
   }
 
-  const month = monthNamedIn(value);
-  const [one, other] = value.match(/\d+/g) ?? [];
+  const [month, otherMonth] = monthsNamedIn(value);
+  const [one, other, leftover] = numbers;
+  // In "1 to 30 June", 30 is no year.
+  const endsInMonth = other && monthsNamedIn(value.slice(value.lastIndexOf(other))).length > 0;
+  if (month && (leftover || otherMonth || endsInMonth)) throw severalDates(value);
   return one?.length === 4 ? [one, month, other] : [other, month, one];
 }
 
