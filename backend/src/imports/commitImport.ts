@@ -78,12 +78,8 @@ export async function commitImport(
   actor: Actor,
   { id, fileName, reading }: Upload,
 ): Promise<ImportBatch> {
-  const [stored] = await tx.db
-    .select({ totals: imports.totals, at: imports.createdAt })
-    .from(imports)
-    .where(isImport(tx, id));
-  const { totals: earlierTotals, at } = found(stored, "upload");
-  if (earlierTotals) throw new Refusal("import_already_done");
+  const [stored] = await tx.db.select({ totals: imports.totals }).from(imports).where(isImport(tx, id));
+  if (found(stored, "upload").totals) throw new Refusal("import_already_done");
   if (reading.currency !== tx.studio.currency)
     throw invalidField("file", "The studio's currency has changed. Choose the file again");
 
@@ -92,6 +88,7 @@ export async function commitImport(
     reportProgress(tx, actor, first / people.length);
     await importPeople(tx, id, people.slice(first, first + peoplePerStep));
   }
-  await tx.db.update(imports).set({ totals }).where(isImport(tx, id));
-  return { id, fileName, at, totals };
+  // An import dates from its commit, so what changed while the preview was open does not stop an undo.
+  await tx.db.update(imports).set({ totals, createdAt: tx.now }).where(isImport(tx, id));
+  return { id, fileName, at: tx.now, totals };
 }
