@@ -18,11 +18,18 @@ export class GatheredPeople {
   private readonly passNames = new Map<string, string>();
   private readonly byNumber = new Map<string, ListedPerson>();
 
+  constructor(private readonly hasWholeNames: boolean) {}
+
   /** Where the list numbers its cards, the number alone tells namesakes apart. */
   add(person: ListedPerson, cardNumber: string): void {
     for (const pass of person.passes) pass.name = this.firstSpellingOf(pass.name);
     const numberKey = cardNumber && `${cardNumber}\n${nameKey(person.name)}`;
-    const earlier = numberKey ? this.byNumber.get(numberKey) : this.byContact.find(person);
+    const [earlier, rival] = numberKey ? [this.byNumber.get(numberKey)] : this.byContact.find(person);
+    if (earlier && rival) {
+      throw new CellProblem(
+        `This could be the person in row ${earlier.row} or in row ${rival.row}. Add a phone or e-mail that tells which.`,
+      );
+    }
     if (earlier) return this.join(earlier, person, Boolean(numberKey));
     this.all.push(person);
     if (numberKey) this.byNumber.set(numberKey, person);
@@ -36,7 +43,13 @@ export class GatheredPeople {
   }
 
   private join(earlier: ListedPerson, later: ListedPerson, isNumbered: boolean): void {
-    if (earlier.debt > 0 && later.debt > 0 && earlier.debt !== later.debt) {
+    if (!isNumbered && !this.hasWholeNames) {
+      throw new CellProblem(
+        `Row ${earlier.row} has this name too, but only a first or a last name is matched. Match the whole name.`,
+      );
+    }
+    const bothOwe = earlier.debt > 0 && later.debt > 0;
+    if (bothOwe && earlier.debt !== later.debt) {
       throw new CellProblem(`Row ${earlier.row} gives this person a different debt.`);
     }
     const known = earlier.passes.map(passFingerprint);
@@ -48,5 +61,12 @@ export class GatheredPeople {
     earlier.email ??= later.email;
     earlier.debt ||= later.debt;
     earlier.passes.push(...later.passes);
+    if (!isNumbered) this.byContact.add(earlier);
+    // Last, so that the rest of the row is kept.
+    if (bothOwe) {
+      throw new CellProblem(
+        `Row ${earlier.row} gives this person the same debt, so it is counted once. If they are separate debts, put their sum in one row.`,
+      );
+    }
   }
 }

@@ -133,6 +133,33 @@ test("a card that gained a pass stops an undo only by what has happened since", 
   await expect(manager.undoImport({ importId })).rejects.toThrow("Björn Käfer");
 });
 
+test("a card that changed while the preview was open does not stop an undo", async () => {
+  const { manager, addSession } = await server.openStudio();
+  const cards = [
+    await manager.createClient({ name: "Björn Käfer" }),
+    await manager.createClient({ name: "Léa Weiß" }),
+  ];
+  const { id: importId } = await upload(manager);
+  const { id: sessionId } = await addSession();
+  for (const { id: clientId } of cards) await manager.bookSession({ sessionId, clientId });
+  await server.setNow("2027-03-01 13:00");
+  await manager.commitImport({ importId });
+  await manager.undoImport({ importId });
+  expect(await cardCount(manager)).toBe(2);
+});
+
+test.each([
+  ["+4917612345001", "+4917612345002"],
+  [undefined, undefined],
+])("a row that fits two cards, with phones %s and %s, is left out and listed", async (one, other) => {
+  const { manager } = await server.openStudio();
+  for (const phone of [one, other]) await manager.createClient({ name: "Anna Müller", phone });
+  expect(await upload(manager, "Name,Debt\nAnna Müller,20")).toMatchObject({
+    totals: { newCards: 0, knownCards: 0, debt: 0 },
+    problems: [{ row: 2, message: expect.stringContaining("Several cards") }],
+  });
+});
+
 test("a failure midway leaves nothing behind", async () => {
   const { manager } = await server.openStudio();
   const { pool } = server.runtime;

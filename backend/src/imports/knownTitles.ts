@@ -3,10 +3,12 @@ import { searchKey } from "../db/searchKey";
 
 /** "Balance" is missing on purpose: some programs mean debt by it, and others credit. */
 const titles: Record<ImportField, string> = {
-  name: "Name, Full Name, Client, Client Name, Customer, Customer Name, Student, Student Name, Member, Kunde, ФИО, Клиент",
-  firstName: "First Name, Given Name, Vorname, Prénom, Nombre, Имя",
-  middleName: "Middle Name, Additional Name, Отчество",
-  lastName: "Last Name, Family Name, Surname, Nachname, Nom, Apellido, Apellidos, Фамилия",
+  name: "Name, Full Name, Client Name, Customer Name, Student Name, Member Name, Nom complet, Nombre completo, ФИО",
+  firstName: "First Name, Name (First), Given Name, Forename, Vorname, Prénom, Nombre, Имя",
+  middleName: "Middle Name, Name (Middle), Additional Name, Отчество",
+  lastName:
+    "Last Name, Name (Last), Family Name, Surname, Nachname, Familienname, Zuname, Nom, Nom de famille, " +
+    "Apellido, Apellidos, Primer apellido, Segundo apellido, Apellido paterno, Apellido materno, Фамилия",
   phone:
     "Phone, Phone Number, Mobile, Mobile Phone, Mobile Number, Cell, Cell Phone, Tel, Telephone, Home Phone, Work Phone, " +
     "Phone 1 - Value, Mobiltelefon, Mobil, Handy, Telefon, Telefonnummer, Portable, Teléfono, Móvil, Телефон",
@@ -23,10 +25,23 @@ const titles: Record<ImportField, string> = {
 };
 
 const longestTitle = 60;
+const remark = /\(.*\)|\[.*\]/g;
 
-/** "E-mail address*" and "Debt (EUR)" are compared as "emailaddress" and "debt". */
+/** "E-mail address*" is compared as "emailaddress". */
 function titleKey(title: string): string {
-  return searchKey(title.slice(0, longestTitle)).replace(/\(.*\)|\[.*\]|[^a-z0-9]/g, "");
+  return searchKey(title.slice(0, longestTitle)).replace(/[^a-z0-9]/g, "");
+}
+
+/** "Debt (EUR)" is compared as "debt". */
+function keyWithoutRemark(title: string): string {
+  return titleKey(searchKey(title.slice(0, longestTitle)).replace(remark, ""));
+}
+
+const roles = new Set(["Client", "Customer", "Student", "Member", "Kunde", "Клиент"].map(titleKey));
+
+/** Such a column may hold the name, but also a number or "Yes". */
+export function isRoleTitle(title: string): boolean {
+  return roles.has(keyWithoutRemark(title));
 }
 
 const fieldsByTitle = new Map(
@@ -36,7 +51,8 @@ const fieldsByTitle = new Map(
 );
 
 export function fieldOfTitle(title: string): ImportField | null {
-  return fieldsByTitle.get(titleKey(title)) ?? null;
+  if (isRoleTitle(title)) return /#|\bid\b/i.test(title) ? "cardNumber" : "name";
+  return fieldsByTitle.get(titleKey(title)) ?? fieldsByTitle.get(keyWithoutRemark(title)) ?? null;
 }
 
 export function isMobileTitle(title: string): boolean {

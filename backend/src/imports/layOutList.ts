@@ -7,6 +7,7 @@ import { findTitles, matchByContent, matchByTitles } from "./matchColumns";
 import { cleanCell } from "./readCells";
 import type { RowValues } from "./readRow";
 import { leadingRows, type SheetRow } from "./sheetRow";
+import { isSummary } from "./summaryRows";
 
 type Column = ImportPreview["columns"][number];
 
@@ -20,15 +21,6 @@ interface ListLayout {
 const sampleLength = 80;
 // A Japanese keyboard types these in full-width digits.
 const figures = new Set(["phone", "visitsLeft", "expires", "debt"]);
-const totalsLabel =
-  /^((grand |sub-?)?totals?|sum|summe|gesamt(summe)?|итого|всего)( (clients|customers|rows|records))?[\s:]*(\(?\d.*)?$/i;
-const closingRemark =
-  /^(#\s|```|(exported|generated|printed) (on|at|by|from|\d)|(source|note):|page \d|end of report|\(?\d+ (rows|records|clients))/i;
-
-function isSummary({ cells }: SheetRow): boolean {
-  const first = cells.find((cell) => cell.trim() !== "")?.trim() ?? "";
-  return totalsLabel.test(first) || closingRemark.test(first);
-}
 
 export function layOutList(rows: SheetRow[], choices: ImportChoices): ListLayout {
   const known = findTitles(rows);
@@ -56,7 +48,9 @@ export function layOutList(rows: SheetRow[], choices: ImportChoices): ListLayout
   return { columns, knowsTitles: known !== undefined, body };
 }
 
-/** Where several columns hold one field, notes are joined; otherwise the first filled one counts, a mobile first. */
+const joiners: Partial<RowValues> = { note: "\n", lastName: " " };
+
+/** Of several columns for one field, notes and surnames are joined; otherwise the first filled one counts, a mobile first. */
 export function valuesReader(columns: Column[]): (cells: string[]) => RowValues {
   const blank = Object.fromEntries(importFields.map((field) => [field, ""])) as RowValues;
   const used = columns
@@ -68,7 +62,9 @@ export function valuesReader(columns: Column[]): (cells: string[]) => RowValues 
     const values = { ...blank };
     for (const { field, index } of used) {
       const value = cleanCell(figures.has(field) ? cells[index]?.normalize("NFKC") : cells[index]);
-      values[field] = field === "note" ? `${values.note}\n${value}`.trim() : values[field] || value;
+      const joiner = joiners[field];
+      if (!values[field]) values[field] = value;
+      else if (joiner && value && value !== values[field]) values[field] += joiner + value;
     }
     return values;
   };

@@ -73,19 +73,34 @@ async function namesakesOf({ db, studio }: StudioContext, people: Contact[]): Pr
 }
 
 /** Each card stands for one person at most, and identical details get the first pick. */
-async function withCardIds(context: StudioContext, listed: ListedPerson[]): Promise<PlannedPerson[]> {
-  const people: PlannedPerson[] = listed.map((person) => ({ ...person }));
+async function matchCards(
+  context: StudioContext,
+  listed: ListedPerson[],
+): Promise<Omit<ImportPlan, "totals">> {
+  const planned: PlannedPerson[] = listed.map((person) => ({ ...person }));
   const cards = new PeopleIndex<Card>();
-  await forEachWithPauses(await namesakesOf(context, people), (card) => cards.add(card));
-  for (const how of ["findIdentical", "find"] as const) {
-    await forEachWithPauses(people, (person) => {
-      const card = person.cardId ? undefined : cards[how](person);
-      if (!card) return;
-      person.cardId = card.id;
-      cards.remove(card);
-    });
+  function claim(person: PlannedPerson, card: Card | undefined): void {
+    if (!card) return;
+    person.cardId = card.id;
+    cards.remove(card);
   }
-  return people;
+  await forEachWithPauses(await namesakesOf(context, planned), (card) => cards.add(card));
+  await forEachWithPauses(planned, (person) => claim(person, cards.findIdentical(person)));
+
+  const people: PlannedPerson[] = [];
+  const problems: RowProblem[] = [];
+  await forEachWithPauses(planned, (person) => {
+    // An identical card that no row has claimed fits as well as the one that this row took.
+    const [card, rival] = person.cardId ? [undefined, cards.findIdentical(person)] : cards.find(person);
+    if (rival) {
+      const message = `Several cards here could be ${person.name}. Give this row a phone or e-mail that only one of them has.`;
+      problems.push({ row: person.row, message });
+      return;
+    }
+    claim(person, card);
+    people.push(person);
+  });
+  return { people, problems };
 }
 
 /**
@@ -132,7 +147,7 @@ function totalsOf(people: PlannedPerson[], problems: RowProblem[]): ImportTotals
 
 /** What importing the list would add. The preview and the commit both come from here. */
 export async function planImport(context: StudioContext, reading: ListReading): Promise<ImportPlan> {
-  const people = await withCardIds(context, reading.people);
+  const { people, problems: unmatched } = await matchCards(context, reading.people);
   const cardIds = people.flatMap(({ cardId, passes, debt }) =>
     cardId && (passes.length > 0 || debt > 0) ? [cardId] : [],
   );
@@ -142,7 +157,7 @@ export async function planImport(context: StudioContext, reading: ListReading): 
     scopeTrainerId: null,
   });
   const holdings = new Map(rows.map((row) => [row.id, row]));
-  const problems = [...reading.problems];
+  const problems = [...reading.problems, ...unmatched];
 
   for (const person of people) {
     const held = holdings.get(person.cardId ?? "");

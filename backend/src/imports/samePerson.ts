@@ -35,23 +35,26 @@ export class PeopleIndex<Person extends Contact> {
   }
 
   findIdentical(wanted: Contact): Person | undefined {
-    return this.first(this.keysOf(wanted)[0]);
+    return this.groups.get(this.keysOf(wanted)[0])?.values().next().value;
   }
 
-  /** Someone of that name with the same phone or e-mail, or else with none that contradicts. */
-  find(wanted: Contact): Person | undefined {
+  /**
+   * Someone of that name with the same phone or e-mail, or else with none that contradicts.
+   * A rival is a second person who fits as well.
+   */
+  find(wanted: Contact): [match?: Person, rival?: Person] {
     const [identical, byPhone, byEmail, byName] = this.keysOf(wanted);
-    const sharing =
-      this.first(identical) ?? this.first(wanted.phone && byPhone) ?? this.first(wanted.email && byEmail);
-    if (sharing) return sharing;
-    for (const person of this.groups.get(byName) ?? []) {
-      if (mayAgree(person.phone, wanted.phone) && mayAgree(person.email, wanted.email)) return person;
+    for (const key of [identical, wanted.phone && byPhone, wanted.email && byEmail]) {
+      const [match, rival] = (key && this.groups.get(key)) || [];
+      if (match) return [match, rival];
     }
-    return undefined;
-  }
-
-  private first(key: string | null): Person | undefined {
-    return key ? this.groups.get(key)?.values().next().value : undefined;
+    let match: Person | undefined;
+    for (const person of this.groups.get(byName) ?? []) {
+      if (!mayAgree(person.phone, wanted.phone) || !mayAgree(person.email, wanted.email)) continue;
+      if (match) return [match, person];
+      match = person;
+    }
+    return [match];
   }
 
   private keysOf({ name, phone, email }: Contact): [string, string, string, string] {
