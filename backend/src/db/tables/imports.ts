@@ -11,7 +11,7 @@ export const imports = pgTable(
     studioId: owningStudio(),
     fileName: text().notNull(),
     choices: json().$type<ImportChoices>().notNull(),
-    /** The file's cells and what was read from them, as JSON. Both are cleared a day after the upload. */
+    /** The file's cells and what was read from them, as JSON. Both are cleared a day after the upload or the commit. */
     cells: text(),
     reading: text(),
     createdAt: instant().notNull(),
