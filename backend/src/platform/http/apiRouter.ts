@@ -6,10 +6,10 @@ import { Router, type Request, type RequestHandler, type Response } from "expres
 import { JsonText } from "../../db/JsonText";
 import type { Confirm } from "../../db/writeExpecting";
 import { awaitedLater } from "../awaitedLater";
-import { sendText } from "./compressAnswers";
 import type { CallerInStudio } from "../findCaller";
 import type { Runtime } from "../runtime";
 import { checkAccess, findSender } from "./access";
+import { sendText } from "./compressAnswers";
 import type { Call, Download, Handler } from "./handlers";
 import { readInput } from "./readInput";
 import { sendDownload } from "./sendDownload";
