@@ -33,9 +33,13 @@ export function findTitles(rows: SheetRow[]): Titles | undefined {
   return best?.knownCount ? best : undefined;
 }
 
+export function hasWholeNames(fields: Matching): boolean {
+  return fields.includes("name") || (fields.includes("firstName") && fields.includes("lastName"));
+}
+
 export function matchByTitles(titles: string[]): Matching {
   const known = titles.map(fieldOfTitle);
-  const namingRole = titles.some(isNameTitle) ? -1 : known.indexOf("name");
+  const namingRole = hasWholeNames(titles.filter(isNameTitle).map(fieldOfTitle)) ? -1 : known.indexOf("name");
   const fields = known.map((field, column) =>
     field === "name" && column !== namingRole && isRoleTitle(titles[column] ?? "") ? null : field,
   );

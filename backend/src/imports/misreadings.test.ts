@@ -66,6 +66,7 @@ test.each([
   "First Name,Last Name,Member\nAmy,Smith,Yes",
   "Kunde,Name,Vorname\n1001,Smith,Amy",
   "Student,Name\nYes,Amy Smith",
+  "Kunde,Vorname\nSmith,Amy",
 ])("%j is Amy Smith", async (text) => expect(await namesIn(text)).toEqual(["Amy Smith"]));
 
 test.each([0, 1, 2])("a row that fits two namesakes is listed, at position %i", async (position) => {

@@ -9,6 +9,7 @@ import type { StudioRow } from "../db/tables/studios";
 import { CellProblem, quoted } from "./CellProblem";
 import { GatheredPeople } from "./GatheredPeople";
 import { layOutList, valuesReader } from "./layOutList";
+import { hasWholeNames } from "./matchColumns";
 import { cleanCell } from "./readCells";
 import { dateOrderOf, isAmbiguousDate } from "./readDate";
 import { hasPass, readRow } from "./readRow";
@@ -46,11 +47,6 @@ async function tryRows<Row extends { row: number }>(
 
 const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row;
 
-function hasWholeNames(columns: ImportPreview["columns"]): boolean {
-  const fields = new Set(columns.map(({ field }) => field));
-  return fields.has("name") || (fields.has("firstName") && fields.has("lastName"));
-}
-
 export async function readList(
   rows: SheetRow[],
   choices: ImportChoices,
@@ -68,7 +64,7 @@ export async function readList(
   if (!shownOrder && dates.some(isAmbiguousDate)) questions.add("dateOrder");
   const rules = { country, currency, expiry: choices.expiry, dateOrder: choices.dateOrder ?? shownOrder };
 
-  const people = new GatheredPeople(hasWholeNames(columns));
+  const people = new GatheredPeople(hasWholeNames(columns.map(({ field }) => field)));
   // These wait until all their namesakes are known.
   const bareNames: ListedPerson[] = [];
   const unread = await tryRows(body, ({ row, cells }) => {
