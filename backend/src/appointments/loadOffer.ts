@@ -6,7 +6,6 @@ import type { DayRange, Instant } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import type { Diary } from "../availability/diary";
 import { diaryRows, diaryValues, toDiary, type DiaryRow } from "../availability/loadDiaries";
-import { hasKeptVisits } from "../bookings/keptVisits";
 import { arg, preparedSql } from "../db/prepared";
 import { selectList } from "../db/sqlParts";
 import type { StudioContext } from "../db/studioContext";
@@ -14,6 +13,7 @@ import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
 import { serviceColumns } from "../services/findService";
+import { hasKeptVisits } from "../sessions/sessionColumns";
 import { staffScope } from "../staff/staffScope";
 
 /** An appointment service, with the diaries of the people asked for who offer it. */

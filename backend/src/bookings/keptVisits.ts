@@ -10,10 +10,6 @@ import { moveUsedVisit } from "../passes/carryPass";
 import { paysInMoney } from "../passes/coverSql";
 import { returnVisits, type UsedPasses } from "../passes/visits";
 
-/** For the `sessions` row in scope. `offset 0` keeps it a look-up for each session. */
-export const hasKeptVisits = sql<boolean>`exists (
-  select from ${bookings} as kept where kept.session_id = ${sessions.id} and kept.visit_kept offset 0)`;
-
 interface Handover {
   fromId: string;
   toId: string;

@@ -2,7 +2,6 @@ import type { Closure, ClosureEffect, NewClosure } from "@studiolo/contract/clos
 import type { DayRange } from "@studiolo/contract/time";
 import { sql } from "drizzle-orm";
 import { emptySessions } from "../bookings/emptySessions";
-import { hasKeptVisits } from "../bookings/keptVisits";
 import { besideTheWrite } from "../db/besideTheWrite";
 import { arg, preparedSql } from "../db/prepared";
 import { only, selectList } from "../db/sqlParts";
@@ -20,6 +19,7 @@ import type { StaffActor } from "../platform/actor";
 import { callOffSessions, previewCancellation } from "../schedule/cancelSessions";
 import { findPlaces } from "../schedule/findPlaces";
 import { isMarked, storedSessionsWhere, type StoredSession } from "../schedule/storedSessions";
+import { hasKeptVisits } from "../sessions/sessionColumns";
 import { describePasses, tellOfClosure } from "./closureNews";
 import { closureColumns } from "./listClosures";
 

@@ -7,7 +7,7 @@ import type { StudioContext } from "../db/studioContext";
 import { debtOf } from "../money/balances";
 import { quoted } from "./CellProblem";
 import { passFingerprint, withoutVisits } from "./GatheredPeople";
-import type { ListReading } from "./readList";
+import { byRow, type ListReading } from "./readList";
 import { nameKey, PeopleIndex, type Contact } from "./samePerson";
 
 /** A person with only what importing would add. `cardId` is set where they already have a card. */
@@ -165,6 +165,6 @@ export async function planImport(context: StudioContext, reading: ListReading): 
       held && [...leaveOutHeldPasses(person, held), ...leaveOutHeldDebt(person, held)].join(" ");
     if (message) problems.push({ row: person.row, message });
   }
-  problems.sort((one, other) => one.row - other.row);
+  problems.sort(byRow);
   return { people, problems, totals: totalsOf(people, problems) };
 }

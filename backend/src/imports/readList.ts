@@ -45,7 +45,7 @@ async function tryRows<Row extends { row: number }>(
   return problems;
 }
 
-const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row;
+export const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row;
 
 export async function readList(
   rows: SheetRow[],

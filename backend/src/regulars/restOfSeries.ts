@@ -3,7 +3,6 @@ import { Refusal } from "@studiolo/contract/Refusal";
 import type { SeriesDate } from "@studiolo/contract/regulars/routes";
 import { sql, type SQL } from "drizzle-orm";
 import { mayStillCancel } from "../bookings/cancelBooking";
-import { hasKeptVisits } from "../bookings/keptVisits";
 import type { BookingInSession } from "../bookings/recordBookingChanges";
 import { isWaitedFor } from "../bookings/waitlistSql";
 import { arg, preparedSql } from "../db/prepared";
@@ -16,6 +15,7 @@ import { services } from "../db/tables/studios";
 import { together } from "../db/together";
 import type { Actor } from "../platform/actor";
 import { findSession, pricedSessionColumns, type PricedSession } from "../sessions/findSession";
+import { hasKeptVisits } from "../sessions/sessionColumns";
 import { isSessionInScope, sessionScope } from "../sessions/sessionScope";
 
 export interface SeriesWish {

@@ -8,7 +8,7 @@ import type { StudioContext } from "../db/studioContext";
 import { sessions } from "../db/tables/schedule";
 import { services } from "../db/tables/studios";
 import type { Actor } from "../platform/actor";
-import { sessionColumns } from "./sessionColumns";
+import { hasKeptVisits, sessionColumns } from "./sessionColumns";
 import { isSessionInScope, sessionScope } from "./sessionScope";
 
 /** A session with what booking it needs from its service. */
@@ -22,7 +22,7 @@ export const pricedSessionColumns = { ...sessionColumns, serviceName: services.n
 
 const sessionById = prepared((db) =>
   db
-    .select(pricedSessionColumns)
+    .select({ ...pricedSessionColumns, hasKeptVisits })
     .from(sessions)
     .innerJoin(services, eq(services.id, sessions.serviceId))
     .where(and(eq(sessions.id, arg("sessionId")), isSessionInScope)),
@@ -33,7 +33,7 @@ export async function findSession(
   context: StudioContext,
   actor: Actor | null,
   sessionId: string,
-): Promise<PricedSession> {
+): Promise<PricedSession & { hasKeptVisits: boolean }> {
   const [session] = await sessionById(context.db).execute({ sessionId, ...sessionScope(context, actor) });
   return found(session, context.words.session);
 }
